@@ -1,0 +1,1 @@
+"""Invented courses and guide content for development and end-to-end tests."""
