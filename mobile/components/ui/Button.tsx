@@ -1,0 +1,94 @@
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles, radii, sizes, spacing, useTheme, type ForegroundColor } from '@/lib/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'neutral' | 'text' | 'danger';
+
+const LABEL_COLORS: Record<ButtonVariant, ForegroundColor> = {
+  primary: 'onAccent',
+  secondary: 'accent',
+  neutral: 'text',
+  text: 'accent',
+  danger: 'danger',
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  /** 48 points high with a smaller label, for several buttons in a row. */
+  compact?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  loading?: boolean;
+  disabled?: boolean;
+  /** Takes the remaining width of a row. */
+  fill?: boolean;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  compact,
+  icon,
+  trailingIcon,
+  loading,
+  disabled,
+  fill,
+  accessibilityLabel = label,
+  style,
+}: ButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = LABEL_COLORS[variant];
+  return (
+    <Touchable
+      label={accessibilityLabel}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={onPress}
+      style={[styles.base, styles[variant], compact && styles.compact, fill && styles.fill, style]}
+    >
+      {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {icon && !loading && <Icon name={icon} color={color} />}
+      <Text
+        variant={compact ? 'captionStrong' : 'subheading'}
+        color={color}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {trailingIcon && <Icon name={trailingIcon} color={color} />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  base: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+    borderWidth: sizes.border,
+  },
+  compact: { minHeight: sizes.control, gap: spacing.xs, paddingHorizontal: spacing.md },
+  fill: { flex: 1 },
+  label: { flexShrink: 1 },
+  primary: { backgroundColor: colors.accent, borderColor: colors.accent },
+  secondary: { backgroundColor: colors.accentFill, borderColor: colors.accent },
+  neutral: { backgroundColor: colors.card, borderColor: colors.border },
+  text: { borderWidth: 0 },
+  danger: { backgroundColor: colors.dangerFill, borderColor: colors.danger },
+}));

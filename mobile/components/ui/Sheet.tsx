@@ -1,0 +1,117 @@
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useTranslation } from '@/lib/i18n';
+import { createStyles, durations, radii, sizes, spacing } from '@/lib/theme';
+
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+const DISMISS_DISTANCE = 96;
+const DISMISS_VELOCITY = 800;
+
+interface SheetProps {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** A bottom sheet. iOS presents a `Dialog` over it only when the dialog is one of its children. */
+export function Sheet({ visible, ...props }: SheetProps) {
+  if (!visible) return null;
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Overlay>
+  );
+}
+
+function useSlideGesture(onClose: () => void) {
+  const offset = useSharedValue(useWindowDimensions().height);
+  useEffect(() => offset.set(withTiming(0, { duration: durations.normal })), [offset]);
+
+  const gesture = Gesture.Pan()
+    .activeOffsetY(spacing.sm)
+    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      // `onClose` can keep the sheet open to ask about unsaved input, so the panel always returns.
+      offset.set(withTiming(0, { duration: durations.normal }));
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
+        scheduleOnRN(onClose);
+      }
+    });
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return { gesture, slideStyle };
+}
+
+function SheetPanel({ title, subtitle, onClose, children, footer }: Omit<SheetProps, 'visible'>) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { gesture, slideStyle } = useSlideGesture(onClose);
+  const paddingBottom = Math.max(insets.bottom, spacing.lg);
+  return (
+    <View pointerEvents="box-none" style={[styles.frame, { paddingTop: insets.top + spacing.md }]}>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom }, slideStyle]}
+      >
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            <Row style={styles.header}>
+              <Column fill>
+                <Text role="heading" variant="sheetTitle" color="accent" numberOfLines={2}>
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" color="textSecondary">
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Column>
+              <IconButton icon="close" variant="plain" label={t('close')} onPress={onClose} />
+            </Row>
+          </View>
+        </GestureDetector>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderColor: colors.accentBorder,
+    borderTopWidth: sizes.border,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+  },
+  handle: {
+    width: sizes.touchTarget,
+    height: spacing.xs,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    backgroundColor: colors.border,
+    borderRadius: radii.full,
+  },
+  header: { paddingLeft: spacing.gutter, paddingRight: spacing.sm, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+}));

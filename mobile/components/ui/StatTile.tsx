@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+
+import { COMPACT_FONT_SCALE, spacing } from '@/lib/theme';
+
+import { Card } from './Card';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface StatTileProps {
+  value: string | number;
+  label: string;
+  caption?: string;
+  onPress?: () => void;
+}
+
+/** A figure over its label. The tiles of a row share its width equally. */
+export function StatTile({ value, label, caption, onPress }: StatTileProps) {
+  const description = [label, String(value), caption].filter(Boolean).join(', ');
+  const textProps = { align: 'center', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
+  return (
+    <Card style={styles.tile} {...(onPress ? { onPress, label: description } : {})}>
+      <Column accessible={!onPress} role="group" aria-label={description} gap="xxs">
+        <Text variant="numeral" color="accent" numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+          {value}
+        </Text>
+        <Text variant="label" color="textSecondary" style={styles.label} {...textProps}>
+          {label}
+        </Text>
+        {caption ? (
+          <Text variant="small" color="textSecondary" {...textProps}>
+            {caption}
+          </Text>
+        ) : null}
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  label: { letterSpacing: 0 },
+});

@@ -1,0 +1,5 @@
+export { useTranslation } from 'react-i18next';
+
+export { getDeviceLanguage, i18n, type Language } from './instance';
+export { getLocalTime, type Instant } from './timeZones';
+export { joinDetails, MISSING_VALUE, useFormat } from './useFormat';

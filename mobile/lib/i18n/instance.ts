@@ -1,0 +1,35 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import * as en from './locales/en';
+import * as ko from './locales/ko';
+import type { Translation } from './translation';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+export type Language = 'en' | 'ko';
+
+export const resources: Record<Language, Translation<typeof en>> = { en, ko };
+
+export function getDeviceLanguage(): Language {
+  return getLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources,
+  lng: getDeviceLanguage(),
+  fallbackLng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  showSupportNotice: false,
+  // React Native renders strings as text, so HTML escaping would corrupt them.
+  interpolation: { escapeValue: false },
+});

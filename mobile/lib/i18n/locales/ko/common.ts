@@ -1,0 +1,38 @@
+import type { Translation } from '../../translation';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  appName: 'Pinward',
+  tabs: { home: '홈', courses: '골프장', history: '기록', myPage: '마이페이지' },
+  back: '뒤로',
+  cancel: '취소',
+  close: '닫기',
+  delete: '삭제',
+  done: '완료',
+  edit: '수정',
+  loading: '불러오는 중',
+  openSettings: '설정 열기',
+  retry: '다시 시도',
+  save: '저장',
+  seeAll: '전체 보기',
+  undo: '되돌리기',
+  increase: '{{label}} 늘리기',
+  decrease: '{{label}} 줄이기',
+  errorTitle: '불러오지 못했어요',
+  cachedNotice: '새로고침할 수 없어요. 마지막 업데이트: {{age}}',
+  lastUpdated: '{{time}} 업데이트',
+  justNow: '방금 전',
+  units: { metres: 'm', yards: 'yd', kilometres: 'km', miles: 'mi' },
+  datePatterns: {
+    date: 'M월 d일',
+    fullDate: 'yyyy년 M월 d일',
+    month: 'yyyy년 M월',
+    weekday: 'EEE',
+    weekdayDate: 'M월 d일 EEEE',
+  },
+  notFound: {
+    title: 'OB예요',
+    message: 'Pinward에서 열 수 없는 링크예요.',
+    action: '홈으로',
+  },
+};
