@@ -4,7 +4,7 @@ import { createStyles, radii, sizes, spacing } from '@/lib/theme';
 
 import { Touchable } from './Touchable';
 
-type PressProps = { onPress: () => void; label: string } | { onPress?: never; label?: never };
+type PressProps = { label: string; onPress?: () => void } | { label?: never; onPress?: never };
 
 type CardProps = Pick<ViewProps, 'children' | 'style' | 'testID'> &
   PressProps & { emphasised?: boolean };
@@ -12,7 +12,7 @@ type CardProps = Pick<ViewProps, 'children' | 'style' | 'testID'> &
 export function Card({ emphasised, onPress, label, style, ...props }: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, emphasised && styles.emphasised, style];
-  return onPress ? (
+  return onPress && label !== undefined ? (
     <Touchable label={label} onPress={onPress} style={cardStyle} {...props} />
   ) : (
     <View style={cardStyle} {...props} />

@@ -28,7 +28,12 @@ interface HeaderProps {
 }
 
 /** The header of a stack screen, with a back button. */
-export function Header({ title, subtitle, actions, onBack }: HeaderProps & { onBack?: () => void }) {
+export function Header({
+  title,
+  subtitle,
+  actions,
+  onBack,
+}: HeaderProps & { onBack?: () => void }) {
   return (
     <Row gap="md" style={styles.header}>
       <BackButton onPress={onBack} />

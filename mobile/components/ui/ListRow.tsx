@@ -25,7 +25,7 @@ export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, value, leading, trailing, destructive, onPress } = props;
   const label = [title, subtitle, value].filter(Boolean).join(', ');
   return (
-    <Card style={styles.row} {...(onPress ? { onPress, label } : {})}>
+    <Card style={styles.row} label={label} onPress={onPress}>
       {leading}
       {icon && <Icon name={icon} color={destructive ? 'danger' : 'accent'} />}
       <Column fill gap="xxs">

@@ -27,7 +27,9 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const opacity = useSharedValue(1);
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(opacities.disabled, { duration: durations.pulse }), -1, true));
+    opacity.set(
+      withRepeat(withTiming(opacities.disabled, { duration: durations.pulse }), -1, true),
+    );
   }, [opacity]);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (

@@ -18,9 +18,15 @@ export function StatTile({ value, label, caption, onPress }: StatTileProps) {
   const description = [label, String(value), caption].filter(Boolean).join(', ');
   const textProps = { align: 'center', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
   return (
-    <Card style={styles.tile} {...(onPress ? { onPress, label: description } : {})}>
+    <Card style={styles.tile} label={description} onPress={onPress}>
       <Column accessible={!onPress} role="group" aria-label={description} gap="xxs">
-        <Text variant="numeral" color="accent" numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+        <Text
+          variant="numeral"
+          color="accent"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          {...textProps}
+        >
           {value}
         </Text>
         <Text variant="label" color="textSecondary" style={styles.label} {...textProps}>

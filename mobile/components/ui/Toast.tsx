@@ -50,7 +50,9 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { message, tone, onUndo, action } = toast;
-  const actions = [onUndo && { label: t('undo'), onPress: onUndo }, action].filter((item) => !!item);
+  const actions = [onUndo && { label: t('undo'), onPress: onUndo }, action].filter(
+    (item) => !!item,
+  );
   return (
     <Row
       role="status"
@@ -90,7 +92,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.accentBorder,
     borderWidth: sizes.border,
     borderRadius: radii.md,
-    boxShadow: [{ offsetX: 0, offsetY: spacing.xs, blurRadius: spacing.lg, color: colors.backdrop }],
+    boxShadow: [
+      { offsetX: 0, offsetY: spacing.xs, blurRadius: spacing.lg, color: colors.backdrop },
+    ],
   },
   message: { flex: 1, paddingVertical: spacing.sm },
 }));

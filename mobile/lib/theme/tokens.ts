@@ -1,6 +1,15 @@
 import type { TextStyle } from 'react-native';
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  gutter: 20,
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export const radii = { sm: 8, md: 12, lg: 20, full: 999 } as const;
 

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { DistanceUnit } from '@/lib/golf/units';
+import type { Language } from '@/lib/i18n';
+import type { ThemeMode } from '@/lib/theme';
+
+/** Preferences of this device. They are kept after sign-out. */
+export interface Settings {
+  unit: DistanceUnit;
+  theme: ThemeMode | 'system';
+  language: Language | 'system';
+  scoreDisplay: 'strokes' | 'toPar';
+  autoAdvance: boolean;
+  keepAwake: boolean;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  unit: 'metres',
+  theme: 'dark',
+  language: 'system',
+  scoreDisplay: 'strokes',
+  autoAdvance: true,
+  keepAwake: true,
+};
+
+export const useSettings = create<Settings>()(
+  persist(() => DEFAULT_SETTINGS, {
+    name: 'device/settings',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+export function updateSettings(changes: Partial<Settings>): void {
+  useSettings.setState(changes);
+}
+
+/** Resolves once the stored settings are applied. Unreadable settings leave the defaults. */
+export async function loadSettings(): Promise<void> {
+  await useSettings.persist.rehydrate();
+}
