@@ -1,0 +1,17 @@
+export type { ApiClient } from './client';
+export { getConnection, type Connection } from './connection';
+export { ConnectionProvider } from './ConnectionProvider';
+export { ApiError, hasErrorCode } from './errors';
+export {
+  useApi,
+  useConnection,
+  useCurrentUser,
+  useIsOnline,
+  useSessionStatus,
+  useSocketStatus,
+  useTopic,
+} from './hooks';
+export { PERSISTED_QUERY } from './query-client';
+export { selectUserId } from './session';
+export type { SocketStatus, Topic } from './socket';
+export type { ApiRequest, ApiResponse, Credentials, Schemas, SocketEvent, User } from './types';

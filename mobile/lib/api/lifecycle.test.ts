@@ -1,0 +1,90 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { getUserDirectory } from '@/lib/storage';
+import { addCleanup, createTestApp, createUser, type FakeServices } from '@/test';
+
+import { getConnection, PERSISTED_QUERY, type Connection } from '.';
+import { startConnection } from './lifecycle';
+
+const user = createUser();
+const CACHE_PATH = `${getUserDirectory(user.id)}/queries.json`;
+
+/** Starts a new connection on the storage of `services`, as an app launch does. */
+async function launchApp(services: FakeServices) {
+  const launchedServices = { ...services };
+  const connection = getConnection(launchedServices);
+  addCleanup(() => connection.queryClient.clear());
+  addCleanup(startConnection(launchedServices));
+  await waitFor(() => expect(connection.session.getState().status).not.toBe('restoring'));
+  return connection;
+}
+
+function fetchPersistedQuery({ queryClient }: Connection, queryFn: () => Promise<string>) {
+  return queryClient.prefetchQuery({ ...PERSISTED_QUERY, queryKey: ['a'], queryFn, staleTime: 0 });
+}
+
+async function waitForCacheFile({ fileStore }: FakeServices, expectedText: string) {
+  await waitFor(async () => expect(await fileStore.readText(CACHE_PATH)).toContain(expectedText));
+}
+
+test('a launch without a network restores the session', async () => {
+  const { services, setOnline } = await createTestApp({ user });
+  setOnline(false);
+
+  const { session } = await launchApp(services);
+
+  expect(session.getState()).toMatchObject({ status: 'signedIn', user });
+});
+
+test('a launch stores the refreshed token', async () => {
+  const { services, server } = await createTestApp({ user });
+  server.route('post', '/auth/refresh', () => ({ token: 'refreshed', user }));
+
+  await launchApp(services);
+
+  await waitFor(async () => expect(await services.tokenStore.read()).toBe('refreshed'));
+});
+
+test('after a keychain error the next restore recovers the session', async () => {
+  const { services } = await createTestApp({ user });
+  jest.spyOn(services.tokenStore, 'read').mockRejectedValueOnce(new Error('Keychain is locked'));
+  const { session } = await launchApp(services);
+
+  await session.restore();
+
+  expect(session.getState().status).toBe('signedIn');
+});
+
+test('a persisted query survives a failed refetch and a restart', async () => {
+  const { services } = await createTestApp({ user });
+  const connection = await launchApp(services);
+  await fetchPersistedQuery(connection, async () => 'cached');
+  await fetchPersistedQuery(connection, () => Promise.reject(new Error('No signal')));
+  await waitForCacheFile(services, '"errorUpdateCount":1');
+
+  const { queryClient } = await launchApp(services);
+
+  await waitFor(() => expect(queryClient.getQueryData(['a'])).toBe('cached'));
+});
+
+test('a corrupt cache file is replaced', async () => {
+  const { services } = await createTestApp({ user });
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(console, 'warn').mockImplementation();
+  await services.fileStore.writeText(CACHE_PATH, '{"clientS');
+
+  await fetchPersistedQuery(await launchApp(services), async () => 'cached');
+
+  await waitForCacheFile(services, 'cached');
+});
+
+test('the next user sees none of the cached queries', async () => {
+  const { services } = await createTestApp({ user });
+  const connection = await launchApp(services);
+  await fetchPersistedQuery(connection, async () => 'cached');
+
+  await connection.session.end();
+  await connection.session.start({ token: 'other', user: createUser({ id: 'other' }) });
+
+  expect(connection.queryClient.getQueryData(['a'])).toBeUndefined();
+});

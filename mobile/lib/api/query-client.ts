@@ -1,0 +1,95 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import { hoursToMilliseconds } from 'date-fns';
+
+import type { FileStore } from '@/lib/services';
+import { getUserDirectory } from '@/lib/storage';
+
+import { ApiError } from './errors';
+
+/** Increase this when the data of a persisted query changes shape. */
+const CACHE_VERSION = '1';
+const CACHE_MAX_AGE_MS = hoursToMilliseconds(21 * 24);
+const STALE_TIME_MS = 30_000;
+
+/** Spread into the options of a query whose data must be available offline after a restart. */
+export const PERSISTED_QUERY = { meta: { persist: true }, gcTime: CACHE_MAX_AGE_MS };
+
+/** A timeout is not retried: the user has already waited for it. */
+function shouldRetry(failureCount: number, error: Error): boolean {
+  const isTransient = error instanceof ApiError && error.isRetryable && error.kind !== 'timeout';
+  return isTransient && failureCount < 1 && onlineManager.isOnline();
+}
+
+export function createQueryClient(): QueryClient {
+  // With the default `networkMode`, an offline request pauses and its screen loads forever.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        retry: shouldRetry,
+        staleTime: STALE_TIME_MS,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+/** Stores each query's last data as a success, so that a failed refetch does not evict it. */
+function serializeClient(client: PersistedClient): string {
+  const queries = client.clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/** Restores and saves the persisted queries of `userId` until the returned function is called. */
+export function persistQueries(
+  queryClient: QueryClient,
+  fileStore: FileStore,
+  userId: string,
+): () => void {
+  let isActive = true;
+  const persister = createAsyncStoragePersister({
+    // A file, because Android cannot read an AsyncStorage value over 2 MB.
+    key: `${getUserDirectory(userId)}/queries.json`,
+    serialize: serializeClient,
+    // Reads are asynchronous and writes are throttled, so either can outlive the session.
+    storage: {
+      getItem: (path) => fileStore.readText(path).then((text) => (isActive ? text : null)),
+      setItem: async (path, text) => isActive && fileStore.writeText(path, text),
+      removeItem: (path) => fileStore.delete(path),
+    },
+  });
+  const options: PersistQueryClientOptions = {
+    queryClient,
+    persister,
+    buster: CACHE_VERSION,
+    maxAge: CACHE_MAX_AGE_MS,
+    hydrateOptions: { defaultOptions: { queries: PERSISTED_QUERY } },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => !!query.meta?.persist && query.state.data !== undefined,
+    },
+  };
+  let stopSaving: (() => void) | undefined;
+  const startSaving = async (): Promise<void> => {
+    if (!isActive) return;
+    stopSaving = persistQueryClientSubscribe(options);
+    await persistQueryClientSave(options);
+  };
+  // A corrupt file fails the restore and is deleted; saving starts in either case.
+  void persistQueryClientRestore(options).then(startSaving, startSaving);
+  return () => {
+    isActive = false;
+    stopSaving?.();
+  };
+}

@@ -1,0 +1,11 @@
+// Only types are re-exported, so importing this module loads no native code. See ./device.ts.
+export type { AuthBrowser } from './auth-browser';
+export { ServicesContext, useServices } from './context';
+export type { CrashReporter } from './crash-reporter';
+export type { FileStore, StoredFile } from './file-store';
+export type { KeepAwake } from './keep-awake';
+export type { LocationPermission, LocationProvider } from './location-provider';
+export type { NetworkMonitor } from './network-monitor';
+export type { SharedFile, SharedText, ShareSheet } from './share-sheet';
+export type { TokenStore } from './token-store';
+export type { Services } from './types';

@@ -1,0 +1,63 @@
+import * as Location from 'expo-location';
+import { Linking } from 'react-native';
+
+import type { Fix } from '@/lib/golf/fix';
+
+export interface LocationPermission {
+  /** `approximate`: granted without precise location, which is too coarse for distances. */
+  status: 'undetermined' | 'granted' | 'approximate' | 'denied';
+  /** False when the system no longer prompts, so only its settings can change `status`. */
+  canAskAgain: boolean;
+}
+
+export interface LocationProvider {
+  getPermission(): Promise<LocationPermission>;
+  requestPermission(): Promise<LocationPermission>;
+  /**
+   * Reports fixes about once a second until the returned function is called. `onError` is
+   * called when location services are off or the subscription fails.
+   */
+  watchPosition(onFix: (fix: Fix) => void, onError: (error: Error) => void): () => void;
+  openSettings(): Promise<void>;
+}
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.BestForNavigation,
+  // Without this, Android stops reporting while the golfer stands still and the fix goes stale.
+  distanceInterval: 0,
+  timeInterval: 1000,
+};
+
+function convertPermission(response: Location.LocationPermissionResponse): LocationPermission {
+  const { canAskAgain, ios, android } = response;
+  if (!response.granted) {
+    const isDenied = response.status === Location.PermissionStatus.DENIED;
+    return { status: isDenied ? 'denied' : 'undetermined', canAskAgain };
+  }
+  // iOS never prompts again for precise location; Android offers the upgrade.
+  if (ios?.accuracy === 'reduced') return { status: 'approximate', canAskAgain: false };
+  return { status: android?.accuracy === 'coarse' ? 'approximate' : 'granted', canAskAgain };
+}
+
+export const deviceLocationProvider: LocationProvider = {
+  getPermission: () => Location.getForegroundPermissionsAsync().then(convertPermission),
+
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertPermission),
+
+  watchPosition(onFix, onError) {
+    const subscription = Location.watchPositionAsync(
+      WATCH_OPTIONS,
+      ({ coords, timestamp }) =>
+        onFix({
+          lat: coords.latitude,
+          lng: coords.longitude,
+          accuracyM: coords.accuracy,
+          timestampMs: timestamp,
+        }),
+      (reason) => onError(new Error(reason)),
+    ).catch(onError);
+    return () => void subscription.then((started) => started?.remove());
+  },
+
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,2 @@
+export { createStoredValue, type StoredValue } from './stored-value';
+export { clearUserData, getUserDirectory } from './user-data';

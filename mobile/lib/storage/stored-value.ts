@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { getUserDirectory } from './user-data';
+
+export interface StoredValue<Value> {
+  /** Resolves to null if the value is missing or corrupt. Rejects if storage is unavailable. */
+  read(): Promise<Value | null>;
+  write(value: Value): Promise<void>;
+  remove(): Promise<void>;
+}
+
+interface StoredValueOptions<Value> {
+  name: string;
+  /** Part of the key, so a value in another format is neither misread nor overwritten. */
+  version: number;
+  /** The owner of the value. Omit it for a value that belongs to the device. */
+  userId?: string;
+  isValid?: (value: unknown) => value is Value;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** A JSON value in AsyncStorage. Android cannot read one over 2 MB; use `FileStore` for those. */
+export function createStoredValue<Value>(options: StoredValueOptions<Value>): StoredValue<Value> {
+  const { name, version, userId, isValid } = options;
+  const key = `${userId ? getUserDirectory(userId) : 'device'}/${name}/v${version}`;
+  return {
+    async read() {
+      const text = await AsyncStorage.getItem(key);
+      const value = text === null ? null : parseJson(text);
+      return value !== null && (isValid?.(value) ?? true) ? (value as Value) : null;
+    },
+    write: (value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    remove: () => AsyncStorage.removeItem(key),
+  };
+}
