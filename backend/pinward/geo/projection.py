@@ -47,11 +47,11 @@ class LocalProjection:
 
     def project_coordinates(self, lng_lat: FloatArray) -> FloatArray:
         """Convert [lng, lat] pairs on the last axis to [x, y]."""
-        return ((lng_lat - self._origin) * self._metres_per_degree) @ self._rotation
+        return np.asarray(((lng_lat - self._origin) * self._metres_per_degree) @ self._rotation)
 
     def unproject_coordinates(self, xy: FloatArray) -> FloatArray:
         """Convert [x, y] pairs on the last axis to [lng, lat]."""
-        return (xy @ self._rotation.T) / self._metres_per_degree + self._origin
+        return np.asarray((xy @ self._rotation.T) / self._metres_per_degree + self._origin)
 
     def project_position(self, position: Position) -> tuple[float, float]:
         x, y = self.project_coordinates(np.array([position.lng, position.lat]))

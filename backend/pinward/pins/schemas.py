@@ -1,11 +1,13 @@
 """Pin requests and responses."""
 
 from datetime import datetime
+from typing import Literal
 
 from pydantic import Field
 
 from pinward.courses.plans import HOLES_PER_LAYOUT
 from pinward.geo.schemas import Position
+from pinward.realtime.schemas import Event
 from pinward.schemas import Id, Schema, Timestamp
 
 MAX_PINS_PER_REQUEST = 100
@@ -39,3 +41,13 @@ class PinSchedule(Schema):
 
     pins: list[Pin]
     server_time: datetime
+
+
+class PinUpdated(Event, Pin):
+    type: Literal["pin.updated"] = "pin.updated"
+
+
+class PinCancelled(Event):
+    type: Literal["pin.cancelled"] = "pin.cancelled"
+    id: str
+    course_id: str

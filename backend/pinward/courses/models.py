@@ -1,0 +1,112 @@
+from datetime import datetime
+
+from sqlalchemy import JSON, ForeignKey, String, Text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from pinward.courses.geometry import HoleGeometry, Scenery
+from pinward.courses.plans import MAX_LAYOUT_NAME_LENGTH, MAX_NAME_LENGTH, TeeRating
+from pinward.courses.schemas import TeeLength
+from pinward.database import Base, PrimaryId, PydanticJson
+from pinward.geo.schemas import MultiPolygon
+
+MAX_GREEN_KEY_LENGTH = 64
+
+
+class Course(Base):
+    __tablename__ = "courses"
+
+    id: Mapped[PrimaryId]
+    name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
+    alternate_names: Mapped[list[str]] = mapped_column(JSON, default=list)
+    country: Mapped[str] = mapped_column(String(2))
+    region: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH), default="")
+    time_zone: Mapped[str] = mapped_column(String(64))
+    lat: Mapped[float]
+    lng: Mapped[float]
+    is_published: Mapped[bool] = mapped_column(default=False)
+    # Rises with each change, so that phones replace their download.
+    version: Mapped[int] = mapped_column(default=1)
+    updated_at: Mapped[datetime]
+
+    source: Mapped[str] = mapped_column(String(80))
+    source_key: Mapped[str] = mapped_column(String(190), unique=True)
+    attribution: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
+
+    booking_url: Mapped[str | None] = mapped_column(String(500))
+    booking_phone: Mapped[str | None] = mapped_column(String(40))
+    trip_notes: Mapped[str | None] = mapped_column(Text)
+
+    # Paths in the media store.
+    photo_path: Mapped[str | None] = mapped_column(String(255))
+    terrain_path: Mapped[str | None] = mapped_column(String(255))
+    orthophoto_path: Mapped[str | None] = mapped_column(String(255))
+    terrain_resolution_m: Mapped[float | None]
+
+    # Derived values, stored so that a list of courses reads one table.
+    hole_count: Mapped[int | None]
+    has_gps_maps: Mapped[bool] = mapped_column(default=False)
+    rating_sum: Mapped[int] = mapped_column(default=0)
+    review_count: Mapped[int] = mapped_column(default=0)
+
+    # Large values; a query that needs one undefers it.
+    boundary: Mapped[MultiPolygon | None] = mapped_column(
+        PydanticJson(MultiPolygon), deferred=True, deferred_raiseload=True
+    )
+    scenery: Mapped[Scenery] = mapped_column(
+        PydanticJson(Scenery), default=Scenery, deferred=True, deferred_raiseload=True
+    )
+
+    layouts: Mapped[list["Layout"]] = relationship(
+        order_by="Layout.sort_index",
+        cascade="all, delete-orphan",
+        passive_deletes=True,
+        lazy="raise",
+    )
+
+
+class Layout(Base):
+    """Nine holes."""
+
+    __tablename__ = "layouts"
+
+    id: Mapped[PrimaryId]
+    course_id: Mapped[str] = mapped_column(ForeignKey("courses.id", ondelete="CASCADE"), index=True)
+    sort_index: Mapped[int]
+    name: Mapped[str] = mapped_column(String(MAX_LAYOUT_NAME_LENGTH))
+    # The name in the imported plan, which survives renaming. Null if staff created the layout.
+    source_name: Mapped[str | None] = mapped_column(String(MAX_LAYOUT_NAME_LENGTH))
+    tee_ratings: Mapped[list[TeeRating]] = mapped_column(
+        PydanticJson(list[TeeRating]), default=list
+    )
+
+    holes: Mapped[list["Hole"]] = relationship(
+        order_by="Hole.number", cascade="all, delete-orphan", passive_deletes=True, lazy="raise"
+    )
+
+
+class Hole(Base):
+    __tablename__ = "holes"
+
+    layout_id: Mapped[str] = mapped_column(
+        ForeignKey("layouts.id", ondelete="CASCADE"), primary_key=True
+    )
+    number: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
+    par: Mapped[int]
+    stroke_index: Mapped[int | None]
+    geometry: Mapped[HoleGeometry | None] = mapped_column(
+        PydanticJson(HoleGeometry), deferred=True, deferred_raiseload=True
+    )
+    # Derived from `geometry` by `record_course_change`.
+    tee_lengths: Mapped[list[TeeLength]] = mapped_column(
+        PydanticJson(list[TeeLength]), default=list
+    )
+
+
+class GreenScan(Base):
+    __tablename__ = "green_scans"
+
+    course_id: Mapped[str] = mapped_column(
+        ForeignKey("courses.id", ondelete="CASCADE"), primary_key=True
+    )
+    green_key: Mapped[str] = mapped_column(String(MAX_GREEN_KEY_LENGTH), primary_key=True)
+    path: Mapped[str] = mapped_column(String(255))

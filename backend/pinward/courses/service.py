@@ -1,0 +1,105 @@
+"""Reading courses."""
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.orm import selectinload, undefer
+from sqlalchemy.orm.interfaces import ORMOption
+
+from pinward.courses.models import Course, GreenScan, Hole, Layout
+from pinward.courses.schemas import CourseDetail, CourseSummary, LayoutSummary
+from pinward.errors import NotFoundError
+from pinward.media import get_public_url
+from pinward.pins.models import PinPosition
+from pinward.storage import Transaction
+
+WITH_SCORECARDS = (
+    undefer(Course.boundary),
+    selectinload(Course.layouts).joinedload(Layout.holes),
+)
+WITH_GEOMETRY = (
+    undefer(Course.boundary),
+    undefer(Course.scenery),
+    selectinload(Course.layouts).selectinload(Layout.holes).undefer(Hole.geometry),
+)
+
+
+class CourseNotFoundError(NotFoundError):
+    code = "course_not_found"
+
+    def __init__(self, course_id: str) -> None:
+        super().__init__(f"no course has the id {course_id!r}")
+
+
+def load_course(transaction: Transaction, course_id: str, *options: ORMOption) -> Course:
+    """Load a course, draft or published."""
+    course = transaction.session.scalar(
+        select(Course).where(Course.id == course_id).options(*options)
+    )
+    if course is None:
+        raise CourseNotFoundError(course_id)
+    return course
+
+
+def load_published_course(transaction: Transaction, course_id: str, *options: ORMOption) -> Course:
+    course = load_course(transaction, course_id, *options)
+    if not course.is_published:
+        raise CourseNotFoundError(course_id)
+    return course
+
+
+def is_course_published(transaction: Transaction, course_id: str) -> bool:
+    statement = select(Course.is_published).where(Course.id == course_id)
+    return bool(transaction.session.scalar(statement))
+
+
+def build_course_summary(course: Course) -> CourseSummary:
+    return CourseSummary(
+        id=course.id,
+        name=course.name,
+        alternate_names=course.alternate_names,
+        country=course.country,
+        region=course.region,
+        lat=course.lat,
+        lng=course.lng,
+        hole_count=course.hole_count,
+        has_gps_maps=course.has_gps_maps,
+        rating_avg=course.rating_sum / course.review_count if course.review_count else None,
+        review_count=course.review_count,
+        thumbnail_url=course.photo_path and get_public_url(course.photo_path),
+    )
+
+
+def build_course_detail(transaction: Transaction, course: Course) -> CourseDetail:
+    """`course` must be loaded `WITH_SCORECARDS` or `WITH_GEOMETRY`."""
+    has_scan, latest_pin_at = transaction.session.execute(
+        select(
+            exists().where(GreenScan.course_id == course.id),
+            select(func.max(PinPosition.effective_from))
+            .where(
+                PinPosition.course_id == course.id,
+                PinPosition.cancelled_at.is_(None),
+                PinPosition.effective_from <= transaction.now,
+            )
+            .scalar_subquery(),
+        )
+    ).one()
+    return CourseDetail(
+        **dict(build_course_summary(course)),
+        version=course.version,
+        time_zone=course.time_zone,
+        boundary=course.boundary,
+        attribution=course.attribution,
+        cover_url=course.photo_path and get_public_url(course.photo_path),
+        booking_url=course.booking_url,
+        booking_phone=course.booking_phone,
+        trip_notes=course.trip_notes,
+        has_elevation=course.terrain_path is not None,
+        has_green_slopes=has_scan,
+        has_satellite_images=course.orthophoto_path is not None,
+        latest_pin_at=latest_pin_at,
+        layouts=[LayoutSummary.model_validate(layout) for layout in course.layouts],
+    )
+
+
+def get_course_detail(transaction: Transaction, course_id: str) -> CourseDetail:
+    course = load_published_course(transaction, course_id, *WITH_SCORECARDS)
+    return build_course_detail(transaction, course)

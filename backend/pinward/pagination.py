@@ -1,0 +1,42 @@
+"""Cursor pagination. A cursor is the sort key of a page's last row, opaque to clients."""
+
+import base64
+from collections.abc import Callable, Sequence
+from typing import Annotated, Any, TypeVar
+
+from fastapi import Query
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+
+from pinward.errors import InvalidRequestError
+from pinward.schemas import Page
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+
+PageSize = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
+Cursor = Annotated[str | None, Query(max_length=2000)]
+
+RowT = TypeVar("RowT")
+ItemT = TypeVar("ItemT")
+KeyT = TypeVar("KeyT")
+
+
+def decode_cursor(cursor: str, key_adapter: TypeAdapter[KeyT]) -> KeyT:
+    try:
+        return key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError:
+        raise InvalidRequestError("cursor is not a nextCursor of this list") from None
+
+
+def build_page(
+    rows: Sequence[RowT],
+    limit: int,
+    build_item: Callable[[RowT], ItemT],
+    get_sort_key: Callable[[RowT], Any],
+) -> Page[ItemT]:
+    """Build a page from a query for `limit` + 1 rows; the extra row shows that more follow."""
+    next_cursor = None
+    if len(rows) > limit:
+        next_cursor = base64.urlsafe_b64encode(to_json(get_sort_key(rows[limit - 1]))).decode()
+    return Page(items=[build_item(row) for row in rows[:limit]], next_cursor=next_cursor)

@@ -1,0 +1,25 @@
+"""The production entry point."""
+
+from fastapi import FastAPI
+
+from pinward.app import create_app
+from pinward.clock import get_utc_now
+from pinward.logs import configure_logging
+from pinward.mail import SmtpMailer
+from pinward.realtime.redis_bus import RedisEventBus
+from pinward.runtime import Services
+from pinward.settings import ProductionSettings, load_settings
+
+
+def create_production_services(settings: ProductionSettings) -> Services:
+    return Services(
+        clock=get_utc_now,
+        event_bus=RedisEventBus(str(settings.redis_url)),
+        mailer=SmtpMailer(settings),
+    )
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = load_settings(ProductionSettings)
+    return create_app(settings, create_production_services(settings))

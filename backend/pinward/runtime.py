@@ -1,0 +1,25 @@
+"""What an entry point hands to the API and the worker."""
+
+from dataclasses import dataclass
+
+from pinward.clock import Clock
+from pinward.mail import Mailer
+from pinward.realtime.bus import EventBus
+from pinward.settings import Settings
+from pinward.storage import Storage
+
+
+@dataclass(frozen=True)
+class Services:
+    """The server's connections to other systems."""
+
+    clock: Clock
+    event_bus: EventBus
+    mailer: Mailer
+
+
+class Runtime:
+    def __init__(self, settings: Settings, services: Services) -> None:
+        self.settings = settings
+        self.services = services
+        self.storage = Storage(settings, services.clock, services.event_bus)

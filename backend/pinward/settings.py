@@ -1,0 +1,50 @@
+"""Settings, read from environment variables and from `.env` in the working directory."""
+
+from pathlib import Path
+from typing import Literal, TypeVar
+
+from pydantic import AnyHttpUrl, Field, MySQLDsn, RedisDsn, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class StorageSettings(BaseSettings):
+    """What the commands that only read and write stored data need."""
+
+    model_config = SettingsConfigDict(env_file=".env", env_ignore_empty=True, extra="ignore")
+
+    database_url: MySQLDsn
+    media_directory: Path = Path("media")
+
+
+class Settings(StorageSettings):
+    public_url: AnyHttpUrl
+    session_secret: SecretStr = Field(min_length=32)
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr = SecretStr("")
+    mail_sender: str
+
+    sign_in_codes_per_address_per_hour: int = Field(default=6, ge=1)
+    sign_in_codes_per_client_per_hour: int = Field(default=60, ge=1)
+
+    def build_public_url(self, path: str) -> str:
+        return str(self.public_url).rstrip("/") + path
+
+
+class ProductionSettings(Settings):
+    redis_url: RedisDsn
+
+
+SettingsT = TypeVar("SettingsT", bound=StorageSettings)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
+    """Return the settings, or exit with one line for each missing or invalid variable."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        lines = [f"  {str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("\n".join(["Missing or invalid settings:", *lines])) from None

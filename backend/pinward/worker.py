@@ -1,0 +1,28 @@
+"""Periodic jobs. Several workers may run at once, so each job is safe to repeat."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime, timedelta
+
+from apscheduler.schedulers.base import BaseScheduler
+
+from pinward.auth.sessions import delete_expired_credentials
+from pinward.rate_limits.service import delete_expired_counters
+from pinward.runtime import Runtime
+
+JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
+    delete_expired_counters: timedelta(hours=1),
+    delete_expired_credentials: timedelta(hours=1),
+}
+
+
+def schedule_jobs(scheduler: BaseScheduler, runtime: Runtime) -> None:
+    """Run each job now and then at its interval. A job never overlaps itself."""
+    for job, interval in JOB_INTERVALS.items():
+        scheduler.add_job(
+            job,
+            "interval",
+            args=[runtime],
+            seconds=interval.total_seconds(),
+            next_run_time=datetime.now(UTC),
+            misfire_grace_time=None,
+        )

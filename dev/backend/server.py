@@ -1,0 +1,50 @@
+"""The real server, connected to local stand-ins."""
+
+from pathlib import Path
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.backend.sessions import router as session_router
+from dev.fakes.inbox import SmtpInbox, create_inbox_router
+from pinward.app import create_app
+from pinward.clock import get_utc_now
+from pinward.mail import SmtpMailer
+from pinward.realtime.bus import InProcessEventBus
+from pinward.runtime import Services
+from pinward.settings import Settings
+
+
+def create_dev_app(database_url: str, media_directory: Path, public_url: str) -> FastAPI:
+    inbox = SmtpInbox()
+    settings = Settings.model_validate(
+        {
+            "database_url": database_url,
+            "media_directory": media_directory,
+            "public_url": public_url,
+            "session_secret": "development-only-" * 2,
+            "smtp_host": "127.0.0.1",
+            "smtp_port": inbox.port,
+            "smtp_security": "none",
+            "mail_sender": "Pinward <no-reply@pinward.example>",
+            "sign_in_codes_per_address_per_hour": 1000,
+            "sign_in_codes_per_client_per_hour": 10_000,
+        }
+    )
+    services = Services(
+        clock=get_utc_now,
+        event_bus=InProcessEventBus(),
+        mailer=SmtpMailer(settings),
+    )
+    app = create_app(settings, services)
+    app.include_router(create_inbox_router(inbox))
+    app.include_router(session_router)
+    # The app's browser preview has another origin; a phone needs no CORS.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["ETag", "Retry-After"],
+    )
+    return app
