@@ -1,0 +1,78 @@
+import { measureDistanceM } from './distance';
+import type { Fix } from './fix';
+import { measureDistanceToGreenM } from './green-distances';
+import type { Green, Position } from './types';
+
+const MAX_ACCURACY_M = 40;
+const ARRIVAL_DISTANCE_M = 8;
+const DEPARTURE_DISTANCE_M = 25;
+const DEPARTURE_DURATION_MS = 6000;
+const MANUAL_HOLD_DISTANCE_M = 40;
+const SMOOTHING_WINDOW_MS = 5000;
+
+export interface AdvanceCourse {
+  greens: readonly Green[];
+  nextTees: readonly Position[];
+}
+
+export interface AdvanceState {
+  recentFixes: readonly Fix[];
+  hasReachedGreen: boolean;
+  departedAtMs: number | null;
+  /** Where the golfer chose this hole by hand; `pending` until the first fix after the choice. */
+  manualHold: Position | 'pending' | null;
+  shouldAdvance: boolean;
+}
+
+export function createAdvanceState(isManualChoice: boolean): AdvanceState {
+  return {
+    recentFixes: [],
+    hasReachedGreen: false,
+    departedAtMs: null,
+    manualHold: isManualChoice ? 'pending' : null,
+    shouldAdvance: false,
+  };
+}
+
+function averagePositions(positions: readonly Position[]): Position {
+  return {
+    lat: positions.reduce((sum, { lat }) => sum + lat, 0) / positions.length,
+    lng: positions.reduce((sum, { lng }) => sum + lng, 0) / positions.length,
+  };
+}
+
+function updateManualHold({ manualHold }: AdvanceState, position: Position): Position | null {
+  if (manualHold === 'pending') return position;
+  const isHeld = manualHold && measureDistanceM(manualHold, position) < MANUAL_HOLD_DISTANCE_M;
+  return isHeld ? manualHold : null;
+}
+
+export function updateAdvanceState(
+  state: AdvanceState,
+  fix: Fix,
+  { greens, nextTees }: AdvanceCourse,
+): AdvanceState {
+  if (fix.accuracyM === null || fix.accuracyM > MAX_ACCURACY_M) return state;
+
+  const recentFixes = [...state.recentFixes, fix].filter(
+    ({ timestampMs }) => fix.timestampMs - timestampMs < SMOOTHING_WINDOW_MS,
+  );
+  const position = averagePositions(recentFixes);
+  const edgeM = Math.min(...greens.map((green) => measureDistanceToGreenM(position, green)));
+  const centreM = Math.min(...greens.map(({ centre }) => measureDistanceM(position, centre)));
+  const nextTeeM = Math.min(...nextTees.map((tee) => measureDistanceM(position, tee)));
+
+  const hasReachedGreen = state.hasReachedGreen || edgeM <= ARRIVAL_DISTANCE_M;
+  const hasDeparted =
+    hasReachedGreen &&
+    edgeM > ARRIVAL_DISTANCE_M &&
+    centreM >= DEPARTURE_DISTANCE_M &&
+    nextTeeM < edgeM;
+  const departedAtMs = hasDeparted ? (state.departedAtMs ?? fix.timestampMs) : null;
+  const manualHold = updateManualHold(state, position);
+  const shouldAdvance =
+    manualHold === null &&
+    departedAtMs !== null &&
+    fix.timestampMs - departedAtMs >= DEPARTURE_DURATION_MS;
+  return { recentFixes, hasReachedGreen, departedAtMs, manualHold, shouldAdvance };
+}
