@@ -15,10 +15,13 @@ export function useLocationTracker(): LocationTracker {
   return getLocationTracker(useServices());
 }
 
-/** Keeps GPS on while mounted, and re-renders only when the selected value changes. */
-export function useLocation<Value>(selector: (state: LocationState) => Value): Value {
+/** Keeps GPS on while mounted and enabled. It re-renders only when the selected value changes. */
+export function useLocation<Value>(
+  selector: (state: LocationState) => Value,
+  isEnabled = true,
+): Value {
   const tracker = useLocationTracker();
-  useEffect(() => tracker.retain(), [tracker]);
+  useEffect(() => (isEnabled ? tracker.retain() : undefined), [isEnabled, tracker]);
   return useStore(tracker.store, selector);
 }
 

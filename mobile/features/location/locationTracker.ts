@@ -49,11 +49,12 @@ export class LocationTracker {
     return this.applyPermission(this.provider.getPermission());
   }
 
-  /** Shows the system prompt, or opens the system settings when it would not appear. */
-  requestAccess(): Promise<void> {
-    return this.store.getState().permission?.canAskAgain === false
-      ? this.provider.openSettings().catch(this.recordError)
-      : this.applyPermission(this.provider.requestPermission());
+  requestPermission(): Promise<void> {
+    return this.applyPermission(this.provider.requestPermission());
+  }
+
+  openSettings(): Promise<void> {
+    return this.provider.openSettings().catch(this.recordError);
   }
 
   /** Replaces the subscription, if one is needed. */

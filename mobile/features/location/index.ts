@@ -1,0 +1,17 @@
+export {
+  useApproximatePosition,
+  useLocation,
+  useLocationPermission,
+  useLocationTracker,
+} from './hooks';
+export { LocationPrompt } from './LocationPrompt';
+export {
+  isLocationBlocked,
+  selectAccuracyM,
+  selectLocationStatus,
+  selectUsableFix,
+  selectUsablePosition,
+  type LocationState,
+  type LocationStatus,
+} from './locationState';
+export { getLocationTracker } from './locationTracker';

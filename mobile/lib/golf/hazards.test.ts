@@ -1,0 +1,66 @@
+import { createHoleGeometry, createPosition, createRectangle } from '@/test/geometry';
+
+import { measureHazards } from './hazards';
+import { isNearHole, selectTee } from './origin';
+import type { Position } from './types';
+
+function measureOutline(outline: Position[], originY = 0, overrides = {}) {
+  const hazards = [{ ...outline[0]!, type: 'water' as const, outline }];
+  const geometry = createHoleGeometry({ hazards, ...overrides });
+  return measureHazards(createPosition(0, originY), createPosition(0, 300), geometry).map(
+    ({ reachM, carryM }) => [Math.round(reachM), Math.round(carryM ?? NaN)],
+  );
+}
+
+describe('measureHazards', () => {
+  it('measures a hazard that crosses the hole along the line of play', () => {
+    expect(measureOutline(createRectangle(-200, 100, 200, 120))).toEqual([[100, 120]]);
+  });
+
+  it('measures a lateral hazard to its nearest and farthest edge', () => {
+    expect(measureOutline(createRectangle(20, 150, 30, 170))).toEqual([[151, 173]]);
+  });
+
+  it('ignores the part of a lake that is more than 50 m from the line of play', () => {
+    expect(measureOutline(createRectangle(31, 100, 401, 120))).toEqual([[105, 130]]);
+  });
+
+  it('omits a hazard behind the golfer', () => {
+    expect(measureOutline(createRectangle(20, 150, 30, 170), 180)).toEqual([]);
+  });
+
+  it('omits the hazard that the golfer stands in', () => {
+    expect(measureOutline(createRectangle(-10, 150, 10, 190), 160)).toEqual([]);
+  });
+
+  it('includes a hazard beside a dogleg that is far from the direct line', () => {
+    const lineOfPlay = [createPosition(0, 0), createPosition(80, 200), createPosition(0, 300)];
+    expect(measureOutline(createRectangle(100, 190, 110, 210), 0, { lineOfPlay })).toHaveLength(1);
+  });
+
+  it('gives a point hazard a reach and no carry', () => {
+    const hazards = [{ ...createPosition(0, 200), type: 'bunker' as const, outline: null }];
+    const geometry = createHoleGeometry({ hazards });
+    expect(measureHazards(createPosition(0, 0), createPosition(0, 300), geometry)).toMatchObject([
+      { reachM: expect.closeTo(200, 1), carryM: null },
+    ]);
+  });
+});
+
+describe('isNearHole', () => {
+  it.each([
+    [149, true],
+    [151, false],
+  ])('at %d m from the line of play is %s', (x, expected) => {
+    expect(isNearHole(createPosition(x, 100), createHoleGeometry())).toBe(expected);
+  });
+});
+
+describe('selectTee', () => {
+  it.each([
+    ['White', 'White'],
+    ['Gold', 'Blue'],
+  ])('for the name %s returns the %s tee', (name, expectedName) => {
+    expect(selectTee(createHoleGeometry(), name).name).toBe(expectedName);
+  });
+});
