@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import type { Position } from '@/lib/golf/types';
 import { useServices, type LocationPermission } from '@/lib/services';
 
-import type { LocationState } from './locationState';
-import { getLocationTracker, type LocationTracker } from './locationTracker';
+import type { LocationState } from './location-state';
+import { getLocationTracker, type LocationTracker } from './location-tracker';
 
 const APPROXIMATE_POSITION_TIMEOUT_MS = 30_000;
 

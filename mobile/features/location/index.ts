@@ -13,5 +13,5 @@ export {
   selectUsablePosition,
   type LocationState,
   type LocationStatus,
-} from './locationState';
-export { getLocationTracker } from './locationTracker';
+} from './location-state';
+export { getLocationTracker } from './location-tracker';

@@ -6,8 +6,8 @@ import type { ElevatedPosition, Green, Pin } from '@/lib/golf/types';
 import { getLocalTime, useFormat } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 
-import { selectChosenGreenKey, useGreenChoices } from './greenChoices';
-import { readCoursePins, watchCoursePins, type CoursePins } from './watchCoursePins';
+import { selectChosenGreenKey, useGreenChoices } from './green-choices';
+import { readCoursePins, watchCoursePins, type CoursePins } from './course-pins';
 
 export interface HoleTarget {
   pin: Pin | null;

@@ -1,3 +1,3 @@
-export { chooseGreen, selectChosenGreenKey, useGreenChoices } from './greenChoices';
+export { chooseGreen, selectChosenGreenKey, useGreenChoices } from './green-choices';
 export { useCoursePins, useHoleTarget, usePinTimeFormat, type HoleTarget } from './hooks';
-export { watchCoursePins, type CoursePins } from './watchCoursePins';
+export { watchCoursePins, type CoursePins } from './course-pins';

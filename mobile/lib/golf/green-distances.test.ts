@@ -1,4 +1,4 @@
-import { createGreen, createPosition } from '@/test/geometry';
+import { createGreen, createPosition } from '@/test/factories/geometry';
 
 import vectors from '../../../test-vectors/green-distances.json';
 import { measureDistanceToGreenM, measureGreenReadings } from './green-distances';

@@ -1,4 +1,4 @@
-import { createHoleGeometry, createPosition, createRectangle } from '@/test/geometry';
+import { createHoleGeometry, createPosition, createRectangle } from '@/test/factories/geometry';
 
 import { measureHazards } from './hazards';
 import { isNearHole, selectTee } from './origin';

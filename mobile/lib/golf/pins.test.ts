@@ -1,4 +1,4 @@
-import { createGreen, createPosition } from '@/test/geometry';
+import { createGreen, createPosition } from '@/test/factories/geometry';
 
 import vectors from '../../../test-vectors/pins.json';
 import { measureGreenSize, measurePinSheetPosition } from './pin-sheet';

@@ -6,7 +6,7 @@ import { findNextPinChangeMs } from '@/lib/golf/pins';
 import type { Pin } from '@/lib/golf/types';
 import type { Services } from '@/lib/services';
 
-import { applyPinEvent, createPinQuery } from './pinQuery';
+import { applyPinEvent, createPinQuery } from './pin-query';
 
 // A delay over 24.8 days overflows `setTimeout`.
 const MAX_TIMER_DELAY_MS = hoursToMilliseconds(1);

@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { measureDistanceM } from '@/lib/golf/distance';
 import { classifyFix, isValidFix, MAX_FIX_AGE_MS, type Fix } from '@/lib/golf/fix';
-import type { LocationFix, LocationPermission, LocationProvider, Services } from '@/lib/services';
+import type { LocationPermission, LocationProvider, Services } from '@/lib/services';
 
-import type { LocationState } from './locationState';
+import type { LocationState } from './location-state';
 
 const WATCHDOG_TIMEOUT_MS = 25_000;
 const ERROR_RESTART_DELAY_MS = 3000;
@@ -113,9 +113,9 @@ export class LocationTracker {
     if (this.referenceCount > 0) this.restartTimer = setTimeout(() => this.restart(), delayMs);
   }
 
-  private handleFix({ timestamp, ...reading }: LocationFix): void {
+  private handleFix(reading: Fix): void {
     // A timestamp ahead of the device clock would never become stale.
-    const fix: Fix = { ...reading, timestampMs: Math.min(timestamp, Date.now()) };
+    const fix: Fix = { ...reading, timestampMs: Math.min(reading.timestampMs, Date.now()) };
     const previous = this.store.getState();
     if (!isValidFix(fix) || fix.timestampMs < (previous.fix?.timestampMs ?? 0)) return;
 

@@ -1,0 +1,77 @@
+import { createGreen, createHoleGeometry, createPosition } from '@/test/factories/geometry';
+import { simulateRounds } from '@/test/round-simulation';
+
+import { createAdvanceState, updateAdvanceState } from './hole-advance';
+
+const COURSE = { greens: [createGreen()], nextTees: [createPosition(45, 300)] };
+const GREEN = createPosition(0, 300);
+const NEXT_TEE = createPosition(45, 300);
+
+type Stay = [position: typeof GREEN, seconds: number, accuracyM?: number];
+
+/** Stays are a minute apart, so that no position is averaged with the previous one. */
+function shouldAdvanceAfter(stays: Stay[], isManualChoice = false): boolean {
+  const fixes = stays.flatMap(([position, seconds, accuracyM = 5], stayIndex) =>
+    Array.from({ length: seconds + 1 }, (_, second) => ({
+      ...position,
+      accuracyM,
+      timestampMs: stayIndex * 60_000 + second * 1000,
+    })),
+  );
+  return fixes.reduce(
+    (state, fix) => updateAdvanceState(state, fix, COURSE),
+    createAdvanceState(isManualChoice),
+  ).shouldAdvance;
+}
+
+describe('updateAdvanceState', () => {
+  const onGreen: Stay = [GREEN, 10];
+
+  it.each([
+    [5, false],
+    [6, true],
+  ])('after the green and %d s on the next tee returns %s', (seconds, expected) => {
+    expect(shouldAdvanceAfter([onGreen, [NEXT_TEE, seconds]])).toBe(expected);
+  });
+
+  it('does not advance before the golfer has been within 8 m of the green', () => {
+    const besideGreen: Stay = [createPosition(19, 300), 10];
+    expect(shouldAdvanceAfter([besideGreen, [NEXT_TEE, 30]])).toBe(false);
+  });
+
+  it('does not advance when the golfer walks away from the next tee', () => {
+    expect(shouldAdvanceAfter([onGreen, [createPosition(-50, 300), 30]])).toBe(false);
+  });
+
+  it('ignores fixes worse than 40 m', () => {
+    expect(shouldAdvanceAfter([onGreen, [NEXT_TEE, 30, 41]])).toBe(false);
+  });
+
+  it('restarts the 6 s when the golfer returns to the green', () => {
+    expect(shouldAdvanceAfter([onGreen, [NEXT_TEE, 4], onGreen, [NEXT_TEE, 4]])).toBe(false);
+  });
+
+  it.each([
+    [38, false],
+    [42, true],
+  ])('%d m from a manual choice returns %s', (x, expected) => {
+    expect(shouldAdvanceAfter([onGreen, [createPosition(x, 300), 30]], true)).toBe(expected);
+  });
+});
+
+describe('simulated rounds on parallel holes', () => {
+  const holes = Array.from({ length: 6 }, (_, index) => {
+    const [teeY, greenY] = index % 2 === 0 ? [0, 300] : [300, 0];
+    const tee = { ...createPosition(index * 50, teeY), name: 'White', elevM: null };
+    return createHoleGeometry({ tees: [tee], greens: [createGreen(index * 50, greenY)] });
+  });
+  const result = simulateRounds(holes, 20);
+
+  it('never advance before the green is left', () => {
+    expect(result.earlyCount).toBe(0);
+  });
+
+  it('advance within 20 s of reaching the next tee on at least 95% of holes', () => {
+    expect(result.onTimeRate).toBeGreaterThanOrEqual(0.95);
+  });
+});
