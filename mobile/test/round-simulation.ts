@@ -108,7 +108,12 @@ function createNoise(random: Random): (position: Position) => Position {
 }
 
 /** Returns the second at which the hole advances, or Infinity. */
-function findAdvanceTimeS(track: Track, hole: HoleGeometry, nextHole: HoleGeometry, random: Random) {
+function findAdvanceTimeS(
+  track: Track,
+  hole: HoleGeometry,
+  nextHole: HoleGeometry,
+  random: Random,
+) {
   const addNoise = createNoise(random);
   const course = { greens: hole.greens, nextTees: nextHole.tees };
   let state = createAdvanceState(false);
@@ -122,14 +127,15 @@ function findAdvanceTimeS(track: Track, hole: HoleGeometry, nextHole: HoleGeomet
 
 /** Plays `holes` in order with GPS noise, cart detours, stray shots and pauses, once per seed. */
 export function simulateRounds(holes: HoleGeometry[], roundCount: number): SimulationResult {
-  const outcomes = Array.from({ length: roundCount }, (_, index) => createRandom(index + 1)).flatMap(
-    (random) =>
-      holes.slice(1).map((nextHole, index) => {
-        const track = createTrack(holes[index]!, nextHole, random);
-        const advanceTimeS = findAdvanceTimeS(track, holes[index]!, nextHole, random);
-        if (advanceTimeS < track.greenLeftAtS) return 'early';
-        return advanceTimeS <= track.teeReachedAtS + MAX_ADVANCE_DELAY_S ? 'onTime' : 'late';
-      }),
+  const outcomes = Array.from({ length: roundCount }, (_, index) =>
+    createRandom(index + 1),
+  ).flatMap((random) =>
+    holes.slice(1).map((nextHole, index) => {
+      const track = createTrack(holes[index]!, nextHole, random);
+      const advanceTimeS = findAdvanceTimeS(track, holes[index]!, nextHole, random);
+      if (advanceTimeS < track.greenLeftAtS) return 'early';
+      return advanceTimeS <= track.teeReachedAtS + MAX_ADVANCE_DELAY_S ? 'onTime' : 'late';
+    }),
   );
   return {
     earlyCount: outcomes.filter((outcome) => outcome === 'early').length,

@@ -123,7 +123,10 @@ export class LocationTracker {
     if (quality !== 'stale') this.scheduleRestart(WATCHDOG_TIMEOUT_MS);
     clearTimeout(this.stalenessTimer);
     const timeToStaleMs = fix.timestampMs + MAX_FIX_AGE_MS + 1 - Date.now();
-    this.stalenessTimer = setTimeout(() => this.store.setState({ quality: 'stale' }), timeToStaleMs);
+    this.stalenessTimer = setTimeout(
+      () => this.store.setState({ quality: 'stale' }),
+      timeToStaleMs,
+    );
 
     const isStill = previous.position && measureDistanceM(previous.position, fix) < MIN_MOVEMENT_M;
     const position = isStill ? previous.position : { lat: fix.lat, lng: fix.lng };

@@ -23,7 +23,10 @@ export const useGreenChoices = create<GreenChoices>()(
   }),
 );
 
-export function selectChosenGreenKey({ choices }: GreenChoices, hole: HoleReference): string | null {
+export function selectChosenGreenKey(
+  { choices }: GreenChoices,
+  hole: HoleReference,
+): string | null {
   const choice = choices.find(
     ({ layoutId, holeNumber }) => layoutId === hole.layoutId && holeNumber === hole.holeNumber,
   );

@@ -15,7 +15,9 @@ export function isOnCourse(position: Position, course: CourseArea): boolean {
   if (!course.boundary) return measureDistanceM(position, course) <= RADIUS_WITHOUT_BOUNDARY_M;
   const { project } = createProjection(position);
   return course.boundary.coordinates.some((polygon) => {
-    const rings = polygon.map((ring) => ring.map(([lng = NaN, lat = NaN]) => project({ lat, lng })));
+    const rings = polygon.map((ring) =>
+      ring.map(([lng = NaN, lat = NaN]) => project({ lat, lng })),
+    );
     return measureDistanceToPolygon(rings) <= BOUNDARY_TOLERANCE_M;
   });
 }

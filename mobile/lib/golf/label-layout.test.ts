@@ -8,7 +8,10 @@ function createRequest(...candidates: { x: number; y: number }[]) {
   return { width: 40, height: 20, candidates };
 }
 
-function listCentres(requests: ReturnType<typeof createRequest>[], obstacles = [] as (typeof BOUNDS)[]) {
+function listCentres(
+  requests: ReturnType<typeof createRequest>[],
+  obstacles = [] as (typeof BOUNDS)[],
+) {
   return layOutLabels(requests, BOUNDS, obstacles, 4).map(({ centre }) => centre);
 }
 

@@ -26,7 +26,9 @@ describe('selectGreen', () => {
   const geometry = { greens: [createGreen(-20, 300, 'left'), createGreen(20, 300, 'right')] };
 
   it('prefers the green of the pin to the chosen green', () => {
-    expect(selectGreen(geometry, { ...vectors.pins[0]!, greenKey: 'right' }, 'left').key).toBe('right');
+    expect(selectGreen(geometry, { ...vectors.pins[0]!, greenKey: 'right' }, 'left').key).toBe(
+      'right',
+    );
   });
 
   it('returns the chosen green without a pin', () => {

@@ -9,7 +9,12 @@ export function createPosition(x: number, y: number): Position {
   return createProjection(TEE_POSITION, HOLE_BEARING_DEG).unproject({ x, y });
 }
 
-export function createRectangle(minX: number, minY: number, maxX: number, maxY: number): Position[] {
+export function createRectangle(
+  minX: number,
+  minY: number,
+  maxX: number,
+  maxY: number,
+): Position[] {
   return [
     createPosition(minX, minY),
     createPosition(maxX, minY),

@@ -8,6 +8,7 @@ export const location = {
   messages: {
     distances: 'Pinward needs your location to start a round and measure distances.',
     nearby: 'Allow location to see the courses nearest to you and to get GPS distances.',
-    approximate: 'An approximate location can be a kilometre out. Turn on Precise Location to get distances.',
+    approximate:
+      'An approximate location can be a kilometre out. Turn on Precise Location to get distances.',
   },
 } as const;
