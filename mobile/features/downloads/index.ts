@@ -1,0 +1,5 @@
+export type { CoursePackage } from './course-files';
+export { CourseDownloadRow } from './CourseDownloadRow';
+export { DownloadProgress } from './DownloadProgress';
+export { useAssetUri, useCoursePackage, useGrid, useTerrainGrid } from './hooks';
+export { loadCoursePackage, loadGrid } from './loaders';

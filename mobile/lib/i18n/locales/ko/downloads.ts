@@ -1,0 +1,30 @@
+import type { Translation } from '../../translation';
+import type { downloads as english } from '../en/downloads';
+
+export const downloads: Translation<typeof english> = {
+  title: '다운로드한 골프장',
+  download: '오프라인용으로 다운로드',
+  downloadHint: '신호가 없어도 홀 맵, 고저차, 그린 경사를 볼 수 있어요.',
+  downloading: '코스 다운로드 중',
+  progress: '코스 저장 중 {{percent}}%',
+  resume: '이어서 다운로드',
+  interrupted: '다운로드가 멈췄어요. 신호가 잡히면 이어서 받아요.',
+  paused: '다운로드 일시 중지',
+  complete: '오프라인 사용 가능',
+  inUse: '라운드 진행 중',
+  failed: '다운로드가 멈췄어요. 신호와 저장 공간을 확인해 주세요.',
+  size: '{{size}}MB',
+  storageUsed: '사용 중인 저장 공간',
+  limit: '/ {{size}}',
+  limitHint: '공간이 가득 차면 가장 오래전에 사용한 골프장부터 삭제돼요.',
+  remove: '삭제',
+  removeAll: '모두 삭제',
+  removeCourse: '{{name}} 삭제',
+  removeTitle_one: '{{name}} 다운로드를 삭제할까요?',
+  removeTitle_other: '골프장 {{count}}곳의 다운로드를 삭제할까요?',
+  removeMessage: '라운드와 스코어는 그대로 남아요. 언제든 다시 다운로드할 수 있어요.',
+  removeFailed: '삭제하지 못했어요. 다시 시도해 주세요.',
+  emptyTitle: '다운로드한 골프장이 없어요',
+  emptyMessage: '출발 전에 미리 받아 두세요. 라운드를 시작하면 자동으로 다운로드돼요.',
+  findCourse: '골프장 찾기',
+};
