@@ -27,7 +27,7 @@ class CourseReview(Schema):
     id: str
     course_id: str
     course_name: str
-    author_name: str
+    author_name: str | None
     is_mine: bool
     rating: int
     text: str

@@ -9,6 +9,7 @@ from pydantic import BaseModel, Field, NaiveDatetime, ValidationError
 from pinward.geo.schemas import Position
 from pinward.weather.schemas import Condition, WeatherSlot
 
+FORECAST_PATH = "/v1/forecast"
 TIMEOUT_SECONDS = 4
 # The feed counts days from midnight GMT, so seven local days need one more on each side.
 PAST_DAY_COUNT = 1
@@ -55,10 +56,12 @@ HOURLY_VARIABLES = [name for name in _HourlyValues.model_fields if name != "time
 
 
 class WeatherFeed:
-    """`url` is the forecast endpoint, and can carry query parameters such as `apikey`."""
+    """`url` is the server's root or its forecast endpoint. Its query, such as `apikey`, is kept."""
 
     def __init__(self, url: str, transport: httpx.BaseTransport | None = None) -> None:
         self._url = httpx.URL(url)
+        if self._url.path == "/":
+            self._url = self._url.copy_with(path=FORECAST_PATH)
         self._client = httpx.Client(timeout=TIMEOUT_SECONDS, transport=transport)
 
     def fetch_slots(self, position: Position) -> list[WeatherSlot]:

@@ -1,0 +1,5 @@
+from pinward.schemas import Schema
+
+
+class FavouriteStatus(Schema):
+    is_favourite: bool

@@ -1,0 +1,46 @@
+"""Finding courses by text, country and distance."""
+
+from typing import Annotated
+
+from pydantic import Field, TypeAdapter
+from sqlalchemy import select
+
+from pinward.courses.models import Course
+from pinward.courses.service import build_course_summary
+from pinward.geo.projection import measure_distance_m
+from pinward.geo.schemas import Position
+from pinward.pagination import build_page, decode_cursor
+from pinward.schemas import Page
+from pinward.search.cache import CourseIndexCache
+from pinward.search.index import SearchFilter
+from pinward.search.schemas import CourseSearchResult
+from pinward.storage import Transaction
+
+SORT_KEY: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**63)])
+
+
+def find_courses(
+    transaction: Transaction,
+    index_cache: CourseIndexCache,
+    search: SearchFilter,
+    cursor: str | None,
+    limit: int,
+) -> Page[CourseSearchResult]:
+    after_key = decode_cursor(cursor, SORT_KEY) if cursor else -1
+    hits = index_cache.get_index(transaction.session).find_hits(search, after_key, limit + 1)
+    statement = select(Course).where(
+        Course.id.in_([hit.course_id for hit in hits]), Course.is_published
+    )
+    courses = {course.id: course for course in transaction.session.scalars(statement)}
+    return build_page(
+        [hit for hit in hits if hit.course_id in courses],
+        limit,
+        lambda hit: _build_result(courses[hit.course_id], search.near),
+        lambda hit: hit.sort_key,
+    )
+
+
+def _build_result(course: Course, near: Position | None) -> CourseSearchResult:
+    location = Position(lat=course.lat, lng=course.lng)
+    distance_m = None if near is None else round(measure_distance_m(near, location))
+    return CourseSearchResult(**vars(build_course_summary(course)), distance_m=distance_m)
