@@ -56,7 +56,7 @@ def save_review(
     review.updated_at = transaction.now
     transaction.session.add(review)
     transaction.session.flush()
-    _update_course_rating(transaction, course.id)
+    update_course_rating(transaction, course.id)
     return _build_course_review(review, user)
 
 
@@ -65,7 +65,7 @@ def delete_review(transaction: Transaction, user_id: str, course_id: str) -> Non
     transaction.session.execute(
         delete(Review).where(Review.user_id == user_id, Review.course_id == course_id)
     )
-    _update_course_rating(transaction, course_id)
+    update_course_rating(transaction, course_id)
 
 
 def delete_user_reviews(transaction: Transaction, user_id: str) -> None:
@@ -114,7 +114,7 @@ def _lock_course(transaction: Transaction, course_id: str) -> None:
     transaction.session.execute(select(Course.id).where(Course.id == course_id).with_for_update())
 
 
-def _update_course_rating(transaction: Transaction, course_id: str) -> None:
+def update_course_rating(transaction: Transaction, course_id: str) -> None:
     rating_sum, review_count = transaction.session.execute(
         select(func.sum(Review.rating), func.count()).where(Review.course_id == course_id)
     ).one()

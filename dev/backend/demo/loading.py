@@ -1,0 +1,22 @@
+"""Loads all demo data into an empty database."""
+
+from dev.backend.demo.articles import create_articles
+from dev.backend.demo.catalogue import COURSES, PINE_LAKE
+from dev.backend.demo.courses import create_course
+from dev.backend.demo.pins import publish_demo_pins
+from dev.backend.demo.restaurants import create_restaurants
+from dev.backend.demo.reviews import create_reviewers, create_reviews
+from pinward.storage import Transaction
+from pinward.users.models import User
+
+
+def load_demo_data(transaction: Transaction, staff: User) -> None:
+    reviewers = create_reviewers(transaction)
+    for spec in COURSES:
+        course = create_course(transaction, spec)
+        create_reviews(transaction, spec, course, reviewers)
+        if spec.design:
+            create_restaurants(transaction, spec, course)
+        if spec is PINE_LAKE:
+            publish_demo_pins(transaction, staff, course, spec.create_rng("pins"))
+    create_articles(transaction)
