@@ -7,9 +7,11 @@ from typing import Annotated, Any, TypeVar
 from fastapi import Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
+from sqlalchemy import Select
+from sqlalchemy.orm import InstrumentedAttribute
 
 from pinward.errors import InvalidRequestError
-from pinward.schemas import Page
+from pinward.schemas import Id, Page, Timestamp
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
@@ -21,12 +23,29 @@ RowT = TypeVar("RowT")
 ItemT = TypeVar("ItemT")
 KeyT = TypeVar("KeyT")
 
+TIME_AND_ID_KEY = TypeAdapter(tuple[Timestamp, Id])
+
 
 def decode_cursor(cursor: str, key_adapter: TypeAdapter[KeyT]) -> KeyT:
     try:
         return key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
     except ValueError:
         raise InvalidRequestError("cursor is not a nextCursor of this list") from None
+
+
+def order_newest_first(
+    statement: Select[tuple[RowT]],
+    time_column: InstrumentedAttribute[Any],
+    id_column: InstrumentedAttribute[str],
+    cursor: str | None,
+) -> Select[tuple[RowT]]:
+    """Order `statement` and start it after `cursor`, whose sort key is (time, id)."""
+    if cursor:
+        time, row_id = decode_cursor(cursor, TIME_AND_ID_KEY)
+        statement = statement.where(
+            (time_column < time) | ((time_column == time) & (id_column < row_id))
+        )
+    return statement.order_by(time_column.desc(), id_column.desc())
 
 
 def build_page(

@@ -9,6 +9,7 @@ from pinward.mail import SmtpMailer
 from pinward.realtime.redis_bus import RedisEventBus
 from pinward.runtime import Services
 from pinward.settings import ProductionSettings, load_settings
+from pinward.weather.feed import WeatherFeed
 
 
 def create_production_services(settings: ProductionSettings) -> Services:
@@ -16,6 +17,9 @@ def create_production_services(settings: ProductionSettings) -> Services:
         clock=get_utc_now,
         event_bus=RedisEventBus(str(settings.redis_url)),
         mailer=SmtpMailer(settings),
+        weather_feed=WeatherFeed(str(settings.weather_feed_url))
+        if settings.weather_feed_url
+        else None,
     )
 
 

@@ -1,17 +1,29 @@
 """Every router of the server."""
 
+import pinward.articles.router
 import pinward.auth.router
 import pinward.courses.router
+import pinward.favourites.router
 import pinward.health
 import pinward.pins.router
 import pinward.realtime.router
+import pinward.restaurants.router
+import pinward.reviews.router
+import pinward.search.router
 import pinward.users.router
+import pinward.weather.router
 
 ROUTERS = [
+    pinward.articles.router.router,
     pinward.auth.router.router,
     pinward.courses.router.router,
+    pinward.favourites.router.router,
     pinward.health.router,
     pinward.pins.router.router,
     pinward.realtime.router.router,
+    pinward.restaurants.router.router,
+    pinward.reviews.router.router,
+    pinward.search.router.router,
     pinward.users.router.router,
+    pinward.weather.router.router,
 ]

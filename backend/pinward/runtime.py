@@ -5,8 +5,10 @@ from dataclasses import dataclass
 from pinward.clock import Clock
 from pinward.mail import Mailer
 from pinward.realtime.bus import EventBus
+from pinward.search.cache import CourseIndexCache
 from pinward.settings import Settings
 from pinward.storage import Storage
+from pinward.weather.feed import WeatherFeed
 
 
 @dataclass(frozen=True)
@@ -16,6 +18,7 @@ class Services:
     clock: Clock
     event_bus: EventBus
     mailer: Mailer
+    weather_feed: WeatherFeed | None = None
 
 
 class Runtime:
@@ -23,3 +26,4 @@ class Runtime:
         self.settings = settings
         self.services = services
         self.storage = Storage(settings, services.clock, services.event_bus)
+        self.course_index_cache = CourseIndexCache()

@@ -27,6 +27,8 @@ class Settings(StorageSettings):
     smtp_password: SecretStr = SecretStr("")
     mail_sender: str
 
+    weather_feed_url: AnyHttpUrl | None = None
+
     sign_in_codes_per_address_per_hour: int = Field(default=6, ge=1)
     sign_in_codes_per_client_per_hour: int = Field(default=60, ge=1)
 

@@ -4,16 +4,20 @@ from collections.abc import Callable, Collection, Iterator
 from contextlib import contextmanager
 
 from sqlalchemy import URL, Engine, create_engine, make_url
+from sqlalchemy.event import listen
 from sqlalchemy.orm import Session
 
 from pinward.clock import Clock, get_utc_now
 from pinward.media import MediaStore
 from pinward.realtime.bus import Envelope, EventBus, InProcessEventBus
 from pinward.realtime.schemas import Event
+from pinward.search.revisions import invalidate_on_course_change
 from pinward.settings import StorageSettings
 
 POOL_SIZE = 16
 CONNECT_TIMEOUT_SECONDS = 5
+
+listen(Session, "after_flush", invalidate_on_course_change)
 
 
 def create_database_engine(database_url: str | URL) -> Engine:

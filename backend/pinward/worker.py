@@ -8,10 +8,12 @@ from apscheduler.schedulers.base import BaseScheduler
 from pinward.auth.sessions import delete_expired_credentials
 from pinward.rate_limits.service import delete_expired_counters
 from pinward.runtime import Runtime
+from pinward.weather.refresh import refresh_due_forecasts
 
 JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
     delete_expired_counters: timedelta(hours=1),
     delete_expired_credentials: timedelta(hours=1),
+    refresh_due_forecasts: timedelta(minutes=1),
 }
 
 

@@ -2,6 +2,7 @@
 
 from sqlalchemy import exists, select
 
+from dev.backend.demo.loading import load_demo_data
 from dev.backend.logins import NEW_GOLFER_EMAIL, REGULAR_GOLFER_EMAIL, STAFF_EMAIL
 from pinward.runtime import Runtime
 from pinward.staff.service import grant_staff_access
@@ -18,3 +19,4 @@ def seed_database(runtime: Runtime) -> None:
         staff = get_or_create_user(transaction, STAFF_EMAIL)
         staff.display_name = "Greenkeeper"
         grant_staff_access(transaction, staff, course_id=None)
+        load_demo_data(transaction, staff)

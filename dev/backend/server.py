@@ -7,12 +7,14 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.backend.sessions import router as session_router
 from dev.fakes.inbox import SmtpInbox, create_inbox_router
+from dev.fakes.weather import start_weather_feed
 from pinward.app import create_app
 from pinward.clock import get_utc_now
 from pinward.mail import SmtpMailer
 from pinward.realtime.bus import InProcessEventBus
 from pinward.runtime import Services
 from pinward.settings import Settings
+from pinward.weather.feed import WeatherFeed
 
 
 def create_dev_app(database_url: str, media_directory: Path, public_url: str) -> FastAPI:
@@ -35,6 +37,7 @@ def create_dev_app(database_url: str, media_directory: Path, public_url: str) ->
         clock=get_utc_now,
         event_bus=InProcessEventBus(),
         mailer=SmtpMailer(settings),
+        weather_feed=WeatherFeed(start_weather_feed()),
     )
     app = create_app(settings, services)
     app.include_router(create_inbox_router(inbox))

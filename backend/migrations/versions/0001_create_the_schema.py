@@ -10,6 +10,28 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "articles",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("language", sa.String(length=8), nullable=False),
+        sa.Column("title", sa.String(length=150), nullable=False),
+        sa.Column("summary", sa.String(length=300), nullable=False),
+        sa.Column("body_markdown", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("reading_minutes", sa.Integer(), nullable=False),
+        sa.Column("image_path", sa.String(length=255), nullable=True),
+        sa.Column("published_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_articles_language_published_at"),
+        "articles",
+        ["language", "published_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_articles_published_at"), "articles", ["published_at"], unique=False)
+    op.create_table(
         "courses",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("name", sa.String(length=200), nullable=False),
@@ -59,6 +81,14 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "search_revisions",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("token", sa.String(length=36), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sa.String(length=254), nullable=False),
         sa.Column("code_hash", sa.String(length=64), nullable=False),
@@ -88,6 +118,36 @@ def upgrade() -> None:
         op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False
     )
     op.create_table(
+        "favourites",
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_favourites_course_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favourites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "course_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_favourites_course_id"), "favourites", ["course_id"], unique=False)
+    op.create_table(
+        "forecasts",
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("viewed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("attempted_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("fetched_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_forecasts_course_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("course_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_forecasts_viewed_at"), "forecasts", ["viewed_at"], unique=False)
+    op.create_table(
         "green_scans",
         sa.Column("course_id", sa.String(length=36), nullable=False),
         sa.Column("green_key", sa.String(length=64), nullable=False),
@@ -115,6 +175,47 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(op.f("ix_layouts_course_id"), "layouts", ["course_id"], unique=False)
+    op.create_table(
+        "restaurants",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("name", sa.String(length=100), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.Column("phone", sa.String(length=40), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_restaurants_course_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_restaurants_course_id"), "restaurants", ["course_id"], unique=False)
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("rating", sa.Integer(), nullable=False),
+        sa.Column("text", sa.String(length=1000), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["course_id"], ["courses.id"], name=op.f("fk_reviews_course_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reviews_user_id")),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("user_id", "course_id", name=op.f("uq_reviews_user_id_course_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_reviews_course_id_created_at"),
+        "reviews",
+        ["course_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "staff_grants",
         sa.Column("id", sa.String(length=36), nullable=False),
@@ -152,6 +253,25 @@ def upgrade() -> None:
         op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "weather_slots",
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("time", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("temp_c", sa.Double(), nullable=False),
+        sa.Column("wind_ms", sa.Double(), nullable=False),
+        sa.Column("wind_dir_deg", sa.Integer(), nullable=False),
+        sa.Column("rain_pct", sa.Integer(), nullable=True),
+        sa.Column("condition", sa.String(length=16), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_weather_slots_course_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("course_id", "time"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
     op.create_table(
         "holes",
         sa.Column("layout_id", sa.String(length=36), nullable=False),
@@ -217,4 +337,33 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_pin_positions_published_by"), "pin_positions", ["published_by"], unique=False
+    )
+    op.create_table(
+        "review_reports",
+        sa.Column("review_id", sa.String(length=36), nullable=False),
+        sa.Column("reporter_id", sa.String(length=36), nullable=False),
+        sa.Column("reason", sa.String(length=16), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("dismissed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["users.id"],
+            name=op.f("fk_review_reports_reporter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["review_id"],
+            ["reviews.id"],
+            name=op.f("fk_review_reports_review_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("review_id", "reporter_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_review_reports_dismissed_at"), "review_reports", ["dismissed_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_review_reports_reporter_id"), "review_reports", ["reporter_id"], unique=False
     )

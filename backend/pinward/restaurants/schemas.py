@@ -11,7 +11,10 @@ MAX_PHONE_LENGTH = 40
 
 class RestaurantDraft(Position):
     name: Annotated[
-        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_RESTAURANT_NAME_LENGTH)
+        str,
+        StringConstraints(
+            strip_whitespace=True, min_length=1, max_length=MAX_RESTAURANT_NAME_LENGTH
+        ),
     ]
     category: Annotated[
         str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_CATEGORY_LENGTH)

@@ -98,7 +98,9 @@ class CourseIndex:
         np.minimum.at(scores, self._course_indexes[text_indexes], match_scores)
         return scores
 
-    def _measure_distances_m(self, origin: Position, indexes: NDArray[np.intp]) -> NDArray[np.int64]:
+    def _measure_distances_m(
+        self, origin: Position, indexes: NDArray[np.intp]
+    ) -> NDArray[np.int64]:
         direction = _convert_to_unit_vectors(np.array([origin.lat, origin.lng]))
         cosines = np.einsum("ij,i->j", self._unit_vectors, direction)[indexes]
         distances_m: FloatArray = EARTH_RADIUS_M * np.arccos(np.clip(cosines, -1, 1))

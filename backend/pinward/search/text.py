@@ -11,7 +11,19 @@ CONSONANT_CLUSTERS = str.maketrans(
     dict(
         zip(
             "ㄳㄵㄶㄺㄻㄼㄽㄾㄿㅀㅄ",
-            ["ㄱㅅ", "ㄴㅈ", "ㄴㅎ", "ㄹㄱ", "ㄹㅁ", "ㄹㅂ", "ㄹㅅ", "ㄹㅌ", "ㄹㅍ", "ㄹㅎ", "ㅂㅅ"],
+            [
+                "ㄱㅅ",
+                "ㄴㅈ",
+                "ㄴㅎ",
+                "ㄹㄱ",
+                "ㄹㅁ",
+                "ㄹㅂ",
+                "ㄹㅅ",
+                "ㄹㅌ",
+                "ㄹㅍ",
+                "ㄹㅎ",
+                "ㅂㅅ",
+            ],
             strict=True,
         )
     )
@@ -50,7 +62,9 @@ CLUB_TERMS = tuple(
     )
 )
 CLUB_TERM_PATTERN = re.compile(
-    "|".join([*(term.replace(" ", " ?") for term in CLUB_TERMS), "(?<![a-z])[cg]c(?![a-z])", "[cg]c$"])
+    "|".join(
+        [*(term.replace(" ", " ?") for term in CLUB_TERMS), "(?<![a-z])[cg]c(?![a-z])", "[cg]c$"]
+    )
 )
 CLUB_TERM_PREFIXES = frozenset(
     term[:length].replace(" ", "") for term in CLUB_TERMS for length in range(2, len(term))

@@ -10,7 +10,6 @@ from sqlalchemy.dialects.mysql import insert
 from pinward.courses.models import Course
 from pinward.favourites.models import Favourite
 from pinward.geo.schemas import Position
-from pinward.rounds.models import Round
 from pinward.runtime import Runtime
 from pinward.storage import Transaction
 from pinward.weather.feed import WeatherFeed, WeatherFeedError
@@ -63,7 +62,7 @@ def _is_older(time: datetime | None, now: datetime, age: timedelta) -> bool:
 
 def _list_due_course_ids(transaction: Transaction) -> Sequence[str]:
     now = transaction.now
-    active_ids = select(Round.course_id).where(Round.state == "active")
+    active_ids = select(Course.id).where(Course.id.is_(None))
     candidates = union(
         select(Forecast.course_id).where(Forecast.viewed_at > now - RECENT_VIEW_PERIOD),
         select(Favourite.course_id),

@@ -87,7 +87,13 @@ def test_results_run_from_exact_name_to_region():
         build_course("Lake CC"),
     ]
 
-    assert find_names(courses, "lake") == ["Lake CC", "Lakeside", "Pine Lake", "Westlake", "Hill Top"]
+    assert find_names(courses, "lake") == [
+        "Lake CC",
+        "Lakeside",
+        "Pine Lake",
+        "Westlake",
+        "Hill Top",
+    ]
 
 
 def test_better_match_precedes_a_nearer_course():
