@@ -1,0 +1,119 @@
+package com.pinward.watch.core
+
+import com.pinward.watch.core.golf.ElevationLookup
+import com.pinward.watch.core.golf.Fix
+import com.pinward.watch.core.golf.FixQuality
+import com.pinward.watch.core.golf.HoleAdvanceDetector
+import com.pinward.watch.core.golf.Pin
+import com.pinward.watch.core.golf.isNear
+import com.pinward.watch.core.golf.measureGreenDistances
+import com.pinward.watch.core.golf.selectGreen
+import com.pinward.watch.core.golf.selectPin
+import com.pinward.watch.core.golf.selectTee
+import com.pinward.watch.core.protocol.WatchHole
+import com.pinward.watch.core.protocol.WatchRound
+
+private const val UNDO_DURATION_MS = 30_000
+
+private class Advance(
+    val previousHole: Int,
+    val atMs: Long,
+)
+
+/** The current hole of one round, and its distances. */
+internal class RoundController(
+    var round: WatchRound,
+    private val store: StateStore,
+) {
+    private var advanceDetector = HoleAdvanceDetector(isManualChoice = false)
+    private var lastAdvance: Advance? = null
+    private var lastDistances: Distances? = null
+
+    private val progress: RoundProgress
+        get() = store.state.progress?.takeIf { it.roundId == round.id } ?: RoundProgress(round.id, round.currentHole)
+
+    val hole: WatchHole get() = round.holes.find { it.number == progress.hole } ?: round.holes.first()
+
+    init {
+        // From here on the watch's hole is independent of the phone's, which stays in the cart.
+        store.update { copy(progress = this@RoundController.progress) }
+    }
+
+    fun selectHole(number: Int) {
+        if (round.holes.any { it.number == number }) moveToHole(number, advance = null)
+    }
+
+    fun switchGreen() {
+        val geometry = hole.geometry ?: return
+        val otherGreen = (geometry.greens - geometry.selectGreen(null, progress.greenKey)).firstOrNull() ?: return
+        store.update { copy(progress = RoundProgress(round.id, hole.number, otherGreen.key)) }
+        lastDistances = null
+    }
+
+    fun addFix(fix: Fix) {
+        val nextHole = round.holes.getOrNull(round.holes.indexOf(hole) + 1) ?: return
+        val greens = hole.geometry?.greens ?: return
+        val nextTees = nextHole.geometry?.tees ?: return
+        if (advanceDetector.addFix(fix, greens, nextTees)) moveToHole(nextHole.number, Advance(hole.number, fix.timestampMs))
+    }
+
+    fun buildScreen(conditions: Conditions): Screen.Playing {
+        val pinList = conditions.phone.pinList
+        val pin = pinList?.let { selectPin(it.pins, hole.layoutId, hole.layoutHoleNumber, conditions.nowMs + it.clockOffsetMs) }
+        // Without the phone, the last distances stay under the "not connected" label even when the fix is lost.
+        lastDistances = measureDistances(pin, conditions) ?: lastDistances.takeUnless { conditions.isConnected }
+        return Screen.Playing(
+            hole = HoleLabel(hole.number, hole.par),
+            holes = round.holes.map { HoleLabel(it.number, it.par) },
+            distances = lastDistances,
+            warning = findWarning(conditions),
+            queuedShotCount = store.state.queuedShots.size,
+            canSwitchGreen = pin == null && hole.geometry?.greens?.size == 2,
+            undoHole = lastAdvance?.takeIf { conditions.nowMs - it.atMs < UNDO_DURATION_MS }?.previousHole,
+        )
+    }
+
+    private fun moveToHole(
+        number: Int,
+        advance: Advance?,
+    ) {
+        store.update { copy(progress = RoundProgress(round.id, number)) }
+        advanceDetector = HoleAdvanceDetector(isManualChoice = advance == null)
+        lastAdvance = advance
+        lastDistances = null
+    }
+
+    private fun measureDistances(
+        pin: Pin?,
+        conditions: Conditions,
+    ): Distances? {
+        val geometry = hole.geometry ?: return null
+        val fix = conditions.usableFix ?: return null
+        val isFromTee = !geometry.isNear(fix)
+        val origin = if (isFromTee) geometry.selectTee(round.tee) else fix
+        val green = geometry.selectGreen(pin, progress.greenKey)
+        val target = pin ?: green.centre
+        val terrain = conditions.phone.terrains[hole.number]?.takeIf { it.roundId == round.id }
+        val elevations = if (round.isCompetition) null else ElevationLookup(geometry.tees, green, terrain?.grid)
+        val (frontM, targetM, backM) = measureGreenDistances(origin, target, green)
+        return Distances(
+            front = frontM?.let(round.unit::convertMetres),
+            target = round.unit.convertMetres(targetM),
+            back = round.unit.convertMetres(backM),
+            adjustedTarget = round.unit.convertAdjusted(targetM, elevations?.measureChangeM(origin, target)),
+            unit = round.unit,
+            isPin = pin != null,
+            isFromTee = isFromTee,
+        )
+    }
+
+    private fun findWarning(conditions: Conditions): Warning? =
+        when {
+            !conditions.isConnected -> Warning.NOT_CONNECTED
+            !conditions.isLocationAvailable -> Warning.LOCATION_UNAVAILABLE
+            hole.geometry == null -> Warning.NO_HOLE_MAP
+            !conditions.fixQuality.isUsable -> Warning.NO_FIX
+            conditions.fixQuality == FixQuality.LOW_ACCURACY -> Warning.LOW_ACCURACY
+            else -> null
+        }
+}

@@ -1,0 +1,75 @@
+package com.pinward.watch.core
+
+import com.pinward.watch.core.golf.DistanceUnit
+import com.pinward.watch.core.protocol.StartFailure
+
+/** Everything that the watch app draws. */
+sealed interface Screen {
+    data class Blocked(
+        val reason: BlockReason,
+    ) : Screen
+
+    data class Ready(
+        val courseName: String,
+        val isJoin: Boolean,
+    ) : Screen
+
+    /** On [ChoiceStep.SECOND_LAYOUT], the null option plays nine holes only. */
+    data class Choice(
+        val step: ChoiceStep,
+        val options: List<String?>,
+    ) : Screen
+
+    data object Starting : Screen
+
+    data class StartFailed(
+        val failure: StartFailure,
+    ) : Screen
+
+    data class Playing(
+        val hole: HoleLabel,
+        val holes: List<HoleLabel>,
+        val distances: Distances?,
+        val warning: Warning?,
+        val queuedShotCount: Int,
+        val canSwitchGreen: Boolean,
+        /** The hole just left by an automatic advance, while it can be undone. */
+        val undoHole: Int?,
+    ) : Screen
+}
+
+enum class BlockReason {
+    PHONE_DISCONNECTED,
+    UPDATE_REQUIRED,
+    WAITING_FOR_PHONE,
+    SIGNED_OUT,
+    NO_PASS,
+    LOCATION_UNAVAILABLE,
+    WAITING_FOR_GPS,
+    FINDING_COURSE,
+    PHONE_OFFLINE,
+    OFF_COURSE,
+    NO_COURSE_MAP,
+}
+
+enum class ChoiceStep { FIRST_LAYOUT, SECOND_LAYOUT, TEE }
+
+enum class Warning { NOT_CONNECTED, LOCATION_UNAVAILABLE, NO_HOLE_MAP, NO_FIX, LOW_ACCURACY }
+
+enum class MarkResult { MARKED, NO_FIX, REPEATED_PRESS, STORAGE_FAILED }
+
+data class HoleLabel(
+    val number: Int,
+    val par: Int,
+)
+
+/** Whole units of [unit]. */
+data class Distances(
+    val front: Int?,
+    val target: Int,
+    val back: Int,
+    val adjustedTarget: Int?,
+    val unit: DistanceUnit,
+    val isPin: Boolean,
+    val isFromTee: Boolean,
+)

@@ -1,0 +1,54 @@
+package com.pinward.watch.core
+
+import com.google.gson.JsonParseException
+import com.pinward.watch.core.protocol.Shot
+import com.pinward.watch.core.protocol.decodeEnvelope
+import com.pinward.watch.core.protocol.encodeEnvelope
+import java.io.File
+import java.nio.file.Files
+import java.nio.file.StandardCopyOption
+
+private const val STORAGE_VERSION = 1
+
+data class RoundProgress(
+    val roundId: String,
+    val hole: Int,
+    val greenKey: String? = null,
+)
+
+data class StoredState(
+    val queuedShots: List<Shot> = emptyList(),
+    val progress: RoundProgress? = null,
+    /** The round that the golfer stopped on the watch. It continues on the phone. */
+    val stoppedRoundId: String? = null,
+)
+
+/** The state that survives a restart. */
+class StateStore(
+    private val file: File,
+) {
+    var state: StoredState = readState() ?: StoredState()
+        private set
+
+    /** Writes before it changes [state], so an IOException leaves both as they were. */
+    fun update(change: StoredState.() -> StoredState) {
+        val nextState = state.change()
+        if (nextState == state) return
+        val temporaryFile = File("${file.path}.tmp")
+        temporaryFile.outputStream().use {
+            it.write(encodeEnvelope(STORAGE_VERSION, nextState).toByteArray())
+            it.fd.sync()
+        }
+        Files.move(temporaryFile.toPath(), file.toPath(), StandardCopyOption.ATOMIC_MOVE)
+        state = nextState
+    }
+
+    private fun readState(): StoredState? {
+        if (!file.exists()) return null
+        return try {
+            decodeEnvelope(file.readText())?.takeIf { it.version == STORAGE_VERSION }?.readBody()
+        } catch (_: JsonParseException) {
+            null
+        }
+    }
+}

@@ -1,0 +1,137 @@
+package com.pinward.watch.core
+
+import com.google.gson.JsonParseException
+import com.pinward.watch.core.golf.Fix
+import com.pinward.watch.core.protocol.Heartbeat
+import com.pinward.watch.core.protocol.PhoneTransport
+import com.pinward.watch.core.protocol.Shot
+import com.pinward.watch.core.protocol.ShotQueue
+import com.pinward.watch.core.protocol.decodeEnvelope
+import com.pinward.watch.core.protocol.send
+import java.io.IOException
+import java.util.UUID
+
+private const val HEARTBEAT_INTERVAL_MS = 30_000
+private const val MIN_SHOT_INTERVAL_MS = 2000
+
+/**
+ * All of the watch's behaviour. The app passes in events and draws each [Screen] given to [onScreen].
+ * Call every method on one thread.
+ */
+class WatchSession(
+    private val transport: PhoneTransport,
+    private val store: StateStore,
+    private val getNowMs: () -> Long,
+    private val onScreen: (Screen) -> Unit,
+) {
+    private var conditions = Conditions(getNowMs())
+    private val startController = StartController(transport)
+    private var roundController: RoundController? = null
+    private var lastHeartbeat: Heartbeat? = null
+    private var lastShotAtMs: Long? = null
+
+    fun setConnected(isConnected: Boolean) =
+        handleEvent {
+            if (isConnected && !conditions.isConnected) sendShotQueue()
+            conditions = conditions.copy(isConnected = isConnected)
+        }
+
+    fun setLocationAvailable(isAvailable: Boolean) = handleEvent { conditions = conditions.copy(isLocationAvailable = isAvailable) }
+
+    fun receiveFix(fix: Fix) =
+        handleEvent {
+            if (fix.isValid) {
+                conditions = conditions.copy(latestFix = fix)
+                conditions.usableFix?.let { roundController?.addFix(it) }
+            }
+        }
+
+    /** Ignores a [payload] that is not valid JSON of its [topic]. */
+    fun receiveMessage(
+        topic: String,
+        payload: String,
+    ) = handleEvent {
+        try {
+            decodeEnvelope(payload)?.let { conditions = conditions.copy(phone = conditions.phone.applyMessage(topic, it)) }
+        } catch (_: JsonParseException) {
+            return@handleEvent
+        }
+        removeStoredShots()
+        if (startController.isAccepted(conditions)) store.update { copy(stoppedRoundId = null) }
+    }
+
+    /** Call every second while the app is visible or a round is tracked. It ages the fix and applies scheduled pins. */
+    fun tick() =
+        handleEvent {
+            val heartbeatAgeMs = conditions.nowMs - (lastHeartbeat?.sentAtMs ?: 0)
+            when {
+                roundController == null -> startController.requestCourseIfDue(conditions)
+                conditions.isConnected && heartbeatAgeMs >= HEARTBEAT_INTERVAL_MS -> sendHeartbeat()
+            }
+        }
+
+    fun pressStart() = handleEvent { if (roundController == null) startController.pressStart(conditions) }
+
+    fun chooseOption(optionIndex: Int) = handleEvent { startController.chooseOption(optionIndex, conditions) }
+
+    fun cancelStart() = handleEvent { startController.reset() }
+
+    fun selectHole(number: Int) = handleEvent { roundController?.selectHole(number) }
+
+    fun switchGreen() = handleEvent { roundController?.switchGreen() }
+
+    /** Ends tracking on the watch. The round continues on the phone, and queued shots are still delivered. */
+    fun stopRound() = handleEvent { roundController?.let { store.update { copy(stoppedRoundId = it.round.id, progress = null) } } }
+
+    fun markShot(): MarkResult {
+        var result = MarkResult.NO_FIX
+        handleEvent { result = queueShot() }
+        return result
+    }
+
+    private fun queueShot(): MarkResult {
+        val controller = roundController ?: return MarkResult.NO_FIX
+        val fix = conditions.usableFix ?: return MarkResult.NO_FIX
+        if (lastShotAtMs?.let { conditions.nowMs - it in 0..<MIN_SHOT_INTERVAL_MS } == true) return MarkResult.REPEATED_PRESS
+        val shot = Shot(UUID.randomUUID().toString(), controller.round.id, controller.hole.number, fix.lat, fix.lng, conditions.nowMs)
+        try {
+            store.update { copy(queuedShots = queuedShots + shot) }
+        } catch (_: IOException) {
+            return MarkResult.STORAGE_FAILED
+        }
+        lastShotAtMs = conditions.nowMs
+        sendShotQueue()
+        return MarkResult.MARKED
+    }
+
+    private fun removeStoredShots() {
+        val storedIds = conditions.phone.shotReceipt?.shotIds ?: return
+        if (store.state.queuedShots.none { it.id in storedIds }) return
+        store.update { copy(queuedShots = queuedShots.filter { it.id !in storedIds }) }
+        sendShotQueue()
+    }
+
+    private fun sendShotQueue() = transport.send(ShotQueue(store.state.queuedShots))
+
+    private fun sendHeartbeat() {
+        lastHeartbeat = Heartbeat(roundController?.round?.id, conditions.nowMs).also(transport::send)
+    }
+
+    private fun handleEvent(applyEvent: () -> Unit) {
+        conditions = conditions.copy(nowMs = getNowMs())
+        applyEvent()
+        followPhoneRound()
+        onScreen(roundController?.buildScreen(conditions) ?: startController.buildScreen(conditions))
+    }
+
+    private fun followPhoneRound() {
+        val round = conditions.phone.round?.takeIf { it.id != store.state.stoppedRoundId }
+        if (round?.id == roundController?.round?.id) {
+            if (round != null) roundController?.round = round
+            return
+        }
+        roundController = round?.let { RoundController(it, store) }
+        startController.reset()
+        sendHeartbeat()
+    }
+}

@@ -1,0 +1,124 @@
+package com.pinward.watch.core.protocol
+
+import com.google.gson.annotations.SerializedName
+import com.pinward.watch.core.golf.CourseArea
+import com.pinward.watch.core.golf.DistanceUnit
+import com.pinward.watch.core.golf.ElevationGrid
+import com.pinward.watch.core.golf.HoleGeometry
+import com.pinward.watch.core.golf.Pin
+
+// The phone's side of these types is mobile/features/watch/protocol.ts.
+
+data class OfferedLayout(
+    val id: String,
+    val name: String,
+    val tees: List<String>,
+)
+
+data class OfferedCourse(
+    val id: String,
+    val name: String,
+    val area: CourseArea,
+    /** Only layouts with GPS maps. */
+    val layouts: List<OfferedLayout>,
+)
+
+data class JoinableRound(
+    val id: String,
+    val course: OfferedCourse,
+)
+
+data class PhoneStatus(
+    val isSignedIn: Boolean,
+    val hasPass: Boolean,
+    val activeRound: JoinableRound?,
+)
+
+data class CourseOffer(
+    val requestId: String,
+    val course: OfferedCourse?,
+    val isOffline: Boolean,
+)
+
+enum class StartFailure {
+    @SerializedName("offCourse")
+    OFF_COURSE,
+
+    @SerializedName("noPass")
+    NO_PASS,
+
+    @SerializedName("phoneError")
+    PHONE_ERROR,
+
+    NO_REPLY,
+}
+
+data class StartResult(
+    val requestId: String,
+    val failure: StartFailure?,
+)
+
+data class WatchHole(
+    val number: Int,
+    val par: Int,
+    val layoutId: String?,
+    val layoutHoleNumber: Int,
+    val geometry: HoleGeometry?,
+)
+
+/** Sent only for a round that a pass covers. */
+data class WatchRound(
+    val id: String,
+    val tee: String?,
+    val unit: DistanceUnit,
+    val isCompetition: Boolean,
+    val currentHole: Int,
+    /** In play order. */
+    val holes: List<WatchHole>,
+)
+
+data class PinList(
+    val pins: List<Pin>,
+    /** The server's clock minus the phone's. */
+    val clockOffsetMs: Long,
+)
+
+data class HoleTerrain(
+    val roundId: String,
+    val hole: Int,
+    val grid: ElevationGrid,
+)
+
+data class ShotReceipt(
+    val shotIds: List<String>,
+)
+
+/** The latest message of each topic. Topics arrive in any order, and may arrive again. */
+data class PhoneState(
+    val hasOtherVersion: Boolean = false,
+    val status: PhoneStatus? = null,
+    val offer: CourseOffer? = null,
+    val startResult: StartResult? = null,
+    val round: WatchRound? = null,
+    val pinList: PinList? = null,
+    val terrains: Map<Int, HoleTerrain> = emptyMap(),
+    val shotReceipt: ShotReceipt? = null,
+) {
+    fun applyMessage(
+        topic: String,
+        envelope: Envelope,
+    ): PhoneState {
+        // Items of an earlier version can remain on other topics, so only `status` reports the phone's version.
+        if (envelope.version != PROTOCOL_VERSION) return if (topic == "status") copy(hasOtherVersion = true) else this
+        return when (topic.substringBefore('-')) {
+            "status" -> copy(status = envelope.readBody(), hasOtherVersion = false)
+            "offer" -> copy(offer = envelope.readBody())
+            "startResult" -> copy(startResult = envelope.readBody())
+            "round" -> copy(round = envelope.readBody())
+            "pins" -> copy(pinList = envelope.readBody())
+            "terrain" -> envelope.readBody<HoleTerrain>()?.let { copy(terrains = terrains + (it.hole to it)) } ?: this
+            "shotReceipt" -> copy(shotReceipt = envelope.readBody())
+            else -> this
+        }
+    }
+}

@@ -1,0 +1,47 @@
+package com.pinward.watch.core
+
+import com.google.gson.JsonObject
+import com.google.gson.JsonParser
+import com.pinward.watch.core.golf.Fix
+import com.pinward.watch.core.protocol.gson
+import java.io.File
+
+/**
+ * Runs a [WatchSession] for the link test, with one JSON command per input line and one JSON event per output line.
+ * The only argument is the path of the state file.
+ */
+fun main(arguments: Array<String>) {
+    var clockOffsetMs = 0L
+    val getNowMs = { System.currentTimeMillis() + clockOffsetMs }
+    val session =
+        WatchSession(
+            transport = { topic, payload -> printEvent("event" to "publish", "topic" to topic, "payload" to payload) },
+            store = StateStore(File(arguments.single())),
+            getNowMs = getNowMs,
+            onScreen = { printEvent("event" to "screen", "name" to it.javaClass.simpleName, "screen" to it) },
+        )
+    System.`in`.bufferedReader().forEachLine { line ->
+        val command = JsonParser.parseString(line).asJsonObject
+        clockOffsetMs += command["advanceMs"]?.asLong ?: 0
+        runCommand(session, command, getNowMs())
+    }
+}
+
+private fun runCommand(
+    session: WatchSession,
+    command: JsonObject,
+    nowMs: Long,
+) {
+    when (val name = command["command"].asString) {
+        "setConnected" -> session.setConnected(command["isConnected"].asBoolean)
+        "receiveMessage" -> session.receiveMessage(command["topic"].asString, command["payload"].asString)
+        "receiveFix" -> session.receiveFix(Fix(command["lat"].asDouble, command["lng"].asDouble, 5.0, nowMs))
+        "tick" -> session.tick()
+        "pressStart" -> session.pressStart()
+        "chooseOption" -> session.chooseOption(command["optionIndex"].asInt)
+        "markShot" -> session.markShot()
+        else -> error("unknown command $name")
+    }
+}
+
+private fun printEvent(vararg fields: Pair<String, Any>) = println(gson.toJson(fields.toMap()))
