@@ -13,7 +13,7 @@ import com.pinward.watch.core.golf.selectTee
 import com.pinward.watch.core.protocol.WatchHole
 import com.pinward.watch.core.protocol.WatchRound
 
-private const val UNDO_DURATION_MS = 30_000
+private const val UNDO_DURATION_MS = 10_000
 
 private class Advance(
     val previousHole: Int,
@@ -51,6 +51,7 @@ internal class RoundController(
     }
 
     fun addFix(fix: Fix) {
+        if (!round.isAutoAdvance) return
         val nextHole = round.holes.getOrNull(round.holes.indexOf(hole) + 1) ?: return
         val greens = hole.geometry?.greens ?: return
         val nextTees = nextHole.geometry?.tees ?: return

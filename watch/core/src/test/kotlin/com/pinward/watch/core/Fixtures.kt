@@ -53,7 +53,16 @@ fun createPin(
     "publishedAt" to Instant.ofEpochMilli(START_MS).toString(),
 )
 
-val ROUND = WatchRound("round", "White", DistanceUnit.METRES, false, 1, listOf(createHole(1, 0), createHole(2, 360), createHole(3, 720)))
+val ROUND =
+    WatchRound(
+        id = "round",
+        tee = "White",
+        unit = DistanceUnit.METRES,
+        isCompetition = false,
+        isAutoAdvance = true,
+        currentHole = 1,
+        holes = listOf(createHole(1, 0), createHole(2, 360), createHole(3, 720)),
+    )
 
 val COURSE =
     OfferedCourse(

@@ -143,6 +143,14 @@ class RoundTest : SessionTestCase() {
     }
 
     @Test
+    fun `with automatic advance off, the hole stays`() {
+        enterRound(ROUND.copy(isAutoAdvance = false))
+        standAt(300, 10)
+        standAt(360, 15)
+        assertEquals(1, playing.hole.number)
+    }
+
+    @Test
     fun `passing the next tee before reaching the green does not advance`() {
         enterRound()
         advanceSeconds(10)

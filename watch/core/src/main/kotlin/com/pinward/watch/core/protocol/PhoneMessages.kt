@@ -72,6 +72,7 @@ data class WatchRound(
     val tee: String?,
     val unit: DistanceUnit,
     val isCompetition: Boolean,
+    val isAutoAdvance: Boolean,
     val currentHole: Int,
     /** In play order. */
     val holes: List<WatchHole>,

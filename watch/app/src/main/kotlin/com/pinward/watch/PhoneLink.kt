@@ -1,0 +1,81 @@
+package com.pinward.watch
+
+import android.content.Context
+import android.net.Uri
+import android.util.Log
+import com.google.android.gms.common.api.ApiException
+import com.google.android.gms.wearable.CapabilityClient
+import com.google.android.gms.wearable.CapabilityInfo
+import com.google.android.gms.wearable.DataClient
+import com.google.android.gms.wearable.DataEvent
+import com.google.android.gms.wearable.DataEventBuffer
+import com.google.android.gms.wearable.DataItem
+import com.google.android.gms.wearable.PutDataRequest
+import com.google.android.gms.wearable.Wearable
+import com.pinward.watch.core.WatchSession
+import com.pinward.watch.core.protocol.PhoneTransport
+import kotlinx.coroutines.CoroutineScope
+import kotlinx.coroutines.launch
+import kotlinx.coroutines.tasks.await
+import java.io.ByteArrayOutputStream
+import java.util.zip.GZIPInputStream
+import java.util.zip.GZIPOutputStream
+
+private const val LOG_TAG = "PhoneLink"
+private const val PHONE_CAPABILITY = "pinward_phone"
+private const val WATCH_PATH_PREFIX = "/pinward/watch/"
+private val PHONE_ITEMS_URI = Uri.parse("wear://*/pinward/phone/")
+
+/** The watch's end of the Data Layer, with one gzipped JSON item per topic. Play services calls back on the main thread. */
+class PhoneLink(
+    context: Context,
+    private val scope: CoroutineScope,
+    private val getSession: () -> WatchSession,
+) : PhoneTransport {
+    private val dataClient = Wearable.getDataClient(context)
+    private val capabilityClient = Wearable.getCapabilityClient(context)
+
+    fun addListeners() {
+        dataClient.addListener(::receiveEvents, PHONE_ITEMS_URI, DataClient.FILTER_PREFIX)
+        capabilityClient.addListener(::receiveCapability, PHONE_CAPABILITY)
+    }
+
+    /** Reads what the phone published while this process was not running. */
+    fun refresh() {
+        scope.launch {
+            try {
+                val items = dataClient.getDataItems(PHONE_ITEMS_URI, DataClient.FILTER_PREFIX).await()
+                items.forEach(::receiveItem)
+                items.release()
+                receiveCapability(capabilityClient.getCapability(PHONE_CAPABILITY, CapabilityClient.FILTER_REACHABLE).await())
+            } catch (error: ApiException) {
+                Log.w(LOG_TAG, "Reading the Data Layer failed", error)
+                getSession().setConnected(false)
+            }
+        }
+    }
+
+    override fun publish(
+        topic: String,
+        payload: String,
+    ) {
+        val buffer = ByteArrayOutputStream()
+        GZIPOutputStream(buffer).use { it.write(payload.toByteArray()) }
+        dataClient
+            .putDataItem(PutDataRequest.create(WATCH_PATH_PREFIX + topic).setData(buffer.toByteArray()).setUrgent())
+            .addOnFailureListener { Log.w(LOG_TAG, "putDataItem failed for topic $topic", it) }
+    }
+
+    private fun receiveEvents(events: DataEventBuffer) {
+        events.filter { it.type == DataEvent.TYPE_CHANGED }.forEach { receiveItem(it.dataItem) }
+    }
+
+    private fun receiveItem(item: DataItem) {
+        val data = item.data ?: return
+        val payload = GZIPInputStream(data.inputStream()).use { it.readBytes().decodeToString() }
+        getSession().receiveMessage(item.uri.lastPathSegment.orEmpty(), payload)
+    }
+
+    // A phone that is reachable only through the cloud is not nearby.
+    private fun receiveCapability(capability: CapabilityInfo) = getSession().setConnected(capability.nodes.any { it.isNearby })
+}

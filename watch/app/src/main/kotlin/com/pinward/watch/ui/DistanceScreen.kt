@@ -1,0 +1,191 @@
+package com.pinward.watch.ui
+
+import androidx.compose.foundation.layout.Arrangement
+import androidx.compose.foundation.layout.BoxWithConstraints
+import androidx.compose.foundation.layout.Column
+import androidx.compose.foundation.layout.Row
+import androidx.compose.foundation.layout.Spacer
+import androidx.compose.foundation.layout.fillMaxSize
+import androidx.compose.foundation.layout.height
+import androidx.compose.foundation.layout.offset
+import androidx.compose.foundation.layout.width
+import androidx.compose.runtime.Composable
+import androidx.compose.runtime.CompositionLocalProvider
+import androidx.compose.runtime.LaunchedEffect
+import androidx.compose.runtime.getValue
+import androidx.compose.runtime.mutableStateOf
+import androidx.compose.runtime.remember
+import androidx.compose.runtime.setValue
+import androidx.compose.ui.Alignment
+import androidx.compose.ui.Modifier
+import androidx.compose.ui.graphics.Color
+import androidx.compose.ui.hapticfeedback.HapticFeedbackType
+import androidx.compose.ui.platform.LocalDensity
+import androidx.compose.ui.platform.LocalHapticFeedback
+import androidx.compose.ui.res.stringResource
+import androidx.compose.ui.semantics.contentDescription
+import androidx.compose.ui.semantics.semantics
+import androidx.compose.ui.unit.Density
+import androidx.wear.compose.material3.Button
+import androidx.wear.compose.material3.ButtonDefaults
+import androidx.wear.compose.material3.Text
+import com.pinward.watch.R
+import com.pinward.watch.core.Distances
+import com.pinward.watch.core.MarkResult
+import com.pinward.watch.core.Screen
+import com.pinward.watch.core.Warning
+import com.pinward.watch.core.golf.DistanceUnit
+import kotlinx.coroutines.delay
+import java.time.LocalTime
+
+private const val MISSING_VALUE = "—"
+private const val MARK_FEEDBACK_DURATION_MS = 1500L
+
+@Composable
+fun DistanceScreen(
+    screen: Screen.Playing,
+    onMarkShot: () -> MarkResult,
+    onSelectHole: (number: Int) -> Unit,
+) {
+    val isConnected = screen.warning != Warning.NOT_CONNECTED
+    val undoHole = screen.undoHole
+    val haptics = LocalHapticFeedback.current
+    LaunchedEffect(undoHole) { if (undoHole != null) haptics.performHapticFeedback(HapticFeedbackType.LongPress) }
+    Figures(screen, if (isConnected) Colors.accent else Colors.textSecondary, Modifier) {
+        if (undoHole == null) {
+            MarkShotButton(isConnected, screen.queuedShotCount, onMarkShot)
+        } else {
+            PillButton(stringResource(R.string.undo_advance, undoHole), isFilled = false) { onSelectHole(undoHole) }
+        }
+    }
+}
+
+/** Has no filled areas, and shifts every minute against burn-in. */
+@Composable
+fun AmbientDistanceScreen(screen: Screen.Playing) {
+    val shift = Sizes.burnInShift * (LocalTime.now().minute % 3 - 1)
+    Figures(screen, Colors.text, Modifier.offset(shift, shift)) { Spacer(Modifier.height(Sizes.shotButtonHeight)) }
+}
+
+@Composable
+private fun Figures(
+    screen: Screen.Playing,
+    targetColor: Color,
+    modifier: Modifier,
+    footer: @Composable () -> Unit,
+) {
+    val distances = screen.distances
+    BoxWithConstraints(modifier.fillMaxSize()) {
+        // The figures already fill the display, so they scale with it rather than with the font setting.
+        val density = Density(LocalDensity.current.density * (maxHeight / Sizes.referenceDisplay), fontScale = 1f)
+        CompositionLocalProvider(LocalDensity provides density) {
+            Column(Modifier.fillMaxSize(), Arrangement.Center, Alignment.CenterHorizontally) {
+                Heading(screen)
+                EdgeFigure(R.string.back_distance, distances?.back)
+                TargetRow(distances, targetColor)
+                EdgeFigure(R.string.front_distance, distances?.front)
+                Spacer(Modifier.height(Sizes.gap))
+                footer()
+            }
+        }
+    }
+}
+
+@Composable
+private fun Heading(screen: Screen.Playing) {
+    val warning = screen.warning
+    if (warning == null) {
+        Label(stringResource(R.string.hole_and_par, screen.hole.number, screen.hole.par))
+    } else {
+        Label(stringResource(R.string.hole_number, screen.hole.number))
+        Label(stringResource(getLabelId(warning)), Colors.danger)
+    }
+}
+
+@Composable
+private fun TargetRow(
+    distances: Distances?,
+    color: Color,
+) {
+    Row(verticalAlignment = Alignment.CenterVertically) {
+        Annotation {
+            if (distances != null) {
+                Label(stringResource(if (distances.isPin) R.string.pin else R.string.centre))
+                Label(stringResource(if (distances.unit == DistanceUnit.YARDS) R.string.yards else R.string.metres))
+                if (distances.isFromTee) Label(stringResource(R.string.from_tee), Colors.text)
+            }
+        }
+        Text(distances?.target?.toString() ?: MISSING_VALUE, color = color, style = TextStyles.target, maxLines = 1)
+        Annotation {
+            distances?.adjustedTarget?.let {
+                Label(stringResource(R.string.slope))
+                Text(it.toString(), color = Colors.text, style = TextStyles.annotation)
+            }
+        }
+    }
+}
+
+@Composable
+private fun Annotation(content: @Composable () -> Unit) {
+    Column(Modifier.width(Sizes.annotationWidth), horizontalAlignment = Alignment.CenterHorizontally) { content() }
+}
+
+@Composable
+private fun EdgeFigure(
+    descriptionId: Int,
+    distance: Int?,
+) {
+    val figure = distance?.toString() ?: MISSING_VALUE
+    val description = stringResource(descriptionId, figure)
+    Text(figure, Modifier.semantics { contentDescription = description }, color = Colors.text, style = TextStyles.edge)
+}
+
+@Composable
+private fun Label(
+    text: String,
+    color: Color = Colors.textSecondary,
+) = Text(text.uppercase(), color = color, style = TextStyles.label)
+
+@Composable
+private fun MarkShotButton(
+    isConnected: Boolean,
+    queuedShotCount: Int,
+    onMarkShot: () -> MarkResult,
+) {
+    val haptics = LocalHapticFeedback.current
+    var result by remember { mutableStateOf<MarkResult?>(null) }
+    LaunchedEffect(result) {
+        delay(MARK_FEEDBACK_DURATION_MS)
+        result = null
+    }
+    val idleLabel =
+        if (queuedShotCount >
+            0
+        ) {
+            stringResource(R.string.mark_shot_queued, queuedShotCount)
+        } else {
+            stringResource(R.string.mark_shot)
+        }
+    PillButton(result?.let { stringResource(getLabelId(it)) } ?: idleLabel, isFilled = isConnected) {
+        result = onMarkShot()
+        val isFailure = result == MarkResult.NO_FIX || result == MarkResult.STORAGE_FAILED
+        haptics.performHapticFeedback(if (isFailure) HapticFeedbackType.Reject else HapticFeedbackType.Confirm)
+    }
+}
+
+/** Compose extends the touch target to 48 dp. */
+@Composable
+private fun PillButton(
+    label: String,
+    isFilled: Boolean,
+    onClick: () -> Unit,
+) {
+    Button(
+        onClick = onClick,
+        modifier = Modifier.height(Sizes.shotButtonHeight),
+        colors = if (isFilled) ButtonDefaults.buttonColors() else ButtonDefaults.outlinedButtonColors(contentColor = Colors.accent),
+        border = if (isFilled) null else ButtonDefaults.outlinedButtonBorder(enabled = true),
+    ) {
+        Text(label, Modifier.align(Alignment.CenterVertically), style = TextStyles.label, maxLines = 1)
+    }
+}
