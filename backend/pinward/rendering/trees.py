@@ -1,0 +1,77 @@
+"""Trees at the mapped tree positions and throughout the mapped woods."""
+
+import numpy as np
+import shapely
+from PIL import Image
+
+from pinward.geo.projection import FloatArray, LocalProjection
+from pinward.geo.schemas import Position
+from pinward.rendering.canvas import Canvas
+from pinward.rendering.crowns import VARIANT_COUNT, get_crown, get_crown_shadow
+from pinward.rendering.features import SHADOW_COLOUR
+from pinward.rendering.noise import hash_lattice
+from pinward.rendering.scene import Scene
+
+TREE_SPACING_M = 6.4
+WOOD_DENSITY = 0.9
+MIN_CROWN_RADIUS_M = 3.3
+CROWN_RADIUS_RANGE_M = 3.4
+SHADOW_OFFSET_RATIO = 0.5
+SURFACE_CLEARANCE_M = 4
+PATH_CLEARANCE_M = 3
+LINE_OF_PLAY_CLEARANCE_M = 10
+
+
+def paint_trees(canvas: Canvas, scene: Scene, anchor: Position) -> None:
+    anchor_projection = LocalProjection(anchor)
+    trees = np.vstack([_plant_woods(canvas, scene, anchor_projection), _vary_trees(scene)])
+    radii = (MIN_CROWN_RADIUS_M + CROWN_RADIUS_RANGE_M * trees[:, 2] ** 2) / canvas.pixel_size_m
+    centres = canvas.locate_pixels(trees[:, :2])
+    reach = 2 * radii[:, None]
+    is_visible = ((centres > -reach) & (centres < canvas.image.size + reach)).all(axis=1)
+    # Small trees are drawn first, so that taller ones overlap and shade them.
+    for index in sorted(np.flatnonzero(is_visible), key=lambda index: radii[index]):
+        variant, size = int(trees[index, 3] * (VARIANT_COUNT - 0.01)), round(2 * radii[index])
+        shadow, crown = get_crown_shadow(variant, size), get_crown(variant, size)
+        shadow_centre = centres[index] + SHADOW_OFFSET_RATIO * radii[index]
+        canvas.image.paste(SHADOW_COLOUR, _find_corner(shadow, shadow_centre), shadow)
+        canvas.image.paste(crown, _find_corner(crown, centres[index]), crown)
+
+
+def _find_corner(sprite: Image.Image, centre: FloatArray) -> tuple[int, int]:
+    return round(centre[0] - sprite.width / 2), round(centre[1] - sprite.height / 2)
+
+
+def _vary_trees(scene: Scene) -> FloatArray:
+    """Return [x, y, size, variant] rows for the mapped trees; the last two are in [0, 1]."""
+    keys = np.arange(len(scene.trees))
+    return np.column_stack([scene.trees, *(hash_lattice(keys, keys * 7, seed) for seed in (4, 5))])
+
+
+def _plant_woods(canvas: Canvas, scene: Scene, anchor_projection: LocalProjection) -> FloatArray:
+    """Return [x, y, size, variant] rows for a jittered lattice that is fixed to the course."""
+    area = anchor_projection.project_geometry(canvas.projection.unproject_geometry(scene.area))
+    left, bottom, right, top = (int(bound // TREE_SPACING_M) for bound in area.bounds)
+    columns, rows = (axis.ravel() for axis in np.mgrid[left:right, bottom:top])
+    jitter_x, jitter_y, survival, sizes, variants = (
+        hash_lattice(columns, rows, seed) for seed in range(1, 6)
+    )
+    anchored = np.column_stack([columns + jitter_x, rows + jitter_y]) * TREE_SPACING_M
+    xy = canvas.projection.project_coordinates(anchor_projection.unproject_coordinates(anchored))
+    is_planted = (survival < WOOD_DENSITY) & shapely.contains_xy(_build_woodland(scene), xy)
+    return np.column_stack([xy, sizes, variants])[is_planted]
+
+
+def _build_woodland(scene: Scene) -> shapely.Geometry:
+    """Return the woods without what is mapped inside them: a wood often spans a whole course."""
+    woodland = shapely.union_all(scene.surfaces["wood"]).intersection(scene.area)
+    if not woodland.is_empty:
+        surfaces = [area for kind, areas in scene.surfaces.items() if kind != "wood" for area in areas]
+        clearings = [
+            *shapely.buffer(shapely.simplify(surfaces, 0.5), SURFACE_CLEARANCE_M, quad_segs=3),
+            *shapely.buffer(shapely.simplify(scene.paths, 0.5), PATH_CLEARANCE_M, quad_segs=3),
+            *shapely.buffer(scene.lines_of_play, LINE_OF_PLAY_CLEARANCE_M),
+        ]
+        woodland = woodland.difference(shapely.union_all(clearings))
+    shapely.prepare(woodland)
+    return woodland
