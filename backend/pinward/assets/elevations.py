@@ -44,11 +44,15 @@ def estimate_elevation_m(
     position: Position, geometry: HoleGeometry, green: Green, terrain: Terrain | None
 ) -> float | None:
     """Return the terrain's elevation, else one interpolated from the tees and `green`."""
-    if terrain is not None:
-        elevation_m = terrain.sample_elevations_m(np.array([[position.lng, position.lat]]))[0]
-        if math.isfinite(elevation_m):
-            return _round_elevation(elevation_m)
-    return _interpolate_stored_elevations(position, geometry, green)
+    elevation_m = None if terrain is None else sample_elevation_m(terrain, position)
+    if elevation_m is None:
+        return _interpolate_stored_elevations(position, geometry, green)
+    return elevation_m
+
+
+def sample_elevation_m(terrain: Terrain, position: Position) -> float | None:
+    elevations_m = terrain.sample_elevations_m(np.array([[position.lng, position.lat]]))
+    return _round_elevation(elevations_m[0])
 
 
 def _interpolate_stored_elevations(

@@ -6,7 +6,7 @@ from functools import partial
 import numpy as np
 import shapely
 from PIL import Image
-from shapely import LineString, Polygon, affinity, ops
+from shapely import LineString, Polygon, affinity
 from shapely.geometry.base import BaseGeometry
 
 from pinward.rendering.canvas import Box, Canvas, blend_colours
@@ -23,7 +23,7 @@ DEEP_WATER_COLOURS = ((19, 66, 100), (29, 84, 120))
 PATH_COLOUR = (176, 172, 154)
 ROOF_COLOURS = ((98, 100, 104), (140, 141, 141))
 PATH_HALF_WIDTH_M = 1.1
-PATH_SECTION_LENGTH_M = 60
+PATH_SECTION_SEGMENT_COUNT = 24
 STREAM_HALF_WIDTH_M = 1.1
 
 
@@ -53,6 +53,7 @@ def paint_water(canvas: Canvas, scene: Scene) -> None:
 def paint_paths(canvas: Canvas, scene: Scene) -> None:
     # Short sections keep each mask small.
     sections = [section for path in scene.paths for section in _split_line(path)]
+    sections = [section for section in sections if scene.area.intersects(section)]
     for section in sections:
         verge = section.buffer(PATH_HALF_WIDTH_M + 0.4, cap_style="flat")
         canvas.fill_shape(verge, SHADOW_COLOUR, opacity=0.3, blur_m=0.6)
@@ -74,8 +75,9 @@ def _build_rim(area: BaseGeometry, depth_m: float) -> BaseGeometry:
 
 
 def _split_line(line: LineString) -> list[LineString]:
-    starts_m = np.arange(0, line.length, PATH_SECTION_LENGTH_M)
-    return [ops.substring(line, start_m, start_m + PATH_SECTION_LENGTH_M) for start_m in starts_m]
+    points = shapely.get_coordinates(line)
+    starts = range(0, len(points) - 1, PATH_SECTION_SEGMENT_COUNT)
+    return [LineString(points[start : start + PATH_SECTION_SEGMENT_COUNT + 1]) for start in starts]
 
 
 def _draw_ripples(canvas: Canvas, box: Box) -> Image.Image:

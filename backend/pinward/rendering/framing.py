@@ -6,7 +6,7 @@ import numpy as np
 
 from pinward.courses.geometry import Green, HoleGeometry
 from pinward.geo.frames import build_frame
-from pinward.geo.projection import FloatArray, LocalProjection, measure_bearing_deg
+from pinward.geo.projection import FloatArray, LocalProjection, measure_bearing_deg, measure_distance_m
 from pinward.geo.schemas import Frame, Position
 
 # A phone shows the hole in the middle 60% of its height, between the overlays.
@@ -17,7 +17,8 @@ MIN_SIDE_MARGIN_M = 70
 GREEN_SIDE_MARGIN_M = 42
 GREEN_FRONT_MARGIN_M = 70
 GREEN_BACK_MARGIN_M = 42
-OVERVIEW_MARGIN_M = 80
+SCENERY_RADIUS_M = 60
+SCENERY_POINTS = {"bunker": 1, "water": 3}
 
 
 def list_green_positions(green: Green) -> list[Position]:
@@ -31,7 +32,7 @@ def list_hole_positions(hole: HoleGeometry) -> list[Position]:
 
 def frame_fairway(hole: HoleGeometry) -> Frame:
     """Return the whole hole with the back tee at the bottom and the green straight above it."""
-    bearing_deg = _measure_hole_bearing_deg(hole)
+    bearing_deg = measure_hole_bearing_deg(hole)
     bounds = _measure_bounds(list_hole_positions(hole), hole.tees[0], bearing_deg)
     width_m, length_m = bounds[2:] - bounds[:2]
     margin_y = max(MIN_LENGTH_MARGIN_M, LENGTH_MARGIN_RATIO * length_m)
@@ -46,7 +47,7 @@ def frame_greens(hole: HoleGeometry) -> Frame:
     margins = np.array(
         [-GREEN_SIDE_MARGIN_M, -GREEN_FRONT_MARGIN_M, GREEN_SIDE_MARGIN_M, GREEN_BACK_MARGIN_M]
     )
-    bearing_deg = _measure_hole_bearing_deg(hole)
+    bearing_deg = measure_hole_bearing_deg(hole)
     bounds = _measure_bounds(positions, positions[0], bearing_deg)
     return build_frame(positions[0], bearing_deg, bounds + margins)
 
@@ -63,7 +64,16 @@ def frame_showcase(hole: HoleGeometry, width_m: float, height_m: float) -> Frame
     return build_frame(green.centre, measure_bearing_deg(green.front, green.back), bounds)
 
 
-def _measure_hole_bearing_deg(hole: HoleGeometry) -> float:
+def rate_green_scenery(hole: HoleGeometry) -> int:
+    """Return a higher number for a green with more water and bunkers around it."""
+    return sum(
+        SCENERY_POINTS[hazard.type]
+        for hazard in hole.hazards
+        if measure_distance_m(hazard, hole.greens[0].centre) < SCENERY_RADIUS_M
+    )
+
+
+def measure_hole_bearing_deg(hole: HoleGeometry) -> float:
     projection = LocalProjection(hole.tees[0])
     x, y = projection.project_positions(green.centre for green in hole.greens).mean(axis=0)
     return measure_bearing_deg(hole.tees[0], projection.unproject_position(x, y))

@@ -90,13 +90,16 @@ def _estimate_point_features(
         yield "tee", _move_shape(pad, projection.project_position(tee), target - start)
     for green in hole.greens:
         if not green.outline:
-            yield "green", _estimate_green(green, projection)
+            yield "green", project_green(green, projection)
     for hazard in hole.hazards:
         if not hazard.outline:
             yield hazard.type, _estimate_hazard(hazard, projection, target - start)
 
 
-def _estimate_green(green: Green, projection: LocalProjection) -> Polygon:
+def project_green(green: Green, projection: LocalProjection) -> Polygon:
+    """Return the outline of `green`, or an ellipse from its front to its back if it has none."""
+    if green.outline:
+        return Polygon(projection.project_positions(green.outline))
     front, back = projection.project_positions([green.front, green.back])
     radius_m = max(float(np.linalg.norm(back - front)), MIN_GREEN_DEPTH_M) / 2
     ellipse = affinity.scale(Point(0, 0).buffer(radius_m), 1, GREEN_WIDTH_RATIO)

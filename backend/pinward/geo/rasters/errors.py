@@ -1,5 +1,7 @@
-"""Reasons for refusing a terrain, orthophoto or green scan file."""
+from pinward.errors import InvalidRequestError
 
 
-class RasterError(ValueError):
-    """The file cannot be used. The message tells staff why."""
+class RasterError(InvalidRequestError):
+    """A terrain, orthophoto or green scan file cannot be used. The message tells staff why."""
+
+    code = "unusable_raster"

@@ -113,8 +113,6 @@ class GeoTiff:
         try:
             with tifffile.TiffFile(self.path) as tiff:
                 yield tiff.pages.first
-        except RasterError:
-            raise
         except DECODING_ERRORS as error:
             raise RasterError(f"The file is not a readable GeoTIFF: {error}") from error
 
