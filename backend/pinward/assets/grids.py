@@ -22,17 +22,11 @@ MAX_TERRAIN_CELLS_PER_SIDE = 240
 SLOPE_CELL_SIZE_M = 0.5
 SLOPE_MARGIN_M = 2
 MAX_SLOPE_CELLS_PER_SIDE = 64
-# A nominal 1 m grid in degrees has cells of up to 1.2 m.
-MAX_SLOPE_TERRAIN_RESOLUTION_M = 1.2
 MIN_SMOOTHING_M = 0.6
 # Airborne LiDAR has about 3 cm of noise, which a narrower fit would show as false breaks.
 SMOOTHING_PER_SPACING = 1.3
 MAX_POINT_DISTANCE_M = 2
 MIN_PLANE_DETERMINANT = 1e-9
-
-
-def supports_slopes(terrain_resolution_m: float | None) -> bool:
-    return (terrain_resolution_m or math.inf) <= MAX_SLOPE_TERRAIN_RESOLUTION_M
 
 
 def build_terrain_grid(hole: HoleGeometry, terrain: Terrain) -> ElevationGrid:
@@ -108,7 +102,9 @@ def _fit_local_planes(
     planes = np.full((*shape, 3), np.nan)
     if is_inside.sum() >= 3:
         xy, flat_indexes = xy[is_inside], indexes[is_inside] @ [shape[1], 1]
-        spacing_m = math.sqrt(shapely.multipoints(xy[:: 1 + len(xy) // 5000]).convex_hull.area / len(xy))
+        spacing_m = math.sqrt(
+            shapely.multipoints(xy[:: 1 + len(xy) // 5000]).convex_hull.area / len(xy)
+        )
         sigmas = max(MIN_SMOOTHING_M, SMOOTHING_PER_SPACING * spacing_m) * shape / size_m
 
         def sum_nearby(values: FloatArray) -> FloatArray:
@@ -127,4 +123,6 @@ def _fit_local_planes(
 
 
 def _list_values(values: FloatArray, decimals: int) -> list[float | None]:
-    return [None if math.isnan(value) else value for value in values.round(decimals).ravel().tolist()]
+    return [
+        None if math.isnan(value) else value for value in values.round(decimals).ravel().tolist()
+    ]

@@ -16,7 +16,7 @@ from pinward.courses.models import Course, GreenScan
 from pinward.courses.schemas import HoleMap
 from pinward.courses.shapes import to_positions
 from pinward.geo.rasters.orthophoto import Orthophoto
-from pinward.geo.rasters.terrain import Terrain
+from pinward.geo.rasters.terrain import Terrain, supports_slopes
 from pinward.geo.schemas import Frame, Position
 from pinward.rendering import framing
 from pinward.rendering.map_image import CourseMap
@@ -119,7 +119,7 @@ class CourseRenderer:
             url = self._register_file(f"{name}-{scan_digest}.json", render)
             return SlopeGridLink(green_key=green.key, url=url, source="scan")
         is_covered = green.centre.elev_m is not None
-        if is_covered and grids.supports_slopes(self._course.terrain_resolution_m):
+        if is_covered and supports_slopes(self._course.terrain_resolution_m):
             url = self._register_file(f"{name}.json", render)
             return SlopeGridLink(green_key=green.key, url=url, source="terrain")
         return None

@@ -73,7 +73,9 @@ def _build_heights(rng: np.random.Generator) -> FloatArray:
         distance = 0.68 * np.sqrt(index / bough_count) * rng.uniform(0.85, 1.05)
         angle = index * 2.4 + rng.uniform(-0.35, 0.35)
         radius = rng.uniform(0.19, 0.29) + 0.12 * (0.68 - distance)
-        depth = radius**2 - (x - distance * np.cos(angle)) ** 2 - (y - distance * np.sin(angle)) ** 2
+        depth = (
+            radius**2 - (x - distance * np.cos(angle)) ** 2 - (y - distance * np.sin(angle)) ** 2
+        )
         base = 0.62 * np.sqrt(0.56 - distance**2) + rng.uniform(0, 0.1)
         heights = np.maximum(heights, np.where(depth > 0, base + np.sqrt(np.abs(depth)), 0))
     return heights

@@ -47,7 +47,9 @@ def paint_water(canvas: Canvas, scene: Scene) -> None:
         canvas.fill_shape(water, SHALLOW_WATER_COLOUR)
         canvas.fill_shape(water.buffer(-1), OPEN_WATER_COLOUR, blur_m=1.5, clip=water)
         canvas.fill_shape(water.buffer(-7), partial(_draw_ripples, canvas), blur_m=5, clip=water)
-        canvas.fill_shape(_build_rim(water, 0.5), SHADOW_COLOUR, opacity=0.4, blur_m=0.7, clip=water)
+        canvas.fill_shape(
+            _build_rim(water, 0.5), SHADOW_COLOUR, opacity=0.4, blur_m=0.7, clip=water
+        )
 
 
 def paint_paths(canvas: Canvas, scene: Scene) -> None:

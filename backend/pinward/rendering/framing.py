@@ -6,7 +6,12 @@ import numpy as np
 
 from pinward.courses.geometry import Green, HoleGeometry
 from pinward.geo.frames import build_frame
-from pinward.geo.projection import FloatArray, LocalProjection, measure_bearing_deg, measure_distance_m
+from pinward.geo.projection import (
+    FloatArray,
+    LocalProjection,
+    measure_bearing_deg,
+    measure_distance_m,
+)
 from pinward.geo.schemas import Frame, Position
 
 # A phone shows the hole in the middle 60% of its height, between the overlays.

@@ -67,8 +67,12 @@ def _add_hole_surfaces(
 ) -> None:
     """Add what the scenery lacks: shapes that staff drew, and features known only as points."""
     outlines = [Surface(kind="fairway", outline=outline) for outline in hole.fairways]
-    outlines += [Surface(kind="green", outline=item.outline) for item in hole.greens if item.outline]
-    outlines += [Surface(kind=item.type, outline=item.outline) for item in hole.hazards if item.outline]
+    outlines += [
+        Surface(kind="green", outline=item.outline) for item in hole.greens if item.outline
+    ]
+    outlines += [
+        Surface(kind=item.type, outline=item.outline) for item in hole.hazards if item.outline
+    ]
     for surface in outlines:
         for polygon in _project_surface(surface, projection, area):
             overlaps = shapely.intersection(surfaces[surface.kind], polygon)

@@ -66,7 +66,9 @@ def _build_woodland(scene: Scene) -> shapely.Geometry:
     """Return the woods without what is mapped inside them: a wood often spans a whole course."""
     woodland = shapely.union_all(scene.surfaces["wood"]).intersection(scene.area)
     if not woodland.is_empty:
-        surfaces = [area for kind, areas in scene.surfaces.items() if kind != "wood" for area in areas]
+        surfaces = [
+            area for kind, areas in scene.surfaces.items() if kind != "wood" for area in areas
+        ]
         clearings = [
             *shapely.buffer(shapely.simplify(surfaces, 0.5), SURFACE_CLEARANCE_M, quad_segs=3),
             *shapely.buffer(shapely.simplify(scene.paths, 0.5), PATH_CLEARANCE_M, quad_segs=3),

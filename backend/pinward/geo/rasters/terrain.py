@@ -1,5 +1,6 @@
 """Ground elevations from a single-band GeoTIFF."""
 
+import math
 from pathlib import Path
 
 import numpy as np
@@ -12,6 +13,12 @@ from pinward.geo.rasters.geotiff import GeoTiff, Window
 # Values outside this range are undeclared no-data markers such as -9999.
 MIN_ELEVATION_M = -500
 MAX_ELEVATION_M = 9000
+# A nominal 1 m grid in degrees has cells of up to 1.2 m.
+MAX_SLOPE_TERRAIN_RESOLUTION_M = 1.2
+
+
+def supports_slopes(terrain_resolution_m: float | None) -> bool:
+    return (terrain_resolution_m or math.inf) <= MAX_SLOPE_TERRAIN_RESOLUTION_M
 
 
 class Terrain(GeoTiff):
