@@ -1,6 +1,7 @@
 """Every router of the server."""
 
 import pinward.articles.router
+import pinward.assets.router
 import pinward.auth.router
 import pinward.courses.router
 import pinward.favourites.router
@@ -15,6 +16,7 @@ import pinward.weather.router
 
 ROUTERS = [
     pinward.articles.router.router,
+    pinward.assets.router.router,
     pinward.auth.router.router,
     pinward.courses.router.router,
     pinward.favourites.router.router,

@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.base import BaseScheduler
 
+from pinward.assets.jobs import delete_unreferenced_assets, render_pending_assets
 from pinward.auth.sessions import delete_expired_credentials
 from pinward.rate_limits.service import delete_expired_counters
 from pinward.runtime import Runtime
@@ -13,6 +14,8 @@ from pinward.weather.refresh import refresh_due_forecasts
 JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
     delete_expired_counters: timedelta(hours=1),
     delete_expired_credentials: timedelta(hours=1),
+    delete_unreferenced_assets: timedelta(days=1),
+    render_pending_assets: timedelta(seconds=30),
     refresh_due_forecasts: timedelta(minutes=1),
 }
 

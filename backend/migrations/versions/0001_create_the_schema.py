@@ -54,17 +54,21 @@ def upgrade() -> None:
         sa.Column("terrain_path", sa.String(length=255), nullable=True),
         sa.Column("orthophoto_path", sa.String(length=255), nullable=True),
         sa.Column("terrain_resolution_m", sa.Double(), nullable=True),
+        sa.Column("orthophoto_attribution", sa.String(length=200), nullable=True),
         sa.Column("hole_count", sa.Integer(), nullable=True),
         sa.Column("has_gps_maps", sa.Boolean(), nullable=False),
+        sa.Column("map_digest", sa.String(length=32), nullable=True),
         sa.Column("rating_sum", sa.Integer(), nullable=False),
         sa.Column("review_count", sa.Integer(), nullable=False),
         sa.Column("boundary", mysql.LONGTEXT(), nullable=True),
+        sa.Column("orthophoto_coverage", mysql.LONGTEXT(), nullable=True),
         sa.Column("scenery", mysql.LONGTEXT(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("source_key", name=op.f("uq_courses_source_key")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_index(op.f("ix_courses_map_digest"), "courses", ["map_digest"], unique=False)
     op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.String(length=64), nullable=False),

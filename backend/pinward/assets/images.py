@@ -14,7 +14,7 @@ from pinward.rendering.framing import list_hole_positions
 from pinward.rendering.map_image import CourseMap, draw_map, fit_image_size
 
 # With these, 18 holes and their grids download in under 8 MB.
-MAP_QUALITY = 80
+MAP_QUALITY = 74
 PHOTO_QUALITY = 55
 WEBP_METHOD = 2
 COVERED_MARGIN_M = 10

@@ -22,7 +22,7 @@ from pinward.rendering import framing
 from pinward.rendering.map_image import CourseMap
 from pinward.storage import Transaction
 
-FAIRWAY_PIXEL_COUNT = 2_300_000
+FAIRWAY_PIXEL_COUNT = 3_000_000
 GREEN_PIXEL_COUNT = 900_000
 OVERVIEW_PIXEL_COUNT = 6_000_000
 COVER_PIXEL_COUNT = 1170 * 975

@@ -41,15 +41,21 @@ class Course(Base):
     terrain_path: Mapped[str | None] = mapped_column(String(255))
     orthophoto_path: Mapped[str | None] = mapped_column(String(255))
     terrain_resolution_m: Mapped[float | None]
+    orthophoto_attribution: Mapped[str | None] = mapped_column(String(MAX_NAME_LENGTH))
 
     # Derived values, stored so that a list of courses reads one table.
     hole_count: Mapped[int | None]
     has_gps_maps: Mapped[bool] = mapped_column(default=False)
+    # The hash of what images are rendered from; their URLs contain it.
+    map_digest: Mapped[str | None] = mapped_column(String(32), index=True)
     rating_sum: Mapped[int] = mapped_column(default=0)
     review_count: Mapped[int] = mapped_column(default=0)
 
     # Large values; a query that needs one undefers it.
     boundary: Mapped[MultiPolygon | None] = mapped_column(
+        PydanticJson(MultiPolygon), deferred=True, deferred_raiseload=True
+    )
+    orthophoto_coverage: Mapped[MultiPolygon | None] = mapped_column(
         PydanticJson(MultiPolygon), deferred=True, deferred_raiseload=True
     )
     scenery: Mapped[Scenery] = mapped_column(

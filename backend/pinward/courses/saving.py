@@ -4,6 +4,7 @@ import uuid
 
 from sqlalchemy import select
 
+from pinward.assets.urls import compute_map_digest
 from pinward.courses.geometry import Scenery
 from pinward.courses.lengths import measure_tee_lengths
 from pinward.courses.models import Course, Hole, Layout
@@ -50,6 +51,7 @@ def record_course_change(transaction: Transaction, course: Course) -> None:
         hole.tee_lengths = measure_tee_lengths(hole.geometry) if hole.geometry else []
     course.has_gps_maps = any(hole.geometry for hole in holes)
     course.hole_count = len(holes) or course.hole_count
+    course.map_digest = compute_map_digest(course)
     course.version += 1
     course.updated_at = transaction.now
     transaction.session.flush()
@@ -63,6 +65,7 @@ def _create_course(transaction: Transaction, plan: CoursePlan) -> Course:
         region="",
         version=0,
         boundary=None,
+        orthophoto_coverage=None,
         scenery=Scenery(),
         layouts=[],
     )

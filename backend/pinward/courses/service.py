@@ -4,10 +4,11 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.orm import selectinload, undefer
 from sqlalchemy.orm.interfaces import ORMOption
 
+from pinward.assets.urls import COVER_NAME, THUMBNAIL_NAME, build_picture_url
 from pinward.courses.models import Course, GreenScan, Hole, Layout
 from pinward.courses.schemas import CourseDetail, CourseSummary, LayoutSummary
 from pinward.errors import NotFoundError
-from pinward.media import get_public_url
+from pinward.geo.rasters.terrain import supports_slopes
 from pinward.pins.models import PinPosition
 from pinward.storage import Transaction
 
@@ -18,6 +19,7 @@ WITH_SCORECARDS = (
 WITH_GEOMETRY = (
     undefer(Course.boundary),
     undefer(Course.scenery),
+    undefer(Course.orthophoto_coverage),
     selectinload(Course.layouts).selectinload(Layout.holes).undefer(Hole.geometry),
 )
 
@@ -51,6 +53,10 @@ def is_course_published(transaction: Transaction, course_id: str) -> bool:
     return bool(transaction.session.scalar(statement))
 
 
+def format_attribution(course: Course) -> str:
+    return " · ".join(filter(None, [course.attribution, course.orthophoto_attribution]))
+
+
 def build_course_summary(course: Course) -> CourseSummary:
     return CourseSummary(
         id=course.id,
@@ -64,7 +70,7 @@ def build_course_summary(course: Course) -> CourseSummary:
         has_gps_maps=course.has_gps_maps,
         rating_avg=course.rating_sum / course.review_count if course.review_count else None,
         review_count=course.review_count,
-        thumbnail_url=course.photo_path and get_public_url(course.photo_path),
+        thumbnail_url=build_picture_url(course, THUMBNAIL_NAME),
     )
 
 
@@ -87,13 +93,13 @@ def build_course_detail(transaction: Transaction, course: Course) -> CourseDetai
         version=course.version,
         time_zone=course.time_zone,
         boundary=course.boundary,
-        attribution=course.attribution,
-        cover_url=course.photo_path and get_public_url(course.photo_path),
+        attribution=format_attribution(course),
+        cover_url=build_picture_url(course, COVER_NAME),
         booking_url=course.booking_url,
         booking_phone=course.booking_phone,
         trip_notes=course.trip_notes,
         has_elevation=course.terrain_path is not None,
-        has_green_slopes=has_scan,
+        has_green_slopes=has_scan or supports_slopes(course.terrain_resolution_m),
         has_satellite_images=course.orthophoto_path is not None,
         latest_pin_at=latest_pin_at,
         layouts=[LayoutSummary.model_validate(layout) for layout in course.layouts],

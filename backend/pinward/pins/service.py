@@ -5,6 +5,8 @@ from datetime import datetime
 import shapely
 from sqlalchemy import select, tuple_
 
+from pinward.assets.elevations import estimate_elevation_m
+from pinward.assets.sources import open_terrain
 from pinward.courses.geometry import Green, HoleGeometry
 from pinward.courses.models import Course, Hole, Layout
 from pinward.courses.service import load_course, load_published_course
@@ -85,6 +87,7 @@ def publish_pins(
     course = load_course(transaction, course_id)
     geometries = _load_geometries(transaction, course, publication.placements)
     effective_from = max(publication.effective_from or transaction.now, transaction.now)
+    terrain = open_terrain(transaction.media, course)
     rows = []
     for placement, geometry in zip(publication.placements, geometries, strict=True):
         green = _find_green(geometry, placement)
@@ -93,7 +96,7 @@ def publish_pins(
                 **dict(placement),
                 course_id=course.id,
                 green_key=green.key,
-                elev_m=green.centre.elev_m,
+                elev_m=estimate_elevation_m(placement, geometry, green, terrain),
                 effective_from=effective_from,
                 published_at=transaction.now,
                 published_by=user.id,

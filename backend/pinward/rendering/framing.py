@@ -14,10 +14,10 @@ from pinward.geo.projection import (
 )
 from pinward.geo.schemas import Frame, Position
 
-# A phone shows the hole in the middle 60% of its height, between the overlays.
-LENGTH_MARGIN_RATIO = 0.36
-MIN_LENGTH_MARGIN_M = 80
-WIDTH_RATIO = 0.56
+# A phone shows the hole in 70% of the height between its overlays, and to the right of centre.
+LENGTH_MARGIN_RATIO = 0.26
+MIN_LENGTH_MARGIN_M = 70
+WIDTH_RATIO = 0.98
 MIN_SIDE_MARGIN_M = 70
 GREEN_SIDE_MARGIN_M = 42
 GREEN_FRONT_MARGIN_M = 70
