@@ -66,6 +66,8 @@ const config: ExpoConfig = {
     'expo-image',
     'expo-video',
     'expo-web-browser',
+    // React Native Firebase uses Swift Package Manager, which needs dynamic frameworks.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
     [
       'expo-location',

@@ -1,5 +1,5 @@
 export { useTranslation } from 'react-i18next';
 
 export { getDeviceLanguage, i18n, type Language } from './instance';
-export { getLocalTime, type Instant } from './timeZones';
-export { joinDetails, MISSING_VALUE, useFormat } from './useFormat';
+export { getLocalTime, type Instant } from './time-zones';
+export { joinDetails, MISSING_VALUE, useFormat } from './use-format';

@@ -27,6 +27,12 @@ export const common = {
     weekday: 'EEE',
     weekdayDate: 'EEEE d MMM',
   },
+  linkFailed: 'This link can’t be opened.',
+  removed: {
+    title: 'Not found',
+    message: 'This may have been removed, or the link is wrong.',
+    action: 'Go back',
+  },
   notFound: {
     title: 'Out of bounds',
     message: 'This link doesn’t lead anywhere in Pinward.',

@@ -30,6 +30,12 @@ export const common: Translation<typeof english> = {
     weekday: 'EEE',
     weekdayDate: 'M월 d일 EEEE',
   },
+  linkFailed: '열 수 없는 링크예요.',
+  removed: {
+    title: '찾을 수 없어요',
+    message: '삭제되었거나 잘못된 링크예요.',
+    action: '돌아가기',
+  },
   notFound: {
     title: 'OB예요',
     message: 'Pinward에서 열 수 없는 링크예요.',

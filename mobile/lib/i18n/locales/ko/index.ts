@@ -1,5 +1,11 @@
+export { articles } from './articles';
 export { common } from './common';
+export { courseDetail } from './courseDetail';
+export { courses } from './courses';
 export { downloads } from './downloads';
 export { errors } from './errors';
 export { green } from './green';
+export { home } from './home';
 export { location } from './location';
+export { reviews } from './reviews';
+export { weather } from './weather';

@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { common } from './locales/en';
-import { getLocalTime, type Instant } from './timeZones';
+import { getLocalTime, type Instant } from './time-zones';
 
 /** Shown in place of a value that is unknown. */
 export const MISSING_VALUE = '—';

@@ -1,0 +1,45 @@
+import type { Translation } from '../../translation';
+import type { courses as english } from '../en/courses';
+
+export const courses: Translation<typeof english> = {
+  countries: {
+    KR: '국내',
+    JP: '일본',
+    TH: '태국',
+    VN: '베트남',
+    PH: '필리핀',
+    GU: '괌',
+    MP: '사이판',
+    LA: '라오스',
+    MY: '말레이시아',
+  },
+  holeCount_one: '{{count}}홀',
+  holeCount_other: '{{count}}홀',
+  rating_one: '평점 {{rating}}, 후기 {{count}}개',
+  rating_other: '평점 {{rating}}, 후기 {{count}}개',
+  gpsMaps: 'GPS 코스맵',
+  scoreOnly: '스코어 전용',
+  here: '현위치',
+  nearYou: '내 주변',
+  findCourse: '골프장 찾기',
+  search: {
+    label: '골프장 검색',
+    placeholder: '골프장 이름, 지역, 초성',
+    clear: '검색어 지우기',
+    country: '국가',
+    allCountries: '전체',
+    allCourses: '전체 골프장',
+    recent: '최근 검색어',
+    clearRecent: '모두 지우기',
+    emptyTitle: '검색 결과가 없어요',
+    noMatch: '“{{text}}” 골프장을 찾지 못했어요. 이름의 일부나 지역으로 검색해 보세요.',
+    noCourses: '아직 등록된 골프장이 없어요.',
+    searchEverywhere: '모든 국가에서 검색',
+    showAll: '전체 골프장 보기',
+  },
+  favourites: {
+    title: '즐겨찾기',
+    emptyTitle: '즐겨찾는 골프장이 없어요',
+    emptyMessage: '골프장 화면에서 하트를 누르면 여기에 모아 드려요.',
+  },
+};

@@ -1,0 +1,68 @@
+import type { Translation } from '../../translation';
+import type { reviews as english } from '../en/reviews';
+
+export const reviews: Translation<typeof english> = {
+  title: '라운드 후기',
+  write: '후기 쓰기',
+  edit: '후기 수정',
+  editOf: '{{courseName}} 후기 수정',
+  unnamedAuthor: '골퍼',
+  yourReview: '내 후기',
+  readAll_one: '후기 {{count}}개 모두 보기',
+  readAll_other: '후기 {{count}}개 모두 보기',
+  reviewCount_one: '후기 {{count}}개',
+  reviewCount_other: '후기 {{count}}개',
+  starCount_one: '별 {{count}}개',
+  starCount_other: '별 {{count}}개',
+  emptyTitle: '아직 후기가 없어요',
+  emptyMessage: '라운드해 보셨나요? 첫 후기를 남겨 주세요.',
+  ratingNames: {
+    poor: '별로예요',
+    fair: '아쉬워요',
+    good: '괜찮아요',
+    veryGood: '좋아요',
+    outstanding: '최고예요',
+  },
+  form: {
+    rating: '별점',
+    ratingPrompt: '별을 눌러 평가해 주세요',
+    ratingMissing: '별점을 먼저 선택해 주세요',
+    text: '후기 (선택)',
+    placeholder: '그린 상태, 경기 진행, 서비스는 어땠나요?',
+    tooLong_one: '{{count}}자를 줄여 주세요',
+    tooLong_other: '{{count}}자를 줄여 주세요',
+    post: '후기 등록',
+    update: '수정 완료',
+    saved: '후기를 저장했어요',
+  },
+  discard: {
+    title: '작성을 그만둘까요?',
+    message: '입력한 내용은 저장되지 않아요.',
+    confirm: '그만두기',
+    cancel: '계속 쓰기',
+  },
+  delete: {
+    title: '후기를 삭제할까요?',
+    message: '{{courseName}}에 남긴 별점과 후기가 삭제되며 되돌릴 수 없어요.',
+    confirm: '후기 삭제',
+    done: '후기를 삭제했어요',
+  },
+  report: {
+    action: '{{authorName}}님의 후기 신고',
+    title: '후기 신고',
+    subtitle: '운영팀이 확인하며, 이 후기는 더 이상 보이지 않아요.',
+    reason: '신고 사유',
+    reasons: {
+      spam: '스팸·광고',
+      offensive: '욕설·비방',
+      inaccurate: '사실과 다름',
+      other: '기타',
+    },
+    send: '신고하기',
+    done: '신고가 접수되었어요.',
+  },
+  mine: {
+    title: '내 후기',
+    emptyMessage: '라운드한 골프장에 후기를 남기면 여기에 모아 드려요.',
+  },
+};
