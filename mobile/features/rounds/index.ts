@@ -1,0 +1,40 @@
+export {
+  useActiveRound,
+  useAreRoundsLoaded,
+  useCurrentHole,
+  useRound,
+  useRoundsState,
+  useUnsentChangeCount,
+} from './hooks';
+export {
+  addShot,
+  deleteRound,
+  deleteShot,
+  finishRound,
+  flushRoundWrites,
+  leaveRound,
+  removeGuest,
+  saveGuest,
+  setCurrentHole,
+  setNine,
+  setPar,
+  startRound,
+  updateScore,
+  updateShot,
+} from './store/actions';
+export { createInviteCode, MAX_GUEST_NAME_LENGTH, MAX_PLAYERS, planNine } from './store/planning';
+export {
+  getActiveRound,
+  getCurrentHole,
+  getRound,
+  loadRounds,
+  subscribeToRounds,
+} from './store/round-store';
+export {
+  getCard,
+  getScore,
+  listHoles,
+  listScoredPlayers,
+  summarizePlayer,
+} from './store/round-view';
+export type { Player, Round, RoundHole, Shot } from './store/types';
