@@ -10,6 +10,7 @@ import pinward.pins.router
 import pinward.realtime.router
 import pinward.restaurants.router
 import pinward.reviews.router
+import pinward.rounds.router
 import pinward.search.router
 import pinward.users.router
 import pinward.weather.router
@@ -23,6 +24,7 @@ ROUTERS = [
     pinward.health.router,
     pinward.pins.router.router,
     pinward.realtime.router.router,
+    pinward.rounds.router.router,
     pinward.restaurants.router.router,
     pinward.reviews.router.router,
     pinward.search.router.router,

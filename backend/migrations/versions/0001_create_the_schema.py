@@ -70,6 +70,13 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_courses_map_digest"), "courses", ["map_digest"], unique=False)
     op.create_table(
+        "deleted_rounds",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.String(length=64), nullable=False),
         sa.Column("hit_count", sa.Integer(), nullable=False),
@@ -218,6 +225,41 @@ def upgrade() -> None:
         op.f("ix_reviews_course_id_created_at"),
         "reviews",
         ["course_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "rounds",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("owner_id", sa.String(length=36), nullable=True),
+        sa.Column("course_id", sa.String(length=36), nullable=False),
+        sa.Column("course_name", sa.String(length=200), nullable=False),
+        sa.Column("time_zone", sa.String(length=64), nullable=False),
+        sa.Column("nines", mysql.LONGTEXT(), nullable=False),
+        sa.Column("tee", sa.String(length=80), nullable=True),
+        sa.Column("start_hole", sa.Integer(), nullable=False),
+        sa.Column("is_competition", sa.Boolean(), nullable=False),
+        sa.Column("invite_code", sa.String(length=10), nullable=False),
+        sa.Column("state", sa.String(length=16), nullable=False),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("finished_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("last_activity_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("plan_edits", mysql.LONGTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(["course_id"], ["courses.id"], name=op.f("fk_rounds_course_id")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_rounds_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_rounds_invite_code")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_rounds_course_id"), "rounds", ["course_id"], unique=False)
+    op.create_index(op.f("ix_rounds_owner_id"), "rounds", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_rounds_state_last_activity_at"),
+        "rounds",
+        ["state", "last_activity_at"],
         unique=False,
     )
     op.create_table(
@@ -370,4 +412,91 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_review_reports_reporter_id"), "review_reports", ["reporter_id"], unique=False
+    )
+    op.create_table(
+        "round_players",
+        sa.Column("round_id", sa.String(length=36), nullable=False),
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=True),
+        sa.Column("guest_name", sa.String(length=30), nullable=True),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("active_user_id", sa.String(length=36), nullable=True),
+        sa.Column("started_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("scored_hole_count", sa.Integer(), nullable=False),
+        sa.Column("strokes", sa.Integer(), nullable=False),
+        sa.Column("to_par", sa.Integer(), nullable=False),
+        sa.Column("putts", sa.Integer(), nullable=False),
+        sa.Column("putted_hole_count", sa.Integer(), nullable=False),
+        sa.Column("penalties", sa.Integer(), nullable=False),
+        sa.Column("fairway_hit_count", sa.Integer(), nullable=False),
+        sa.Column("fairway_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("green_hit_count", sa.Integer(), nullable=False),
+        sa.Column("scramble_count", sa.Integer(), nullable=False),
+        sa.Column("scramble_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("under_par_count", sa.Integer(), nullable=False),
+        sa.Column("par_count", sa.Integer(), nullable=False),
+        sa.Column("bogey_count", sa.Integer(), nullable=False),
+        sa.Column("over_bogey_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["round_id"], ["rounds.id"], name=op.f("fk_round_players_round_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_round_players_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("round_id", "id"),
+        sa.UniqueConstraint("active_user_id", name=op.f("uq_round_players_active_user_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_round_players_user_id_started_at_round_id"),
+        "round_players",
+        ["user_id", "started_at", "round_id"],
+        unique=False,
+    )
+    op.create_table(
+        "hole_scores",
+        sa.Column("round_id", sa.String(length=36), nullable=False),
+        sa.Column("player_id", sa.String(length=36), nullable=False),
+        sa.Column("hole", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("strokes", sa.Integer(), nullable=True),
+        sa.Column("putts", sa.Integer(), nullable=True),
+        sa.Column("penalties", sa.Integer(), nullable=False),
+        sa.Column("fairway_hit", sa.String(length=8), nullable=False),
+        sa.Column("miss_direction", sa.String(length=8), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("edit", mysql.LONGTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["round_id", "player_id"],
+            ["round_players.round_id", "round_players.id"],
+            name=op.f("fk_hole_scores_round_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("round_id", "player_id", "hole"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "shots",
+        sa.Column("round_id", sa.String(length=36), nullable=False),
+        sa.Column("player_id", sa.String(length=36), nullable=False),
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("hole", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("recorded_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("source", sa.String(length=8), nullable=False),
+        sa.Column("club", sa.String(length=30), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("edit", mysql.LONGTEXT(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["round_id", "player_id"],
+            ["round_players.round_id", "round_players.id"],
+            name=op.f("fk_shots_round_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("round_id", "player_id", "id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
     )

@@ -13,6 +13,7 @@ from pinward.realtime.schemas import (
     SubscriptionMessage,
     SubscriptionResult,
 )
+from pinward.rounds.schemas import RoundEvent
 from pinward.storage import Transaction
 
 
@@ -21,7 +22,7 @@ class ClientMessage(RootModel[object]):
 
 
 class ServerMessage(RootModel[object]):
-    root: StatusMessage | SubscriptionResult | PinUpdated | PinCancelled
+    root: StatusMessage | SubscriptionResult | PinUpdated | PinCancelled | RoundEvent
 
 
 # Each check takes the transaction, the subscriber's user id and the id in the topic.
