@@ -1,9 +1,13 @@
 import { Stack } from 'expo-router';
 
+import { AuthGuard } from '@/features/auth';
+
 export function RootStack() {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-    </Stack>
+    <AuthGuard>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+      </Stack>
+    </AuthGuard>
   );
 }

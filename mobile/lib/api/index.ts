@@ -1,6 +1,7 @@
 export type { ApiClient } from './client';
 export { getConnection, type Connection } from './connection';
 export { ConnectionProvider } from './ConnectionProvider';
+export { getErrorMessage } from './error-messages';
 export { ApiError, hasErrorCode } from './errors';
 export {
   useApi,

@@ -36,13 +36,13 @@ test('a launch without a network restores the session', async () => {
   expect(session.getState()).toMatchObject({ status: 'signedIn', user });
 });
 
-test('a launch stores the refreshed token', async () => {
+test('a launch picks up a changed profile', async () => {
   const { services, server } = await createTestApp({ user });
-  server.route('post', '/auth/refresh', () => ({ token: 'refreshed', user }));
+  server.route('get', '/me', () => ({ ...user, displayName: 'Renamed' }));
 
-  await launchApp(services);
+  const { session } = await launchApp(services);
 
-  await waitFor(async () => expect(await services.tokenStore.read()).toBe('refreshed'));
+  await waitFor(() => expect(session.getState().user?.displayName).toBe('Renamed'));
 });
 
 test('after a keychain error the next restore recovers the session', async () => {

@@ -8,16 +8,16 @@ import { ApiError } from './errors';
 import { persistQueries } from './query-client';
 import { selectUserId } from './session';
 
-/** Extends the session, so that it does not expire in mid-round, and picks up profile changes. */
+/** Picks up profile changes. The request also extends the session, as every request does. */
 async function refreshSession({ api, session }: Connection): Promise<void> {
   await session.restore();
   const stateBefore = session.getState();
   if (stateBefore.status !== 'signedIn') return;
   try {
-    const credentials = await api.post('/auth/refresh');
-    if (session.getState() === stateBefore) await session.start(credentials);
+    const user = await api.get('/me');
+    if (session.getState() === stateBefore) await session.updateUser(user);
   } catch (error) {
-    // The client has handled a 401. After any other failure the current token still works.
+    // The client has handled a 401. After any other failure the stored profile stays in use.
     if (!(error instanceof ApiError)) throw error;
   }
 }

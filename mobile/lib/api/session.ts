@@ -9,7 +9,7 @@ export interface SessionState {
   /** `expired`: signed out by the server rather than by the user. */
   status: 'restoring' | 'signedIn' | 'signedOut' | 'expired';
   token: string | null;
-  /** Outlives the session, because screens render once more while they are being removed. */
+  /** Outlives the session, so that sign-in can offer the same address again. */
   user: User | null;
 }
 

@@ -26,6 +26,10 @@ function getReconnectDelayMs(failureCount: number): number {
   return delayMs * (0.5 + Math.random() / 2);
 }
 
+function isEvent(message: ServerMessage): message is SocketEvent {
+  return 'topic' in message && message.type !== 'subscribed' && message.type !== 'refused';
+}
+
 /** One WebSocket for all topics, open while the user is signed in and a topic has a listener. */
 export class SocketClient {
   readonly status: StoreApi<SocketStatus> = createStore<SocketStatus>(() => 'idle');
@@ -98,16 +102,16 @@ export class SocketClient {
   }
 
   private handleMessage(message: ServerMessage): void {
-    if (message.type === 'pong') return;
-    if (message.type === 'ready') return this.handleReady();
+    if (message.type === 'ready') this.handleReady();
+    if (!('topic' in message)) return;
     const listeners = [...(this.listenersByTopic.get(message.topic) ?? [])];
     if (message.type === 'subscribed' && listeners.length > 0) {
       this.confirmedTopics.add(message.topic);
     }
     for (const listener of listeners) {
-      if (message.type === 'subscribed') listener.onSubscribed?.();
-      else if (message.type === 'refused') listener.onRefused?.();
-      else listener.onEvent(message);
+      if (isEvent(message)) listener.onEvent(message);
+      else if (message.type === 'subscribed') listener.onSubscribed?.();
+      else listener.onRefused?.();
     }
   }
 

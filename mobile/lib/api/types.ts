@@ -1,4 +1,4 @@
-import type { components, paths } from './schema';
+import type { components, paths, webhooks } from './schema';
 
 export type Schemas = components['schemas'];
 
@@ -40,8 +40,11 @@ export type ApiRequest<Method extends HttpMethod, Path extends keyof paths> = Ur
 
 export type User = ApiResponse<'get', '/me'>;
 export type Credentials = ApiResponse<'post', '/auth/verify'>;
-export type ServerMessage = Schemas['ServerMessage'];
-export type ClientMessage = Schemas['ClientMessage'];
+
+type SocketOperation = webhooks['socket']['post'];
+
+export type ClientMessage = JsonContent<SocketOperation['requestBody']>;
+export type ServerMessage = JsonContent<SocketOperation['responses'][200]>;
 
 /** A message about a topic, as opposed to a reply that manages the connection. */
 export type SocketEvent = Exclude<

@@ -1,4 +1,5 @@
 export { articles } from './articles';
+export { auth } from './auth';
 export { common } from './common';
 export { courseDetail } from './courseDetail';
 export { courses } from './courses';

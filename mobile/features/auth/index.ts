@@ -1,0 +1,3 @@
+export { AuthGuard } from './AuthGuard';
+export { useSignOutTask } from './sign-out';
+export { SignOutDialog } from './SignOutDialog';
