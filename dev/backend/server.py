@@ -5,6 +5,7 @@ from pathlib import Path
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.backend.routes import router as simulator_router
 from dev.backend.sessions import router as session_router
 from dev.fakes.inbox import SmtpInbox, create_inbox_router
 from dev.fakes.weather import start_weather_feed
@@ -42,6 +43,7 @@ def create_dev_app(database_url: str, media_directory: Path, public_url: str) ->
     app = create_app(settings, services)
     app.include_router(create_inbox_router(inbox))
     app.include_router(session_router)
+    app.include_router(simulator_router)
     # The app's browser preview has another origin; a phone needs no CORS.
     app.add_middleware(
         CORSMiddleware,

@@ -38,6 +38,7 @@ export interface DeviceLog {
 
 export interface DevControl {
   updateSimulator(changes: Partial<SimulatorState>): void;
+  updateSettings(changes: Partial<Settings>): void;
   getLog(): DeviceLog;
 }
 

@@ -32,5 +32,5 @@ export async function launchDevTools(services: Services): Promise<void> {
   if (!initialState && !useSimulator.getState().position) {
     moveToFirstTee(services.apiUrl).catch(console.warn);
   }
-  globalThis.pinwardControl = { updateSimulator, getLog: () => deviceLog };
+  globalThis.pinwardControl = { updateSimulator, updateSettings, getLog: () => deviceLog };
 }

@@ -30,7 +30,12 @@ export function DevicePanel() {
   return (
     <>
       <SectionTitle title="GPS" />
-      <SegmentedControl label="Signal" options={SIGNALS} value={state.signal} onChange={changeSignal} />
+      <SegmentedControl
+        label="Signal"
+        options={SIGNALS}
+        value={state.signal}
+        onChange={changeSignal}
+      />
       <SegmentedControl
         label="Accuracy"
         options={ACCURACIES}

@@ -44,7 +44,8 @@ export const browserFileStore: FileStore = {
 
   readText: async (path) => (await readBlob(path))?.text() ?? null,
 
-  writeText: (path, text) => writeBlob(path, new Blob([text], { type: 'text/plain;charset=utf-8' })),
+  writeText: (path, text) =>
+    writeBlob(path, new Blob([text], { type: 'text/plain;charset=utf-8' })),
 
   async list(directory) {
     const paths = await listPaths(directory);

@@ -43,7 +43,10 @@ export const browserAuthBrowser: AuthBrowser = {
   open: (url, redirectUri) =>
     new Promise((resolve) => {
       const popup = window.open(url, 'sign-in', 'width=420,height=640');
-      const timer = setInterval(() => (popup?.closed ?? true) && finish(null), POPUP_POLL_INTERVAL_MS);
+      const timer = setInterval(
+        () => (popup?.closed ?? true) && finish(null),
+        POPUP_POLL_INTERVAL_MS,
+      );
 
       function handleMessage({ source, data }: MessageEvent): void {
         if (source === popup && String(data).startsWith(redirectUri)) finish(String(data));

@@ -8,7 +8,12 @@ import { deviceShareSheet } from '@/lib/services/share-sheet';
 import { deviceTokenStore } from '@/lib/services/token-store';
 
 import { deviceLog } from '../simulator';
-import { browserAuthBrowser, browserKeepAwake, browserShareSheet, browserTokenStore } from './browser';
+import {
+  browserAuthBrowser,
+  browserKeepAwake,
+  browserShareSheet,
+  browserTokenStore,
+} from './browser';
 import { browserFileStore } from './browser-file-store';
 import { simulatedLocationProvider } from './location';
 import { simulateNetwork } from './network';

@@ -30,7 +30,11 @@ function ResendButton(props: { resendAt: number; loading: boolean; onPress: () =
   return <Button compact variant="text" label={label} disabled={seconds > 0} {...buttonProps} />;
 }
 
-export function CodeStep({ sentCode: { email, resendAt }, onResent, onChangeEmail }: CodeStepProps) {
+export function CodeStep({
+  sentCode: { email, resendAt },
+  onResent,
+  onChangeEmail,
+}: CodeStepProps) {
   const { t } = useTranslation('auth');
   const [code, setCode] = useState('');
   const verifyCode = useVerifyCode();
@@ -69,7 +73,11 @@ export function CodeStep({ sentCode: { email, resendAt }, onResent, onChangeEmai
   return (
     <>
       <StepHeading title={t('code.title')} message={t('code.message', { email })} />
-      <CodeField code={code} error={error ? getErrorMessage(error) : undefined} onChange={changeCode} />
+      <CodeField
+        code={code}
+        error={error ? getErrorMessage(error) : undefined}
+        onChange={changeCode}
+      />
       <Column gap="xs">
         <Button
           label={t('code.submit')}

@@ -75,7 +75,12 @@ export function SignInHero() {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, minHeight: sizes.emblem, marginHorizontal: -spacing.gutter, overflow: 'hidden' },
+  hero: {
+    flexGrow: 1,
+    minHeight: sizes.emblem,
+    marginHorizontal: -spacing.gutter,
+    overflow: 'hidden',
+  },
   mark: { marginBottom: spacing.lg },
   arcs: { position: 'absolute' },
 });

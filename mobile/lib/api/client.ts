@@ -1,7 +1,6 @@
 import { create, isAxiosError, isCancel } from 'axios';
 
 import { ApiError, convertAxiosError } from './errors';
-import type { Session } from './session';
 import type { ApiPath, ApiRequest, ApiResponse, HttpMethod } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -22,6 +21,12 @@ export type ApiClient = { [Method in HttpMethod]: ApiCall<Method> } & {
   getAuthHeaders(): Record<string, string>;
 };
 
+interface TokenSource {
+  getState(): { token: string | null };
+  /** Called when the server refuses `token`. */
+  expire(token: string): Promise<void>;
+}
+
 interface UntypedRequest {
   path?: Record<string, string | number>;
   query?: object;
@@ -35,7 +40,7 @@ function expandPath(template: string, parameters: UntypedRequest['path']): strin
   );
 }
 
-export function createApiClient(apiUrl: string, session: Session): ApiClient {
+export function createApiClient(apiUrl: string, session: TokenSource): ApiClient {
   const http = create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+
+export { getSpotPosition } from '../../dev/mobile/courses';
+export { test } from './fixtures';
+export type { Phone } from './phone';
+export * from './server';
