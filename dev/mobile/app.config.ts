@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: 'com.pinward.dev' },
   android: { package: 'com.pinward.dev' },
   web: { output: 'single' },
-  plugins: [['expo-router', { root: '../../mobile/app' }], 'expo-location'],
+  plugins: ['expo-router', 'expo-location'],
 };
 
 export default config;

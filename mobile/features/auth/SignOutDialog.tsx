@@ -4,13 +4,13 @@ import { Banner, Dialog } from '@/components/ui';
 import { useConnection } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
-import { listSignOutWarnings, signOut } from './sign-out';
+import { signOut, useSignOutWarnings } from './sign-out';
 
 export function SignOutDialog({ visible, onCancel }: { visible: boolean; onCancel: () => void }) {
   const { t } = useTranslation('auth');
   const connection = useConnection();
   const { mutate, isPending } = useMutation({ mutationFn: () => signOut(connection) });
-  const warnings = visible ? listSignOutWarnings() : [];
+  const warnings = useSignOutWarnings();
   return (
     <Dialog
       visible={visible}

@@ -112,7 +112,7 @@ describe('sign-out', () => {
   const confirm = () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
   test('the confirmation shows the warning of a registered task', async () => {
-    await renderDialog({ getWarning: () => '2 scores are not synced.' });
+    await renderDialog({ warning: '2 scores are not synced.' });
 
     expect(screen.getByText('2 scores are not synced.')).toBeOnTheScreen();
   });
