@@ -7,6 +7,7 @@ import httpx
 from pydantic import BaseModel, Field, NaiveDatetime, ValidationError
 
 from pinward.geo.schemas import Position
+from pinward.schemas import MAX_YEAR, MIN_YEAR
 from pinward.weather.schemas import Condition, WeatherSlot
 
 FORECAST_PATH = "/v1/forecast"
@@ -92,6 +93,8 @@ def parse_slots(body: bytes) -> list[WeatherSlot]:
     columns = [forecast.hourly.time, *(getattr(forecast.hourly, name) for name in HOURLY_VARIABLES)]
     if len({len(column) for column in columns}) != 1:
         raise WeatherFeedError("hourly arrays differ in length")
+    if not all(MIN_YEAR <= time.year <= MAX_YEAR for time in forecast.hourly.time):
+        raise WeatherFeedError(f"a time is outside the years {MIN_YEAR} to {MAX_YEAR}")
 
     utc_offset = timedelta(seconds=forecast.utc_offset_seconds)
     wind_factor = METRES_PER_SECOND_BY_UNIT[forecast.hourly_units.wind_speed_10m]
@@ -101,7 +104,7 @@ def parse_slots(body: bytes) -> list[WeatherSlot]:
         WeatherSlot(
             time=local_time.replace(tzinfo=UTC) - utc_offset,
             temp_c=temp_c,
-            wind_ms=round(wind * wind_factor, 1),
+            wind_ms=round(wind * wind_factor, 2),
             wind_dir_deg=round(direction_deg) % 360,
             rain_pct=None if rain_pct is None else round(rain_pct),
             condition=None if code is None else classify_weather_code(code),
