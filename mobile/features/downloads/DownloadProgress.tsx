@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
-import { COMPACT_FONT_SCALE, imageryColors, radii, sizes, spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, imageryColors, radii, spacing } from '@/lib/theme';
 
 import { useCourseDownload } from './hooks';
 
@@ -16,7 +16,7 @@ export function DownloadProgress({ courseId }: { courseId: string }) {
     status === 'downloading' ? t('progress', { percent: Math.round(progress * 100) }) : t('paused');
   return (
     <Row accessible role="status" aria-label={text} gap="xs" style={styles.label}>
-      <Icon name="cloud-download-outline" size={sizes.iconSmall} color="accent" />
+      <Icon name="cloud-download-outline" size="iconSmall" color="accent" />
       <Text variant="smallStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {text}
       </Text>

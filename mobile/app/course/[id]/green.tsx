@@ -1,0 +1,1 @@
+export { GreenViewScreen as default } from '@/features/green-view';

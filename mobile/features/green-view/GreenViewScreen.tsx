@@ -1,0 +1,59 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { ErrorState, Header, Screen, ScreenScroll, Skeleton, SkeletonGroup } from '@/components/ui';
+import { useCoursePackage } from '@/features/downloads';
+import { useActiveRound } from '@/features/rounds';
+import { getErrorMessage } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
+import { sizes } from '@/lib/theme';
+
+import { GreenView } from './GreenView';
+import { UnmappedGreen } from './UnmappedGreen';
+
+type GreenParams = {
+  id: string;
+  layoutId: string;
+  holeNumber: string;
+  /** The hole's number on the round's card, 1 to 18. */
+  roundHole?: string;
+};
+
+export function GreenViewScreen() {
+  const { t } = useTranslation('green');
+  const params = useLocalSearchParams<GreenParams>();
+  const { coursePackage, error, refetch } = useCoursePackage(params.id);
+  const round = useActiveRound();
+
+  const holeNumber = Number(params.holeNumber);
+  const title = t('title', { number: params.roundHole ?? holeNumber });
+  if (!coursePackage) {
+    return (
+      <Screen header={<Header title={title} />}>
+        <ScreenScroll>
+          {error ? (
+            <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+          ) : (
+            <SkeletonGroup>
+              <Skeleton height={sizes.touchTarget} />
+              <Skeleton height={sizes.greenCanvas} />
+              <Skeleton height={sizes.emblem} />
+            </SkeletonGroup>
+          )}
+        </ScreenScroll>
+      </Screen>
+    );
+  }
+
+  const holeMap = coursePackage.holeMaps.find(
+    (map) => map.layoutId === params.layoutId && map.holeNumber === holeNumber,
+  );
+  if (!holeMap) return <UnmappedGreen title={title} />;
+  return (
+    <GreenView
+      title={title}
+      course={coursePackage.course}
+      holeMap={holeMap}
+      isCompetition={round?.courseId === params.id && round.isCompetition}
+    />
+  );
+}
