@@ -1,3 +1,8 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+/** Packages that are published only as ES modules. */
+const TRANSFORMED_PACKAGES = ['d3-array', 'd3-contour', 'internmap'];
+
 /** @type {import('jest').Config} */
 module.exports = {
   preset: 'jest-expo',
@@ -9,5 +14,8 @@ module.exports = {
     // Jest has no XMLHttpRequest, so requests to the fake server need the Node build.
     '^axios$': require.resolve('axios'),
   },
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
+  ),
   testTimeout: 30_000,
 };

@@ -1,4 +1,5 @@
 export { imageryColors, type ForegroundColor, type Tone } from './colors';
 export { fontSources } from './fonts';
+export { greenColors, slopeColors } from './green-colors';
 export { createStyles, ThemeProvider, useTheme, type Theme, type ThemeMode } from './theme';
 export * from './tokens';

@@ -30,6 +30,7 @@ export const sizes = {
   emblem: 72,
   textArea: 132,
   dialog: 420,
+  greenCanvas: 260,
 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.4 } as const;
