@@ -14,6 +14,7 @@ module.exports = {
     // Jest has no XMLHttpRequest, so requests to the fake server need the Node build.
     '^axios$': require.resolve('axios'),
   },
+  transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
   ),

@@ -10,13 +10,7 @@ import type { Green, Position } from '@/lib/golf/types';
 import { useTranslation } from '@/lib/i18n';
 import { greenColors, imageryColors, sizes, slopeColors, useTheme } from '@/lib/theme';
 
-import {
-  formatArrows,
-  formatRings,
-  formatSideFaces,
-  listSideFaces,
-  type Camera,
-} from './camera';
+import { formatArrows, formatRings, formatSideFaces, listSideFaces, type Camera } from './camera';
 import { CameraPath } from './CameraPath';
 import { formatApproachMarker, formatCup, formatFlag, formatStaff } from './markers';
 import { createVertexLookup, type SlopeGrid, type SlopeMap, type Vertex } from './slope-map';
@@ -147,9 +141,19 @@ function Target({ camera, vertex, hasFlag }: LayerProps & { vertex: Vertex; hasF
       <CameraPath {...placement} formatShape={formatCup} fill={black} stroke={line} />
       {hasFlag && (
         <>
-          <CameraPath {...placement} formatShape={formatStaff} stroke={black} strokeWidth={2 * sizes.borderStrong} />
+          <CameraPath
+            {...placement}
+            formatShape={formatStaff}
+            stroke={black}
+            strokeWidth={2 * sizes.borderStrong}
+          />
           <CameraPath {...placement} formatShape={formatFlag} fill={flag} stroke={line} />
-          <CameraPath {...placement} formatShape={formatStaff} stroke={line} strokeWidth={sizes.borderStrong} />
+          <CameraPath
+            {...placement}
+            formatShape={formatStaff}
+            stroke={line}
+            strokeWidth={sizes.borderStrong}
+          />
         </>
       )}
     </>

@@ -73,7 +73,10 @@ export function formatArrows(arrows: readonly [Vertex, Vertex][], camera: Camera
 export function listSideFaces(outline: readonly Vertex[]): Vertex[][] {
   const floorZ = Math.min(...outline.map(({ z }) => z)) - SIDE_DEPTH_M / HEIGHT_EXAGGERATION;
   const edges = listRingSegments(outline) as [Vertex, Vertex][];
-  const doubleArea = edges.reduce((sum, [start, end]) => sum + start.x * end.y - end.x * start.y, 0);
+  const doubleArea = edges.reduce(
+    (sum, [start, end]) => sum + start.x * end.y - end.x * start.y,
+    0,
+  );
   return edges.map((edge) => {
     const [start, end] = doubleArea > 0 ? edge : [edge[1], edge[0]];
     return [start, end, { ...end, z: floorZ }, { ...start, z: floorZ }];

@@ -29,3 +29,57 @@ export function createHoleMap(
     ...overrides,
   };
 }
+
+export function createCourseDetail(
+  overrides: Partial<Schemas['CourseDetail']> = {},
+): Schemas['CourseDetail'] {
+  const createLayout = (name: string): Schemas['LayoutSummary'] => ({
+    id: `layout-${name.toLowerCase()}`,
+    name,
+    teeRatings: [{ tee: 'White', courseRating: 36.5, slopeRating: 125 }],
+    holes: [4, 3, 5, 4, 4, 3, 4, 5, 4].map((par, index) => ({
+      number: index + 1,
+      par,
+      strokeIndex: index + 1,
+      teeLengths: [
+        { tee: 'Blue', lengthM: 300 },
+        { tee: 'White', lengthM: 270 },
+      ],
+    })),
+  });
+  return {
+    id: 'course-1',
+    name: 'Cedar Hill',
+    alternateNames: [],
+    country: 'KR',
+    region: 'Gyeonggi',
+    ...createPosition(0, 150),
+    holeCount: 18,
+    hasGpsMaps: true,
+    ratingAvg: null,
+    reviewCount: 0,
+    thumbnailUrl: null,
+    version: 1,
+    timeZone: 'Asia/Seoul',
+    boundary: null,
+    attribution: 'Test data',
+    coverUrl: null,
+    bookingUrl: null,
+    bookingPhone: null,
+    tripNotes: null,
+    hasElevation: true,
+    hasGreenSlopes: false,
+    hasSatelliteImages: false,
+    latestPinAt: null,
+    layouts: [createLayout('Out'), createLayout('In')],
+    ...overrides,
+  };
+}
+
+/** Returns a package in which the first three holes are mapped. */
+export function createCoursePackage(
+  overrides: Partial<Schemas['CoursePackage']> = {},
+): Schemas['CoursePackage'] {
+  const holeMaps = [1, 2, 3].map((holeNumber) => createHoleMap(holeNumber));
+  return { course: createCourseDetail(), holeMaps, ...overrides };
+}
