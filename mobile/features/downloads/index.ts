@@ -3,3 +3,5 @@ export { CourseDownloadRow } from './CourseDownloadRow';
 export { DownloadProgress } from './DownloadProgress';
 export { useAssetUri, useCoursePackage, useGrid, useTerrainGrid } from './hooks';
 export { loadCoursePackage, loadGrid } from './loaders';
+export { DownloadsScreen } from './DownloadsScreen';
+export { AutomaticDownloads } from './AutomaticDownloads';
