@@ -113,7 +113,7 @@ def _name_nines(
             else:
                 layout_name = f"{name} {_name_nine(index)}" if len(routing_nines) > 1 else name
             nines.append(Nine(name if is_own_course else "", layout_name, holes, routing.is_inferred))
-    return nines
+    return sorted(nines, key=lambda nine: not nine.course_name)
 
 
 def _name_nine(index: int) -> str:

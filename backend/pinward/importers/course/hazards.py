@@ -11,6 +11,7 @@ from pinward.importers.maps.features import list_parts
 
 # A shape this close to a hole is in play on it, even if it is closer to another hole.
 SHARED_DISTANCE_M = 15
+SHARED_WATER_DISTANCE_M = 25
 MAX_HAZARD_DISTANCE_M = 40
 MAX_FAIRWAY_DISTANCE_M = 60
 MIN_FAIRWAY_CROSSING_M = 60
@@ -48,15 +49,19 @@ def find_hazards(
         features = course_map.layers[layer].find_within(playing_area, distance_m)
         return [part for feature in features for part in shapely.get_parts(feature.shape)]
 
-    bunkers = [
-        bunker
-        for bunker in find_shapes("bunker", MAX_HAZARD_DISTANCE_M)
-        if bunker.dwithin(playing_area, SHARED_DISTANCE_M)
-        or _is_nearest(hole, bunker, lines, CORRIDOR_HALF_WIDTH_M)
-    ]
+    def find_own_shapes(layer: str, shared_distance_m: float) -> list[BaseGeometry]:
+        return [
+            shape
+            for shape in find_shapes(layer, MAX_HAZARD_DISTANCE_M)
+            if shape.dwithin(playing_area, shared_distance_m)
+            or _is_nearest(hole, shape, lines, CORRIDOR_HALF_WIDTH_M)
+        ]
+
+    bunkers = find_own_shapes("bunker", SHARED_DISTANCE_M)
+    ponds = find_own_shapes("water", SHARED_WATER_DISTANCE_M)
     streams = shapely.buffer(find_shapes("stream", SHARED_DISTANCE_M), STREAM_HALF_WIDTH_M)
     # The union also merges a pond that is mapped both as water and as a water hazard.
-    waters = _clip_to_corridor([*find_shapes("water", MAX_HAZARD_DISTANCE_M), *streams], hole)
+    waters = _clip_to_corridor([*ponds, *streams], hole)
 
     shapes: list[tuple[HazardType, BaseGeometry]] = [("bunker", shape) for shape in bunkers]
     shapes += [("water", shape) for shape in waters]

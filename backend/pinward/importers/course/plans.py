@@ -28,7 +28,7 @@ from pinward.importers.maps.course_tags import (
 )
 from pinward.importers.maps.features import list_parts
 
-HOLE_MARGIN_M = 50
+HOLE_MARGIN_M = 80
 # A round can start this far outside the boundary.
 BOUNDARY_TOLERANCE_M = 30
 
