@@ -1,0 +1,148 @@
+"""Step three of a course import: store the plans, each in the course that it describes."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from pathlib import Path
+
+import shapely
+from sqlalchemy import select
+
+from pinward.assets.elevations import fill_hole_elevations, fill_plan_elevations
+from pinward.assets.service import attach_orthophoto, attach_terrain
+from pinward.courses.models import Course
+from pinward.courses.plans import CoursePlan
+from pinward.courses.saving import (
+    derive_id,
+    find_course_by_source,
+    record_course_change,
+    save_course_plan,
+)
+from pinward.courses.service import WITH_GEOMETRY, load_course
+from pinward.geo.projection import METRES_PER_DEGREE, measure_distance_m
+from pinward.geo.rasters.terrain import Terrain
+from pinward.geo.schemas import Position
+from pinward.importers.course.plans import CourseOptions
+from pinward.importers.identity import MAX_SAME_COURSE_DISTANCE_M, are_near, build_name_key
+from pinward.storage import Transaction
+
+
+@dataclass(frozen=True)
+class Attachments:
+    terrain_path: Path | None = None
+    imagery_path: Path | None = None
+    imagery_attribution: str | None = None
+
+
+def save_imported_plans(
+    transaction: Transaction,
+    plans: list[CoursePlan],
+    options: CourseOptions,
+    attachments: Attachments,
+    should_publish: bool = False,
+) -> list[Course]:
+    courses: list[Course] = []
+    for plan in plans:
+        reserved_keys = {other.source_key for other in plans} | {c.source_key for c in courses}
+        course = find_stored_course(transaction, plan, reserved_keys)
+        if attachments.terrain_path:
+            plan = fill_plan_elevations(plan, Terrain(attachments.terrain_path))
+        elif course:
+            plan = fill_stored_elevations(transaction, plan, course)
+        course = save_course_plan(transaction, _keep_edited_values(plan, course, options), course)
+        course.source_key = plan.source_key
+
+        if attachments.terrain_path:
+            attach_terrain(transaction, course, attachments.terrain_path)
+        if attachments.imagery_path:
+            attach_orthophoto(
+                transaction, course, attachments.imagery_path, attachments.imagery_attribution
+            )
+        if should_publish and not course.is_published:
+            course.is_published = True
+            record_course_change(transaction, course)
+        courses.append(course)
+    return courses
+
+
+def fill_stored_elevations(
+    transaction: Transaction, plan: CoursePlan, course: Course
+) -> CoursePlan:
+    """Return `plan` with elevations from the terrain that `course` already has, if any."""
+    if course.terrain_path is None:
+        return plan
+    terrain = Terrain(transaction.media.get_path(course.terrain_path))
+    layouts = [layout.model_copy(deep=True) for layout in plan.layouts]
+    for hole in (hole for layout in layouts for hole in layout.holes):
+        hole.geometry = hole.geometry and fill_hole_elevations(hole.geometry, terrain)
+    return plan.model_copy(update={"layouts": layouts})
+
+
+def _keep_edited_values(
+    plan: CoursePlan, course: Course | None, options: CourseOptions
+) -> CoursePlan:
+    """A stored name, region or time zone may be staff's correction; only an option replaces it."""
+    if course is None:
+        return plan
+    name = plan.name if plan.name == (options.name or "").strip() else course.name
+    alternate_names = [course.name, plan.name, *plan.alternate_names]
+    is_time_zone_kept = not options.time_zone and course.country == plan.country
+    return plan.model_copy(
+        update={
+            "name": name,
+            "alternate_names": [other for other in alternate_names if other != name],
+            "region": course.region or plan.region,
+            "time_zone": course.time_zone if is_time_zone_kept else plan.time_zone,
+        }
+    )
+
+
+def find_stored_course(
+    transaction: Transaction, plan: CoursePlan, reserved_keys: Collection[str] = ()
+) -> Course | None:
+    """Return the earlier import or the catalogue entry of `plan`, loaded `WITH_GEOMETRY`.
+
+    `reserved_keys` are the source keys of the other courses in the same file.
+    """
+    if course := find_course_by_source(transaction, plan.source_key):
+        return course
+    nearby = [
+        course
+        for course in _list_nearby_courses(transaction, plan)
+        if course.source_key not in reserved_keys
+    ]
+    matches = [course for course in nearby if _is_same_course(course, plan)]
+    if not matches and plan.boundary:
+        area = shapely.geometry.shape(plan.boundary.model_dump())
+        enclosed = [c for c in nearby if not c.has_gps_maps and shapely.contains_xy(area, c.lng, c.lat)]
+        matches = enclosed if len(enclosed) == 1 else []
+    return load_course(transaction, matches[0].id, *WITH_GEOMETRY) if matches else None
+
+
+def _list_nearby_courses(transaction: Transaction, plan: CoursePlan) -> list[Course]:
+    margin_deg = MAX_SAME_COURSE_DISTANCE_M / METRES_PER_DEGREE
+    statement = select(Course).where(
+        Course.country == plan.country,
+        Course.lat.between(plan.location.lat - margin_deg, plan.location.lat + margin_deg),
+    )
+    courses = [
+        course
+        for course in transaction.session.scalars(statement)
+        if are_near(_get_location(course), plan.location)
+    ]
+    return sorted(courses, key=lambda c: measure_distance_m(_get_location(c), plan.location))
+
+
+def _get_location(course: Course) -> Position:
+    return Position(lat=course.lat, lng=course.lng)
+
+
+def _is_same_course(course: Course, plan: CoursePlan) -> bool:
+    # An id comes from the first source key, which a later import may have replaced.
+    if course.id == derive_id(plan.source_key):
+        return True
+    stored_names = [course.name, *course.alternate_names]
+    # Replacing holes needs the exact name: "Elm Golf Club" can adjoin "Elm Golf Course".
+    if course.has_gps_maps:
+        return plan.name in stored_names
+    plan_keys = {build_name_key(name) for name in [plan.name, *plan.alternate_names]}
+    return not plan_keys.isdisjoint(map(build_name_key, stored_names))
