@@ -6,9 +6,12 @@ from typing import Annotated
 
 import typer
 
+from pinward.importers.commands import import_catalogue, import_course
 from pinward.settings import ProductionSettings, StorageSettings, load_settings
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command("import-course")(import_course)
+app.command("import-catalogue")(import_catalogue)
 
 
 @app.command("serve")

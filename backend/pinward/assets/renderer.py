@@ -17,7 +17,7 @@ from pinward.courses.schemas import HoleMap
 from pinward.courses.shapes import to_positions
 from pinward.geo.rasters.orthophoto import Orthophoto
 from pinward.geo.rasters.terrain import Terrain, supports_slopes
-from pinward.geo.schemas import Frame, Position
+from pinward.geo.schemas import Frame
 from pinward.rendering import framing
 from pinward.rendering.map_image import CourseMap
 from pinward.storage import Transaction
@@ -61,7 +61,7 @@ class CourseRenderer:
     @cached_property
     def _course_map(self) -> CourseMap:
         course = self._course
-        anchor = Position(lat=course.lat, lng=course.lng)
+        anchor = course.location
         terrain = open_terrain(self._media, course)
         return CourseMap(anchor, course.scenery, _list_geometries(course), terrain)
 
@@ -158,7 +158,7 @@ def build_overview_image(course: Course) -> HoleImage:
 
 
 def frame_overview(course: Course) -> Frame:
-    positions = [Position(lat=course.lat, lng=course.lng)]
+    positions = [course.location]
     for hole in _list_geometries(course):
         positions += framing.list_hole_positions(hole)
     if course.boundary is None:

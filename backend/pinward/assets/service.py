@@ -97,7 +97,7 @@ def _find_green(course: Course, green_key: str) -> Green:
 
 
 def _require_location_elevation(course: Course, terrain: Terrain) -> None:
-    if sample_elevation_m(terrain, Position(lat=course.lat, lng=course.lng)) is None:
+    if sample_elevation_m(terrain, course.location) is None:
         raise RasterError(f"The terrain does not cover {course.name}.")
 
 

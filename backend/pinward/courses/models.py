@@ -1,19 +1,23 @@
 from datetime import datetime
 
-from sqlalchemy import JSON, ForeignKey, String, Text
+from sqlalchemy import JSON, CheckConstraint, ForeignKey, String, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pinward.courses.geometry import HoleGeometry, Scenery
 from pinward.courses.plans import MAX_LAYOUT_NAME_LENGTH, MAX_NAME_LENGTH, TeeRating
 from pinward.courses.schemas import TeeLength
 from pinward.database import Base, PrimaryId, PydanticJson
-from pinward.geo.schemas import MultiPolygon
+from pinward.errors import ConflictError
+from pinward.geo.schemas import MultiPolygon, Position
 
 MAX_GREEN_KEY_LENGTH = 64
 
 
 class Course(Base):
     __tablename__ = "courses"
+    __table_args__ = (
+        CheckConstraint("NOT is_published OR (lat IS NOT NULL AND lng IS NOT NULL)", "location"),
+    )
 
     id: Mapped[PrimaryId]
     name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
@@ -21,8 +25,9 @@ class Course(Base):
     country: Mapped[str] = mapped_column(String(2))
     region: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH), default="")
     time_zone: Mapped[str] = mapped_column(String(64))
-    lat: Mapped[float]
-    lng: Mapped[float]
+    # Null on a draft from a catalogue without coordinates.
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
     is_published: Mapped[bool] = mapped_column(default=False)
     # Rises with each change, so that phones replace their download.
     version: Mapped[int] = mapped_column(default=1)
@@ -68,6 +73,17 @@ class Course(Base):
         passive_deletes=True,
         lazy="raise",
     )
+
+    @property
+    def has_location(self) -> bool:
+        return self.lat is not None and self.lng is not None
+
+    @property
+    def location(self) -> Position:
+        """Every published course has one."""
+        if self.lat is None or self.lng is None:
+            raise ConflictError(f"{self.name} has no position yet. Enter its coordinates first.")
+        return Position(lat=self.lat, lng=self.lng)
 
 
 class Layout(Base):

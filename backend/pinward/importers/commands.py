@@ -67,7 +67,9 @@ def import_course(
 
             attachments = Attachments(terrain, imagery, imagery_attribution)
             with _open_transaction() as transaction:
-                saved = save_imported_plans(transaction, plans, options, attachments, should_publish)
+                saved = save_imported_plans(
+                    transaction, plans, options, attachments, should_publish
+                )
             outcomes = [
                 f"Saved {item.name} as {item.id}, version {item.version}: "
                 + ("published." if item.is_published else "a draft. Add --publish to publish it.")
@@ -117,36 +119,32 @@ def import_catalogue(
 ) -> None:
     """Import a list of courses, without holes, from CSV or Overpass JSON."""
     from pinward.importers.catalogue.reader import read_catalogue
+    from pinward.importers.locations import parse_time_zone
 
     with _exit_on_import_error():
         content = read_limited_file(path)
         catalogue = read_catalogue(content, country, crs, column_mappings or [], encoding)
-        entries, skipped = catalogue.entries, catalogue.skipped
-        unlocated_count = sum(entry.location is None for entry in entries)
-        outcome = (
-            f"Dry run: read {len(entries)} courses and saved nothing. {unlocated_count} have no "
-            "coordinates, and can only complete a stored course of the same name."
-        )
+        time_zone = time_zone and parse_time_zone(time_zone)
+        outcome = f"Dry run: read {len(catalogue.entries)} courses and saved nothing."
         if not is_dry_run:
             from pinward.importers.catalogue.saving import CatalogueOptions, save_catalogue
 
             options = CatalogueOptions(attribution, time_zone, should_publish)
             with _open_transaction() as transaction:
                 result = save_catalogue(transaction, catalogue, options)
-            unplaced_rows = {item.row for item in result.unplaced}
-            entries = [entry for entry in entries if entry.row not in unplaced_rows]
-            skipped = sorted(skipped + result.unplaced, key=lambda item: item.row)
             outcome = (
                 f"Courses: {result.added_count} added, {result.updated_count} updated, "
                 f"{result.unchanged_count} unchanged."
             )
-            if result.added_count and not should_publish:
-                outcome += " The new courses are drafts. Add --publish to publish them."
+            if result.draft_count:
+                remedy = "have no coordinates" if should_publish else "need --publish"
+                outcome += f" {result.draft_count} are drafts that {remedy}."
 
     if as_json:
-        _print_json(output.describe_catalogue(entries, skipped))
+        _print_json(output.describe_catalogue(catalogue))
     else:
-        typer.echo("\n".join([*(f"Skipped row {s.row}: {s.reason}." for s in skipped), outcome]))
+        reasons = [f"Skipped row {item.row}: {item.reason}." for item in catalogue.skipped]
+        typer.echo("\n".join([*reasons, outcome]))
 
 
 @contextmanager

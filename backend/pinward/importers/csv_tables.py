@@ -138,7 +138,8 @@ def _normalise_header(text: str) -> str:
 def _map_columns(header: list[str], column_names: ColumnNames) -> dict[str, list[int]]:
     """Match header cells whole, or without a unit in brackets: `Latitude (deg)`."""
     spellings = [
-        {_normalise_header(cell), _normalise_header(re.split(r"[(\[（]", cell)[0])} for cell in header
+        {_normalise_header(cell), _normalise_header(re.split(r"[(\[（]", cell)[0])}
+        for cell in header
     ]
     return {
         field: [

@@ -25,5 +25,9 @@ def build_region_key(region: str) -> str:
     return re.sub(r"(?<=..)(특별자치|특별|광역)?[도시]$", "", text)
 
 
+def can_be_same_region(first: str, second: str) -> bool:
+    return not first or not second or build_region_key(first) == build_region_key(second)
+
+
 def are_near(first: Position, second: Position) -> bool:
     return measure_distance_m(first, second) <= MAX_SAME_COURSE_DISTANCE_M

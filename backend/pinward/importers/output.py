@@ -4,7 +4,7 @@ from dataclasses import asdict
 from typing import Any
 
 from pinward.courses.plans import CoursePlan, HolePlan
-from pinward.importers.catalogue.entries import CatalogueEntry, SkippedRow
+from pinward.importers.catalogue.entries import Catalogue
 
 
 def describe_courses(plans: list[CoursePlan], warnings: list[str]) -> dict[str, Any]:
@@ -42,7 +42,7 @@ def summarise_course(plan: CoursePlan) -> str:
     return "\n".join(lines)
 
 
-def describe_catalogue(entries: list[CatalogueEntry], skipped: list[SkippedRow]) -> dict[str, Any]:
+def describe_catalogue(catalogue: Catalogue) -> dict[str, Any]:
     courses = [
         {
             "name": entry.name,
@@ -51,6 +51,6 @@ def describe_catalogue(entries: list[CatalogueEntry], skipped: list[SkippedRow])
             "lat": entry.location.lat if entry.location else None,
             "lng": entry.location.lng if entry.location else None,
         }
-        for entry in entries
+        for entry in catalogue.entries
     ]
-    return {"courses": courses, "skipped": [asdict(row) for row in skipped]}
+    return {"courses": courses, "skipped": [asdict(row) for row in catalogue.skipped]}

@@ -13,7 +13,7 @@ RADIUS_WITHOUT_BOUNDARY_M = 1500
 
 def is_on_course(position: Position, course: Course) -> bool:
     if course.boundary is None:
-        location = Position(lat=course.lat, lng=course.lng)
+        location = course.location
         return measure_distance_m(position, location) <= RADIUS_WITHOUT_BOUNDARY_M
     area = LocalProjection(position).project_geometry(shape(course.boundary.model_dump()))
     return bool(area.distance(Point(0, 0)) <= BOUNDARY_TOLERANCE_M)

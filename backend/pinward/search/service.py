@@ -41,6 +41,6 @@ def find_courses(
 
 
 def _build_result(course: Course, near: Position | None) -> CourseSearchResult:
-    location = Position(lat=course.lat, lng=course.lng)
+    location = course.location
     distance_m = None if near is None else round(measure_distance_m(near, location))
     return CourseSearchResult(**vars(build_course_summary(course)), distance_m=distance_m)

@@ -9,7 +9,6 @@ from sqlalchemy.dialects.mysql import insert
 
 from pinward.courses.models import Course
 from pinward.favourites.models import Favourite
-from pinward.geo.schemas import Position
 from pinward.runtime import Runtime
 from pinward.storage import Transaction
 from pinward.weather.feed import WeatherFeed, WeatherFeedError
@@ -99,7 +98,7 @@ def _refresh_forecast(transaction: Transaction, feed: WeatherFeed, forecast: For
     course = transaction.session.get_one(Course, forecast.course_id)
     forecast.attempted_at = transaction.now
     try:
-        slots = feed.fetch_slots(Position(lat=course.lat, lng=course.lng))
+        slots = feed.fetch_slots(course.location)
     except WeatherFeedError as error:
         logger.warning("weather_refresh_failed", course_id=course.id, reason=str(error))
         return

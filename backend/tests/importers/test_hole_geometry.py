@@ -87,7 +87,10 @@ def test_two_holes_that_end_on_one_green_share_its_key():
 def test_hole_without_green_or_tee_uses_the_ends_of_its_line():
     geometry, result = import_first_hole(*build_hole(1, has_tee=False, has_green=False))
 
-    assert (list_tees(geometry), list_green_centres(geometry)) == ([("Regular", (0, 0))], [(0, 350)])
+    assert (list_tees(geometry), list_green_centres(geometry)) == (
+        [("Regular", (0, 0))],
+        [(0, 350)],
+    )
     assert has_warning(result, "no green is mapped")
 
 
@@ -144,7 +147,10 @@ def test_hole_has_only_its_own_hazards_in_playing_order():
 
 
 def test_pond_that_is_mapped_twice_is_one_hazard():
-    ponds = [build_area((0, 150), 30, natural="water"), build_area((0, 150), 32, golf="water_hazard")]
+    ponds = [
+        build_area((0, 150), 30, natural="water"),
+        build_area((0, 150), 32, golf="water_hazard"),
+    ]
 
     geometry, _ = import_first_hole(*build_hole(1), *ponds)
 

@@ -25,7 +25,13 @@ def to_metres(position):
 def list_corners(centre, width_m, height_m=None):
     x, y = centre
     dx, dy = width_m / 2, (height_m or width_m) / 2
-    return [(x - dx, y - dy), (x + dx, y - dy), (x + dx, y + dy), (x - dx, y + dy), (x - dx, y - dy)]
+    return [
+        (x - dx, y - dy),
+        (x + dx, y - dy),
+        (x + dx, y + dy),
+        (x - dx, y + dy),
+        (x - dx, y - dy),
+    ]
 
 
 def build_line(points, **tags):
@@ -77,7 +83,9 @@ def survey_features(features):
 
 
 def import_features(features, **options):
-    return build_course_plans(survey_features(features), CourseOptions(**{"country": "KR"} | options))
+    return build_course_plans(
+        survey_features(features), CourseOptions(**{"country": "KR"} | options)
+    )
 
 
 def get_first_hole(result):

@@ -11,7 +11,6 @@ class CatalogueEntry:
     name: str
     alternate_names: list[str] = field(default_factory=list)
     region: str = ""
-    address: str = ""
     hole_count: int | None = None
     location: Position | None = None
     phone: str = ""

@@ -8,13 +8,17 @@ _CLOSED_STATUS = re.compile(
     r"폐업|휴업|취소|말소|만료|정지|중지|폐쇄|閉鎖|閉業|廃業|休業|closed|suspended|cancell?ed|inactive",
     re.IGNORECASE,
 )
-_CLOSED_NAME = re.compile(r"폐업|폐장|閉鎖|閉業|閉場|廃業|跡地|[(（](permanently )?closed[)）]", re.I)
+_CLOSED_NAME = re.compile(
+    r"폐업|폐장|閉鎖|閉業|閉場|廃業|跡地|[(（](permanently )?closed[)）]", re.I
+)
 _NON_COURSE_NAMES = {
-    "a driving range": r"연습장|아카데미|練習場|打ちっ放し|打ちっぱなし|レンジ(?<!オレンジ)(?<!チャレンジ)"
+    "a driving range": r"연습장|아카데미|練習場|打ちっ放し|打ちっぱなし"
+    r"|レンジ(?<!オレンジ)(?<!チャレンジ)"
     r"|driving\s*range|golf\s*range|golf\s*academy|sân tập|ไดร์ฟ|ไดรฟ์",
     "indoor golf": r"스크린|실내|골프존\s*파크|インドア|screen\s*golf|indoor|simulator",
     # Full courses end in 파크골프장 too, but they state their membership type or are a 클럽.
-    "park golf or miniature golf": r"파크\s*골프(?!\s*클럽|.*(회원|대중))|그라운드\s*골프|미니\s*골프"
+    "park golf or miniature golf": r"파크\s*골프(?!\s*클럽|.*(회원|대중))"
+    r"|그라운드\s*골프|미니\s*골프"
     r"|パーク\s*ゴルフ(?!\s*(倶楽部|クラブ|コース))|パターゴルフ|マレット|グラウンド.?ゴルフ"
     r"|mini(ature)?[\s-]*golf|(disc|foot|crazy)[\s-]*golf",
 }

@@ -80,7 +80,9 @@ def _convert_rows(converters: RowConverters) -> tuple[list[CatalogueEntry], list
     return entries, skipped + outside
 
 
-def _merge_namesakes(entries: list[CatalogueEntry]) -> tuple[list[CatalogueEntry], list[SkippedRow]]:
+def _merge_namesakes(
+    entries: list[CatalogueEntry],
+) -> tuple[list[CatalogueEntry], list[SkippedRow]]:
     """Merge the rows of one club, such as its members' and public parts."""
     kept, merged = [], []
     by_name: defaultdict[str, list[CatalogueEntry]] = defaultdict(list)

@@ -44,7 +44,6 @@ def convert_row(row: TableRow, country: str, system: ReferenceSystem | None) -> 
         name=values["name"],
         alternate_names=[name[:MAX_NAME_LENGTH] for name in alternate_names if name],
         region=values["region"][:MAX_NAME_LENGTH] or (address_region[0] if address_region else ""),
-        address=values["address"],
         hole_count=_read_hole_count(values["hole_count"]),
         location=_read_location(values, country, system),
         phone=values["phone"],

@@ -3,18 +3,23 @@
 import hashlib
 import re
 from collections import defaultdict
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from typing import Any
 
 from sqlalchemy import insert, select
 
 from pinward.courses.models import Course
+from pinward.courses.plans import MAX_NAME_LENGTH
 from pinward.courses.saving import derive_id
-from pinward.geo.schemas import Position
-from pinward.importers.catalogue.entries import Catalogue, CatalogueEntry, SkippedRow
-from pinward.importers.identity import are_near, build_name_key, build_region_key
-from pinward.importers.locations import derive_time_zone, parse_time_zone
-from pinward.importers.maps.course_tags import OSM_ATTRIBUTION, OSM_SOURCE, build_source_key
+from pinward.importers.catalogue.entries import Catalogue, CatalogueEntry
+from pinward.importers.identity import (
+    are_near,
+    build_name_key,
+    build_region_key,
+    can_be_same_region,
+)
+from pinward.importers.locations import derive_time_zone
+from pinward.importers.maps.course_tags import OSM_ATTRIBUTION, OSM_SOURCE, build_osm_key
 from pinward.search.revisions import invalidate_search_index
 from pinward.storage import Transaction
 
@@ -37,8 +42,8 @@ class CatalogueResult:
     added_count: int = 0
     updated_count: int = 0
     unchanged_count: int = 0
-    # Rows without coordinates that match no stored course.
-    unplaced: list[SkippedRow] = field(default_factory=list)
+    # The added courses that are not published.
+    draft_count: int = 0
 
 
 class _StoredCourses:
@@ -50,20 +55,17 @@ class _StoredCourses:
             for key in {build_name_key(name) for name in [course.name, *course.alternate_names]}:
                 self._by_name[key].append(course)
 
-    def find_course(self, entry: CatalogueEntry, source_key: str | None) -> Course | None:
-        if source_key and (course := self._by_id.get(derive_id(source_key))):
+    def find_course(self, entry: CatalogueEntry, source_key: str) -> Course | None:
+        if course := self._by_id.get(derive_id(source_key)):
             return course
         keys = dict.fromkeys(map(build_name_key, [entry.name, *entry.alternate_names]))
         namesakes = list(dict.fromkeys(c for key in keys for c in self._by_name.get(key, [])))
-        if location := entry.location:
-            nearby = (c for c in namesakes if are_near(Position(lat=c.lat, lng=c.lng), location))
-            return next(nearby, None)
-        region_key = build_region_key(entry.region)
-        matches = [
-            course
-            for course in namesakes
-            if not region_key or build_region_key(course.region) in ("", region_key)
-        ]
+        if entry.location:
+            for course in namesakes:
+                if course.has_location and are_near(course.location, entry.location):
+                    return course
+            namesakes = [course for course in namesakes if not course.has_location]
+        matches = [c for c in namesakes if can_be_same_region(c.region, entry.region)]
         return matches[0] if len(matches) == 1 else None
 
 
@@ -71,53 +73,59 @@ def save_catalogue(
     transaction: Transaction, catalogue: Catalogue, options: CatalogueOptions
 ) -> CatalogueResult:
     """A stored value is never replaced, because staff may have corrected it."""
-    time_zone = options.time_zone and parse_time_zone(options.time_zone)
     stored = _StoredCourses(transaction, catalogue.country)
     result = CatalogueResult()
     new_rows: dict[str, dict[str, Any]] = {}
     for entry in catalogue.entries:
-        source_key = entry.location and _build_source_key(entry, entry.location)
-        if course := stored.find_course(entry, source_key):
-            if _complete_course(course, entry, options):
-                course.version += 1
-                course.updated_at = transaction.now
-                result.updated_count += 1
-            else:
-                result.unchanged_count += 1
-        elif entry.location and source_key:
-            new_rows[source_key] = _list_details(entry) | {
-                "id": derive_id(source_key),
-                "name": entry.name,
-                "alternate_names": entry.alternate_names,
-                "country": catalogue.country,
-                "time_zone": time_zone or derive_time_zone(entry.location, catalogue.country),
-                "lat": entry.location.lat,
-                "lng": entry.location.lng,
-                "is_published": options.should_publish,
-                "updated_at": transaction.now,
-                "source": OSM_SOURCE if entry.osm_id else CATALOGUE_SOURCE,
-                "source_key": source_key,
-                "attribution": OSM_ATTRIBUTION if entry.osm_id else options.attribution or "",
-            }
+        source_key = _build_source_key(entry, catalogue.country)
+        course = stored.find_course(entry, source_key)
+        if course is None:
+            row = _build_row(entry, source_key, catalogue.country, options)
+            new_rows[source_key] = row | {"updated_at": transaction.now}
+        elif _complete_course(course, entry, options):
+            course.version += 1
+            course.updated_at = transaction.now
+            result.updated_count += 1
         else:
-            reason = f"'{entry.name}' has no coordinates and matches no stored course"
-            result.unplaced.append(SkippedRow(entry.row, reason))
+            result.unchanged_count += 1
 
     result.added_count = len(new_rows)
+    result.draft_count = sum(not row["is_published"] for row in new_rows.values())
     if new_rows:
         # Rendered nulls keep every row in one batch.
         statement = insert(Course).execution_options(render_nulls=True)
         transaction.session.execute(statement, list(new_rows.values()))
-    if new_rows or result.updated_count:
-        invalidate_search_index(transaction)
+        invalidate_search_index(transaction.session)
     return result
 
 
-def _build_source_key(entry: CatalogueEntry, location: Position) -> str:
+def _build_source_key(entry: CatalogueEntry, country: str) -> str:
     if entry.osm_id:
-        return build_source_key(entry.osm_id, location)
-    digest = hashlib.sha256(build_name_key(entry.name).encode()).hexdigest()[:16]
-    return f"catalogue:{location.lat:.3f},{location.lng:.3f}:{digest}"
+        return build_osm_key(entry.osm_id)
+    location = entry.location
+    area = f"{location.lat:.3f},{location.lng:.3f}" if location else build_region_key(entry.region)
+    digest = hashlib.sha256(f"{build_name_key(entry.name)}/{area}".encode()).hexdigest()
+    return f"catalogue:{country}:{digest}"
+
+
+def _build_row(
+    entry: CatalogueEntry, source_key: str, country: str, options: CatalogueOptions
+) -> dict[str, Any]:
+    return _list_details(entry) | {
+        "id": derive_id(source_key),
+        "name": entry.name,
+        "alternate_names": entry.alternate_names,
+        "country": country,
+        "time_zone": options.time_zone or derive_time_zone(entry.location, country),
+        "is_published": options.should_publish and entry.location is not None,
+        "source": OSM_SOURCE if entry.osm_id else CATALOGUE_SOURCE,
+        "source_key": source_key,
+        "attribution": _get_attribution(entry, options),
+    }
+
+
+def _get_attribution(entry: CatalogueEntry, options: CatalogueOptions) -> str:
+    return OSM_ATTRIBUTION if entry.osm_id else options.attribution or ""
 
 
 def _list_details(entry: CatalogueEntry) -> dict[str, Any]:
@@ -125,6 +133,8 @@ def _list_details(entry: CatalogueEntry) -> dict[str, Any]:
     phone = entry.phone.split(";")[0].strip()
     return {
         "region": entry.region,
+        "lat": entry.location and entry.location.lat,
+        "lng": entry.location and entry.location.lng,
         "hole_count": entry.hole_count,
         "booking_url": website if _WEBSITE.fullmatch(website) else None,
         "booking_phone": phone if _PHONE.fullmatch(phone) else None,
@@ -142,8 +152,13 @@ def _complete_course(course: Course, entry: CatalogueEntry, options: CatalogueOp
     names = dict.fromkeys([entry.name, *entry.alternate_names])
     if new_names := [name for name in names if name not in known_names]:
         changes["alternate_names"] = course.alternate_names + new_names
+    attribution = _get_attribution(entry, options)
+    if changes and attribution not in course.attribution:
+        credits = filter(None, [course.attribution, attribution])
+        changes["attribution"] = "; ".join(credits)[:MAX_NAME_LENGTH]
     # A draft with holes is staff's work in progress.
-    if options.should_publish and not course.is_published and not course.has_gps_maps:
+    can_publish = (course.has_location or entry.location) and not course.has_gps_maps
+    if options.should_publish and can_publish and not course.is_published:
         changes["is_published"] = True
     for name, value in changes.items():
         setattr(course, name, value)

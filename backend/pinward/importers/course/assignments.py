@@ -69,8 +69,14 @@ def find_nines(site: Site) -> tuple[list[Nine], dict[str, str]]:
 
 
 def _get_sort_key(routing: Routing) -> tuple[int, int, bool, str]:
+    """Order by first number, then 18 holes before nine, then by name with "In" after "Out"."""
     is_in_nine = routing.name.casefold() == "in"
-    return (min(routing.holes) - 1) // HOLES_PER_LAYOUT, -_count_nines(routing), is_in_nine, routing.name
+    return (
+        (min(routing.holes) - 1) // HOLES_PER_LAYOUT,
+        -_count_nines(routing),
+        is_in_nine,
+        routing.name,
+    )
 
 
 def _count_nines(routing: Routing) -> int:
@@ -112,7 +118,9 @@ def _name_nines(
                 layout_name = _name_nine(index)
             else:
                 layout_name = f"{name} {_name_nine(index)}" if len(routing_nines) > 1 else name
-            nines.append(Nine(name if is_own_course else "", layout_name, holes, routing.is_inferred))
+            nines.append(
+                Nine(name if is_own_course else "", layout_name, holes, routing.is_inferred)
+            )
     return sorted(nines, key=lambda nine: not nine.course_name)
 
 

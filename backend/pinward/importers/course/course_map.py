@@ -89,7 +89,10 @@ def build_course_map(map_file: MapFile) -> CourseMap:
     projection = _choose_projection(features["hole"], features["outline"])
     layers = {
         name: Layer(
-            [replace(item, shape=projection.project_geometry(item.shape)) for item in features[name]]
+            [
+                replace(item, shape=projection.project_geometry(item.shape))
+                for item in features[name]
+            ]
         )
         for name in _LAYER_NAMES
     }

@@ -79,7 +79,9 @@ def _is_nearest(hole: HoleCandidate, shape: BaseGeometry, lines: Layer, distance
 
 def _clip_to_corridor(shapes: list[BaseGeometry], hole: HoleCandidate) -> list[BaseGeometry]:
     clipped = shapely.union_all(shapes).intersection(hole.line.buffer(CORRIDOR_HALF_WIDTH_M))
-    return [part for part in list_parts(simplify_shape(clipped), "Polygon") if part.area >= MIN_AREA_M2]
+    return [
+        part for part in list_parts(simplify_shape(clipped), "Polygon") if part.area >= MIN_AREA_M2
+    ]
 
 
 def _measure_carry(hole: HoleCandidate, shape: BaseGeometry) -> float:

@@ -156,7 +156,9 @@ def _choose_country(
             f"The country at {location.lat:.4f}, {location.lng:.4f} is uncertain. Pass --country."
         )
     if country != tagged_country:
-        report.add_warning(f"derived the country {country} from the position. Set it with --country")
+        report.add_warning(
+            f"derived the country {country} from the position. Set it with --country"
+        )
     return country
 
 

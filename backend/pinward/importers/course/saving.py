@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from pinward.assets.elevations import fill_hole_elevations, fill_plan_elevations
 from pinward.assets.service import attach_orthophoto, attach_terrain
+from pinward.assets.sources import open_terrain
 from pinward.courses.models import Course
 from pinward.courses.plans import CoursePlan
 from pinward.courses.saving import (
@@ -20,7 +21,6 @@ from pinward.courses.saving import (
 from pinward.courses.service import WITH_GEOMETRY, load_course
 from pinward.geo.projection import METRES_PER_DEGREE, measure_distance_m
 from pinward.geo.rasters.terrain import Terrain
-from pinward.geo.schemas import Position
 from pinward.importers.course.plans import CourseOptions
 from pinward.importers.identity import MAX_SAME_COURSE_DISTANCE_M, are_near, build_name_key
 from pinward.storage import Transaction
@@ -68,9 +68,9 @@ def fill_stored_elevations(
     transaction: Transaction, plan: CoursePlan, course: Course
 ) -> CoursePlan:
     """Return `plan` with elevations from the terrain that `course` already has, if any."""
-    if course.terrain_path is None:
+    terrain = open_terrain(transaction.media, course)
+    if terrain is None:
         return plan
-    terrain = Terrain(transaction.media.get_path(course.terrain_path))
     layouts = [layout.model_copy(deep=True) for layout in plan.layouts]
     for hole in (hole for layout in layouts for hole in layout.holes):
         hole.geometry = hole.geometry and fill_hole_elevations(hole.geometry, terrain)
@@ -111,11 +111,19 @@ def find_stored_course(
         if course.source_key not in reserved_keys
     ]
     matches = [course for course in nearby if _is_same_course(course, plan)]
-    if not matches and plan.boundary:
-        area = shapely.geometry.shape(plan.boundary.model_dump())
-        enclosed = [c for c in nearby if not c.has_gps_maps and shapely.contains_xy(area, c.lng, c.lat)]
-        matches = enclosed if len(enclosed) == 1 else []
+    if not matches:
+        others = _list_enclosed_entries(nearby, plan) or _list_unlocated_namesakes(
+            transaction, plan
+        )
+        matches = others if len(others) == 1 else []
     return load_course(transaction, matches[0].id, *WITH_GEOMETRY) if matches else None
+
+
+def _list_enclosed_entries(courses: list[Course], plan: CoursePlan) -> list[Course]:
+    if plan.boundary is None:
+        return []
+    area = shapely.geometry.shape(plan.boundary.model_dump())
+    return [c for c in courses if not c.has_gps_maps and shapely.contains_xy(area, c.lng, c.lat)]
 
 
 def _list_nearby_courses(transaction: Transaction, plan: CoursePlan) -> list[Course]:
@@ -127,13 +135,14 @@ def _list_nearby_courses(transaction: Transaction, plan: CoursePlan) -> list[Cou
     courses = [
         course
         for course in transaction.session.scalars(statement)
-        if are_near(_get_location(course), plan.location)
+        if are_near(course.location, plan.location)
     ]
-    return sorted(courses, key=lambda c: measure_distance_m(_get_location(c), plan.location))
+    return sorted(courses, key=lambda c: measure_distance_m(c.location, plan.location))
 
 
-def _get_location(course: Course) -> Position:
-    return Position(lat=course.lat, lng=course.lng)
+def _list_unlocated_namesakes(transaction: Transaction, plan: CoursePlan) -> list[Course]:
+    statement = select(Course).where(Course.country == plan.country, Course.lat.is_(None))
+    return [c for c in transaction.session.scalars(statement) if _is_same_course(c, plan)]
 
 
 def _is_same_course(course: Course, plan: CoursePlan) -> bool:

@@ -45,12 +45,16 @@ def select_courses(
         ]
         source_id = next(iter(outline_ids), own[0].hole_id)
         selections.append(
-            CourseSelection(course_name, course_name in derived_names, site, source_id, own, warnings)
+            CourseSelection(
+                course_name, course_name in derived_names, site, source_id, own, warnings
+            )
         )
 
     used_ids = {outline.id for selection in selections for outline in selection.site.outlines}
     selections += [
-        CourseSelection(item.name, item.is_name_derived, item.site, item.site.outlines[0].id, [], [])
+        CourseSelection(
+            item.name, item.is_name_derived, item.site, item.site.outlines[0].id, [], []
+        )
         for item in survey.courses
         if item.name not in proposed_names and item.site.outlines[0].id not in used_ids
     ]

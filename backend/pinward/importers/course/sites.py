@@ -39,7 +39,7 @@ class Site:
 def find_sites(holes: list[HoleCandidate], course_map: CourseMap) -> list[Site]:
     """Return every site, including the outlines that contain no hole."""
     outlined = {outline.id: Site([outline]) for outline in course_map.layers["outline"]}
-    loose_holes = []
+    loose_holes: list[HoleCandidate] = []
     for hole in holes:
         outline = _find_outline(hole, course_map)
         (outlined[outline.id].holes if outline else loose_holes).append(hole)

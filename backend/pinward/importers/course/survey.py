@@ -87,8 +87,8 @@ class _SurveyBuilder:
         }
         for nine in nines:
             self._add_nine(site, nine, courses[nine.course_name])
-        for hole_id, reason in skip_reasons.items():
-            self._add_hole(site, hole_id, [reason], is_skipped=True)
+        for hole_id, skip_reason in skip_reasons.items():
+            self._add_hole(site, hole_id, [skip_reason], is_skipped=True)
 
         if site.outlines and not nines:
             if reason := None if is_only_site else self._find_reason_to_skip(site):

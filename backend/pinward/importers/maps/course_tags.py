@@ -33,4 +33,8 @@ def build_source_key(feature_id: str, location: Position) -> str:
     """Only the ids of uploaded OpenStreetMap elements, which are positive, are unique worldwide."""
     if feature_id.startswith("feature/") or "/-" in feature_id:
         return f"map:{location.lat:.3f},{location.lng:.3f}:{feature_id}"
-    return f"osm:{feature_id}"
+    return build_osm_key(feature_id)
+
+
+def build_osm_key(osm_id: str) -> str:
+    return f"osm:{osm_id}"
