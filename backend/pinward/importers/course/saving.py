@@ -43,12 +43,16 @@ def save_imported_plans(
     courses: list[Course] = []
     for plan in plans:
         reserved_keys = {other.source_key for other in plans} | {c.source_key for c in courses}
-        course = find_stored_course(transaction, plan, reserved_keys)
+        course = _find_stored_course(transaction, plan, reserved_keys)
         if attachments.terrain_path:
             plan = fill_plan_elevations(plan, Terrain(attachments.terrain_path))
+            course = save_course_plan(
+                transaction, _keep_edited_values(plan, course, options), course
+            )
         elif course:
-            plan = fill_stored_elevations(transaction, plan, course)
-        course = save_course_plan(transaction, _keep_edited_values(plan, course, options), course)
+            course = save_plan_in_course(transaction, plan, options, course)
+        else:
+            course = save_course_plan(transaction, plan)
         course.source_key = plan.source_key
 
         if attachments.terrain_path:
@@ -64,7 +68,15 @@ def save_imported_plans(
     return courses
 
 
-def fill_stored_elevations(
+def save_plan_in_course(
+    transaction: Transaction, plan: CoursePlan, options: CourseOptions, course: Course
+) -> Course:
+    """Replace the holes of `course`, which must be loaded `WITH_GEOMETRY`."""
+    plan = _fill_stored_elevations(transaction, plan, course)
+    return save_course_plan(transaction, _keep_edited_values(plan, course, options), course)
+
+
+def _fill_stored_elevations(
     transaction: Transaction, plan: CoursePlan, course: Course
 ) -> CoursePlan:
     """Return `plan` with elevations from the terrain that `course` already has, if any."""
@@ -96,8 +108,8 @@ def _keep_edited_values(
     )
 
 
-def find_stored_course(
-    transaction: Transaction, plan: CoursePlan, reserved_keys: Collection[str] = ()
+def _find_stored_course(
+    transaction: Transaction, plan: CoursePlan, reserved_keys: Collection[str]
 ) -> Course | None:
     """Return the earlier import or the catalogue entry of `plan`, loaded `WITH_GEOMETRY`.
 
