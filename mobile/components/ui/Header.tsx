@@ -21,7 +21,7 @@ export function BackButton({ onPress = goBack }: { onPress?: () => void }) {
 }
 
 interface HeaderProps {
-  title: string;
+  title?: string;
   subtitle?: string;
   /** Controls at the right. */
   actions?: ReactNode;
@@ -38,9 +38,11 @@ export function Header({
     <Row gap="md" style={styles.header}>
       <BackButton onPress={onBack} />
       <Column fill>
-        <Text role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </Text>
+        {title ? (
+          <Text role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
         {subtitle ? (
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {subtitle}

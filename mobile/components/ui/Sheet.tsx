@@ -22,6 +22,10 @@ interface SheetProps {
   subtitle?: string;
   onClose: () => void;
   children: ReactNode;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Keeps the sheet from resizing when its content changes. */
+  fullHeight?: boolean;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
 }
@@ -54,7 +58,8 @@ function useSlideGesture(onClose: () => void) {
   return { gesture, slideStyle };
 }
 
-function SheetPanel({ title, subtitle, onClose, children, footer }: Omit<SheetProps, 'visible'>) {
+function SheetPanel(props: Omit<SheetProps, 'visible'>) {
+  const { title, subtitle, onClose, children, header, footer, fullHeight } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -64,7 +69,7 @@ function SheetPanel({ title, subtitle, onClose, children, footer }: Omit<SheetPr
     <View pointerEvents="box-none" style={[styles.frame, { paddingTop: insets.top + spacing.md }]}>
       <Animated.View
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom }, slideStyle]}
+        style={[styles.panel, fullHeight && styles.fullHeight, { paddingBottom }, slideStyle]}
       >
         <GestureDetector gesture={gesture}>
           <View collapsable={false}>
@@ -84,6 +89,7 @@ function SheetPanel({ title, subtitle, onClose, children, footer }: Omit<SheetPr
             </Row>
           </View>
         </GestureDetector>
+        {header ? <View style={styles.fixedContent}>{header}</View> : null}
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
@@ -103,6 +109,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
   },
+  fullHeight: { flexBasis: '92%' },
+  fixedContent: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   handle: {
     width: sizes.touchTarget,
     height: spacing.xs,

@@ -4,6 +4,7 @@ import { useFormat, useTranslation, type Instant } from '@/lib/i18n';
 import { createStyles, radii, sizes, spacing } from '@/lib/theme';
 
 import { Button } from './Button';
+import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -31,6 +32,17 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
       </Text>
       {action && <Button variant="secondary" style={styles.action} {...action} />}
     </Column>
+  );
+}
+
+/** The empty state of one section of a screen. */
+export function Note({ message }: { message: string }) {
+  return (
+    <Card>
+      <Text variant="caption" color="textSecondary">
+        {message}
+      </Text>
+    </Card>
   );
 }
 

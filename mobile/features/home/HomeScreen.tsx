@@ -1,7 +1,115 @@
-import { Screen, TabHeader } from '@/components/ui';
-import { useTranslation } from '@/lib/i18n';
+import { router } from 'expo-router';
+
+import {
+  CachedNotice,
+  Column,
+  IconButton,
+  Note,
+  QueryView,
+  Screen,
+  ScreenScroll,
+  SectionTitle,
+  SkeletonList,
+  TabHeader,
+} from '@/components/ui';
+import { ArticlesSection } from '@/features/articles';
+import { COURSE_ROW_HEIGHT, CourseRow, useNearbyCourses } from '@/features/courses';
+import { LocationPrompt, useApproximatePosition } from '@/features/location';
+import { useActiveRound } from '@/features/rounds';
+import { ForecastCard, ForecastSkeleton } from '@/features/weather';
+import { useCurrentUser } from '@/lib/api';
+import { useRefreshQueries } from '@/lib/api/use-refresh-queries';
+import { joinDetails, useTranslation } from '@/lib/i18n';
+import { useNow } from '@/lib/use-now';
+
+import { ActiveRoundCard } from './ActiveRoundCard';
+import { getTimeOfDay } from './greeting';
+import { useWeatherCourse, type WeatherCourse } from './weather-course';
+
+function openCourseSearch(): void {
+  router.navigate('/courses');
+}
 
 export function HomeScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('tabs.home')} />}>{null}</Screen>;
+  const { t } = useTranslation(['home', 'courses', 'common']);
+  const refresh = useRefreshQueries();
+  const round = useActiveRound();
+  const position = useApproximatePosition();
+  const { query, isNearby } = useNearbyCourses(position);
+  const [chosenCourse] = useWeatherCourse();
+  const roundCourse = round && { id: round.courseId, name: round.courseName };
+  const weatherCourse = chosenCourse ?? roundCourse ?? query.data?.[0];
+
+  return (
+    <Screen header={<HomeHeader isPlaying={round !== null} />}>
+      <ScreenScroll onRefresh={refresh}>
+        {query.isRefetchError && <CachedNotice updatedAt={query.dataUpdatedAt} />}
+        {round && <ActiveRoundCard round={round} />}
+        <LocationPrompt purpose="nearby" />
+        {(weatherCourse || query.isPending) && <WeatherSection course={weatherCourse} />}
+        <Column>
+          <SectionTitle
+            title={t(isNearby ? 'courses:nearYou' : 'common:tabs.courses')}
+            action={{
+              label: t('common:seeAll'),
+              accessibilityLabel: t('seeAllCourses'),
+              onPress: openCourseSearch,
+            }}
+          />
+          <QueryView
+            compact
+            query={query}
+            skeleton={<SkeletonList count={3} height={COURSE_ROW_HEIGHT} />}
+          >
+            {(courses) => (
+              <Column gap="sm">
+                {courses.length === 0 && <Note message={t('courses:search.noCourses')} />}
+                {courses.map((course) => (
+                  <CourseRow key={course.id} course={course} position={position} />
+                ))}
+              </Column>
+            )}
+          </QueryView>
+        </Column>
+        <ArticlesSection />
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+function HomeHeader({ isPlaying }: { isPlaying: boolean }) {
+  const { t } = useTranslation(['home', 'courses']);
+  const { displayName } = useCurrentUser();
+  const greeting = t(`greetings.${getTimeOfDay(new Date(useNow()).getHours())}`);
+  return (
+    <TabHeader
+      title={t(isPlaying ? 'titlePlaying' : 'title')}
+      subtitle={displayName ? t('namedGreeting', { greeting, name: displayName }) : greeting}
+      actions={
+        <IconButton
+          icon="search"
+          variant="round"
+          label={t('courses:findCourse')}
+          onPress={openCourseSearch}
+        />
+      }
+    />
+  );
+}
+
+function WeatherSection({ course }: { course: WeatherCourse | undefined }) {
+  const { t } = useTranslation('home');
+  return (
+    <Column>
+      <SectionTitle
+        title={joinDetails(t('weather.title'), course?.name)}
+        action={{
+          label: t('weather.change'),
+          accessibilityLabel: t('weather.changeLabel'),
+          onPress: () => router.push('/weather-course'),
+        }}
+      />
+      {course ? <ForecastCard key={course.id} course={course} /> : <ForecastSkeleton />}
+    </Column>
+  );
 }

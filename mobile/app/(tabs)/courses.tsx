@@ -1,0 +1,1 @@
+export { CourseSearchScreen as default } from '@/features/courses';

@@ -1,0 +1,1 @@
+export { ArticleListScreen as default } from '@/features/articles';

@@ -1,0 +1,1 @@
+export { CourseReviewsScreen as default } from '@/features/reviews';

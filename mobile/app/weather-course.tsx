@@ -1,0 +1,1 @@
+export { WeatherCourseScreen as default } from '@/features/home';

@@ -1,0 +1,64 @@
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+
+import { getErrorMessage } from '@/lib/api';
+import { listPageItems, type Page } from '@/lib/api/pagination';
+
+import { InlineError } from './QueryView';
+import { ScreenList } from './Screen';
+import { SkeletonList } from './Skeleton';
+import { Column } from './Stack';
+import { CachedNotice, ErrorState } from './States';
+
+const SKELETON_COUNT = 5;
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  renderItem: (item: Item) => ReactElement;
+  /** The usual height of an item. */
+  skeletonHeight: number;
+  empty: ReactElement;
+  header?: ReactNode;
+}
+
+/** An infinitely scrolling list with pull to refresh and every loading and failure state. */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
+  const { query, renderItem, skeletonHeight, empty, header } = props;
+  const items = useMemo(() => listPageItems(query.data), [query.data]);
+
+  function renderEmpty(): ReactElement {
+    if (query.data) return empty;
+    if (!query.isError) return <SkeletonList count={SKELETON_COUNT} height={skeletonHeight} />;
+    return (
+      <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+    );
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (query.isFetchingNextPage) return <SkeletonList count={1} height={skeletonHeight} />;
+    if (!query.isFetchNextPageError) return null;
+    return <InlineError error={query.error} onRetry={() => void query.fetchNextPage()} />;
+  }
+
+  return (
+    <ScreenList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      onRefresh={query.refetch}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
+      }}
+      ListHeaderComponent={
+        header || query.isRefetchError ? (
+          <Column gap="md">
+            {query.isRefetchError && <CachedNotice updatedAt={query.dataUpdatedAt} />}
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={renderEmpty()}
+      ListFooterComponent={renderFooter()}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { ArticleListScreen } from './ArticleListScreen';
+export { ArticleScreen } from './ArticleScreen';
+export { ArticlesSection } from './ArticlesSection';

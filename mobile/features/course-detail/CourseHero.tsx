@@ -1,0 +1,56 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CoverImage, Row, Text } from '@/components/ui';
+import { CourseRating, useCourseDetails, type CourseDetail } from '@/features/courses';
+import { joinDetails } from '@/lib/i18n';
+import { imageryColors, radii, spacing, ThemeProvider } from '@/lib/theme';
+
+export const HERO_HEIGHT = 264;
+
+const { transparent, scrim, black } = imageryColors;
+
+export function CourseHero({ course }: { course: CourseDetail }) {
+  const insets = useSafeAreaInsets();
+  const details = useCourseDetails(course);
+  const [alternateName] = course.alternateNames;
+  return (
+    <ThemeProvider mode="dark">
+      <View style={[styles.hero, { minHeight: HERO_HEIGHT + insets.top }]}>
+        <CoverImage url={course.coverUrl} style={StyleSheet.absoluteFill} />
+        <LinearGradient
+          colors={[transparent, scrim, black]}
+          locations={[0, 0.5, 1]}
+          style={styles.caption}
+        >
+          <Text role="heading" variant="title">
+            {course.name}
+          </Text>
+          <Row wrap style={styles.details}>
+            <Text variant="caption">{joinDetails(alternateName, details)}</Text>
+            <CourseRating course={course} />
+          </Row>
+        </LinearGradient>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    justifyContent: 'flex-end',
+    marginHorizontal: -spacing.gutter,
+    paddingTop: HERO_HEIGHT / 3,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radii.lg,
+    borderBottomRightRadius: radii.lg,
+  },
+  caption: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 2 * spacing.xxl,
+    paddingBottom: spacing.md,
+  },
+  details: { columnGap: spacing.sm },
+});

@@ -1,0 +1,111 @@
+import { ScrollView, View } from 'react-native';
+
+import { Column, Row, Text } from '@/components/ui';
+import { useDistanceFormat } from '@/features/settings';
+import { convertMetres } from '@/lib/golf/units';
+import { MISSING_VALUE, useFormat, useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE, createStyles, radii, sizes, spacing } from '@/lib/theme';
+
+import { findTeeLengthM, listTees, sumPar, sumTeeLength, type Layout } from './scorecard';
+
+const ROW_HEIGHT = 36;
+const NARROW_COLUMN_WIDTH = 38;
+const TEE_COLUMN_WIDTH = 54;
+
+const ROW_TEXT = {
+  heading: { variant: 'smallStrong', color: 'textSecondary' },
+  hole: { variant: 'caption', color: 'text' },
+  total: { variant: 'numeralTiny', color: 'accent' },
+} as const;
+
+interface TableRowProps {
+  kind: keyof typeof ROW_TEXT;
+  /** The hole, par and handicap cells. */
+  cells: (string | number)[];
+  teeCells: string[];
+}
+
+function TableRow({ kind, cells, teeCells }: TableRowProps) {
+  const styles = useStyles();
+  return (
+    <Row accessible role="row" style={[styles.row, styles[kind]]}>
+      {[...cells, ...teeCells].map((cell, index) => (
+        <Text
+          key={index}
+          role={kind === 'heading' ? 'columnheader' : 'cell'}
+          {...ROW_TEXT[kind]}
+          {...(kind === 'hole' && index === 0 && { variant: 'numeralTiny', color: 'accent' })}
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={index < cells.length ? styles.narrowCell : styles.teeCell}
+        >
+          {cell}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+/** One row per hole and one column per tee. */
+export function LayoutScorecard({ layout }: { layout: Layout }) {
+  const styles = useStyles();
+  const { t } = useTranslation('courseDetail');
+  const { formatNumber } = useFormat();
+  const { unit } = useDistanceFormat();
+  const tees = listTees(layout);
+
+  const formatLength = (length: number | null) =>
+    length === null ? MISSING_VALUE : formatNumber(length);
+  const formatMetres = (lengthM: number | null) =>
+    formatLength(lengthM === null ? null : convertMetres(lengthM, unit));
+
+  return (
+    <Column gap="md">
+      <ScrollView horizontal contentContainerStyle={styles.table}>
+        <View role="table" aria-label={layout.name} style={styles.table}>
+          <TableRow
+            kind="heading"
+            cells={[t('scorecard.hole'), t('scorecard.par'), t('scorecard.handicap')]}
+            teeCells={tees}
+          />
+          {layout.holes.map((hole) => (
+            <TableRow
+              key={hole.number}
+              kind="hole"
+              cells={[hole.number, hole.par, hole.strokeIndex ?? MISSING_VALUE]}
+              teeCells={tees.map((tee) => formatMetres(findTeeLengthM(hole, tee)))}
+            />
+          ))}
+          <TableRow
+            kind="total"
+            cells={[t('scorecard.total'), sumPar(layout), '']}
+            teeCells={tees.map((tee) => formatLength(sumTeeLength(layout, tee, unit)))}
+          />
+        </View>
+      </ScrollView>
+      {layout.teeRatings.length > 0 && (
+        <Text variant="small" color="textSecondary">
+          {t('scorecard.ratings', {
+            ratings: layout.teeRatings
+              .map(
+                (rating) =>
+                  `${rating.tee} ${formatNumber(rating.courseRating, 1)} / ${rating.slopeRating}`,
+              )
+              .join(' · '),
+          })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  table: { flexGrow: 1 },
+  row: { minHeight: ROW_HEIGHT, paddingHorizontal: spacing.xs },
+  heading: {},
+  hole: { borderTopColor: colors.border, borderTopWidth: sizes.border },
+  total: { backgroundColor: colors.accentFill, borderRadius: radii.sm },
+  narrowCell: { flexGrow: 1, width: NARROW_COLUMN_WIDTH },
+  teeCell: { flexGrow: 1, width: TEE_COLUMN_WIDTH },
+}));

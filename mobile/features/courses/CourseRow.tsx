@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, CoverImage, Icon, Row, Text } from '@/components/ui';
+import { useDistanceFormat } from '@/features/settings';
+import { measureDistanceM } from '@/lib/golf/distance';
+import type { Position } from '@/lib/golf/types';
+import { useFormat, useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/lib/theme';
+
+import { CourseRating } from './CourseRating';
+import type { CourseSummary } from './queries';
+import { useCourseDetails } from './use-course-details';
+
+export const COURSE_ROW_HEIGHT = sizes.thumbnail + 2 * spacing.md + spacing.sm;
+
+/** An 18-hole course extends about this far from its centre. */
+const HERE_RADIUS_M = 800;
+
+export function openCourse(course: CourseSummary): void {
+  router.push(`/course/${course.id}`);
+}
+
+interface CourseRowProps {
+  course: CourseSummary;
+  /** The golfer's position, when known. */
+  position: Position | null;
+  onPress?: (course: CourseSummary) => void;
+}
+
+export function CourseRow({ course, position, onPress = openCourse }: CourseRowProps) {
+  const { t } = useTranslation('courses');
+  const { formatNumber } = useFormat();
+  const { formatTravelDistance } = useDistanceFormat();
+  const details = useCourseDetails(course);
+  const coverage = t(course.hasGpsMaps ? 'gpsMaps' : 'scoreOnly');
+  const distanceM = position && measureDistanceM(position, course);
+  const distance =
+    distanceM !== null && (distanceM < HERE_RADIUS_M ? t('here') : formatTravelDistance(distanceM));
+  const rating =
+    course.ratingAvg !== null &&
+    t('rating', { rating: formatNumber(course.ratingAvg, 1), count: course.reviewCount });
+
+  return (
+    <Card
+      label={[course.name, details, rating, coverage, distance].filter(Boolean).join(', ')}
+      onPress={() => onPress(course)}
+      style={styles.card}
+    >
+      <CoverImage url={course.thumbnailUrl} style={styles.thumbnail} />
+      <Column fill gap="xxs">
+        <Row gap="sm" align="flex-start">
+          <Text variant="subheading" numberOfLines={2} style={styles.name}>
+            {course.name}
+          </Text>
+          {distance && (
+            <Text variant="numeralSmall" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {distance}
+            </Text>
+          )}
+        </Row>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {details}
+        </Text>
+        <Row wrap style={styles.tags}>
+          <CourseRating course={course} />
+          <Row gap="xs">
+            <Icon
+              name={course.hasGpsMaps ? 'navigate' : 'create-outline'}
+              size="iconSmall"
+              color={course.hasGpsMaps ? 'success' : 'textTertiary'}
+            />
+            <Text variant="caption" color={course.hasGpsMaps ? 'success' : 'textTertiary'}>
+              {coverage}
+            </Text>
+          </Row>
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  thumbnail: { width: sizes.thumbnail + spacing.xs, aspectRatio: 1, borderRadius: radii.sm },
+  name: { flex: 1 },
+  tags: { columnGap: spacing.md },
+});

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import {
+  Chip,
+  ChipGroup,
+  Column,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Row,
+  Screen,
+  SectionTitle,
+  TabHeader,
+} from '@/components/ui';
+import { useApproximatePosition } from '@/features/location';
+import { useTranslation } from '@/lib/i18n';
+import { spacing } from '@/lib/theme';
+
+import { MARKETS, type Market } from './countries';
+import { COURSE_ROW_HEIGHT, CourseRow, openCourse } from './CourseRow';
+import { useCourseSearch, type CourseSummary } from './queries';
+import { useRecentSearches } from './recent-searches';
+import { SearchField, useDebouncedText } from './SearchField';
+
+export function CourseSearchScreen() {
+  const { t } = useTranslation(['courses', 'common']);
+  const [input, setInput] = useState('');
+  const [country, setCountry] = useState<Market | null>(null);
+  const text = useDebouncedText(input);
+  const position = useApproximatePosition();
+  const query = useCourseSearch({ text, country, position });
+  const { searches, addSearch, clearSearches } = useRecentSearches();
+
+  function openResult(course: CourseSummary): void {
+    addSearch(text);
+    openCourse(course);
+  }
+
+  const recentSearches = searches.length > 0 && (
+    <Column>
+      <SectionTitle
+        title={t('search.recent')}
+        action={{ label: t('search.clearRecent'), onPress: clearSearches }}
+      />
+      <Row wrap gap="sm">
+        {searches.map((search) => (
+          <Chip key={search} icon="time-outline" label={search} onPress={() => setInput(search)} />
+        ))}
+      </Row>
+      <SectionTitle title={t(position ? 'nearYou' : 'search.allCourses')} />
+    </Column>
+  );
+  const emptyAction = country
+    ? { label: t('search.searchEverywhere'), onPress: () => setCountry(null) }
+    : { label: t('search.showAll'), onPress: () => setInput('') };
+
+  return (
+    <Screen>
+      <TabHeader
+        title={t('common:tabs.courses')}
+        actions={
+          <IconButton
+            icon="heart-outline"
+            variant="round"
+            label={t('favourites.title')}
+            onPress={() => router.push('/favourites')}
+          />
+        }
+      />
+      <Column gap="md" style={styles.filters}>
+        <SearchField value={input} onChange={setInput} onSubmit={() => addSearch(input.trim())} />
+        <ChipGroup label={t('search.country')}>
+          {[null, ...MARKETS].map((market) => (
+            <Chip
+              key={market ?? 'all'}
+              label={market ? t(`countries.${market}`) : t('search.allCountries')}
+              selected={market === country}
+              onPress={() => setCountry(market)}
+            />
+          ))}
+        </ChipGroup>
+      </Column>
+      <PagedList
+        // A new filter starts at the top of its results.
+        key={`${country}/${text}`}
+        query={query}
+        header={text === '' && recentSearches}
+        skeletonHeight={COURSE_ROW_HEIGHT}
+        renderItem={(course) => (
+          <CourseRow course={course} position={position} onPress={openResult} />
+        )}
+        empty={
+          <EmptyState
+            icon="search"
+            title={t('search.emptyTitle')}
+            message={text ? t('search.noMatch', { text }) : t('search.noCourses')}
+            action={country || text ? emptyAction : undefined}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

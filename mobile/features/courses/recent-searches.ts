@@ -1,0 +1,23 @@
+import { useCurrentUser } from '@/lib/api';
+import { useStoredValue } from '@/lib/storage';
+
+const MAX_RECENT_SEARCH_COUNT = 8;
+
+/** Puts `text` first, without an earlier entry that differs only in letter case. */
+export function prependSearch(searches: string[], text: string): string[] {
+  const others = searches.filter((search) => search.toLowerCase() !== text.toLowerCase());
+  return [text, ...others].slice(0, MAX_RECENT_SEARCH_COUNT);
+}
+
+export function useRecentSearches() {
+  const userId = useCurrentUser().id;
+  const [stored, store] = useStoredValue<string[]>({ name: 'recent-searches', version: 1, userId });
+  const searches = stored ?? [];
+  return {
+    searches,
+    addSearch: (text: string) => {
+      if (text) store(prependSearch(searches, text));
+    },
+    clearSearches: () => store([]),
+  };
+}
