@@ -10,6 +10,9 @@ const TRAVEL_UNITS = {
   yards: { name: 'miles', lengthM: 1609.344 },
 } as const;
 
+/** From here on, one decimal would round to 10.0. */
+const MAX_FRACTIONAL_DISTANCE = 9.95;
+
 /** Returns formatters that take metres and show the unit chosen in settings. */
 export function useDistanceFormat() {
   const { t } = useTranslation();
@@ -29,8 +32,8 @@ export function useDistanceFormat() {
       /** "8.4 km" or "52 mi" */
       formatTravelDistance: (distanceM: number) => {
         const { name, lengthM } = TRAVEL_UNITS[unit];
-        const distance = Math.round((distanceM / lengthM) * 10) / 10;
-        return `${formatNumber(distance, distance < 10 ? 1 : 0)} ${t(`units.${name}`)}`;
+        const distance = distanceM / lengthM;
+        return `${formatNumber(distance, distance < MAX_FRACTIONAL_DISTANCE ? 1 : 0)} ${t(`units.${name}`)}`;
       },
     };
   }, [formatNumber, t, unit]);

@@ -1,0 +1,22 @@
+import type { Locator, Page } from '@playwright/test';
+
+import type { Account } from './server';
+
+/** The id of any published course, mapped or not. */
+export async function findCourseId({ api }: Account, name: string): Promise<string> {
+  const [course] = (await api.get('/courses', { query: { text: name } })).items;
+  if (!course) throw new Error(`No course is named ${name}`);
+  return course.id;
+}
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function listCourseRows(page: Page): Locator {
+  return page.getByRole('button', { name: /GPS maps|Score only/ });
+}
+
+export function getCourseRow(page: Page, name: string): Locator {
+  return listCourseRows(page).filter({ hasText: name });
+}

@@ -1,0 +1,72 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { Button, SegmentedControl, showToast, Stepper, TextField, ToastHost } from '.';
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+test('a loading button is busy and ignores a press', () => {
+  const onPress = jest.fn();
+  render(<Button loading label="Save" onPress={onPress} />);
+
+  pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a segmented control exposes its selection', () => {
+  const options = [
+    { value: 'top', label: 'Top' },
+    { value: 'side', label: 'Side' },
+  ];
+  render(<SegmentedControl label="View" options={options} value="side" onChange={jest.fn()} />);
+
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Side');
+});
+
+test('the first press of an unset stepper sets its initial value', () => {
+  const onChange = jest.fn();
+  render(
+    <Stepper label="Putts" value={null} min={0} max={10} initialValue={2} onChange={onChange} />,
+  );
+
+  pressButton('Increase Putts');
+
+  expect(onChange).toHaveBeenCalledWith(2);
+});
+
+test('a stepper at its maximum cannot be increased', () => {
+  render(<Stepper label="Putts" value={10} min={0} max={10} onChange={jest.fn()} />);
+
+  expect(screen.getByRole('button', { name: 'Increase Putts' })).toBeDisabled();
+});
+
+test('the error of a text field replaces its hint', () => {
+  render(<TextField label="Name" hint="As on your scorecard" error="Enter a name" />);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a name');
+  expect(screen.queryByText('As on your scorecard')).toBeNull();
+});
+
+test('Undo on a toast calls its handler and hides the toast', () => {
+  const onUndo = jest.fn();
+  render(<ToastHost />);
+  act(() => showToast({ message: 'Shot deleted', onUndo }));
+
+  pressButton('Undo');
+
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Shot deleted')).toBeNull();
+});
+
+test('a toast hides itself', () => {
+  jest.useFakeTimers();
+  render(<ToastHost />);
+  act(() => showToast({ message: 'Saved' }));
+
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(screen.queryByText('Saved')).toBeNull();
+});
