@@ -6,6 +6,7 @@ from pinward.app import create_app
 from pinward.clock import get_utc_now
 from pinward.logs import configure_logging
 from pinward.mail import SmtpMailer
+from pinward.passes.stores import create_stores
 from pinward.realtime.redis_bus import RedisEventBus
 from pinward.runtime import Services
 from pinward.settings import ProductionSettings, load_settings
@@ -17,6 +18,7 @@ def create_production_services(settings: ProductionSettings) -> Services:
         clock=get_utc_now,
         event_bus=RedisEventBus(str(settings.redis_url)),
         mailer=SmtpMailer(settings),
+        stores=create_stores(settings, get_utc_now),
         weather_feed=WeatherFeed(str(settings.weather_feed_url))
         if settings.weather_feed_url
         else None,

@@ -6,6 +6,7 @@ import pinward.auth.router
 import pinward.courses.router
 import pinward.favourites.router
 import pinward.health
+import pinward.passes.router
 import pinward.pins.router
 import pinward.realtime.router
 import pinward.restaurants.router
@@ -22,6 +23,7 @@ ROUTERS = [
     pinward.courses.router.router,
     pinward.favourites.router.router,
     pinward.health.router,
+    pinward.passes.router.router,
     pinward.pins.router.router,
     pinward.realtime.router.router,
     pinward.rounds.router.router,

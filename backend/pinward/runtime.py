@@ -1,9 +1,10 @@
 """What an entry point hands to the API and the worker."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from pinward.clock import Clock
 from pinward.mail import Mailer
+from pinward.passes.stores import Stores
 from pinward.realtime.bus import EventBus
 from pinward.search.cache import CourseIndexCache
 from pinward.settings import Settings
@@ -18,6 +19,7 @@ class Services:
     clock: Clock
     event_bus: EventBus
     mailer: Mailer
+    stores: Stores = field(default_factory=Stores)
     weather_feed: WeatherFeed | None = None
 
 

@@ -3,7 +3,7 @@
 from pathlib import Path
 from typing import Literal, TypeVar
 
-from pydantic import AnyHttpUrl, Field, MySQLDsn, RedisDsn, SecretStr, ValidationError
+from pydantic import AnyHttpUrl, Field, FilePath, MySQLDsn, RedisDsn, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -38,6 +38,12 @@ class Settings(StorageSettings):
 
 class ProductionSettings(Settings):
     redis_url: RedisDsn
+
+    store_application_id: str = "com.pinward.app"
+    app_store_root_certificate: FilePath | None = None
+    app_store_app_id: int | None = None
+    google_play_service_account_file: FilePath | None = None
+    accept_test_purchases: bool = False
 
 
 SettingsT = TypeVar("SettingsT", bound=StorageSettings)

@@ -7,6 +7,7 @@ from apscheduler.schedulers.base import BaseScheduler
 
 from pinward.assets.jobs import delete_unreferenced_assets, render_pending_assets
 from pinward.auth.sessions import delete_expired_credentials
+from pinward.passes.jobs import consume_play_purchases, revoke_voided_play_purchases
 from pinward.rate_limits.service import delete_expired_counters
 from pinward.rounds.lifecycle import abandon_idle_rounds
 from pinward.runtime import Runtime
@@ -14,11 +15,13 @@ from pinward.weather.refresh import refresh_due_forecasts
 
 JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
     abandon_idle_rounds: timedelta(minutes=5),
+    consume_play_purchases: timedelta(minutes=10),
     delete_expired_counters: timedelta(hours=1),
     delete_expired_credentials: timedelta(hours=1),
     delete_unreferenced_assets: timedelta(days=1),
     render_pending_assets: timedelta(seconds=30),
     refresh_due_forecasts: timedelta(minutes=1),
+    revoke_voided_play_purchases: timedelta(hours=1),
 }
 
 

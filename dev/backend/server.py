@@ -8,10 +8,12 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.backend.routes import router as simulator_router
 from dev.backend.sessions import router as session_router
 from dev.fakes.inbox import SmtpInbox, create_inbox_router
+from dev.fakes.store import FakeAppStore, create_store_router
 from dev.fakes.weather import start_weather_feed
 from pinward.app import create_app
 from pinward.clock import get_utc_now
 from pinward.mail import SmtpMailer
+from pinward.passes.stores import Stores
 from pinward.realtime.bus import InProcessEventBus
 from pinward.runtime import Services
 from pinward.settings import Settings
@@ -20,6 +22,7 @@ from pinward.weather.feed import WeatherFeed
 
 def create_dev_app(database_url: str, media_directory: Path, public_url: str) -> FastAPI:
     inbox = SmtpInbox()
+    store = FakeAppStore(get_utc_now)
     settings = Settings.model_validate(
         {
             "database_url": database_url,
@@ -38,10 +41,12 @@ def create_dev_app(database_url: str, media_directory: Path, public_url: str) ->
         clock=get_utc_now,
         event_bus=InProcessEventBus(),
         mailer=SmtpMailer(settings),
+        stores=Stores(app_store=store.create_trusting_client()),
         weather_feed=WeatherFeed(start_weather_feed()),
     )
     app = create_app(settings, services)
     app.include_router(create_inbox_router(inbox))
+    app.include_router(create_store_router(store))
     app.include_router(session_router)
     app.include_router(simulator_router)
     # The app's browser preview has another origin; a phone needs no CORS.

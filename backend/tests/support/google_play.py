@@ -13,7 +13,9 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 from pinward.passes.google_play import OAUTH_SCOPE, GooglePlay, ServiceAccount
 
 TOKEN_URI = "https://oauth.example/token"
-PRODUCT_PATH = re.compile(r".*/com\.pinward\.app/purchases/products/(\w+)/tokens/([^:]+)(:consume)?")
+PRODUCT_PATH = re.compile(
+    r".*/com\.pinward\.app/purchases/products/(\w+)/tokens/([^:]+)(:consume)?"
+)
 
 
 @cache
@@ -38,7 +40,11 @@ class FakeGooglePlay:
         return GooglePlay(
             httpx.Client(transport=httpx.MockTransport(self.handle_request)),
             self.clock,
-            ServiceAccount(client_email="api@example.com", private_key=private_key.decode(), token_uri=TOKEN_URI),
+            ServiceAccount(
+                client_email="api@example.com",
+                private_key=private_key.decode(),
+                token_uri=TOKEN_URI,
+            ),
             "com.pinward.app",
             accepts_test_purchases=False,
         )
@@ -89,6 +95,9 @@ class FakeGooglePlay:
         """One entry a page, and an empty body after the last."""
         if index == len(self.voided_tokens):
             return httpx.Response(200, json={})
-        entry = {"purchaseToken": self.voided_tokens[index], "voidedTimeMillis": self.get_now_millis()}
+        entry = {
+            "purchaseToken": self.voided_tokens[index],
+            "voidedTimeMillis": self.get_now_millis(),
+        }
         pagination = {"nextPageToken": str(index + 1)}
         return httpx.Response(200, json={"voidedPurchases": [entry], "tokenPagination": pagination})
