@@ -117,6 +117,16 @@ def upgrade() -> None:
         op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
     )
     op.create_table(
+        "store_receipts",
+        sa.Column("id", sa.String(length=64), nullable=False),
+        sa.Column("is_redeemed", sa.Boolean(), nullable=False),
+        sa.Column("is_refunded", sa.Boolean(), nullable=False),
+        sa.Column("refund_changed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.String(length=36), nullable=False),
         sa.Column("email", sa.String(length=254), nullable=True),
@@ -190,6 +200,18 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(op.f("ix_layouts_course_id"), "layouts", ["course_id"], unique=False)
+    op.create_table(
+        "pending_consumptions",
+        sa.Column("receipt_id", sa.String(length=64), nullable=False),
+        sa.Column("product_id", sa.String(length=64), nullable=False),
+        sa.Column("purchase_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["receipt_id"], ["store_receipts.id"], name=op.f("fk_pending_consumptions_receipt_id")
+        ),
+        sa.PrimaryKeyConstraint("receipt_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
     op.create_table(
         "restaurants",
         sa.Column("id", sa.String(length=36), nullable=False),
@@ -303,6 +325,27 @@ def upgrade() -> None:
         op.f("ix_user_sessions_expires_at"), "user_sessions", ["expires_at"], unique=False
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "watch_passes",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("receipt_id", sa.String(length=64), nullable=False),
+        sa.Column("type", sa.String(length=8), nullable=False),
+        sa.Column("purchased_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("activated_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["receipt_id"], ["store_receipts.id"], name=op.f("fk_watch_passes_receipt_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_watch_passes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("receipt_id", name=op.f("uq_watch_passes_receipt_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_watch_passes_user_id"), "watch_passes", ["user_id"], unique=False)
     op.create_table(
         "weather_slots",
         sa.Column("course_id", sa.String(length=36), nullable=False),
