@@ -14,6 +14,8 @@ export interface Settings {
   scoreDisplay: 'strokes' | 'toPar';
   autoAdvance: boolean;
   keepAwake: boolean;
+  /** Hole View shows the distances without the map. */
+  numbersOnly: boolean;
 }
 
 const DEFAULT_SETTINGS: Settings = {
@@ -23,6 +25,7 @@ const DEFAULT_SETTINGS: Settings = {
   scoreDisplay: 'strokes',
   autoAdvance: true,
   keepAwake: true,
+  numbersOnly: false,
 };
 
 export const useSettings = create<Settings>()(

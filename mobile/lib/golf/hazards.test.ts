@@ -38,6 +38,18 @@ describe('measureHazards', () => {
     expect(measureOutline(createRectangle(100, 190, 110, 210), 0, { lineOfPlay })).toHaveLength(1);
   });
 
+  it.each([
+    [-30, -20, 'left'],
+    [20, 30, 'right'],
+    [-10, 10, 'across'],
+  ])('gives a hazard from x = %d to %d as %s', (minX, maxX, side) => {
+    const outline = createRectangle(minX, 150, maxX, 170);
+    const geometry = createHoleGeometry({ hazards: [{ ...outline[0]!, type: 'bunker', outline }] });
+    expect(measureHazards(createPosition(0, 0), createPosition(0, 300), geometry)).toMatchObject([
+      { side },
+    ]);
+  });
+
   it('gives a point hazard a reach and no carry', () => {
     const hazards = [{ ...createPosition(0, 200), type: 'bunker' as const, outline: null }];
     const geometry = createHoleGeometry({ hazards });

@@ -22,6 +22,8 @@ export interface HazardReading {
   /** The hazard's index in `HoleGeometry.hazards`. */
   index: number;
   type: Hazard['type'];
+  /** `across` when the route crosses the hazard. */
+  side: 'left' | 'right' | 'across';
   reachM: number;
   /** Null for a hazard that is stored as a point. */
   carryM: number | null;
@@ -61,23 +63,52 @@ function sampleRing(ring: readonly Point[]): Point[] {
   });
 }
 
-/** Returns the hazard's edge where the route crosses it, else its edge beside the route. */
-function findEdgeInPlay(origin: Position, route: readonly Position[], hazard: Hazard): Position[] {
+/** Returns the part of the hazard's edge that is ahead and inside the corridor around `route`. */
+function findLateralEdge(origin: Position, route: readonly Position[], hazard: Hazard): Position[] {
   const { project, unproject } = createProjection(origin);
-  const ring = hazard.outline?.map(project);
-  if (ring && containsOrigin(ring)) return [];
-
-  const crossings = findRouteCrossings(route, hazard.outline ?? []);
-  if (crossings.length >= 2) return crossings;
-
   const path = route.map(project);
   const target = path.at(-1) ?? ORIGIN;
   const segments = listConsecutivePairs(path);
   const maxTargetDistanceM = measureLength(ORIGIN, target) - MIN_DISTANCE_AHEAD_M;
-  return (ring ? sampleRing(ring) : [project(hazard)])
+  return (hazard.outline ? sampleRing(hazard.outline.map(project)) : [project(hazard)])
     .filter((point) => measureLength(point, target) < maxTargetDistanceM)
     .filter((point) => measureDistanceToSegments(point, segments) <= CORRIDOR_HALF_WIDTH_M)
     .map(unproject);
+}
+
+/** Returns the side of the route's nearest leg on which `position` lies. */
+function findSide(route: readonly Position[], position: Position): 'left' | 'right' {
+  const legs = listConsecutivePairs(route).map(([start, end]) => {
+    const { project } = createProjectionAlong(start, end);
+    const point = project(position);
+    return { x: point.x, distanceM: measureDistanceToSegments(point, [[ORIGIN, project(end)]]) };
+  });
+  const [nearestLeg] = legs.sort((first, second) => first.distanceM - second.distanceM);
+  return nearestLeg && nearestLeg.x < 0 ? 'left' : 'right';
+}
+
+function measureHazard(
+  origin: Position,
+  route: readonly Position[],
+  hazard: Hazard,
+): Omit<HazardReading, 'index'> | null {
+  const outline = hazard.outline ?? [];
+  if (containsOrigin(outline.map(createProjection(origin).project))) return null;
+
+  const crossings = findRouteCrossings(route, outline);
+  const isAcross = crossings.length >= 2;
+  const positions = isAcross ? crossings : findLateralEdge(origin, route, hazard);
+  const middle = positions[Math.floor(positions.length / 2)];
+  if (!middle) return null;
+
+  const distancesM = positions.map((position) => measureDistanceM(origin, position));
+  return {
+    type: hazard.type,
+    side: isAcross ? 'across' : findSide(route, middle),
+    reachM: Math.min(...distancesM),
+    carryM: hazard.outline ? Math.max(...distancesM) : null,
+    positions,
+  };
 }
 
 /** Returns the distances to reach and to carry each hazard ahead of `origin`, nearest first. */
@@ -89,11 +120,8 @@ export function measureHazards(
   const route = buildRemainingRoute(origin, target, lineOfPlay);
   return hazards
     .flatMap((hazard, index) => {
-      const positions = findEdgeInPlay(origin, route, hazard);
-      if (positions.length === 0) return [];
-      const distancesM = positions.map((position) => measureDistanceM(origin, position));
-      const carryM = hazard.outline ? Math.max(...distancesM) : null;
-      return [{ index, type: hazard.type, reachM: Math.min(...distancesM), carryM, positions }];
+      const reading = measureHazard(origin, route, hazard);
+      return reading ? [{ ...reading, index }] : [];
     })
     .sort((first, second) => first.reachM - second.reachM);
 }

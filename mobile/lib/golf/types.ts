@@ -3,7 +3,8 @@ import type { components } from '@/lib/api/schema';
 type Schemas = components['schemas'];
 
 export type Position = Schemas['Position'];
-export type ElevatedPosition = Schemas['ElevatedPosition'];
+/** A position that may have a stored elevation, as tees, greens and pins do. */
+export type ElevatedPosition = Position & Partial<Schemas['ElevatedPosition']>;
 export type MultiPolygon = Schemas['MultiPolygon'];
 export type Frame = Schemas['Frame'];
 export type ElevationGrid = Schemas['ElevationGrid'];

@@ -3,3 +3,4 @@ export { fontSources } from './fonts';
 export { greenColors, slopeColors } from './green-colors';
 export { createStyles, ThemeProvider, useTheme, type Theme, type ThemeMode } from './theme';
 export * from './tokens';
+export { distancePanelSizes, mapSizes } from './map';

@@ -6,6 +6,8 @@ export { courses } from './courses';
 export { downloads } from './downloads';
 export { errors } from './errors';
 export { green } from './green';
+export { holeMap } from './holeMap';
+export { holeView } from './holeView';
 export { home } from './home';
 export { location } from './location';
 export { reviews } from './reviews';

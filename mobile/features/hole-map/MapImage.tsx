@@ -1,0 +1,51 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useAssetUri } from '@/features/downloads';
+import type { Schemas } from '@/lib/api';
+import { durations } from '@/lib/theme';
+
+import { projectToScreen } from './camera';
+import { useMap } from './map-context';
+
+/** Layout rounds to whole pixels, so a larger view is positioned more exactly when scaled. */
+const LAYOUT_SCALE = 4;
+
+interface MapImageProps {
+  image: Schemas['HoleImage'];
+  /** The compass direction of the screen's top edge. */
+  mapBearingDeg: number;
+  testID: string;
+}
+
+export function MapImage({ image: { url, frame }, mapBearingDeg, testID }: MapImageProps) {
+  const { plane, liveCamera } = useMap();
+  const uri = useAssetUri(url);
+  const centre = plane.convertToPoint(frame.centre);
+  const width = frame.widthM * LAYOUT_SCALE;
+  const height = frame.heightM * LAYOUT_SCALE;
+  const rotate = `${frame.bearingDeg - mapBearingDeg}deg`;
+  const cameraStyle = useAnimatedStyle(() => {
+    const camera = liveCamera.get();
+    const { x, y } = projectToScreen(camera, centre);
+    const scale = camera.scale / LAYOUT_SCALE;
+    return { transform: [{ translateX: x }, { translateY: y }, { rotate }, { scale }] };
+  });
+  const bounds = { left: -width / 2, top: -height / 2, width, height };
+
+  return (
+    <Animated.View testID={testID} style={[styles.layer, bounds, cameraStyle]}>
+      <Image
+        source={uri}
+        alt=""
+        contentFit="fill"
+        allowDownscaling={false}
+        transition={durations.fast}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', pointerEvents: 'none' } });

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import type { Rectangle, Size } from '@/lib/golf/label-layout';
+import { imageryColors, radii, sizes, spacing, useTheme } from '@/lib/theme';
+
+export const OVERLAY_MARGIN = spacing.md;
+
+export type Corner = 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
+
+export type CornerSizes = Partial<Record<Corner, Size>>;
+
+export function listCornerRectangles(cornerSizes: CornerSizes, viewport: Size): Rectangle[] {
+  return Object.entries(cornerSizes).map(([corner, size]) => ({
+    x: corner.endsWith('Left') ? OVERLAY_MARGIN : viewport.width - OVERLAY_MARGIN - size.width,
+    y: corner.startsWith('top') ? OVERLAY_MARGIN : viewport.height - OVERLAY_MARGIN - size.height,
+    ...size,
+  }));
+}
+
+interface MapOverlaysProps {
+  content: Partial<Record<Corner, ReactNode>>;
+  onCornerResize: (corner: Corner, size: Size) => void;
+}
+
+/** Lays out the four corners. It is a sibling of the map, so a press here never reaches the map. */
+export function MapOverlays({ content, onCornerResize }: MapOverlaysProps) {
+  const renderCorner = (corner: Corner) => (
+    <View
+      testID={`overlay-${corner}`}
+      style={[styles.corner, styles[corner]]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        onCornerResize(corner, { width: layout.width, height: layout.height })
+      }
+    >
+      {content[corner]}
+    </View>
+  );
+  return (
+    <>
+      <View style={[styles.row, styles.top]}>
+        {renderCorner('topLeft')}
+        {renderCorner('topRight')}
+      </View>
+      <View style={[styles.row, styles.bottom]}>
+        {renderCorner('bottomLeft')}
+        {renderCorner('bottomRight')}
+      </View>
+    </>
+  );
+}
+
+/** The dark panel on which text is shown over imagery. */
+export function MapPanel({ style, ...props }: ViewProps) {
+  const borderColor = useTheme().colors.accentBorder;
+  return <View style={[styles.panel, { borderColor }, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    left: OVERLAY_MARGIN,
+    right: OVERLAY_MARGIN,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  top: { top: OVERLAY_MARGIN, alignItems: 'flex-start' },
+  bottom: { bottom: OVERLAY_MARGIN, alignItems: 'flex-end' },
+  corner: { gap: spacing.xs, pointerEvents: 'box-none' },
+  topLeft: { alignItems: 'flex-start' },
+  topRight: { alignItems: 'flex-end', flexShrink: 1 },
+  bottomLeft: { alignItems: 'flex-start', flexShrink: 1 },
+  bottomRight: { alignItems: 'flex-end', gap: spacing.sm },
+  panel: {
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    backgroundColor: imageryColors.overlay,
+    borderRadius: radii.md,
+    borderWidth: sizes.border,
+  },
+});

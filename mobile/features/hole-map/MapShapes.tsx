@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { Circle, Line, type CircleProps, type LineProps } from 'react-native-svg';
+
+import type { Position } from '@/lib/golf/types';
+
+import { projectToScreen } from './camera';
+import { useMap } from './map-context';
+import { useAnimatedPoint } from './MapMarker';
+
+const AnimatedLine = Animated.createAnimatedComponent(Line);
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+type Stroke = Pick<LineProps, 'stroke' | 'strokeWidth' | 'strokeDasharray'>;
+
+/** The parent of lines and circles. They are drawn in screen space, so strokes keep their width. */
+export function MapShapes({ children }: { children: ReactNode }) {
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Svg {...useMap().viewport}>{children}</Svg>
+    </View>
+  );
+}
+
+export function MapLine({ start, end, ...stroke }: { start: Position; end: Position } & Stroke) {
+  const { liveCamera } = useMap();
+  const startPoint = useAnimatedPoint(start);
+  const endPoint = useAnimatedPoint(end);
+  const animatedProps = useAnimatedProps(() => {
+    const from = projectToScreen(liveCamera.get(), startPoint.get());
+    const to = projectToScreen(liveCamera.get(), endPoint.get());
+    return { x1: from.x, y1: from.y, x2: to.x, y2: to.y };
+  });
+  return <AnimatedLine animatedProps={animatedProps} strokeLinecap="round" {...stroke} />;
+}
+
+interface MapCircleProps extends Stroke, Pick<CircleProps, 'fill'> {
+  centre: Position;
+  radiusM: number;
+}
+
+export function MapCircle({ centre, radiusM, fill = 'none', ...stroke }: MapCircleProps) {
+  const { liveCamera } = useMap();
+  const point = useAnimatedPoint(centre);
+  const animatedProps = useAnimatedProps(() => {
+    const camera = liveCamera.get();
+    const { x, y } = projectToScreen(camera, point.get());
+    return { cx: x, cy: y, r: radiusM * camera.scale };
+  });
+  return <AnimatedCircle animatedProps={animatedProps} fill={fill} {...stroke} />;
+}
+
+const styles = StyleSheet.create({ layer: { position: 'absolute', pointerEvents: 'none' } });

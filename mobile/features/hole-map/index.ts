@@ -1,0 +1,10 @@
+export { projectToScreen } from './camera';
+export { FlagMarker } from './FlagMarker';
+export { HoleMap } from './HoleMap';
+export { listCandidatesAlong, listCandidatesAround, listCandidatesOnArc } from './label-candidates';
+export { useMap } from './map-context';
+export { MapLabels, type MapLabel } from './MapLabels';
+export { MapMarker } from './MapMarker';
+export { MapPanel } from './MapOverlays';
+export { MapCircle, MapLine, MapShapes } from './MapShapes';
+export { classifySwipe, type SwipeStep } from './swipe';
