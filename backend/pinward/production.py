@@ -4,6 +4,7 @@ from fastapi import FastAPI
 
 from pinward.app import create_app
 from pinward.clock import get_utc_now
+from pinward.kakao.client import KakaoClient
 from pinward.logs import configure_logging
 from pinward.mail import SmtpMailer
 from pinward.passes.stores import create_stores
@@ -17,6 +18,7 @@ def create_production_services(settings: ProductionSettings) -> Services:
     return Services(
         clock=get_utc_now,
         event_bus=RedisEventBus(str(settings.redis_url)),
+        kakao_client=KakaoClient(settings) if settings.kakao_client_id else None,
         mailer=SmtpMailer(settings),
         stores=create_stores(settings, get_utc_now),
         weather_feed=WeatherFeed(str(settings.weather_feed_url))

@@ -1,11 +1,13 @@
 """Every router of the server."""
 
+import pinward.accounts.router
 import pinward.articles.router
 import pinward.assets.router
 import pinward.auth.router
 import pinward.courses.router
 import pinward.favourites.router
 import pinward.health
+import pinward.kakao.router
 import pinward.passes.router
 import pinward.pins.router
 import pinward.realtime.router
@@ -13,16 +15,19 @@ import pinward.restaurants.router
 import pinward.reviews.router
 import pinward.rounds.router
 import pinward.search.router
+import pinward.support.router
 import pinward.users.router
 import pinward.weather.router
 
 ROUTERS = [
+    pinward.accounts.router.router,
     pinward.articles.router.router,
     pinward.assets.router.router,
     pinward.auth.router.router,
     pinward.courses.router.router,
     pinward.favourites.router.router,
     pinward.health.router,
+    pinward.kakao.router.router,
     pinward.passes.router.router,
     pinward.pins.router.router,
     pinward.realtime.router.router,
@@ -30,6 +35,7 @@ ROUTERS = [
     pinward.restaurants.router.router,
     pinward.reviews.router.router,
     pinward.search.router.router,
+    pinward.support.router.router,
     pinward.users.router.router,
     pinward.weather.router.router,
 ]

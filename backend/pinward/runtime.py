@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 
 from pinward.clock import Clock
+from pinward.kakao.client import KakaoClient
 from pinward.mail import Mailer
 from pinward.passes.stores import Stores
 from pinward.realtime.bus import EventBus
@@ -19,6 +20,7 @@ class Services:
     clock: Clock
     event_bus: EventBus
     mailer: Mailer
+    kakao_client: KakaoClient | None = None
     stores: Stores = field(default_factory=Stores)
     weather_feed: WeatherFeed | None = None
 

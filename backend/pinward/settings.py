@@ -3,7 +3,16 @@
 from pathlib import Path
 from typing import Literal, TypeVar
 
-from pydantic import AnyHttpUrl, Field, FilePath, MySQLDsn, RedisDsn, SecretStr, ValidationError
+from pydantic import (
+    AnyHttpUrl,
+    EmailStr,
+    Field,
+    FilePath,
+    MySQLDsn,
+    RedisDsn,
+    SecretStr,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -26,6 +35,13 @@ class Settings(StorageSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     mail_sender: str
+
+    kakao_client_id: str | None = None
+    kakao_client_secret: SecretStr = SecretStr("")
+    kakao_issuer: AnyHttpUrl = AnyHttpUrl("https://kauth.kakao.com")
+
+    support_email: EmailStr | None = None
+    support_phone: str | None = Field(default=None, pattern=r"^\+?[0-9][0-9 -]+$")
 
     weather_feed_url: AnyHttpUrl | None = None
 

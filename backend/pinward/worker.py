@@ -5,8 +5,10 @@ from datetime import UTC, datetime, timedelta
 
 from apscheduler.schedulers.base import BaseScheduler
 
+from pinward.accounts.deletion import purge_deleted_accounts
 from pinward.assets.jobs import delete_unreferenced_assets, render_pending_assets
 from pinward.auth.sessions import delete_expired_credentials
+from pinward.kakao.service import delete_expired_logins
 from pinward.passes.jobs import consume_play_purchases, revoke_voided_play_purchases
 from pinward.rate_limits.service import delete_expired_counters
 from pinward.rounds.lifecycle import abandon_idle_rounds
@@ -18,7 +20,9 @@ JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
     consume_play_purchases: timedelta(minutes=10),
     delete_expired_counters: timedelta(hours=1),
     delete_expired_credentials: timedelta(hours=1),
+    delete_expired_logins: timedelta(hours=1),
     delete_unreferenced_assets: timedelta(days=1),
+    purge_deleted_accounts: timedelta(minutes=1),
     render_pending_assets: timedelta(seconds=30),
     refresh_due_forecasts: timedelta(minutes=1),
     revoke_voided_play_purchases: timedelta(hours=1),

@@ -7,11 +7,14 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.backend.routes import router as simulator_router
 from dev.backend.sessions import router as session_router
+from dev.backend.support_replies import router as support_router
 from dev.fakes.inbox import SmtpInbox, create_inbox_router
+from dev.fakes.openid import OpenIdProvider, ReturnToOpenerMiddleware
 from dev.fakes.store import FakeAppStore, create_store_router
 from dev.fakes.weather import start_weather_feed
 from pinward.app import create_app
 from pinward.clock import get_utc_now
+from pinward.kakao.client import KakaoClient
 from pinward.mail import SmtpMailer
 from pinward.passes.stores import Stores
 from pinward.realtime.bus import InProcessEventBus
@@ -22,6 +25,7 @@ from pinward.weather.feed import WeatherFeed
 
 def create_dev_app(database_url: str, media_directory: Path, public_url: str) -> FastAPI:
     inbox = SmtpInbox()
+    openid_provider = OpenIdProvider(public_url)
     store = FakeAppStore(get_utc_now)
     settings = Settings.model_validate(
         {
@@ -35,11 +39,15 @@ def create_dev_app(database_url: str, media_directory: Path, public_url: str) ->
             "mail_sender": "Pinward <no-reply@pinward.example>",
             "sign_in_codes_per_address_per_hour": 1000,
             "sign_in_codes_per_client_per_hour": 10_000,
+            "support_email": "support@pinward.example",
+            "support_phone": "+82 2-000-0000",
+            **openid_provider.settings,
         }
     )
     services = Services(
         clock=get_utc_now,
         event_bus=InProcessEventBus(),
+        kakao_client=KakaoClient(settings),
         mailer=SmtpMailer(settings),
         stores=Stores(app_store=store.create_trusting_client()),
         weather_feed=WeatherFeed(start_weather_feed()),
@@ -49,6 +57,9 @@ def create_dev_app(database_url: str, media_directory: Path, public_url: str) ->
     app.include_router(create_store_router(store))
     app.include_router(session_router)
     app.include_router(simulator_router)
+    app.include_router(support_router)
+    app.state.openid_provider = openid_provider
+    app.add_middleware(ReturnToOpenerMiddleware)
     # The app's browser preview has another origin; a phone needs no CORS.
     app.add_middleware(
         CORSMiddleware,

@@ -1,6 +1,6 @@
 /**
  * A real OpenID provider, configured like Kakao, that signs in whatever name is typed.
- * Usage: `openid-provider.mts HOST REDIRECT_URI`. Prints its settings as one line of JSON, and
+ * Usage: `openid-provider.mts REDIRECT_URI`. Prints its settings as one line of JSON, and
  * exits when its standard input closes.
  */
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
@@ -23,7 +23,8 @@ const LOGIN_PAGE = `<!doctype html>
   <button name="action" value="cancel">Cancel</button>
 </form>`;
 
-const [host = '', redirectUri = ''] = process.argv.slice(2);
+const redirectUri = String(process.argv[2]);
+const host = new URL(redirectUri).hostname;
 const server = createServer().listen(0, host);
 await once(server, 'listening');
 
@@ -40,11 +41,17 @@ const provider = new Provider(issuer, {
   pkce: { required: () => true },
   features: { devInteractions: { enabled: false } },
   ttl: Object.fromEntries(
-    ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'].map((name) => [name, LIFETIME_SECONDS]),
+    ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'].map((name) => [
+      name,
+      LIFETIME_SECONDS,
+    ]),
   ),
   // Every subject claims a test login's address, which must not lead into that account.
   claims: { openid: ['sub', 'email'] },
-  findAccount: (_, sub) => ({ accountId: sub, claims: () => ({ sub, email: 'regular@example.com' }) }),
+  findAccount: (_, sub) => ({
+    accountId: sub,
+    claims: () => ({ sub, email: 'regular@example.com' }),
+  }),
 });
 
 async function handleLogin(request: IncomingMessage, response: ServerResponse): Promise<void> {

@@ -17,9 +17,9 @@ RETURN_PAGE = "<script>url = {url}; opener ? opener.postMessage(url, '*') : loca
 class OpenIdProvider:
     """The process ends with `stop`, or when this one does."""
 
-    def __init__(self, host: str, public_url: str) -> None:
+    def __init__(self, public_url: str) -> None:
         self._process = subprocess.Popen(  # noqa: S603
-            ["node", "--import", "tsx", SCRIPT_PATH, host, public_url + CALLBACK_PATH],  # noqa: S607
+            ["node", "--import", "tsx", SCRIPT_PATH, public_url + CALLBACK_PATH],  # noqa: S607
             cwd=SCRIPT_PATH.parent,
             stdin=subprocess.PIPE,
             stdout=subprocess.PIPE,

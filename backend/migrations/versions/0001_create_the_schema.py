@@ -81,6 +81,24 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "kakao_logins",
+        sa.Column("state", sa.String(length=64), nullable=False),
+        sa.Column("nonce", sa.String(length=64), nullable=False),
+        sa.Column("provider_code_verifier", sa.String(length=128), nullable=False),
+        sa.Column("app_code_challenge", sa.String(length=43), nullable=False),
+        sa.Column("locale", sa.String(length=8), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("subject", sa.String(length=255), nullable=True),
+        sa.Column("app_code_hash", sa.String(length=64), nullable=True),
+        sa.PrimaryKeyConstraint("state"),
+        sa.UniqueConstraint("app_code_hash", name=op.f("uq_kakao_logins_app_code_hash")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_kakao_logins_expires_at"), "kakao_logins", ["expires_at"], unique=False
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.String(length=64), nullable=False),
         sa.Column("hit_count", sa.Integer(), nullable=False),
@@ -141,6 +159,24 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False
+    )
+    op.create_table(
+        "external_identities",
+        sa.Column("provider", sa.String(length=16), nullable=False),
+        sa.Column("subject", sa.String(length=255), nullable=False),
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_external_identities_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_external_identities_user_id"), "external_identities", ["user_id"], unique=False
     )
     op.create_table(
         "favourites",
@@ -308,6 +344,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_staff_grants_course_id"), "staff_grants", ["course_id"], unique=False)
     op.create_index(op.f("ix_staff_grants_user_id"), "staff_grants", ["user_id"], unique=False)
+    op.create_table(
+        "support_conversations",
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("last_sender", sa.String(length=8), nullable=False),
+        sa.Column("last_text", sa.String(length=2000), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_support_conversations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_support_conversations_last_sender_updated_at"),
+        "support_conversations",
+        ["last_sender", "updated_at"],
+        unique=False,
+    )
     op.create_table(
         "user_sessions",
         sa.Column("id", sa.String(length=36), nullable=False),
@@ -499,6 +557,30 @@ def upgrade() -> None:
         op.f("ix_round_players_user_id_started_at_round_id"),
         "round_players",
         ["user_id", "started_at", "round_id"],
+        unique=False,
+    )
+    op.create_table(
+        "support_messages",
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("sender", sa.String(length=8), nullable=False),
+        sa.Column("text", sa.String(length=2000), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("read_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["support_conversations.user_id"],
+            name=op.f("fk_support_messages_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_support_messages_user_id_created_at"),
+        "support_messages",
+        ["user_id", "created_at"],
         unique=False,
     )
     op.create_table(

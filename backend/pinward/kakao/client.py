@@ -1,5 +1,6 @@
 """OpenID Connect with Kakao. Call these methods from a request's worker thread."""
 
+import warnings
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -8,11 +9,15 @@ import httpx
 import structlog
 from anyio import from_thread
 from authlib.common.errors import AuthlibBaseError
-from authlib.integrations.starlette_client import OAuth
+from authlib.deprecate import AuthlibDeprecationWarning
 from joserfc.errors import JoseError
 
 from pinward.errors import UnavailableError
 from pinward.settings import Settings
+
+# Authlib prefers httpx2 and warns on import; the rest of the server uses httpx.
+with warnings.catch_warnings(action="ignore", category=AuthlibDeprecationWarning):
+    from authlib.integrations.starlette_client import OAuth
 
 CALLBACK_PATH = "/auth/kakao/callback"
 TIMEOUT_SECONDS = 10

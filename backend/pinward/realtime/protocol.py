@@ -15,6 +15,7 @@ from pinward.realtime.schemas import (
 )
 from pinward.rounds.schemas import RoundEvent
 from pinward.storage import Transaction
+from pinward.support.schemas import SupportUpdated
 
 
 class ClientMessage(RootModel[object]):
@@ -22,7 +23,9 @@ class ClientMessage(RootModel[object]):
 
 
 class ServerMessage(RootModel[object]):
-    root: StatusMessage | SubscriptionResult | PinUpdated | PinCancelled | RoundEvent
+    root: (
+        StatusMessage | SubscriptionResult | PinUpdated | PinCancelled | RoundEvent | SupportUpdated
+    )
 
 
 # Each check takes the transaction, the subscriber's user id and the id in the topic.

@@ -79,7 +79,9 @@ def test_no_table_mentions_the_user_after_the_purge(client, runtime, golfer, oth
             join_round(runtime.storage, round_id, other_golfer)
     save_review(client, golfer, course, 4, "Secret review")
     client.put(f"/me/favourites/{course.id}", headers=golfer.headers)
-    client.put(f"/support/messages/{generate_id()}", json={"text": "Secret"}, headers=golfer.headers)
+    client.put(
+        f"/support/messages/{generate_id()}", json={"text": "Secret"}, headers=golfer.headers
+    )
     client.post("/auth/code", json={"email": EMAIL})
     personal_texts = (golfer.id, EMAIL, "Secret")
     assert {"favourites", "hole_scores", "reviews", "shots", "support_messages"} <= set(

@@ -13,6 +13,19 @@ TABLES_CLEARED_BY_CODE = {
 
 # These may refer to a user only by a key that the database sets to null.
 TABLES_WITHOUT_USER_DATA = {
+    "articles",
+    "courses",
+    "deleted_rounds",
+    "forecasts",
+    "green_scans",
+    "holes",
+    "layouts",
+    "pending_consumptions",
+    "pin_positions",
+    "restaurants",
+    "search_revisions",
+    "store_receipts",
+    "weather_slots",
 }
 
 

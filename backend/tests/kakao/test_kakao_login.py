@@ -13,19 +13,20 @@ from pinward.kakao.models import KakaoLogin
 from pinward.settings import Settings
 from tests.support.factories import sign_in
 
-PUBLIC_URL = "https://pinward.example"
+PUBLIC_URL = "http://127.0.0.1"
 CODE_VERIFIER = "v" * 43
 
 
 @pytest.fixture(scope="module")
 def provider():
-    provider = OpenIdProvider("127.0.0.1", PUBLIC_URL)
+    provider = OpenIdProvider(PUBLIC_URL)
     yield provider
     provider.stop()
 
 
 def configure_kakao(runtime, kakao_settings):
-    settings = Settings(_env_file=None, **dict(runtime.settings) | kakao_settings)
+    values = dict(runtime.settings) | kakao_settings | {"public_url": PUBLIC_URL}
+    settings = Settings(_env_file=None, **values)
     runtime.services = replace(runtime.services, kakao_client=KakaoClient(settings))
 
 
