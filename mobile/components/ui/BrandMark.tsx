@@ -2,7 +2,7 @@ import Svg, { Ellipse, Path } from 'react-native-svg';
 
 import { sizes, useTheme } from '@/lib/theme';
 
-/** The mark of `assets/brand/mark.svg`: a flagstick that forms a P, inside two distance arcs. */
+/** The mark of `assets/brand/mark.svg`: a flagstick inside two distance arcs. */
 export function BrandMark({ size = sizes.emblem }: { size?: number }) {
   const { colors } = useTheme();
   const arc = { fill: 'none', stroke: colors.accent, strokeLinecap: 'round' } as const;

@@ -1,6 +1,12 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { typography, useTheme, type ForegroundColor, type TextVariant } from '@/lib/theme';
+import {
+  selectHangulFont,
+  typography,
+  useTheme,
+  type ForegroundColor,
+  type TextVariant,
+} from '@/lib/theme';
 
 const MAX_FONT_SCALE = 2;
 
@@ -12,11 +18,12 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const hangulFont = selectHangulFont(typography[variant].fontFamily, String(props.children));
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], hangulFont, { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );

@@ -1,8 +1,16 @@
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import Markdown, { type RenderRules } from 'react-native-markdown-display';
 
 import { CoverImage, openExternalUrl, Text } from '@/components/ui';
-import { createStyles, fontFamilies, radii, sizes, spacing, typography } from '@/lib/theme';
+import {
+  createStyles,
+  fontFamilies,
+  radii,
+  selectHangulFont,
+  sizes,
+  spacing,
+  typography,
+} from '@/lib/theme';
 
 import { ARTICLE_IMAGE_RATIO } from './ArticleCard';
 
@@ -22,6 +30,11 @@ function ArticleImage({ url, description }: { url: string; description: string }
 }
 
 const RULES: RenderRules = {
+  text: ({ key, content }, _children, _parents, _styles, inherited) => (
+    <NativeText key={key} style={[inherited, selectHangulFont(inherited.fontFamily, content)]}>
+      {content}
+    </NativeText>
+  ),
   // The library's rule spreads `key`, which React rejects, and loads images over plain HTTP.
   image: ({ key, attributes, content }) => (
     <ArticleImage key={key} url={String(attributes.src)} description={content} />

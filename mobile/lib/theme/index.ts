@@ -1,5 +1,6 @@
 export { imageryColors, type ForegroundColor, type Tone } from './colors';
 export { fontSources } from './fonts';
+export { selectHangulFont } from './hangul';
 export { greenColors, slopeColors } from './green-colors';
 export { createStyles, ThemeProvider, useTheme, type Theme, type ThemeMode } from './theme';
 export * from './tokens';
