@@ -2,5 +2,6 @@ export { expect } from '@playwright/test';
 
 export { getSpotPosition } from '../../dev/mobile/courses';
 export { test } from './fixtures';
+export { getGreenPath } from './paths';
 export type { Phone } from './phone';
 export * from './server';
