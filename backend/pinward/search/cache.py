@@ -10,6 +10,8 @@ from pinward.courses.models import Course
 from pinward.search.index import CourseIndex, IndexedCourse
 from pinward.search.models import SearchRevision
 
+REBUILD_TIMEOUT_SECONDS = 0.2
+
 
 class CourseIndexCache:
     def __init__(self) -> None:
@@ -18,13 +20,23 @@ class CourseIndexCache:
         self._index: CourseIndex | None = None
 
     def get_index(self, session: Session) -> CourseIndex:
-        """Return the index, rebuilt first if a course has changed since the last call."""
+        """Return the index, rebuilt first if a course has changed since the last call.
+
+        During another thread's slow rebuild, return the previous index rather than wait.
+        """
         # The token is read before the courses, so a concurrent change causes another rebuild.
         token = session.scalar(select(SearchRevision.token))
-        with self._lock:
+        previous_index = self._index
+        if previous_index is None:
+            self._lock.acquire()
+        elif not self._lock.acquire(timeout=REBUILD_TIMEOUT_SECONDS):
+            return previous_index
+        try:
             if self._index is None or token != self._token:
                 self._index, self._token = _build_index(session), token
             return self._index
+        finally:
+            self._lock.release()
 
 
 def _build_index(session: Session) -> CourseIndex:

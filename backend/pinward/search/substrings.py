@@ -31,8 +31,11 @@ def _encode_text(text: str) -> IntArray:
 def _convert_to_initials(codes: IntArray) -> IntArray:
     """Replace each Hangul syllable with its initial consonant."""
     is_syllable = (codes >= FIRST_SYLLABLE) & (codes <= LAST_SYLLABLE)
-    initials = FIRST_INITIAL + (codes - FIRST_SYLLABLE) // SYLLABLES_PER_INITIAL
-    return np.where(is_syllable, initials, codes).astype(np.int32)
+    initials = codes.copy()
+    initials[is_syllable] = (
+        FIRST_INITIAL + (codes[is_syllable] - FIRST_SYLLABLE) // SYLLABLES_PER_INITIAL
+    )
+    return initials
 
 
 class SubstringIndex:
@@ -43,22 +46,20 @@ class SubstringIndex:
 
     def __init__(self, texts: Sequence[str]) -> None:
         codes = _encode_text("".join(text + TERMINATOR for text in texts))
-        previous_codes = np.roll(codes, 1)
-        is_text_start = previous_codes == ord(TERMINATOR)
-        ranks = np.select(
-            [is_text_start, previous_codes == ord(" ")],
-            [MatchRank.PREFIX, MatchRank.WORD_PREFIX],
-            MatchRank.INFIX,
-        )
-        is_kept = codes != ord(" ")
+        is_text_start = np.roll(codes == ord(TERMINATOR), 1)
+        is_space = codes == ord(" ")
+        ranks = np.full(len(codes), MatchRank.INFIX, dtype=np.int8)
+        ranks[np.roll(is_space, 1)] = MatchRank.WORD_PREFIX
+        ranks[is_text_start] = MatchRank.PREFIX
+        is_kept = ~is_space
         self._codes = codes[is_kept]
         self._initials = _convert_to_initials(self._codes)
-        self._ranks = ranks[is_kept].astype(np.int32)
+        self._ranks = ranks[is_kept]
         self._text_indexes = np.cumsum(is_text_start, dtype=np.int32)[is_kept] - 1
         self._sorted_offsets = np.argsort(self._initials, kind="stable").astype(np.int32)
         self._sorted_initials = self._initials[self._sorted_offsets]
 
-    def find_matches(self, query: str) -> tuple[IntArray, IntArray]:
+    def find_matches(self, query: str) -> tuple[IntArray, NDArray[np.int8]]:
         """Return the text index and the `MatchRank` of each occurrence of a non-empty `query`.
 
         A bare initial consonant in `query` matches every syllable that starts with it.

@@ -6,6 +6,7 @@ import httpx
 import pytest
 
 from pinward.weather.refresh import refresh_due_forecasts
+from tests.support.rounds import Device
 
 
 def raise_timeout(_forecast):
@@ -68,6 +69,15 @@ def test_viewed_course_is_refreshed_after_six_hours(get_weather, count_fetches_a
     get_weather()
 
     assert [count_fetches_after(hours=5), count_fetches_after(hours=1)] == [0, 1]
+
+
+def test_course_with_an_active_round_is_refreshed_hourly(
+    client, golfer, course, count_fetches_after
+):
+    Device(client, golfer).start_round(course)
+    count_fetches_after(minutes=0)
+
+    assert [count_fetches_after(minutes=59), count_fetches_after(minutes=1)] == [0, 1]
 
 
 def test_course_unviewed_for_three_days_is_not_refreshed(get_weather, count_fetches_after):

@@ -89,7 +89,7 @@ OVERSEAS_COURSES = (
         country="TH",
         time_zone="Asia/Bangkok",
         design=CourseDesign(
-            _name_layouts(Lotus=LAKESIDE, River=WOODLAND), 70, 0.98, -1, base_elevation_m=330
+            _name_layouts(Lotus=LAKESIDE, River=WOODLAND), bearing_deg=70, inner_side=-1
         ),
         booking_url="https://lotusriver.example.com/book",
         booking_phone="+66 53-000-014",
@@ -105,7 +105,7 @@ OVERSEAS_COURSES = (
         country="VN",
         time_zone="Asia/Ho_Chi_Minh",
         design=CourseDesign(
-            _name_layouts(Dunes=WOODLAND, Lagoon=LAKESIDE), 160, 1.04, base_elevation_m=18
+            _name_layouts(Dunes=WOODLAND, Lagoon=LAKESIDE), bearing_deg=160, scale=1.04
         ),
         booking_url="https://haiau.example.com/book",
         trip_notes="Twenty-five minutes from Da Nang airport, on the road to Hoi An. The sea "
@@ -119,9 +119,7 @@ OVERSEAS_COURSES = (
         location=Position(lat=15.1520, lng=120.4810),
         country="PH",
         time_zone="Asia/Manila",
-        design=CourseDesign(
-            _name_layouts(Narra=LAKESIDE, Acacia=VALLEY), 210, 1.01, base_elevation_m=190
-        ),
+        design=CourseDesign(_name_layouts(Narra=LAKESIDE), bearing_deg=210, scale=1.01),
         booking_phone="+63 45-000-0190",
         trip_notes="Twenty minutes from Clark airport. Visitors play on weekdays and on weekend "
         "afternoons. December to April is the dry season. Bring pesos for the caddie and the "
@@ -134,7 +132,7 @@ OVERSEAS_COURSES = (
         location=Position(lat=13.5420, lng=144.8720),
         country="GU",
         time_zone="Pacific/Guam",
-        design=CourseDesign(_name_layouts(Ocean=WOODLAND), 40, 0.97, -1, base_elevation_m=140),
+        design=CourseDesign(_name_layouts(Ocean=WOODLAND), bearing_deg=40, inner_side=-1),
         booking_url="https://lattestone.example.com/book",
         trip_notes="Twenty minutes from the Tumon hotels, with a morning shuttle. There are no "
         "caddies. The trade wind blows from the east most of the year, and showers pass in "
@@ -147,7 +145,7 @@ OVERSEAS_COURSES = (
         location=Position(lat=15.2380, lng=145.7850),
         country="MP",
         time_zone="Pacific/Saipan",
-        design=CourseDesign(_name_layouts(Cliff=LAKESIDE), 200, 0.96, -1, base_elevation_m=85),
+        design=CourseDesign(_name_layouts(Cliff=LAKESIDE), bearing_deg=200, inner_side=-1),
         booking_phone="+1 670-555-0142",
         trip_notes="Twenty-five minutes from the airport. The flame trees bloom from April to "
         "July. Putts break towards the sea more than they seem to. Bring spare balls: the shop "
@@ -160,7 +158,7 @@ OVERSEAS_COURSES = (
         location=Position(lat=18.0420, lng=102.7230),
         country="LA",
         time_zone="Asia/Vientiane",
-        design=CourseDesign(_name_layouts(Champa=VALLEY), 130, 1.02, base_elevation_m=172),
+        design=CourseDesign(_name_layouts(Champa=VALLEY), bearing_deg=130, scale=1.02),
         booking_phone="+856 21-000-018",
         trip_notes="Thirty minutes from central Vientiane. Tee times are easy to get, even on "
         "the day. November to February is mild and dry. Cards work in the clubhouse, but tips "
@@ -173,9 +171,7 @@ OVERSEAS_COURSES = (
         location=Position(lat=6.0720, lng=116.2140),
         country="MY",
         time_zone="Asia/Kuching",
-        design=CourseDesign(
-            _name_layouts(Jungle=VALLEY, Lake=LAKESIDE), 340, 0.99, -1, base_elevation_m=46
-        ),
+        design=CourseDesign(_name_layouts(Jungle=VALLEY), bearing_deg=340, inner_side=-1),
         booking_url="https://hornbill.example.com/book",
         trip_notes="Forty minutes from Kota Kinabalu airport. Thunderstorms build after 14:00, "
         "and a siren stops play, so start by 08:00. Keep food zipped away from the monkeys.",

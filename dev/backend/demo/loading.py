@@ -12,11 +12,12 @@ from pinward.users.models import User
 
 def load_demo_data(transaction: Transaction, staff: User) -> None:
     reviewers = create_reviewers(transaction)
+    courses = {spec.source_key: create_course(transaction, spec) for spec in COURSES}
     for spec in COURSES:
-        course = create_course(transaction, spec)
+        course = courses[spec.source_key]
         create_reviews(transaction, spec, course, reviewers)
         if spec.design:
             create_restaurants(transaction, spec, course)
         if spec is PINE_LAKE:
             publish_demo_pins(transaction, staff, course, spec.create_rng("pins"))
-    create_articles(transaction)
+    create_articles(transaction, courses)
