@@ -9,6 +9,7 @@ from sqlalchemy.dialects.mysql import insert
 
 from pinward.courses.models import Course
 from pinward.favourites.models import Favourite
+from pinward.rounds.models import Round
 from pinward.runtime import Runtime
 from pinward.storage import Transaction
 from pinward.weather.feed import WeatherFeed, WeatherFeedError
@@ -61,7 +62,7 @@ def _is_older(time: datetime | None, now: datetime, age: timedelta) -> bool:
 
 def _list_due_course_ids(transaction: Transaction) -> Sequence[str]:
     now = transaction.now
-    active_ids = select(Course.id).where(Course.id.is_(None))
+    active_ids = select(Round.course_id).where(Round.state == "active")
     candidates = union(
         select(Forecast.course_id).where(Forecast.viewed_at > now - RECENT_VIEW_PERIOD),
         select(Favourite.course_id),
