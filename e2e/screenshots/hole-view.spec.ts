@@ -1,0 +1,81 @@
+import { expect, getCourse, getHole, getSpotPosition, test } from '../support';
+import { findOnImage, getHoleTitle } from '../support/hole-view';
+import { startRound, startRoundAt } from '../support/rounds';
+
+test('a hole from the tee to the green', async ({ launchApp, golfer, course }) => {
+  await startRound(golfer, course);
+  const phone = await launchApp({ path: '/round' });
+  const { page } = phone;
+  const hole = getHole(course, 1);
+  await expect(page.getByTestId('distance-target')).toHaveText(/\d/);
+  await phone.screenshot('hole-view-tee', { variants: false });
+
+  const point = await findOnImage(
+    page,
+    golfer,
+    course,
+    hole,
+    getSpotPosition(hole.geometry, 'fairway'),
+  );
+  await page.touchscreen.tap(point.x, point.y);
+  await phone.screenshot('hole-view-target');
+  await page.getByRole('button', { name: 'Clear target' }).click();
+
+  await phone.moveTo(hole, 'fairway');
+  await phone.screenshot('hole-view-approach', { variants: false });
+  await page.getByRole('button', { name: 'Zoom to the green' }).click();
+  await phone.screenshot('hole-view-zoomed', { variants: false });
+  await page.getByRole('button', { name: /^Weather/ }).click();
+  await phone.screenshot('hole-view-weather');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await page.getByRole('button', { name: 'Numbers' }).click();
+  await phone.screenshot('hole-view-numbers');
+  await page.getByRole('button', { name: /Choose a hole/ }).click();
+  await phone.screenshot('hole-view-picker');
+});
+
+test('location and network states', async ({ launchApp, golfer, course }) => {
+  await startRound(golfer, course);
+  const phone = await launchApp({ path: '/round', simulator: { accuracyM: 24 } });
+  await expect(phone.page.getByTestId('weather-chip')).toBeVisible();
+  await phone.screenshot('hole-view-low-accuracy', { variants: false });
+  await phone.setOnline(false);
+  await phone.moveTo(getHole(course, 1), 'offCourse');
+  await phone.screenshot('hole-view-offline-far');
+  await phone.setOnline(true);
+  await phone.simulate({ permission: 'denied' });
+  await phone.open('/round');
+  await expect(phone.page.getByText('Location is off')).toBeVisible();
+  await phone.screenshot('hole-view-denied');
+});
+
+test('a two-green hole in competition mode', async ({ launchApp, golfer }) => {
+  const course = await getCourse('Granite Ridge');
+  await startRound(golfer, course, { isCompetition: true });
+  const position = getSpotPosition(getHole(course, 1).geometry, 'fairway');
+  const phone = await launchApp({ path: '/round', simulator: { position } });
+  await expect(phone.page.getByTestId('distance-target')).toHaveText(/\d/);
+  await phone.screenshot('hole-view-two-greens');
+});
+
+test('the yardage book', async ({ launchApp, course }) => {
+  const phone = await launchApp({ path: `/course/${course.id}/yardage` });
+  await phone.page.getByRole('button', { name: 'Next hole' }).click();
+  await expect(getHoleTitle(phone.page, 2)).toBeVisible();
+  await phone.screenshot('yardage-book');
+});
+
+test('a score-only round', async ({ launchApp, golfer }) => {
+  const { items } = await golfer.api.get('/courses', { query: { text: 'Maple Hollow' } });
+  const { id, lat, lng } = items[0]!;
+  await startRoundAt(golfer, id, { lat, lng });
+  const phone = await launchApp({ path: '/round', simulator: { position: { lat, lng } } });
+  await expect(phone.page.getByText('No GPS map for this hole')).toBeVisible();
+  await phone.screenshot('hole-view-score-only');
+});
+
+test('no round in progress', async ({ launchApp }) => {
+  const phone = await launchApp({ path: '/round' });
+  await expect(phone.page.getByText('No round in progress')).toBeVisible();
+  await phone.screenshot('hole-view-no-round', { variants: false });
+});

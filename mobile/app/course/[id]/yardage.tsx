@@ -1,0 +1,1 @@
+export { YardageScreen as default } from '@/features/hole-view';

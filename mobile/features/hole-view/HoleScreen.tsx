@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, Row, Text, Touchable } from '@/components/ui';
+import { joinDetails, useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE, createStyles, sizes, spacing } from '@/lib/theme';
+
+import { useIsCompact } from './DistancePanel';
+
+interface HoleScreenProps {
+  holeNumber: number;
+  par: number;
+  subtitle: string;
+  onOpenPicker: () => void;
+  /** Controls at the two ends of the header. */
+  leading: ReactNode;
+  trailing?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a round and of the yardage book. The title opens the hole picker. */
+export function HoleScreen(props: HoleScreenProps) {
+  const { holeNumber, par, subtitle, onOpenPicker, leading, trailing, footer, children } = props;
+  const styles = useStyles();
+  const { t } = useTranslation('holeView');
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const padding = isCompact ? spacing.sm : spacing.md;
+  const title = joinDetails(t('hole', { number: holeNumber }), t('par', { par }));
+
+  return (
+    <View style={styles.screen}>
+      <Row gap="sm" style={[styles.header, { padding, paddingTop: insets.top + padding }]}>
+        {leading}
+        <Touchable label={t('picker.open', { title })} onPress={onOpenPicker} style={styles.title}>
+          <Row gap="xs">
+            <Text
+              role="heading"
+              variant={isCompact ? 'subheading' : 'heading'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.titleText}
+            >
+              {title}
+            </Text>
+            <Icon name="caret-down" size="iconSmall" color="accent" />
+          </Row>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        </Touchable>
+        {trailing}
+      </Row>
+      <View style={styles.body}>{children}</View>
+      <View style={[styles.footer, { padding, paddingBottom: Math.max(insets.bottom, padding) }]}>
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: { borderBottomColor: colors.border, borderBottomWidth: sizes.border },
+  title: { flex: 1, minHeight: sizes.control, justifyContent: 'center' },
+  titleText: { flexShrink: 1 },
+  body: { flex: 1 },
+  footer: { gap: spacing.sm, borderTopColor: colors.border, borderTopWidth: sizes.border },
+}));

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Row, Text } from '@/components/ui';
+import { selectAccuracyM, selectLocationStatus, useLocation } from '@/features/location';
+import { usePinTimeFormat } from '@/features/pins';
+import { useDistanceFormat } from '@/features/settings';
+import { joinDetails, useFormat, useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE, radii, sizes, useTheme, type Tone } from '@/lib/theme';
+
+import { useHole } from './hole-context';
+import { useIsMeasuredFromTee } from './use-origin';
+
+function useSourceStatus(): { text: string; tone: Tone } {
+  const { t } = useTranslation('holeView');
+  const { usesGps, tee } = useHole();
+  const { formatDistance } = useDistanceFormat();
+  const status = useLocation(selectLocationStatus, usesGps);
+  const accuracyM = useLocation(selectAccuracyM, usesGps);
+  if (useIsMeasuredFromTee()) {
+    const text = t(usesGps ? 'status.farFromHole' : 'status.fromTee', { tee: tee.name });
+    return { text, tone: usesGps ? 'warning' : 'info' };
+  }
+  const accuracy = accuracyM === null ? '' : `±${formatDistance(accuracyM)}`;
+  const tone = status === 'low-accuracy' || status === 'none' ? 'warning' : 'danger';
+  return {
+    text: t(`status.${status}`, { accuracy }).trim(),
+    tone: status === 'good' ? 'success' : tone,
+  };
+}
+
+/** Says where the distances are measured from, and how current the pin is. */
+export function HoleStatus() {
+  const { t } = useTranslation('holeView');
+  const { colors } = useTheme();
+  const { course, pin, coursePins } = useHole();
+  const { formatTime } = useFormat();
+  const formatPinTime = usePinTimeFormat(course.timeZone);
+  const { text, tone } = useSourceStatus();
+  const { status, updatedAtMs } = coursePins;
+  const isProblem = tone === 'warning' || tone === 'danger';
+
+  return (
+    <Column accessible testID="hole-status">
+      <Row gap="sm">
+        <View style={[styles.dot, { backgroundColor: colors[tone] }]} />
+        <Text
+          variant="smallStrong"
+          color={isProblem ? tone : 'text'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.text}
+        >
+          {joinDetails(text, pin && t('status.pinSet', { time: formatPinTime(pin) }))}
+        </Text>
+      </Row>
+      {status === 'offline' && (
+        <Text variant="small" color="warning" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {updatedAtMs === null
+            ? t('status.pinUnavailable')
+            : t('status.pinLastUpdated', { time: formatTime(updatedAtMs, course.timeZone) })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: sizes.dot, height: sizes.dot, borderRadius: radii.full },
+  text: { flexShrink: 1 },
+});

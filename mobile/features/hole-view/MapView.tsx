@@ -1,0 +1,72 @@
+import { useState } from 'react';
+
+import { IconButton } from '@/components/ui';
+import { DownloadProgress } from '@/features/downloads';
+import { HoleMap, MapPanel, type SwipeStep } from '@/features/hole-map';
+import { buildRemainingRoute } from '@/lib/golf/hazards';
+import type { Green, Position } from '@/lib/golf/types';
+import { useTranslation } from '@/lib/i18n';
+
+import { CompetitionBadge } from './CompetitionBadge';
+import { DistancePanel } from './DistancePanel';
+import { GreenSwitch } from './GreenSwitch';
+import { useHole } from './hole-context';
+import { HoleMarks } from './HoleMarks';
+import { HoleStatus } from './HoleStatus';
+import { useFramedOrigin } from './use-origin';
+import { WeatherChip } from './WeatherChip';
+
+function listGreenPositions({ front, back, outline }: Green): Position[] {
+  return outline ?? [front, back];
+}
+
+export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
+  const { t } = useTranslation('holeView');
+  const { course, holeMap, green } = useHole();
+  const { greens, lineOfPlay } = holeMap.geometry;
+  const framedOrigin = useFramedOrigin();
+  const [measuredPosition, setMeasuredPosition] = useState<Position | null>(null);
+
+  const topRight = (
+    <>
+      <WeatherChip />
+      <CompetitionBadge />
+    </>
+  );
+  const bottomLeft = (
+    <>
+      <GreenSwitch />
+      <MapPanel>
+        <HoleStatus />
+      </MapPanel>
+    </>
+  );
+  const bottomRight = measuredPosition && (
+    <IconButton icon="close" label={t('measure.clear')} onPress={() => setMeasuredPosition(null)} />
+  );
+  const topLeft = (
+    <>
+      <DistancePanel />
+      <DownloadProgress courseId={course.id} />
+    </>
+  );
+
+  return (
+    <HoleMap
+      assets={holeMap.assets}
+      attribution={course.attribution}
+      framedPositions={[
+        ...buildRemainingRoute(framedOrigin, green.centre, lineOfPlay),
+        ...greens.flatMap(listGreenPositions),
+      ]}
+      greenPositions={listGreenPositions(green)}
+      overlays={{ topLeft, topRight, bottomLeft, bottomRight }}
+      draggablePosition={measuredPosition}
+      onDrag={setMeasuredPosition}
+      onTap={setMeasuredPosition}
+      onSwipe={onSwipe}
+    >
+      <HoleMarks measuredPosition={measuredPosition} />
+    </HoleMap>
+  );
+}

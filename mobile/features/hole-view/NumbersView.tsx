@@ -1,0 +1,116 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Card, Column, Row, Text } from '@/components/ui';
+import type { SwipeStep } from '@/features/hole-map';
+import type { Reading } from '@/lib/golf/reading';
+import { useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE, distancePanelSizes, ThemeProvider } from '@/lib/theme';
+
+import { CompetitionBadge } from './CompetitionBadge';
+import { useIsCompact } from './DistancePanel';
+import { GreenSwitch } from './GreenSwitch';
+import { HoleStatus } from './HoleStatus';
+import { SwipeArea } from './SwipeArea';
+import { TargetDistance } from './TargetDistance';
+import { useHazards } from './use-hazards';
+import { useGreenReadings, useOrigin } from './use-origin';
+import { useReadingFormat } from './use-reading-format';
+import { WeatherChip } from './WeatherChip';
+
+function EdgeTile({ edge, reading }: { edge: 'front' | 'back'; reading?: Reading | null }) {
+  const { t } = useTranslation('holeView');
+  const { raw, slope, description } = useReadingFormat()(t(edge), reading);
+  return (
+    <Card style={styles.tile}>
+      <Column accessible role="group" aria-label={description} align="center">
+        <Text variant="label" color="textSecondary">
+          {t(edge)}
+        </Text>
+        <Text
+          testID={`distance-${edge}`}
+          variant={useIsCompact() ? 'numeralLarge' : 'display'}
+          allowFontScaling={false}
+        >
+          {raw}
+        </Text>
+        {slope && (
+          <Text variant="captionStrong" color="textSecondary">
+            {slope}
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+function GreenDistances() {
+  const readings = useGreenReadings();
+  const { width, height } = useWindowDimensions();
+  const { heroWidthRatio, heroHeightRatio } = distancePanelSizes;
+  const fontSize = Math.round(Math.min(width * heroWidthRatio, height * heroHeightRatio));
+  return (
+    <>
+      <Column justify="center" style={styles.hero}>
+        <TargetDistance reading={readings?.target} fontSize={fontSize} size="hero" />
+      </Column>
+      <Row gap="sm" align="stretch">
+        <EdgeTile edge="front" reading={readings?.front} />
+        <EdgeTile edge="back" reading={readings?.back} />
+      </Row>
+    </>
+  );
+}
+
+function HazardList() {
+  const { t } = useTranslation('holeView');
+  const hazards = useHazards(useOrigin());
+  if (hazards.length === 0) return null;
+  return (
+    <Card>
+      <Row justify="space-between" gap="sm" wrap>
+        <Text variant="label" color="textSecondary">
+          {t('hazards.title')}
+        </Text>
+        <Text variant="label" color="textSecondary">
+          {t('hazards.columns')}
+        </Text>
+      </Row>
+      {hazards.map(({ index, type, side, text, description }) => (
+        <Row key={index} accessible role="group" aria-label={description} justify="space-between">
+          <Text variant="bodyStrong" color={type === 'water' ? 'info' : 'text'} style={styles.name}>
+            {t(`hazards.${side}`, { name: t(`hazards.${type}`) })}
+          </Text>
+          <Text variant="numeralSmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {text}
+          </Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+/** The distances without the map: legible in sunlight, and nothing to redraw while walking. */
+export function NumbersView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
+  return (
+    <SwipeArea onSwipe={onSwipe}>
+      <Row gap="sm" justify="space-between">
+        <Column fill gap="xs" align="flex-start">
+          <HoleStatus />
+          <CompetitionBadge />
+        </Column>
+        <ThemeProvider mode="dark">
+          <WeatherChip />
+        </ThemeProvider>
+      </Row>
+      <GreenDistances />
+      <GreenSwitch />
+      <HazardList />
+    </SwipeArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1 },
+  tile: { flex: 1 },
+  name: { flexShrink: 1 },
+});

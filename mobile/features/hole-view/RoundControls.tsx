@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+
+import { Button, IconButton, Text } from '@/components/ui';
+import { summarizePlayer, type Round } from '@/features/rounds';
+import { updateSettings, useSettings } from '@/features/settings';
+import { formatToPar } from '@/lib/golf/scoring';
+import { useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE } from '@/lib/theme';
+
+export function openScorecard(): void {
+  router.push('/round/scorecard');
+}
+
+/** The right end of the header: the score to par and the scorecard. */
+export function RoundSummary({ round }: { round: Round }) {
+  const { t } = useTranslation('holeView');
+  const { toPar, scoredHoleCount } = summarizePlayer(round, round.playerId);
+  return (
+    <>
+      {scoredHoleCount > 0 && (
+        <Text
+          variant="numeral"
+          color={toPar < 0 ? 'scoreBirdie' : 'text'}
+          aria-label={t('toPar', { score: formatToPar(toPar) })}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {formatToPar(toPar)}
+        </Text>
+      )}
+      <IconButton icon="grid-outline" label={t('scorecard')} onPress={openScorecard} />
+    </>
+  );
+}
+
+export function NumbersButton() {
+  const { t } = useTranslation('holeView');
+  const numbersOnly = useSettings((settings) => settings.numbersOnly);
+  return (
+    <Button
+      fill
+      compact
+      variant="secondary"
+      icon={numbersOnly ? 'map-outline' : 'text-outline'}
+      label={t(numbersOnly ? 'map' : 'numbers')}
+      onPress={() => updateSettings({ numbersOnly: !numbersOnly })}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { SwitchRow } from '@/components/ui';
+import { getCard, setCurrentHole, type Round } from '@/features/rounds';
+import { updateSettings, useSettings } from '@/features/settings';
+import { HOLES_PER_NINE } from '@/lib/golf/scoring';
+import { useTranslation } from '@/lib/i18n';
+
+import { HolePicker } from './HolePicker';
+
+interface RoundPickerProps {
+  round: Round;
+  holeNumber: number;
+  visible: boolean;
+  onClose: () => void;
+}
+
+/** The hole picker of a round, with the settings that a golfer changes while playing. */
+export function RoundPicker({ round, holeNumber, ...sheetProps }: RoundPickerProps) {
+  const { t } = useTranslation('holeView');
+  const { autoAdvance, keepAwake } = useSettings();
+  const holes = getCard(round, round.playerId).map((hole) => ({ ...hole, value: hole.number }));
+  const groups = round.nines.map(({ name }, index) => ({
+    name,
+    holes: holes.slice(index * HOLES_PER_NINE, (index + 1) * HOLES_PER_NINE),
+  }));
+  return (
+    <HolePicker
+      groups={groups}
+      value={holeNumber}
+      onChange={(number) => setCurrentHole(round.id, number)}
+      {...sheetProps}
+    >
+      <SwitchRow
+        title={t('picker.autoAdvance')}
+        value={autoAdvance}
+        onChange={(value) => updateSettings({ autoAdvance: value })}
+      />
+      <SwitchRow
+        title={t('picker.keepAwake')}
+        value={keepAwake}
+        onChange={(value) => updateSettings({ keepAwake: value })}
+      />
+    </HolePicker>
+  );
+}

@@ -1,0 +1,2 @@
+export { RoundScreen } from './RoundScreen';
+export { YardageScreen } from './YardageScreen';
