@@ -2,11 +2,10 @@ import { ScrollView, View } from 'react-native';
 
 import { Column, Row, Text } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
+import { findTeeLengthM, listTees, sumPar, sumTeeLength, type Layout } from '@/lib/golf/layouts';
 import { convertMetres } from '@/lib/golf/units';
 import { MISSING_VALUE, useFormat, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, createStyles, radii, sizes, spacing } from '@/lib/theme';
-
-import { findTeeLengthM, listTees, sumPar, sumTeeLength, type Layout } from './scorecard';
 
 const ROW_HEIGHT = 36;
 const NARROW_COLUMN_WIDTH = 38;

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup, Column, Row, SectionTitle, Sheet, StatTile } from '@/components/ui';
 import type { CourseDetail } from '@/features/courses';
 import { useDistanceFormat } from '@/features/settings';
+import { listTees, sumPar, sumTeeLength, type Layout } from '@/lib/golf/layouts';
 import { useFormat, useTranslation } from '@/lib/i18n';
 
 import { LayoutScorecard } from './LayoutScorecard';
-import { listTees, sumPar, sumTeeLength, type Layout } from './scorecard';
 
 export function LayoutsSection({ course }: { course: CourseDetail }) {
   const { t } = useTranslation('courseDetail');

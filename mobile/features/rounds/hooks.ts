@@ -59,3 +59,7 @@ export function useCurrentHole(round: Round): number {
 export function useUnsentChangeCount(): number {
   return useRoundsState((state) => state.entries.length);
 }
+
+export function useRefusedChangeCount(): number {
+  return useRoundsState((state) => state.entries.filter((entry) => entry.refusalCode).length);
+}

@@ -1,3 +1,4 @@
+export { registerBackgroundSync } from './background-sync';
 export {
   useActiveRound,
   useAreRoundsLoaded,
@@ -6,6 +7,7 @@ export {
   useRoundsState,
   useUnsentChangeCount,
 } from './hooks';
+export { RoundSync } from './RoundSync';
 export {
   addShot,
   deleteRound,
@@ -38,3 +40,7 @@ export {
   summarizePlayer,
 } from './store/round-view';
 export type { Player, Round, RoundHole, Shot } from './store/types';
+export { SyncStatus } from './SyncStatus';
+export { UnsentChangesScreen } from './UnsentChangesScreen';
+export { usePlayerName } from './use-player-name';
+export { useRoundAction } from './use-round-action';

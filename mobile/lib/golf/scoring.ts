@@ -92,3 +92,21 @@ export function applyScoreChange(entry: ScoreEntry, change: Partial<ScoreEntry>)
 export function listPlayOrder(startHole: number, holeCount: number): number[] {
   return Array.from({ length: holeCount }, (_, index) => ((startHole - 1 + index) % holeCount) + 1);
 }
+
+/** 0 for holes 1–9 of the scorecard, and 1 for holes 10–18. */
+export function getNineIndex(hole: number): number {
+  return Math.floor((hole - 1) / HOLES_PER_NINE);
+}
+
+/** Writes ascending hole numbers with runs of three or more as ranges: "2, 3, 10–18". */
+export function formatHoleRanges(holes: number[]): string {
+  const runs: number[][] = [];
+  for (const hole of holes) {
+    const run = runs.at(-1);
+    if (run?.at(-1) === hole - 1) run.push(hole);
+    else runs.push([hole]);
+  }
+  return runs
+    .map((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.join(', ')))
+    .join(', ');
+}

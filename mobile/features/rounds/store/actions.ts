@@ -6,7 +6,7 @@ import { applyScoreChange, type ScoreEntry } from '@/lib/golf/scoring';
 import type { Position } from '@/lib/golf/types';
 
 import { createInviteCode, planNine } from './planning';
-import { getCurrentHole, getRound, getRoundClient } from './round-store';
+import { getActiveRound, getCurrentHole, getRound, getRoundClient } from './round-store';
 import { getScore } from './round-view';
 import type { Round, ShotInput } from './types';
 import type { RoundWrite } from './writes';
@@ -54,7 +54,7 @@ function createShotWrite(roundId: string, shot: ShotInput): RoundWrite {
   };
 }
 
-/** Resolves to the new round's id. */
+/** Leaves the active round, if there is one, and resolves to the new round's id. */
 export async function startRound(options: RoundOptions): Promise<string> {
   const { course, layoutIds, tee, position, startHole = 1, guestNames = [] } = options;
   const { userId } = getRoundClient();
@@ -84,7 +84,11 @@ export async function startRound(options: RoundOptions): Promise<string> {
       shots: [],
     },
   };
-  await enqueueWrites(() => [start, ...guestNames.map((name) => createGuestWrite(roundId, name))]);
+  await enqueueWrites(() => {
+    const writes = [start, ...guestNames.map((name) => createGuestWrite(roundId, name))];
+    const previous = getActiveRound();
+    return previous ? [{ kind: 'leave', roundId: previous.id }, ...writes] : writes;
+  });
   return roundId;
 }
 

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/lib/api';
-import { convertMetres, type DistanceUnit } from '@/lib/golf/units';
+
+import { convertMetres, type DistanceUnit } from './units';
 
 export type Layout = Schemas['LayoutSummary'];
 type Hole = Schemas['HoleSummary'];

@@ -1,6 +1,6 @@
 import { createLayout } from '@/test/factories/course';
 
-import { listTees, sumTeeLength } from './scorecard';
+import { listTees, sumTeeLength } from './layouts';
 
 function createLayoutWithoutFirstBlueTee() {
   const layout = createLayout();

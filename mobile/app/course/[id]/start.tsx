@@ -1,0 +1,1 @@
+export { StartRoundScreen as default } from '@/features/start-round';

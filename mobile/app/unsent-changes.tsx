@@ -1,0 +1,1 @@
+export { UnsentChangesScreen as default } from '@/features/rounds';

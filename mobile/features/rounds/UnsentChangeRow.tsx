@@ -1,0 +1,92 @@
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+
+import { Card, Column, Dialog, Icon, IconButton, Row, Text } from '@/components/ui';
+import { ApiError, getErrorMessage } from '@/lib/api';
+import { joinDetails, useFormat, useTranslation } from '@/lib/i18n';
+import type { QueueEntry } from '@/lib/sync';
+
+import { useRoundsState } from './hooks';
+import { getRoundClient } from './store/round-store';
+import type { RoundWrite } from './store/writes';
+import { usePlayerName } from './use-player-name';
+import { useRoundAction } from './use-round-action';
+
+function describeWrite(t: TFunction<'rounds'>, write: RoundWrite): string {
+  switch (write.kind) {
+    case 'score': {
+      const { hole, strokes } = write.score;
+      return strokes === null
+        ? t('changes.noStrokes', { hole })
+        : t('changes.score', { hole, count: strokes });
+    }
+    case 'shot':
+      return t(write.shot.isDeleted ? 'changes.shotDeleted' : 'changes.shot', {
+        hole: write.shot.hole,
+      });
+    case 'par':
+      return t('changes.par', { hole: write.hole, par: write.par });
+    case 'guest':
+      return t('changes.guest', { name: write.name });
+    default:
+      return t(`changes.${write.kind}`);
+  }
+}
+
+function describeDiscard(t: TFunction<'rounds'>, { kind }: RoundWrite): string {
+  if (kind === 'start') return t('unsent.discardStartMessage');
+  return t(kind === 'guest' ? 'unsent.discardGuestMessage' : 'unsent.discardMessage');
+}
+
+export function UnsentChangeRow({ entry }: { entry: QueueEntry<RoundWrite> }) {
+  const { write, editedAt, refusalCode } = entry;
+  const { t } = useTranslation('rounds');
+  const { formatTime } = useFormat();
+  const getPlayerName = usePlayerName();
+  const round = useRoundsState((state) => state.roundsById[write.roundId]);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const discard = useRoundAction();
+
+  const title = describeWrite(t, write);
+  const playerId = write.kind === 'score' ? write.score.playerId : null;
+  const player = round?.players.find(({ id }) => id === playerId);
+  const playerName = round && player && getPlayerName(round, player);
+  return (
+    <Card>
+      <Row gap="md">
+        <Icon
+          name={refusalCode ? 'alert-circle' : 'time-outline'}
+          color={refusalCode ? 'danger' : 'textSecondary'}
+        />
+        <Column fill gap="xxs">
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(playerName, round?.courseName, formatTime(editedAt))}
+          </Text>
+          {refusalCode ? (
+            <Text variant="caption" color="danger">
+              {getErrorMessage(new ApiError('response', refusalCode, null, refusalCode))}
+            </Text>
+          ) : null}
+        </Column>
+        {refusalCode ? (
+          <IconButton
+            icon="trash-outline"
+            label={t('unsent.discardLabel', { change: title })}
+            onPress={() => setIsConfirming(true)}
+          />
+        ) : null}
+      </Row>
+      <Dialog
+        destructive
+        visible={isConfirming}
+        title={t('unsent.discardTitle')}
+        message={describeDiscard(t, write)}
+        confirmLabel={t('unsent.discard')}
+        error={discard.errorMessage}
+        onConfirm={() => discard.run(() => getRoundClient().queue.discardRefused(entry))}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import { selectionAsync } from 'expo-haptics';
+import { StyleSheet } from 'react-native';
+
+import { Banner, Button, Column, Icon, Row, Stepper, Text } from '@/components/ui';
+import {
+  getScore,
+  setPar,
+  updateScore,
+  useRoundAction,
+  type Round,
+  type RoundHole,
+} from '@/features/rounds';
+import {
+  EMPTY_SCORE,
+  getMaxPenalties,
+  hasFairway,
+  isGreenInRegulation,
+  type ScoreEntry,
+} from '@/lib/golf/scoring';
+import { useTranslation } from '@/lib/i18n';
+import { sizes } from '@/lib/theme';
+
+import { FairwayField, ParField, PuttsField, StrokesField } from './ScoreFields';
+
+interface ScoreFormProps {
+  round: Round;
+  hole: RoundHole;
+  playerId: string;
+}
+
+function GreenResult({ isHit }: { isHit: boolean }) {
+  const { t } = useTranslation('scoring');
+  const color = isHit ? 'success' : 'textSecondary';
+  return (
+    <Row gap="sm">
+      <Icon name={isHit ? 'checkmark-circle' : 'close-circle-outline'} color={color} />
+      <Text variant="captionStrong" color={color} style={styles.greenLabel}>
+        {t(isHit ? 'entry.greenHit' : 'entry.greenMissed')}
+      </Text>
+    </Row>
+  );
+}
+
+/** Each tap is saved at once. A button shows as selected only after its value is stored. */
+export function ScoreForm({ round, hole, playerId }: ScoreFormProps) {
+  const { t } = useTranslation('scoring');
+  const save = useRoundAction(() => void selectionAsync());
+  const score = getScore(round, playerId, hole.number);
+  const isGreenHit = isGreenInRegulation(score, hole.par);
+  const isEmpty =
+    score.strokes === null && score.putts === null && score.fairwayHit === 'na' && !score.penalties;
+
+  function changeScore(change: Partial<ScoreEntry>): void {
+    save.run(() => updateScore(round.id, playerId, hole.number, change));
+  }
+
+  return (
+    <Column gap="md">
+      {save.errorMessage ? <Banner tone="danger" message={save.errorMessage} /> : null}
+      {round.isOwner && hole.layoutId === null && (
+        <ParField
+          par={hole.par}
+          onChange={(par) => save.run(() => setPar(round.id, hole.number, par))}
+        />
+      )}
+      <StrokesField score={score} par={hole.par} onChange={changeScore} />
+      <PuttsField score={score} onChange={changeScore} />
+      {hasFairway(hole.par) && <FairwayField score={score} onChange={changeScore} />}
+      <Stepper
+        label={t('entry.penalties')}
+        value={score.penalties}
+        min={0}
+        max={getMaxPenalties(score)}
+        onChange={(penalties) => changeScore({ penalties })}
+      />
+      <Row style={styles.resultRow}>
+        <Column fill>{isGreenHit !== null && <GreenResult isHit={isGreenHit} />}</Column>
+        {!isEmpty && (
+          <Button
+            compact
+            variant="text"
+            label={t('entry.clear')}
+            onPress={() => changeScore(EMPTY_SCORE)}
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reserved while empty, so that the buttons do not move under the thumb after the first tap.
+  resultRow: { minHeight: sizes.control },
+  greenLabel: { flexShrink: 1 },
+});

@@ -1,0 +1,108 @@
+import { Fragment, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Column, Divider, IconButton, Row, Text } from '@/components/ui';
+import { listScoredPlayers, summarizePlayer, usePlayerName, type Round } from '@/features/rounds';
+import { formatToPar } from '@/lib/golf/scoring';
+import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
+import { spacing } from '@/lib/theme';
+
+import { NineGrid } from './NineGrid';
+import { ScoreSheet, type ScoreSelection } from './ScoreSheet';
+
+function Totals({ round }: { round: Round }) {
+  const { t } = useTranslation('scoring');
+  const getPlayerName = usePlayerName();
+  return (
+    <Column role="group" aria-label={t('grid.total')} gap="sm">
+      <Text aria-hidden variant="label" color="accent">
+        {t('grid.total')}
+      </Text>
+      {listScoredPlayers(round).map((player) => {
+        const { strokes, toPar, scoredHoleCount: holeCount } = summarizePlayer(round, player.id);
+        const isPartial = holeCount > 0 && holeCount < round.holes.length;
+        return (
+          <Row key={player.id} accessible gap="md">
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {getPlayerName(round, player)}
+            </Text>
+            <Text variant="small" color="textSecondary">
+              {isPartial && t('scorecard.thru', { holeCount })}
+            </Text>
+            <Text variant="numeralSmall" align="right" style={styles.figure}>
+              {holeCount > 0 && formatToPar(toPar)}
+            </Text>
+            <Text variant="numeral" color="accent" align="right" style={styles.figure}>
+              {strokes || MISSING_VALUE}
+            </Text>
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}
+
+interface ScorecardGridProps {
+  round: Round;
+  /** Highlighted during play. */
+  currentHole?: number;
+}
+
+/** Every card that the user can see. A tap on a cell edits it, also after the round. */
+export function ScorecardGrid({ round, currentHole }: ScorecardGridProps) {
+  const { t } = useTranslation(['scoring', 'common']);
+  const [selection, setSelection] = useState<ScoreSelection | null>(null);
+  const closeSheet = () => setSelection(null);
+
+  function renderSheetFooter({ playerId, hole }: ScoreSelection) {
+    return (
+      <Row gap="sm">
+        <IconButton
+          icon="chevron-back"
+          label={t('entry.previousHole')}
+          disabled={hole === 1}
+          onPress={() => setSelection({ playerId, hole: hole - 1 })}
+        />
+        <Button fill label={t('common:done')} onPress={closeSheet} />
+        <IconButton
+          icon="chevron-forward"
+          label={t('entry.nextHole')}
+          disabled={hole === round.holes.length}
+          onPress={() => setSelection({ playerId, hole: hole + 1 })}
+        />
+      </Row>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      {round.nines.map((_, index) => (
+        <Fragment key={index}>
+          <NineGrid
+            round={round}
+            nineIndex={index}
+            currentHole={currentHole}
+            onSelect={setSelection}
+          />
+          <Divider />
+        </Fragment>
+      ))}
+      <Totals round={round} />
+      {selection && (
+        <ScoreSheet
+          round={round}
+          selection={selection}
+          onSelectPlayer={(playerId) => setSelection({ ...selection, playerId })}
+          onClose={closeSheet}
+          footer={renderSheetFooter(selection)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+  name: { flex: 1 },
+  figure: { minWidth: spacing.xxl },
+});

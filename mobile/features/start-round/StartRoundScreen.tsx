@@ -1,0 +1,106 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import {
+  Banner,
+  ErrorState,
+  Header,
+  Screen,
+  ScreenScroll,
+  SkeletonList,
+  SwitchRow,
+} from '@/components/ui';
+import { useCoursePackage } from '@/features/downloads';
+import { LocationPrompt } from '@/features/location';
+import { startRound, useActiveRound } from '@/features/rounds';
+import { getErrorMessage } from '@/lib/api';
+import { sumPar } from '@/lib/golf/layouts';
+import type { Position } from '@/lib/golf/types';
+import { joinDetails, useTranslation } from '@/lib/i18n';
+import { sizes } from '@/lib/theme';
+
+import { GuestFields } from './GuestFields';
+import { PlanFields } from './PlanFields';
+import { resolvePlan, type Course, type RoundChoices } from './round-plan';
+import { StartButton } from './StartButton';
+
+function Notices({ course }: { course: Course }) {
+  const { t } = useTranslation('startRound');
+  const activeRound = useActiveRound();
+  const parHint = course.layouts.length === 0 ? ` ${t('scoreOnlyPars')}` : '';
+  return (
+    <>
+      <LocationPrompt purpose="distances" />
+      {activeRound && (
+        <Banner
+          tone="accent"
+          title={t('active.title')}
+          message={t('active.message', { courseName: activeRound.courseName })}
+          action={{ label: t('active.resume'), onPress: () => router.replace('/round') }}
+        />
+      )}
+      {!course.hasGpsMaps && (
+        <Banner title={t('scoreOnlyTitle')} message={`${t('scoreOnlyMessage')}${parHint}`} />
+      )}
+    </>
+  );
+}
+
+function StartRoundForm({ course }: { course: Course }) {
+  const { t } = useTranslation('startRound');
+  const [choices, setChoices] = useState<RoundChoices>({});
+  const [isCompetition, setIsCompetition] = useState(false);
+  const [guestNames, setGuestNames] = useState<string[]>([]);
+  const plan = resolvePlan(course, choices);
+  const { layoutIds, layouts, holeCount, tee, startHole } = plan;
+
+  const start = (position: Position) =>
+    startRound({ course, layoutIds, tee, startHole, isCompetition, guestNames, position });
+  const par = layouts.reduce((sum, layout) => sum + sumPar(layout), 0);
+  const subtitle = joinDetails(
+    course.name,
+    t('holeCount', { holeCount }),
+    par > 0 && t('par', { par }),
+  );
+  return (
+    <Screen
+      header={<Header title={t('title')} subtitle={subtitle} />}
+      footer={<StartButton course={course} onStart={start} />}
+    >
+      <ScreenScroll>
+        <Notices course={course} />
+        <PlanFields
+          course={course}
+          plan={plan}
+          onChange={(change) => setChoices({ ...choices, ...change })}
+        />
+        <GuestFields guestNames={guestNames} onChange={setGuestNames} />
+        <SwitchRow
+          icon="trophy-outline"
+          title={t('competition')}
+          subtitle={t('competitionHint')}
+          value={isCompetition}
+          onChange={setIsCompetition}
+        />
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+export function StartRoundScreen() {
+  const { t } = useTranslation('startRound');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { coursePackage, error, refetch } = useCoursePackage(id);
+  if (coursePackage) return <StartRoundForm course={coursePackage.course} />;
+  return (
+    <Screen header={<Header title={t('title')} />}>
+      <ScreenScroll>
+        {error ? (
+          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        ) : (
+          <SkeletonList count={5} height={sizes.emblem} />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+}

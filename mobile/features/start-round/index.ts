@@ -1,0 +1,1 @@
+export { StartRoundScreen } from './StartRoundScreen';
