@@ -7,7 +7,8 @@ from pinward.geo.schemas import Position
 from pinward.importers.course.plans import CourseOptions, build_course_plans
 from pinward.importers.course.survey import survey_course_file
 
-PLANE = LocalProjection(Position(lat=37.2, lng=127.3))
+MAP_ORIGIN = Position(lat=37.2, lng=127.3)
+PLANE = LocalProjection(MAP_ORIGIN)
 HOLE_SPACING_M = 100
 HOLE_LENGTH_M = 350
 

@@ -25,6 +25,9 @@ from pinward.importers.course.plans import CourseOptions
 from pinward.importers.identity import MAX_SAME_COURSE_DISTANCE_M, are_near, build_name_key
 from pinward.storage import Transaction
 
+# Editing a map moves the centre of a course less than this.
+MAX_CENTRE_SHIFT_M = 50
+
 
 @dataclass(frozen=True)
 class Attachments:
@@ -162,8 +165,9 @@ def _is_same_course(course: Course, plan: CoursePlan) -> bool:
     if course.id == derive_id(plan.source_key):
         return True
     stored_names = [course.name, *course.alternate_names]
-    # Replacing holes needs the exact name: "Elm Golf Club" can adjoin "Elm Golf Course".
+    # Replacing holes needs more than a similar name: "Elm Golf Club" can adjoin "Elm Golf Course".
     if course.has_gps_maps:
-        return plan.name in stored_names
+        distance_m = measure_distance_m(course.location, plan.location)
+        return plan.name in stored_names or distance_m <= MAX_CENTRE_SHIFT_M
     plan_keys = {build_name_key(name) for name in [plan.name, *plan.alternate_names]}
     return not plan_keys.isdisjoint(map(build_name_key, stored_names))
