@@ -83,8 +83,9 @@ def _apply_course_plan(course: Course, plan: CoursePlan) -> None:
     course.boundary = plan.boundary or course.boundary
     course.source = plan.source
     course.attribution = plan.attribution
-    if plan.layouts:
+    if plan.layouts or plan.scenery.surfaces:
         course.scenery = plan.scenery
+    if plan.layouts:
         _apply_layout_plans(course, plan.layouts)
 
 

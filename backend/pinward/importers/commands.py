@@ -171,4 +171,4 @@ def _open_transaction() -> Iterator["Transaction"]:
 
 
 def _print_json(document: dict[str, Any]) -> None:
-    typer.echo(json.dumps(document, ensure_ascii=False, indent=2))
+    typer.echo(json.dumps(document, ensure_ascii=False, indent=2).encode())

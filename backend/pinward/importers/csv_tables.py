@@ -15,7 +15,7 @@ from pinward.importers.errors import ImportFileError
 from pinward.importers.limits import check_file_size, check_row_count
 
 DELIMITERS = ",;\t|"
-ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp949", "cp932", "cp1252"]
+OTHER_ENCODINGS = ["utf_16", "utf_16_le", "utf_16_be", "cp949", "cp932", "cp1252"]
 MAX_TITLE_ROW_COUNT = 30
 
 _WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
@@ -86,10 +86,12 @@ def _decode(content: bytes, encoding: str | None) -> str:
     check_file_size(len(content))
     if content.startswith(_WORKBOOK_SIGNATURES):
         raise ImportFileError("The file is a workbook or an archive. Save the sheet as CSV.")
-    encodings = [encoding] if encoding else ENCODINGS
+    # The detector can prefer a legacy encoding for valid UTF-8 that has many accents.
+    is_utf_8 = b"\0" not in content and content.decode(errors="ignore").encode() == content
+    encodings = [encoding] if encoding else ["utf_8"] if is_utf_8 else OTHER_ENCODINGS
     match = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=1).best()
     if match is None:
-        raise ImportFileError(f"The file is not text in {', '.join(encodings)}. Save it as UTF-8.")
+        raise ImportFileError("The file's text encoding is not recognised. Save it as UTF-8.")
     return unicodedata.normalize("NFC", str(match))
 
 

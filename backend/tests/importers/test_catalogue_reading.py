@@ -83,6 +83,10 @@ def test_name_shows_whether_an_entry_is_a_golf_course(name, is_excluded):
     assert bool(find_exclusion_reason(name, {})) == is_excluded
 
 
+def test_licensed_course_is_kept_although_its_name_suggests_park_golf():
+    assert len(read_text("업소명,세부종류\n솔밭파크골프장,대중제").entries) == 1
+
+
 def test_parts_of_one_club_are_merged_and_their_holes_added():
     catalogue = read_text("name,region,holes,type\n솔밭CC,경북,18,회원제\n솔밭CC,경상북도,9,대중제")
 

@@ -4,12 +4,14 @@ import pytest
 
 from tests.support.maps import (
     MAP_ORIGIN,
+    build_area,
     build_holes,
     build_outline,
     encode_geojson,
     to_lng_lat,
 )
 from tests.support.rasters import compute_north_rise, compute_red_disc, write_geotiff
+from tests.support.rounds import Device
 
 COURSE = [build_outline(), *build_holes()]
 EDITED_COURSE = [build_outline(), *build_holes(par="5")]
@@ -95,6 +97,23 @@ def test_reimport_keeps_reviews(import_map, list_courses, client, golfer):
     import_map(EDITED_COURSE)
 
     assert client.get(url, headers=golfer.headers).json()["text"] == "Fast greens"
+
+
+def test_reimport_keeps_the_pars_of_a_round(import_map, list_courses, client, golfer):
+    import_map(COURSE, "--publish")
+    device = Device(client, golfer)
+    round_id = device.start_round(list_courses()[0], position=MAP_ORIGIN.model_dump())
+    before = device.get(f"/rounds/{round_id}").json()
+
+    import_map(EDITED_COURSE)
+
+    assert device.get(f"/rounds/{round_id}").json() == before
+
+
+def test_course_without_holes_keeps_its_scenery(import_map, list_courses):
+    import_map([build_outline(), build_area((0, 0), 24, golf="green")])
+
+    assert [surface.kind for surface in list_courses()[0].scenery.surfaces] == ["green"]
 
 
 def test_reimport_of_a_reordered_file_without_ids_keeps_the_course_and_its_name(

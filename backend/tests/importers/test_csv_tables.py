@@ -32,6 +32,12 @@ def test_rows_have_the_numbers_that_a_spreadsheet_shows():
     assert [row.number for row in rows] == [3, 5]
 
 
+def test_utf_8_with_many_accents_is_not_taken_for_a_legacy_encoding():
+    [row] = read_table("name\nGuë Mösé-Guçlégé\n".encode(), COLUMNS, ["name"])
+
+    assert row.values["name"] == "Guë Mösé-Guçlégé"
+
+
 def test_named_encoding_is_used():
     [row] = read_table("name\nสนามกอล์ฟ\n".encode("cp874"), COLUMNS, ["name"], "cp874")
 

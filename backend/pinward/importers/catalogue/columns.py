@@ -21,6 +21,7 @@ _COLUMN_NAMES = {
     "x": "x, easting, 좌표정보(X), X좌표, 좌표X",
     "y": "y, northing, 좌표정보(Y), Y좌표, 좌표Y",
     "status": "status, business status, 영업상태명, 영업상태, 상세영업상태명, 운영상태, 상태",
+    "licence": "세부종류, 세부업종명",
     "phone": "phone, telephone, phone number, tel, 전화번호, 소재지전화, 연락처, 電話番号",
     "website": "website, url, homepage, 홈페이지, 홈페이지주소",
     "id": "osm id, id",

@@ -35,7 +35,7 @@ class OutsideCountryError(RowError):
 
 def convert_row(row: TableRow, country: str, system: ReferenceSystem | None) -> CatalogueEntry:
     values = row.values
-    _check_name(values["name"], {}, values["status"])
+    _check_name(values["name"], {}, values["status"], values["licence"])
     osm_id = _OSM_ID.fullmatch(values["id"])
     address_region = _ADDRESS_REGION.match(values["address"])
     alternate_names = [name.strip() for name in values["alternate_name"].split(";")]
@@ -57,7 +57,7 @@ def convert_feature(feature: MapFeature, number: int, country: str) -> Catalogue
     tags, name = feature.tags, read_name(feature.tags)
     if tags.get("leisure", "golf_course") != "golf_course" or tags.get("golf") == "hole":
         raise RowError(f"{feature.id} is not tagged leisure=golf_course")
-    _check_name(name, tags, "")
+    _check_name(name, tags)
     centre = None if feature.shape.is_empty else feature.shape.centroid
     hole_counts = [tags.get(key, "") for key in ("golf:course", "golf:holes", "holes")]
     return CatalogueEntry(
@@ -73,14 +73,14 @@ def convert_feature(feature: MapFeature, number: int, country: str) -> Catalogue
     )
 
 
-def _check_name(name: str, tags: Tags, status: str) -> None:
+def _check_name(name: str, tags: Tags, status: str = "", licence: str = "") -> None:
     if not name:
         raise RowError("no name")
     if len(name) > MAX_NAME_LENGTH:
         raise RowError(f"the name has more than {MAX_NAME_LENGTH} characters")
     if _TOTAL_ROW_NAME.fullmatch(name):
         raise RowError(f"'{name}' is a row of totals")
-    if reason := find_exclusion_reason(name, tags, status):
+    if reason := find_exclusion_reason(name, tags, status, licence):
         raise RowError(reason)
 
 
