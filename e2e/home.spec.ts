@@ -35,6 +35,14 @@ test('the forecast course is changed and remembered after a restart', async ({ l
   await expect(heading).toBeVisible();
 });
 
+test('on a course, Home offers a round there', async ({ launchApp, course }) => {
+  const { page } = await launchApp();
+
+  await getButton(page, 'Play a round at Pine Lake').click();
+
+  await expect(page).toHaveURL(`/course/${course.id}/start`);
+});
+
 test('the active round is resumed from Home', async ({ launchApp, course }) => {
   const phone = await launchApp({ path: `/course/${course.id}/start` });
   const { page } = phone;

@@ -115,7 +115,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: sizes.touchTarget,
     height: spacing.xs,
     alignSelf: 'center',
-    marginTop: spacing.sm,
+    marginVertical: spacing.sm,
     backgroundColor: colors.border,
     borderRadius: radii.full,
   },

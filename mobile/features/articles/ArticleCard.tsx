@@ -33,7 +33,7 @@ export function ArticleCard({ article, compact }: { article: ArticleSummary; com
       onPress={() => router.push(`/article/${article.id}`)}
       style={[styles.card, compact && styles.compact]}
     >
-      <CoverImage url={article.imageUrl} style={styles.image} />
+      <CoverImage url={article.imageUrl} seed={article.id} style={styles.image} />
       <Column gap="xs" justify="space-between" style={styles.text}>
         <Text variant={compact ? 'subheading' : 'heading'} numberOfLines={3}>
           {article.title}

@@ -31,7 +31,9 @@ export function ArticleScreen() {
           {(article) => (
             <>
               {query.isError && <CachedNotice updatedAt={query.dataUpdatedAt} />}
-              {article.imageUrl ? <CoverImage url={article.imageUrl} style={styles.image} /> : null}
+              {article.imageUrl ? (
+                <CoverImage url={article.imageUrl} seed={article.id} style={styles.image} />
+              ) : null}
               <ArticleByline article={article} />
               <Text role="heading" variant="title">
                 {article.title}

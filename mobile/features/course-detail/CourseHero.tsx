@@ -4,10 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoverImage, Row, Text } from '@/components/ui';
 import { CourseRating, useCourseDetails, type CourseDetail } from '@/features/courses';
-import { joinDetails } from '@/lib/i18n';
-import { imageryColors, radii, spacing, ThemeProvider } from '@/lib/theme';
+import { imageryColors, radii, sizes, spacing, ThemeProvider } from '@/lib/theme';
 
-export const HERO_HEIGHT = 264;
+export const HERO_HEIGHT = 280;
 
 const { transparent, scrim, black } = imageryColors;
 
@@ -18,17 +17,24 @@ export function CourseHero({ course }: { course: CourseDetail }) {
   return (
     <ThemeProvider mode="dark">
       <View style={[styles.hero, { minHeight: HERO_HEIGHT + insets.top }]}>
-        <CoverImage url={course.coverUrl} style={StyleSheet.absoluteFill} />
+        <CoverImage url={course.coverUrl} seed={course.id} style={StyleSheet.absoluteFill} />
         <LinearGradient
           colors={[transparent, scrim, black]}
-          locations={[0, 0.5, 1]}
+          locations={[0, 0.45, 1]}
           style={styles.caption}
         >
           <Text role="heading" variant="title">
             {course.name}
           </Text>
+          {alternateName ? (
+            <Text variant="captionStrong" numberOfLines={1}>
+              {alternateName}
+            </Text>
+          ) : null}
           <Row wrap style={styles.details}>
-            <Text variant="caption">{joinDetails(alternateName, details)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {details}
+            </Text>
             <CourseRating course={course} />
           </Row>
         </LinearGradient>
@@ -49,7 +55,7 @@ const styles = StyleSheet.create({
   caption: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.gutter,
-    paddingTop: 2 * spacing.xxl,
+    paddingTop: sizes.row,
     paddingBottom: spacing.md,
   },
   details: { columnGap: spacing.sm },

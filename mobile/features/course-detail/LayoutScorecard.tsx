@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
-import { Column, Row, Text } from '@/components/ui';
+import { Row, Text } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
 import { findTeeLengthM, listTees, sumPar, sumTeeLength, type Layout } from '@/lib/golf/layouts';
 import { convertMetres } from '@/lib/golf/units';
@@ -15,17 +15,19 @@ const ROW_TEXT = {
   heading: { variant: 'smallStrong', color: 'textSecondary' },
   hole: { variant: 'caption', color: 'text' },
   total: { variant: 'numeralTiny', color: 'accent' },
+  rating: { variant: 'small', color: 'textSecondary' },
 } as const;
 
 interface TableRowProps {
   kind: keyof typeof ROW_TEXT;
-  /** The hole, par and handicap cells. */
+  /** The hole, par and handicap cells, or one label that spans them. */
   cells: (string | number)[];
   teeCells: string[];
 }
 
 function TableRow({ kind, cells, teeCells }: TableRowProps) {
   const styles = useStyles();
+  const leadingStyle = kind === 'rating' ? styles.spanningCell : styles.narrowCell;
   return (
     <Row accessible role="row" style={[styles.row, styles[kind]]}>
       {[...cells, ...teeCells].map((cell, index) => (
@@ -37,7 +39,7 @@ function TableRow({ kind, cells, teeCells }: TableRowProps) {
           align="center"
           numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={index < cells.length ? styles.narrowCell : styles.teeCell}
+          style={index < cells.length ? leadingStyle : styles.teeCell}
         >
           {cell}
         </Text>
@@ -53,49 +55,52 @@ export function LayoutScorecard({ layout }: { layout: Layout }) {
   const { formatNumber } = useFormat();
   const { unit } = useDistanceFormat();
   const tees = listTees(layout);
+  const ratings = tees.map((tee) => layout.teeRatings.find((rating) => rating.tee === tee));
 
-  const formatLength = (length: number | null) =>
-    length === null ? MISSING_VALUE : formatNumber(length);
+  const formatValue = (value: number | null) =>
+    value === null ? MISSING_VALUE : formatNumber(value);
   const formatMetres = (lengthM: number | null) =>
-    formatLength(lengthM === null ? null : convertMetres(lengthM, unit));
+    formatValue(lengthM === null ? null : convertMetres(lengthM, unit));
 
   return (
-    <Column gap="md">
-      <ScrollView horizontal contentContainerStyle={styles.table}>
-        <View role="table" aria-label={layout.name} style={styles.table}>
+    <ScrollView horizontal contentContainerStyle={styles.table}>
+      <View role="table" aria-label={layout.name} style={styles.table}>
+        <TableRow
+          kind="heading"
+          cells={[t('scorecard.hole'), t('scorecard.par'), t('scorecard.handicap')]}
+          teeCells={tees}
+        />
+        {layout.holes.map((hole) => (
           <TableRow
-            kind="heading"
-            cells={[t('scorecard.hole'), t('scorecard.par'), t('scorecard.handicap')]}
-            teeCells={tees}
+            key={hole.number}
+            kind="hole"
+            cells={[hole.number, hole.par, hole.strokeIndex ?? MISSING_VALUE]}
+            teeCells={tees.map((tee) => formatMetres(findTeeLengthM(hole, tee)))}
           />
-          {layout.holes.map((hole) => (
+        ))}
+        <TableRow
+          kind="total"
+          cells={[t('scorecard.total'), sumPar(layout), '']}
+          teeCells={tees.map((tee) => formatValue(sumTeeLength(layout, tee, unit)))}
+        />
+        {layout.teeRatings.length > 0 && (
+          <>
             <TableRow
-              key={hole.number}
-              kind="hole"
-              cells={[hole.number, hole.par, hole.strokeIndex ?? MISSING_VALUE]}
-              teeCells={tees.map((tee) => formatMetres(findTeeLengthM(hole, tee)))}
+              kind="rating"
+              cells={[t('scorecard.courseRating')]}
+              teeCells={ratings.map((rating) =>
+                rating ? formatNumber(rating.courseRating, 1) : MISSING_VALUE,
+              )}
             />
-          ))}
-          <TableRow
-            kind="total"
-            cells={[t('scorecard.total'), sumPar(layout), '']}
-            teeCells={tees.map((tee) => formatLength(sumTeeLength(layout, tee, unit)))}
-          />
-        </View>
-      </ScrollView>
-      {layout.teeRatings.length > 0 && (
-        <Text variant="small" color="textSecondary">
-          {t('scorecard.ratings', {
-            ratings: layout.teeRatings
-              .map(
-                (rating) =>
-                  `${rating.tee} ${formatNumber(rating.courseRating, 1)} / ${rating.slopeRating}`,
-              )
-              .join(' · '),
-          })}
-        </Text>
-      )}
-    </Column>
+            <TableRow
+              kind="rating"
+              cells={[t('scorecard.slopeRating')]}
+              teeCells={ratings.map((rating) => formatValue(rating?.slopeRating ?? null))}
+            />
+          </>
+        )}
+      </View>
+    </ScrollView>
   );
 }
 
@@ -106,5 +111,7 @@ const useStyles = createStyles(({ colors }) => ({
   hole: { borderTopColor: colors.border, borderTopWidth: sizes.border },
   total: { backgroundColor: colors.accentFill, borderRadius: radii.sm },
   narrowCell: { flexGrow: 1, width: NARROW_COLUMN_WIDTH },
+  rating: {},
+  spanningCell: { flexGrow: 3, width: 3 * NARROW_COLUMN_WIDTH },
   teeCell: { flexGrow: 1, width: TEE_COLUMN_WIDTH },
 }));

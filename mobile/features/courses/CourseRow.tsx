@@ -9,13 +9,11 @@ import { useFormat, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/lib/theme';
 
 import { CourseRating } from './CourseRating';
+import { isAtCourse } from './proximity';
 import type { CourseSummary } from './queries';
 import { useCourseDetails } from './use-course-details';
 
 export const COURSE_ROW_HEIGHT = sizes.thumbnail + 2 * spacing.md + spacing.sm;
-
-/** An 18-hole course extends about this far from its centre. */
-const HERE_RADIUS_M = 800;
 
 export function openCourse(course: CourseSummary): void {
   router.push(`/course/${course.id}`);
@@ -34,9 +32,11 @@ export function CourseRow({ course, position, onPress = openCourse }: CourseRowP
   const { formatTravelDistance } = useDistanceFormat();
   const details = useCourseDetails(course);
   const coverage = t(course.hasGpsMaps ? 'gpsMaps' : 'scoreOnly');
-  const distanceM = position && measureDistanceM(position, course);
   const distance =
-    distanceM !== null && (distanceM < HERE_RADIUS_M ? t('here') : formatTravelDistance(distanceM));
+    position &&
+    (isAtCourse(position, course)
+      ? t('here')
+      : formatTravelDistance(measureDistanceM(position, course)));
   const rating =
     course.ratingAvg !== null &&
     t('rating', { rating: formatNumber(course.ratingAvg, 1), count: course.reviewCount });
@@ -47,7 +47,7 @@ export function CourseRow({ course, position, onPress = openCourse }: CourseRowP
       onPress={() => onPress(course)}
       style={styles.card}
     >
-      <CoverImage url={course.thumbnailUrl} style={styles.thumbnail} />
+      <CoverImage url={course.thumbnailUrl} seed={course.id} style={styles.thumbnail} />
       <Column fill gap="xxs">
         <Row gap="sm" align="flex-start">
           <Text variant="subheading" numberOfLines={2} style={styles.name}>

@@ -4,6 +4,7 @@ export { CourseRating } from './CourseRating';
 export { COURSE_ROW_HEIGHT, CourseRow } from './CourseRow';
 export { CourseSearchScreen } from './CourseSearchScreen';
 export { FavouritesScreen } from './FavouritesScreen';
+export { isAtCourse } from './proximity';
 export {
   COURSES_QUERY_KEY,
   useCourse,

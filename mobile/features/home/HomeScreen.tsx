@@ -13,9 +13,9 @@ import {
   TabHeader,
 } from '@/components/ui';
 import { ArticlesSection } from '@/features/articles';
-import { COURSE_ROW_HEIGHT, CourseRow, useNearbyCourses } from '@/features/courses';
+import { COURSE_ROW_HEIGHT, CourseRow, isAtCourse, useNearbyCourses } from '@/features/courses';
 import { LocationPrompt, useApproximatePosition } from '@/features/location';
-import { useActiveRound } from '@/features/rounds';
+import { useActiveRound, useAreRoundsLoaded } from '@/features/rounds';
 import { ForecastCard, ForecastSkeleton } from '@/features/weather';
 import { useCurrentUser } from '@/lib/api';
 import { useRefreshQueries } from '@/lib/api/use-refresh-queries';
@@ -23,6 +23,7 @@ import { joinDetails, useTranslation } from '@/lib/i18n';
 import { useNow } from '@/lib/use-now';
 
 import { ActiveRoundCard } from './ActiveRoundCard';
+import { ArrivalCard } from './ArrivalCard';
 import { getTimeOfDay } from './greeting';
 import { useWeatherCourse, type WeatherCourse } from './weather-course';
 
@@ -34,17 +35,20 @@ export function HomeScreen() {
   const { t } = useTranslation(['home', 'courses', 'common']);
   const refresh = useRefreshQueries();
   const round = useActiveRound();
+  const areRoundsLoaded = useAreRoundsLoaded();
   const position = useApproximatePosition();
   const { query, isNearby } = useNearbyCourses(position);
   const [chosenCourse] = useWeatherCourse();
   const roundCourse = round && { id: round.courseId, name: round.courseName };
   const weatherCourse = chosenCourse ?? roundCourse ?? query.data?.[0];
+  const currentCourse = position && query.data?.find((course) => isAtCourse(position, course));
 
   return (
     <Screen header={<HomeHeader isPlaying={round !== null} />}>
       <ScreenScroll onRefresh={refresh}>
         {query.isRefetchError && <CachedNotice updatedAt={query.dataUpdatedAt} />}
         {round && <ActiveRoundCard round={round} />}
+        {areRoundsLoaded && !round && currentCourse && <ArrivalCard course={currentCourse} />}
         <LocationPrompt purpose="nearby" />
         {(weatherCourse || query.isPending) && <WeatherSection course={weatherCourse} />}
         <Column>

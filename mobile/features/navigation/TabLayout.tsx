@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
-import { sizes, spacing, typography, useTheme } from '@/lib/theme';
+import { sizes, spacing } from '@/lib/theme';
 
 const TABS = [
   { name: 'index', labelKey: 'home', icon: 'home' },
@@ -14,17 +14,12 @@ const TABS = [
 
 export function TabLayout() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textTertiary,
-        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: typography.smallStrong,
         tabBarStyle: { height: sizes.tabBar + insets.bottom, paddingTop: spacing.xxs },
       }}
     >
@@ -35,6 +30,15 @@ export function TabLayout() {
           options={{
             title: t(`tabs.${labelKey}`),
             tabBarAccessibilityLabel: t(`tabs.${labelKey}`),
+            tabBarLabel: ({ focused, children }) => (
+              <Text
+                variant="smallStrong"
+                color={focused ? 'accent' : 'textTertiary'}
+                allowFontScaling={false}
+              >
+                {children}
+              </Text>
+            ),
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size="iconLarge" color={focused ? 'accent' : 'textTertiary'} />
             ),

@@ -79,7 +79,7 @@ test('a failed save shows its cause and keeps the text', async () => {
 
   pressButton('Save changes');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/connection/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/offline/);
   expect(field).toHaveDisplayValue('Slow today.');
 });
 

@@ -8,7 +8,7 @@ import { ConditionIcon } from './ConditionIcon';
 import { formatTemperature, type WeatherDay } from './forecast';
 
 // Seven columns leave little room for larger text. The hourly rows scale further.
-const CELL_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
+const CELL_TEXT = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.1 };
 
 interface DayStripProps {
   days: WeatherDay[];

@@ -8,8 +8,8 @@ import {
   listRemainingSlots,
 } from './forecast';
 
-// 23:00 on the 10th, then 00:00 and 01:00 on the 11th, in Seoul.
-const TIMES = ['2027-01-10T14:00:00Z', '2027-01-10T15:00:00Z', '2027-01-10T16:00:00Z'];
+// 23:00 on the 10th, then 00:00, 05:00 and 06:00 on the 11th, in Seoul.
+const TIMES = [14, 15, 20, 21].map((hour) => `2027-01-10T${hour}:00:00Z`);
 
 const weather = createWeather({
   days: ['2027-01-10', '2027-01-11'].map(createWeatherDay),
@@ -31,16 +31,16 @@ test('a day that has ended at the course is left out', () => {
   expect(days.map(({ date }) => date)).toEqual(['2027-01-11']);
 });
 
-test('the slots of a day follow the time zone of the course', () => {
+test('the slots of a day start at 05:00 in the time zone of the course', () => {
   const slots = listRemainingSlots(weather, '2027-01-11', Date.parse('2027-01-10T00:00:00Z'));
 
-  expect(slots.map(({ time }) => time)).toEqual(TIMES.slice(1));
+  expect(slots.map(({ time }) => time)).toEqual(TIMES.slice(2));
 });
 
 test('the slots of today start with the current hour', () => {
-  const slots = listRemainingSlots(weather, '2027-01-11', Date.parse('2027-01-10T16:20:00Z'));
+  const slots = listRemainingSlots(weather, '2027-01-11', Date.parse('2027-01-10T21:20:00Z'));
 
-  expect(slots.map(({ time }) => time)).toEqual(TIMES.slice(2));
+  expect(slots.map(({ time }) => time)).toEqual(TIMES.slice(3));
 });
 
 test.each([

@@ -6,6 +6,7 @@ export type WeatherDay = Schemas['WeatherDay'];
 export type WeatherSlot = Schemas['WeatherSlot'];
 
 const HOUR_MS = 3_600_000;
+const FIRST_TEE_TIME_HOUR = 5;
 const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 /** Returns the slot whose hour contains `nowMs`, or null when the forecast does not cover it. */
@@ -24,15 +25,16 @@ export function listRemainingDays({ days, timeZone }: CourseWeather, nowMs: numb
   return days.filter((day) => day.date >= today);
 }
 
-/** Returns the slots of the course-local `date`, without the hours that have ended. */
+/** Returns the slots of the course-local `date` in which a golfer can still play. */
 export function listRemainingSlots(
   { slots, timeZone }: CourseWeather,
   date: string,
   nowMs: number,
 ): WeatherSlot[] {
-  return slots.filter(
-    ({ time }) => Date.parse(time) + HOUR_MS > nowMs && getLocalTime(time, timeZone).day === date,
-  );
+  return slots.filter(({ time }) => {
+    const { day, hour } = getLocalTime(time, timeZone);
+    return day === date && hour >= FIRST_TEE_TIME_HOUR && Date.parse(time) + HOUR_MS > nowMs;
+  });
 }
 
 export function getCompassPoint(directionDeg: number): (typeof COMPASS_POINTS)[number] {

@@ -113,3 +113,12 @@ export const imageryColors = {
   sand: '#ecdcb0',
   water: '#9fd0f5',
 } as const;
+
+/** Skies of the illustration that stands in for a missing image. */
+export const skyColors = [
+  { zenith: '#141c33', horizon: '#b9773f' },
+  { zenith: '#10283d', horizon: '#5d8f9c' },
+  { zenith: '#221a33', horizon: '#a85a58' },
+  { zenith: '#0c1c1c', horizon: '#6f8a62' },
+  { zenith: '#0b1226', horizon: '#44598c' },
+] as const;

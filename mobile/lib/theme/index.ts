@@ -1,4 +1,4 @@
-export { imageryColors, type ForegroundColor, type Tone } from './colors';
+export { imageryColors, skyColors, type ForegroundColor, type Tone } from './colors';
 export { fontSources } from './fonts';
 export { selectHangulFont } from './hangul';
 export { greenColors, slopeColors } from './green-colors';

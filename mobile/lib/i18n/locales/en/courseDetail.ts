@@ -25,7 +25,8 @@ export const courseDetail = {
     par: 'Par',
     handicap: 'Hcp',
     total: 'Total',
-    ratings: 'Rating / slope: {{ratings}}',
+    courseRating: 'Course rating',
+    slopeRating: 'Slope rating',
   },
   trip: {
     title: 'For your trip',

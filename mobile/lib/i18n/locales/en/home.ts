@@ -8,6 +8,13 @@ export const home = {
   },
   namedGreeting: '{{greeting}}, {{name}}',
   seeAllCourses: 'See all courses',
+  arrival: {
+    status: 'You’re at the course',
+    now: 'Now',
+    wind: 'm/s wind',
+    play: 'Play',
+    playLabel: 'Play a round at {{courseName}}',
+  },
   round: {
     inProgress: 'Round in progress',
     hole: 'Hole',

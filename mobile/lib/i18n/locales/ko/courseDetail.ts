@@ -28,7 +28,8 @@ export const courseDetail: Translation<typeof english> = {
     par: '파',
     handicap: '핸디',
     total: '합계',
-    ratings: '코스 레이팅 / 슬로프: {{ratings}}',
+    courseRating: '코스 레이팅',
+    slopeRating: '슬로프 레이팅',
   },
   trip: {
     title: '여행 정보',

@@ -11,6 +11,13 @@ export const home: Translation<typeof english> = {
   },
   namedGreeting: '{{name}}님, {{greeting}}',
   seeAllCourses: '골프장 전체 보기',
+  arrival: {
+    status: '골프장에 도착했어요',
+    now: '현재 기온',
+    wind: '바람 m/s',
+    play: '시작',
+    playLabel: '{{courseName}}에서 라운드 시작',
+  },
   round: {
     inProgress: '라운드 진행 중',
     hole: '현재 홀',
