@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -23,7 +24,18 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
-Object.assign(globalThis, { WebSocket });
+
+/** Unlike the phone's WebSocket, `ws` throws an `error` event that has no listener. */
+class TestWebSocket extends WebSocket {
+  constructor(url: string) {
+    super(url);
+    this.on('error', () => {});
+  }
+}
+Object.assign(globalThis, { WebSocket: TestWebSocket });
+
+// The root layout loads this font. Without it, each icon updates itself after rendering.
+beforeAll(() => Ionicons.loadFont());
 
 afterEach(async () => {
   jest.useRealTimers();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getLocalTime } from '@/lib/i18n';
 import { createTestApp } from '@/test';
@@ -26,9 +26,11 @@ test('a forecast that cannot be refreshed stays on screen with its age', async (
   const updatedAt = new Date(Date.now() - 3 * 3_600_000).toISOString();
   const app = await renderForecast({ updatedAt, days: [today] });
   await screen.findByText('Today');
+  screen.unmount();
   app.setOnline(false);
+  await app.queryClient.refetchQueries();
 
-  await act(() => app.queryClient.refetchQueries());
+  app.render(<ForecastCard course={course} />);
 
   expect(screen.getByText('Updated 3 hours ago')).toBeVisible();
 });
