@@ -1,0 +1,79 @@
+"""A camera that pans and zooms over a hole's images, in the plane of its fairway frame."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from pathlib import Path
+
+import numpy as np
+from PIL import Image
+
+from pinward.geo.frames import create_projection
+from pinward.geo.projection import FloatArray
+from pinward.rendering.video.graphic import FRAME_HEIGHT, FRAME_SIZE, FRAME_WIDTH
+from pinward.rendering.video.storyboard import TrackedHole
+
+FindImage = Callable[[str], Path]
+
+# The part of the picture between the overlays, which is centred.
+CLEAR_SIZE = np.array([400, 740])
+MIN_PIXEL_SIZE_M = 0.115
+DETAIL_SCALE = 2
+# Below this fraction of a fairway image pixel per video pixel, the green image is used.
+DETAIL_THRESHOLD = 0.7
+
+
+@dataclass(frozen=True)
+class View:
+    centre: FloatArray
+    pixel_size_m: float
+
+    def locate_pixels(self, xy: FloatArray) -> FloatArray:
+        offsets: FloatArray = (xy - self.centre) * [1, -1] / self.pixel_size_m
+        return offsets + np.array([FRAME_WIDTH, FRAME_HEIGHT]) / 2
+
+    def move_toward(self, target: "View", fraction: float) -> "View":
+        """Interpolate linearly, which keeps the view inside any rectangle that holds both."""
+        return View(
+            self.centre + (target.centre - self.centre) * fraction,
+            self.pixel_size_m + (target.pixel_size_m - self.pixel_size_m) * fraction,
+        )
+
+
+class Camera:
+    def __init__(self, hole: TrackedHole, find_image: FindImage) -> None:
+        frame = hole.fairway_image.frame
+        self.projection = create_projection(frame)
+        self._size_m = np.array([frame.width_m, frame.height_m])
+        self._image = Image.open(find_image(hole.fairway_image.url)).convert("RGB")
+        self._detail_image = self._build_detail_image(hole, find_image)
+
+    def frame_points(self, xy: FloatArray) -> View:
+        """Return the closest view with `xy` between the overlays, as far as the image allows."""
+        lower, upper = xy.min(axis=0), xy.max(axis=0)
+        pixel_size_m = max(MIN_PIXEL_SIZE_M, *((upper - lower) / CLEAR_SIZE))
+        pixel_size_m = min(pixel_size_m, *(self._size_m / FRAME_SIZE))
+        limits = np.maximum(0, self._size_m - np.multiply(FRAME_SIZE, pixel_size_m)) / 2
+        return View(np.clip((lower + upper) / 2, -limits, limits), pixel_size_m)
+
+    def capture_view(self, view: View) -> Image.Image:
+        is_close = view.pixel_size_m < DETAIL_THRESHOLD * self._size_m[0] / self._image.width
+        image = self._detail_image if is_close else self._image
+        size_m = np.multiply(FRAME_SIZE, view.pixel_size_m)
+        left, top, right, bottom = self._locate_box(image, view.centre, size_m)
+        return image.resize(FRAME_SIZE, Image.Resampling.BILINEAR, (left, top, right, bottom))
+
+    def _build_detail_image(self, hole: TrackedHole, find_image: FindImage) -> Image.Image:
+        size = (self._image.width * DETAIL_SCALE, self._image.height * DETAIL_SCALE)
+        image = self._image.resize(size, Image.Resampling.BILINEAR)
+        frame = hole.green_image.frame
+        centre = np.array(self.projection.project_position(frame.centre))
+        box = self._locate_box(image, centre, np.array([frame.width_m, frame.height_m]))
+        left, top, right, bottom = map(round, box)
+        with Image.open(find_image(hole.green_image.url)) as green_image:
+            image.paste(green_image.resize((right - left, bottom - top)), (left, top))
+        return image
+
+    def _locate_box(self, image: Image.Image, centre: FloatArray, size_m: FloatArray) -> list[float]:
+        corners = (centre * [1, -1] + np.outer([-0.5, 0.5], size_m)) / self._size_m + 0.5
+        box: list[float] = (np.clip(corners, 0, 1) * image.size).ravel().tolist()
+        return box

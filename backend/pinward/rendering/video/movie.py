@@ -1,0 +1,74 @@
+"""Joins the scenes of a storyboard and encodes them as an MP4 that phones and messengers play."""
+
+from collections.abc import Callable, Iterable, Iterator
+from pathlib import Path
+
+import av
+import numpy as np
+from av.video.reformatter import VideoReformatter
+from PIL import Image
+
+from pinward.rendering.video import cards
+from pinward.rendering.video.camera import FindImage
+from pinward.rendering.video.fonts import Fonts
+from pinward.rendering.video.graphic import FRAME_HEIGHT, FRAME_RATE, FRAME_WIDTH, ease
+from pinward.rendering.video.hole_scene import HoleScene, count_hole_frames
+from pinward.rendering.video.overlays import Overlays
+from pinward.rendering.video.storyboard import Storyboard
+
+DISSOLVE_FRAME_COUNT = 8
+# The bit rate limit keeps 18 holes under the 100 MB that messengers accept.
+ENCODER_OPTIONS = {
+    "preset": "veryfast",
+    "crf": "23",
+    "maxrate": "3M",
+    "bufsize": "6M",
+    "threads": "2",
+    "x264-params": "colorprim=bt709:transfer=bt709:colormatrix=bt709",
+}
+
+
+def render_video(
+    storyboard: Storyboard,
+    fonts: Fonts,
+    find_image: FindImage,
+    path: Path,
+    report_progress: Callable[[float], None],
+) -> None:
+    """Write the video to `path`. An exception from `report_progress` stops the rendering."""
+    hole_frame_count = sum(count_hole_frames(hole) for hole in storyboard.holes)
+    frame_count = cards.TITLE_FRAME_COUNT + hole_frame_count + cards.SCORECARD_FRAME_COUNT
+    reformatter = VideoReformatter()
+    with av.open(str(path), "w", "mp4", options={"movflags": "+faststart"}) as container:
+        stream = container.add_stream("libx264", FRAME_RATE, ENCODER_OPTIONS)
+        stream.width, stream.height, stream.pix_fmt = FRAME_WIDTH, FRAME_HEIGHT, "yuv420p"
+        for index, image in enumerate(draw_frames(storyboard, fonts, find_image)):
+            if index % FRAME_RATE == 0:
+                report_progress(index / frame_count)
+            rgb = av.VideoFrame.from_numpy_buffer(np.asarray(image), "rgb24")
+            frame = reformatter.reformat(rgb, format="yuv420p", dst_colorspace="ITU709", dst_color_range="MPEG")
+            frame.pts = index
+            container.mux(stream.encode(frame))
+        container.mux(stream.encode(None))
+
+
+def draw_frames(storyboard: Storyboard, fonts: Fonts, find_image: FindImage) -> Iterator[Image.Image]:
+    """Yield each frame. A scene dissolves in from the last frame of the one before."""
+    last_frame = None
+    for scene in _iterate_scenes(storyboard, fonts, find_image):
+        previous = last_frame
+        for index, last_frame in enumerate(scene, start=1):
+            if previous is not None and index < DISSOLVE_FRAME_COUNT:
+                yield Image.blend(previous, last_frame, ease(index / DISSOLVE_FRAME_COUNT))
+            else:
+                yield last_frame
+
+
+def _iterate_scenes(
+    storyboard: Storyboard, fonts: Fonts, find_image: FindImage
+) -> Iterator[Iterable[Image.Image]]:
+    overlays = Overlays(storyboard, fonts)
+    yield cards.draw_title_frames(storyboard, fonts, find_image)
+    for hole in storyboard.holes:
+        yield HoleScene(hole, overlays, find_image).draw_frames()
+    yield cards.draw_scorecard_frames(storyboard, fonts, find_image)
