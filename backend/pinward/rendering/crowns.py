@@ -85,4 +85,4 @@ def _measure_light(heights: FloatArray) -> FloatArray:
     row_slopes, column_slopes = np.gradient(heights, 2 / SPRITE_SIZE)
     normals = np.dstack([-column_slopes, -row_slopes, np.ones_like(heights)])
     light: FloatArray = normals @ LIGHT_DIRECTION / np.linalg.norm(normals, axis=-1)
-    return np.clip(light, 0, 1)
+    return light.clip(0, 1)

@@ -59,7 +59,7 @@ def _plant_woods(canvas: Canvas, scene: Scene, anchor_projection: LocalProjectio
     anchored = np.column_stack([columns + jitter_x, rows + jitter_y]) * TREE_SPACING_M
     xy = canvas.projection.project_coordinates(anchor_projection.unproject_coordinates(anchored))
     is_planted = (survival < WOOD_DENSITY) & shapely.contains_xy(_build_woodland(scene), xy)
-    return np.column_stack([xy, sizes, variants])[is_planted]
+    return np.column_stack([xy, sizes, variants]).compress(is_planted, axis=0)
 
 
 def _build_woodland(scene: Scene) -> shapely.Geometry:

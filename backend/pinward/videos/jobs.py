@@ -83,7 +83,9 @@ def _render_export(runtime: Runtime, export: VideoExport) -> None:
 
     def report_progress(progress: float) -> None:
         claimable_at = storage.clock() + LEASE_DURATION
-        if not _update_claimed_export(storage, export, progress=progress, claimable_at=claimable_at):
+        if not _update_claimed_export(
+            storage, export, progress=progress, claimable_at=claimable_at
+        ):
             raise ClaimLostError
 
     def find_image(url: str) -> Path:
@@ -91,9 +93,16 @@ def _render_export(runtime: Runtime, export: VideoExport) -> None:
 
     # The round may have been edited since the request.
     _update_claimed_export(storage, export, storyboard_digest=compute_storyboard_digest(storyboard))
+    # Drawing missing images first keeps their memory apart from the encoder's.
+    for hole in storyboard.holes:
+        report_progress(0)
+        find_image(hole.fairway_image.url)
+        find_image(hole.green_image.url)
     path = storage.media.get_path(export.path)
     path.parent.mkdir(parents=True, exist_ok=True)
-    render_video(storyboard, Fonts(runtime.settings.font_directory), find_image, path, report_progress)
+    render_video(
+        storyboard, Fonts(runtime.settings.font_directory), find_image, path, report_progress
+    )
     if not _update_claimed_export(storage, export, state="ready", progress=1):
         raise ClaimLostError
 

@@ -35,7 +35,9 @@ def request_video(
         .where(VideoExport.state != "failed")
     )
     if export is None:
-        enforce_rate_limit(transaction, f"video:{user.id}", MAX_EXPORTS_PER_HOUR, timedelta(hours=1))
+        enforce_rate_limit(
+            transaction, f"video:{user.id}", MAX_EXPORTS_PER_HOUR, timedelta(hours=1)
+        )
         export = VideoExport(
             round_id=round_id,
             player_id=user.id,

@@ -50,7 +50,11 @@ def build_storyboard(
     course = load_course(transaction, golf_round.course_id, *WITH_GEOMETRY)
     renderer = CourseRenderer(transaction, course)
     card = _build_card(transaction, golf_round, user)
-    shots = [shot for shot in list_shots(transaction, round_id, user.id) if options.hole in (None, shot.hole)]
+    shots = [
+        shot
+        for shot in list_shots(transaction, round_id, user.id)
+        if options.hole in (None, shot.hole)
+    ]
     holes = _track_holes(transaction, golf_round, card, shots, renderer.hole_maps)
     if not holes:
         raise NoTrackedShotsError("the selected holes have no shots on a mapped hole")
@@ -69,14 +73,18 @@ def build_storyboard(
         strokes=player.strokes if is_scored else None,
         to_par=player.to_par if is_scored else None,
         putts=player.putts if player.putted_hole_count else None,
-        fairways=Rate(hit_count=player.fairway_hit_count, attempt_count=player.fairway_attempt_count),
+        fairways=Rate(
+            hit_count=player.fairway_hit_count, attempt_count=player.fairway_attempt_count
+        ),
         greens=Rate(hit_count=player.green_hit_count, attempt_count=player.putted_hole_count),
     )
     return storyboard, renderer
 
 
 def _build_card(transaction: Transaction, golf_round: Round, user: User) -> list[CardHole]:
-    strokes = {score.hole: score.strokes for score in load_scores(transaction, golf_round, [user.id])}
+    strokes = {
+        score.hole: score.strokes for score in load_scores(transaction, golf_round, [user.id])
+    }
     return [
         CardHole(number=number, par=par, strokes=strokes.get(number))
         for number, par in enumerate(golf_round.pars, start=1)
@@ -118,7 +126,9 @@ def _track_holes(
     return holes
 
 
-def _list_pins(transaction: Transaction, course_id: str, times: list[datetime]) -> list[PinPosition]:
+def _list_pins(
+    transaction: Transaction, course_id: str, times: list[datetime]
+) -> list[PinPosition]:
     """Return each pin that was in effect at some moment of `times`, oldest first."""
     if not times:
         return []
@@ -134,12 +144,18 @@ def _list_pins(transaction: Transaction, course_id: str, times: list[datetime]) 
     return sorted(pins, key=lambda pin: (pin.effective_from, pin.published_at))
 
 
-def _join_marks(marks: list[ShotDetail], hole_map: HoleMap, pins: list[PinPosition]) -> list[TrackedShot]:
+def _join_marks(
+    marks: list[ShotDetail], hole_map: HoleMap, pins: list[PinPosition]
+) -> list[TrackedShot]:
     positions = [Position(lat=mark.lat, lng=mark.lng) for mark in marks[:MAX_SHOTS_PER_HOLE]]
     positions.append(_find_target(marks[-1], hole_map, pins))
     greens = hole_map.geometry.greens
     return [
-        TrackedShot(start=start, end=end, is_putt=any(is_on_green(green, start) and is_on_green(green, end) for green in greens))
+        TrackedShot(
+            start=start,
+            end=end,
+            is_putt=any(is_on_green(green, start) and is_on_green(green, end) for green in greens),
+        )
         for start, end in pairwise(positions)
     ]
 

@@ -55,7 +55,7 @@ class GeoTiff:
             self.nodata = _read_nodata(page)
             keys = page.geotiff_tags or {}
             self._pixel_matrix = _read_pixel_matrix(keys)
-            self._inverse_matrix = np.linalg.inv(self._pixel_matrix)
+            self._inverse_matrix = np.linalg.inv(self._pixel_matrix).astype(np.float64)
             self._system = load_reference_system(_read_epsg_code(keys))
             self.metres_per_height_unit = METRES_PER_UNIT_BY_CODE.get(
                 keys.get("VerticalUnitsGeoKey", 0), self._system.metres_per_height_unit

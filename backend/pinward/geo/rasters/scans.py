@@ -33,7 +33,7 @@ def _read_geotiff_points(path: Path) -> FloatArray:
     _check_point_count(terrain.width * terrain.height)
     elevations_m = terrain.read_elevations_m(Window(0, 0, terrain.width, terrain.height))
     rows, columns = np.nonzero(np.isfinite(elevations_m))
-    lng_lat = terrain.locate_coordinates(np.column_stack([columns, rows]) + 0.5)
+    lng_lat = terrain.locate_coordinates(np.column_stack([columns + 0.5, rows + 0.5]))
     return np.column_stack([lng_lat, elevations_m[rows, columns]])
 
 

@@ -15,7 +15,7 @@ from pinward.rendering.video.storyboard import TrackedHole
 FindImage = Callable[[str], Path]
 
 # The part of the picture between the overlays, which is centred.
-CLEAR_SIZE = np.array([400, 740])
+CLEAR_SIZE = np.array([400, 700])
 MIN_PIXEL_SIZE_M = 0.115
 DETAIL_SCALE = 2
 # Below this fraction of a fairway image pixel per video pixel, the green image is used.
@@ -73,7 +73,9 @@ class Camera:
             image.paste(green_image.resize((right - left, bottom - top)), (left, top))
         return image
 
-    def _locate_box(self, image: Image.Image, centre: FloatArray, size_m: FloatArray) -> list[float]:
+    def _locate_box(
+        self, image: Image.Image, centre: FloatArray, size_m: FloatArray
+    ) -> list[float]:
         corners = (centre * [1, -1] + np.outer([-0.5, 0.5], size_m)) / self._size_m + 0.5
         box: list[float] = (np.clip(corners, 0, 1) * image.size).ravel().tolist()
         return box

@@ -90,10 +90,14 @@ def _start_card(storyboard: Storyboard, fonts: Fonts) -> Graphic:
 def _draw_title(storyboard: Storyboard, fonts: Fonts) -> Image.Image:
     texts, graphic = TEXTS[storyboard.locale], _start_card(storyboard, fonts)
     name_style = TextStyle("numeral", 72, TEXT, "centre")
-    lines = _break_name(storyboard.course_name, measure_text(fonts, storyboard.course_name, name_style))
+    lines = _break_name(
+        storyboard.course_name, measure_text(fonts, storyboard.course_name, name_style)
+    )
     top = 972 - 84 * (len(lines) - 1)
     is_one_hole = len(storyboard.holes) == 1
-    title = texts.hole_title.format(storyboard.holes[0].number) if is_one_hole else texts.round_title
+    title = (
+        texts.hole_title.format(storyboard.holes[0].number) if is_one_hole else texts.round_title
+    )
     graphic.draw_text(title, (MIDDLE, top - 88), TextStyle("label", 25, GOLD, "centre"))
     for index, line in enumerate(lines):
         graphic.draw_text(line, (MIDDLE, top + 84 * index), name_style, PANEL_WIDTH)
@@ -190,5 +194,7 @@ def _draw_statistics(graphic: Graphic, storyboard: Storyboard, top: float) -> No
         left = GUTTER + index * (width + gap)
         x = left + width / 2
         graphic.draw_box((left, top, left + width, top + 150), PANEL, RADIUS, BORDER)
-        graphic.draw_text(value, (x, top + 76), TextStyle("numeral", 54, GOLD, "centre"), width - 24)
+        graphic.draw_text(
+            value, (x, top + 76), TextStyle("numeral", 54, GOLD, "centre"), width - 24
+        )
         graphic.draw_text(title, (x, top + 118), TextStyle("label", 19, SECONDARY_TEXT, "centre"))

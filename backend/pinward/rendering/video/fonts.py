@@ -1,4 +1,4 @@
-"""Typefaces from the @expo-google-fonts packages, with a fallback for each character."""
+"""Typefaces from FONT_DIRECTORY, with a fallback for each character."""
 
 import unicodedata
 from functools import lru_cache
@@ -32,9 +32,7 @@ class Fonts:
         self._directory = directory
         for name in [*FACE_FILES.values(), *FALLBACK_FILES]:
             if not (directory / name).is_file():
-                raise FileNotFoundError(
-                    f"FONT_DIRECTORY {directory} lacks {name}; `npm ci` installs the fonts"
-                )
+                raise FileNotFoundError(f"FONT_DIRECTORY {directory} lacks {name}")
 
     def split_runs(self, text: str, face: Face, size: int) -> list[TextRun]:
         """Return `text` in runs of one font. Characters that no font has are left out."""

@@ -89,7 +89,9 @@ def measure_text(fonts: Fonts, text: str, style: TextStyle) -> float:
     return sum(advance for _, advance in _lay_out_text(fonts, text, style)) / SCALE
 
 
-def paste_overlay(frame: Image.Image, overlay: Image.Image, corner: Point, opacity: float = 1) -> None:
+def paste_overlay(
+    frame: Image.Image, overlay: Image.Image, corner: Point, opacity: float = 1
+) -> None:
     if opacity <= 0:
         return
     mask = overlay if opacity >= 1 else overlay.getchannel("A").point(lambda value: value * opacity)

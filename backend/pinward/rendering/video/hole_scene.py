@@ -15,7 +15,6 @@ from pinward.rendering.video.graphic import (
     FRAME_HEIGHT,
     FRAME_RATE,
     FRAME_WIDTH,
-    GOLD,
     GUTTER,
     WHITE,
     ease,
@@ -38,7 +37,8 @@ CAMERA_DELAY = 0.35
 HEADER_CORNER = (GUTTER, 72)
 CAPTION_CORNER = ((FRAME_WIDTH - CAPTION_SIZE[0]) / 2, 1084)
 LABEL_GAP = 22
-LABEL_RANGE_Y = (196, 1024)
+LABEL_FADE_DISTANCE = 30
+LABEL_RANGE_Y = (184, 1034)
 
 
 @dataclass(frozen=True)
@@ -98,7 +98,9 @@ class HoleScene:
         shot = self._shots[shot_index]
         frame_count = shot.flight_frame_count + REST_FRAME_COUNT
         for index in range(frame_count):
-            view = start.move_toward(end, ease((index / frame_count - CAMERA_DELAY) / (1 - CAMERA_DELAY)))
+            view = start.move_toward(
+                end, ease((index / frame_count - CAMERA_DELAY) / (1 - CAMERA_DELAY))
+            )
             progress = 1 - max(0, 1 - index / shot.flight_frame_count) ** 1.7
             if progress < 1:
                 frame = self._draw_frame(view, shot_index, self._header, progress)
@@ -135,7 +137,7 @@ class HoleScene:
         frame = self._camera.capture_view(view)
         landed = self._shots[:landed_count]
         for shot in landed:
-            draw_tracer(frame, view.locate_pixels(shot.flight.list_points()), GOLD)
+            draw_tracer(frame, view.locate_pixels(shot.flight.list_points()), BRIGHT_GOLD)
         pin = view.locate_pixels(self._shots[-1].flight.end)
         paste_overlay(frame, self._flag, tuple(pin - emblems.FLAG_BASE))
         if progress > 0:
@@ -162,9 +164,11 @@ def _draw_labels(frame: Image.Image, view: View, shots: list[ShotGraphics]) -> N
     for shot in sorted(shots, key=lambda shot: -shot.distance_m):
         pixels = view.locate_pixels(shot.flight.list_points())
         x, y = pixels[len(pixels) * 11 // 20]
-        left = max(GUTTER, min(x, *pixels[np.abs(pixels[:, 1] - y) < 30, 0]) - LABEL_GAP - shot.label.width)
+        left = max(
+            GUTTER, min(x, *pixels[np.abs(pixels[:, 1] - y) < 30, 0]) - LABEL_GAP - shot.label.width
+        )
         top = y - shot.label.height / 2
         if all(abs(top - taken_top) > shot.label.height + 4 for taken_top in taken_tops):
             clearance = min(top - LABEL_RANGE_Y[0], LABEL_RANGE_Y[1] - top)
-            paste_overlay(frame, shot.label, (left, top), opacity=clearance / 40)
+            paste_overlay(frame, shot.label, (left, top), opacity=clearance / LABEL_FADE_DISTANCE)
             taken_tops.append(top)

@@ -23,7 +23,7 @@ ENCODER_OPTIONS = {
     "crf": "23",
     "maxrate": "3M",
     "bufsize": "6M",
-    "threads": "2",
+    "threads": "3",
     "x264-params": "colorprim=bt709:transfer=bt709:colormatrix=bt709",
 }
 
@@ -42,17 +42,23 @@ def render_video(
     with av.open(str(path), "w", "mp4", options={"movflags": "+faststart"}) as container:
         stream = container.add_stream("libx264", FRAME_RATE, ENCODER_OPTIONS)
         stream.width, stream.height, stream.pix_fmt = FRAME_WIDTH, FRAME_HEIGHT, "yuv420p"
+        # Frame threads encode while the next frame is drawn; the default slice threads block.
+        stream.thread_type = "FRAME"
         for index, image in enumerate(draw_frames(storyboard, fonts, find_image)):
             if index % FRAME_RATE == 0:
                 report_progress(index / frame_count)
             rgb = av.VideoFrame.from_numpy_buffer(np.asarray(image), "rgb24")
-            frame = reformatter.reformat(rgb, format="yuv420p", dst_colorspace="ITU709", dst_color_range="MPEG")
+            frame = reformatter.reformat(
+                rgb, format="yuv420p", dst_colorspace="ITU709", dst_color_range="MPEG"
+            )
             frame.pts = index
             container.mux(stream.encode(frame))
         container.mux(stream.encode(None))
 
 
-def draw_frames(storyboard: Storyboard, fonts: Fonts, find_image: FindImage) -> Iterator[Image.Image]:
+def draw_frames(
+    storyboard: Storyboard, fonts: Fonts, find_image: FindImage
+) -> Iterator[Image.Image]:
     """Yield each frame. A scene dissolves in from the last frame of the one before."""
     last_frame = None
     for scene in _iterate_scenes(storyboard, fonts, find_image):

@@ -11,9 +11,11 @@ from pinward.rendering.video.graphic import BLACK, FRAME_SIZE, SCALE, Colour
 
 SEGMENT_COUNT = 40
 # Seen from above, the ball's height is shown as a bow to the side.
-ARC_HEIGHT_RATIO = 0.17
+ARC_HEIGHT_RATIO = 0.11
+# A golf ball reaches its apex past the middle of its flight.
+APEX_SKEW = 1.2
 # Widths in video pixels with their coverage, from the glow's edge to the core.
-TRACER_PROFILE = ((15, 26), (10, 70), (5, 255))
+TRACER_PROFILE = ((17, 24), (11, 64), (6, 255))
 SHADOW_PROFILE = ((3, 64),)
 
 
@@ -33,8 +35,7 @@ class Flight:
 
     def list_points(self, progress: float = 1) -> FloatArray:
         fractions = np.linspace(0, progress, SEGMENT_COUNT + 1)
-        # A golf ball reaches its apex about two thirds of the way.
-        heights = 4 * fractions**1.45 * (1 - fractions**1.45)
+        heights = 4 * fractions**APEX_SKEW * (1 - fractions**APEX_SKEW)
         ground = self.start + np.outer(fractions, self.end - self.start)
         return ground + np.outer(heights, self._apex_offset)
 
