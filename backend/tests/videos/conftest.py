@@ -17,7 +17,7 @@ def mark_shots(phone, clock):
 
     def run_mark(round_id, north_offsets_m, **overrides):
         for north_m in north_offsets_m:
-            clock.advance(timedelta(minutes=1))
+            clock.advance(minutes=1)
             phone.save_shot(round_id, phone.build_shot(north_m, **overrides))
 
     return run_mark

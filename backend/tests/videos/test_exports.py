@@ -97,7 +97,7 @@ def test_a_killed_workers_job_is_retried_when_its_lease_ends(
     phone, runtime, clock, video_url, delay_seconds, expected_state
 ):
     jobs.claim_export(runtime.storage)
-    clock.advance(timedelta(seconds=delay_seconds))
+    clock.advance(seconds=delay_seconds)
 
     jobs.render_queued_videos(runtime)
 
@@ -107,7 +107,7 @@ def test_a_killed_workers_job_is_retried_when_its_lease_ends(
 def test_a_job_that_kills_three_workers_fails(phone, runtime, clock, video_url):
     for _ in range(3):
         jobs.claim_export(runtime.storage)
-        clock.advance(jobs.LEASE_DURATION)
+        clock.advance(seconds=jobs.LEASE_DURATION.total_seconds())
 
     jobs.render_queued_videos(runtime)
 
@@ -118,7 +118,7 @@ def test_a_stalled_worker_does_not_complete_a_job_that_another_took(
     phone, runtime, clock, video_url, fake_renderer
 ):
     def take_over():
-        clock.advance(jobs.LEASE_DURATION)
+        clock.advance(seconds=jobs.LEASE_DURATION.total_seconds())
         jobs.claim_export(runtime.storage)
 
     fake_renderer.during_render = take_over
@@ -142,7 +142,7 @@ def test_a_failed_export_can_be_requested_again(
 @pytest.mark.parametrize(("age_days", "expected_count"), [(6, 1), (7, 0)])
 def test_a_file_expires_after_a_week(runtime, clock, video_url, age_days, expected_count):
     jobs.render_queued_videos(runtime)
-    clock.advance(timedelta(days=age_days))
+    clock.advance(days=age_days)
 
     jobs.delete_obsolete_videos(runtime)
 

@@ -31,7 +31,7 @@ def test_the_last_mark_joins_the_pin_in_effect_then(
     load_storyboard, client, administrator, course, clock, round_id, mark_shots
 ):
     def publish_pin(north_m):
-        clock.advance(timedelta(minutes=1))
+        clock.advance(minutes=1)
         position = get_course_position(0, north_m).model_dump()
         body = {"placements": [{"layoutId": course.layouts[0].id, "holeNumber": 1, **position}]}
         client.post(f"/courses/{course.id}/pins", json=body, headers=administrator.headers)
