@@ -13,6 +13,8 @@ logger = structlog.get_logger()
 def configure_logging(level: int = logging.INFO) -> None:
     # Libraries log request URLs below WARNING.
     logging.basicConfig(level=logging.WARNING)
+    # The scheduler warns of each run that it skips while a video is rendering.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     structlog.configure(
         processors=[
             structlog.processors.add_log_level,

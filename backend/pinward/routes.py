@@ -17,6 +17,7 @@ import pinward.rounds.router
 import pinward.search.router
 import pinward.support.router
 import pinward.users.router
+import pinward.videos.router
 import pinward.weather.router
 
 ROUTERS = [
@@ -37,5 +38,6 @@ ROUTERS = [
     pinward.search.router.router,
     pinward.support.router.router,
     pinward.users.router.router,
+    pinward.videos.router.router,
     pinward.weather.router.router,
 ]

@@ -5,6 +5,7 @@ from typing import Literal, TypeVar
 
 from pydantic import (
     AnyHttpUrl,
+    DirectoryPath,
     EmailStr,
     Field,
     FilePath,
@@ -28,6 +29,7 @@ class StorageSettings(BaseSettings):
 class Settings(StorageSettings):
     public_url: AnyHttpUrl
     session_secret: SecretStr = Field(min_length=32)
+    font_directory: DirectoryPath
 
     smtp_host: str
     smtp_port: int = 587

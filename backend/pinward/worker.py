@@ -13,6 +13,7 @@ from pinward.passes.jobs import consume_play_purchases, revoke_voided_play_purch
 from pinward.rate_limits.service import delete_expired_counters
 from pinward.rounds.lifecycle import abandon_idle_rounds
 from pinward.runtime import Runtime
+from pinward.videos.jobs import delete_obsolete_videos, render_queued_videos
 from pinward.weather.refresh import refresh_due_forecasts
 
 JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
@@ -21,9 +22,11 @@ JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
     delete_expired_counters: timedelta(hours=1),
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_logins: timedelta(hours=1),
+    delete_obsolete_videos: timedelta(minutes=1),
     delete_unreferenced_assets: timedelta(days=1),
     purge_deleted_accounts: timedelta(minutes=1),
     render_pending_assets: timedelta(seconds=30),
+    render_queued_videos: timedelta(seconds=1),
     refresh_due_forecasts: timedelta(minutes=1),
     revoke_voided_play_purchases: timedelta(hours=1),
 }

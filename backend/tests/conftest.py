@@ -5,6 +5,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.backend.databases import create_database, drop_database, get_database_url
+from dev.backend.fonts import FONT_DIRECTORY
 from pinward.app import create_app
 from pinward.database import Base
 from pinward.migration import migrate_database
@@ -45,6 +46,7 @@ def settings(empty_database_url, tmp_path):
         media_directory=tmp_path / "media",
         public_url="https://pinward.example",
         session_secret="test-secret-" * 4,
+        font_directory=FONT_DIRECTORY,
         smtp_host="127.0.0.1",
         mail_sender="Pinward <no-reply@pinward.example>",
     )

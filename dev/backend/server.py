@@ -5,6 +5,7 @@ from pathlib import Path
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.backend.fonts import FONT_DIRECTORY
 from dev.backend.routes import router as simulator_router
 from dev.backend.sessions import router as session_router
 from dev.backend.support_replies import router as support_router
@@ -33,6 +34,7 @@ def create_dev_app(database_url: str, media_directory: Path, public_url: str) ->
             "media_directory": media_directory,
             "public_url": public_url,
             "session_secret": "development-only-" * 2,
+            "font_directory": FONT_DIRECTORY,
             "smtp_host": "127.0.0.1",
             "smtp_port": inbox.port,
             "smtp_security": "none",

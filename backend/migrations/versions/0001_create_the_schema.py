@@ -629,3 +629,34 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_table(
+        "video_exports",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("round_id", sa.String(length=36), nullable=False),
+        sa.Column("player_id", sa.String(length=36), nullable=False),
+        sa.Column("options", mysql.LONGTEXT(), nullable=False),
+        sa.Column("storyboard_digest", sa.String(length=32), nullable=False),
+        sa.Column("state", sa.String(length=16), nullable=False),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("claimable_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["round_id", "player_id"],
+            ["round_players.round_id", "round_players.id"],
+            name=op.f("fk_video_exports_round_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_video_exports_expires_at"), "video_exports", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_video_exports_state_claimable_at"),
+        "video_exports",
+        ["state", "claimable_at"],
+        unique=False,
+    )
