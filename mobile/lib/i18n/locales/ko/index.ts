@@ -11,6 +11,7 @@ export { holeView } from './holeView';
 export { home } from './home';
 export { location } from './location';
 export { reviews } from './reviews';
+export { roundReview } from './roundReview';
 export { rounds } from './rounds';
 export { scoring } from './scoring';
 export { startRound } from './startRound';

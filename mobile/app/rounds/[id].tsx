@@ -1,0 +1,1 @@
+export { RoundReviewScreen as default } from '@/features/round-review';

@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { Chip, ChipGroup } from '@/components/ui';
+import {
+  getCard,
+  listScoredPlayers,
+  SyncStatus,
+  usePlayerName,
+  type Round,
+} from '@/features/rounds';
+import { ScorecardGrid } from '@/features/scoring';
+import { summarizeCard } from '@/lib/golf/statistics';
+import { useTranslation } from '@/lib/i18n';
+
+import { RoundActions } from './RoundActions';
+import { RoundStateNotice } from './RoundStateNotice';
+import { RoundStatistics } from './RoundStatistics';
+import { ScoreHeadline } from './ScoreHeadline';
+import { SummaryTiles } from './SummaryTiles';
+
+export function RoundReview({ round }: { round: Round }) {
+  const { t } = useTranslation('roundReview');
+  const getPlayerName = usePlayerName();
+  const [playerId, setPlayerId] = useState(round.playerId);
+  const players = listScoredPlayers(round);
+  const card = getCard(round, playerId);
+  const summary = summarizeCard(card);
+  return (
+    <>
+      <SyncStatus />
+      <RoundStateNotice round={round} />
+      {players.length > 1 && (
+        <ChipGroup label={t('players')}>
+          {players.map((player) => (
+            <Chip
+              key={player.id}
+              label={getPlayerName(round, player)}
+              selected={player.id === playerId}
+              onPress={() => setPlayerId(player.id)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <ScoreHeadline round={round} summary={summary} />
+      <SummaryTiles summary={summary} />
+      <ScorecardGrid round={round} />
+      <RoundStatistics card={card} />
+      <RoundActions round={round} />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import {
+  Column,
+  EmptyState,
+  ErrorState,
+  goBack,
+  Header,
+  Screen,
+  ScreenScroll,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
+import { useRound, useRoundsState } from '@/features/rounds';
+import { getErrorMessage, hasErrorCode } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
+import { sizes } from '@/lib/theme';
+
+import { RoundReview } from './RoundReview';
+import { ShareScoreButton } from './ShareScoreButton';
+import { useRoundDetails } from './use-round-details';
+
+function RoundReviewSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Column align="center">
+        <Skeleton height={sizes.emblem} width={sizes.textArea} />
+      </Column>
+      <Skeleton height={sizes.emblem} />
+      <Skeleton height={2 * sizes.textArea} />
+      <Skeleton height={sizes.textArea} />
+    </SkeletonGroup>
+  );
+}
+
+export function RoundReviewScreen() {
+  const { t } = useTranslation(['roundReview', 'common']);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { round, error, refetch } = useRound(id);
+  const isDeleted = useRoundsState((state) => state.deletedRoundIds.includes(id));
+  const getDetails = useRoundDetails();
+
+  function renderContent() {
+    if (round) return <RoundReview key={round.id} round={round} />;
+    if (isDeleted || hasErrorCode(error, 'round_not_found')) {
+      return (
+        <EmptyState
+          icon="golf-outline"
+          title={t(isDeleted ? 'deleted.title' : 'notFound.title')}
+          message={t(isDeleted ? 'deleted.message' : 'notFound.message')}
+          action={{ label: t('common:removed.action'), onPress: goBack }}
+        />
+      );
+    }
+    if (!error) return <RoundReviewSkeleton />;
+    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+  }
+
+  const header = round ? (
+    <Header
+      title={round.courseName}
+      subtitle={getDetails(round, 'fullDate')}
+      actions={<ShareScoreButton round={round} />}
+    />
+  ) : (
+    <Header title={t('title')} />
+  );
+  return (
+    <Screen header={header}>
+      <ScreenScroll onRefresh={refetch}>{renderContent()}</ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { CardSummary } from '@/lib/golf/statistics';
+import { useTranslation } from '@/lib/i18n';
+
+import { DistributionBar } from './DistributionBar';
+
+export function ScoreDistribution({ summary }: { summary: CardSummary }) {
+  const { t } = useTranslation('roundReview');
+  return (
+    <DistributionBar
+      segments={[
+        { label: t('distribution.underPar'), count: summary.underParCount, color: 'scoreBirdie' },
+        { label: t('distribution.par'), count: summary.parCount, color: 'scorePar' },
+        { label: t('distribution.bogey'), count: summary.bogeyCount, color: 'scoreBogey' },
+        {
+          label: t('distribution.overBogey'),
+          count: summary.overBogeyCount,
+          color: 'scoreDoubleBogey',
+        },
+      ]}
+    />
+  );
+}
