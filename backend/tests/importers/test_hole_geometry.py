@@ -42,6 +42,16 @@ def test_line_drawn_from_the_green_is_reversed():
     assert has_warning(result, "reversed it")
 
 
+def test_reversed_line_without_a_tee_is_not_matched_to_a_practice_green():
+    practice_green = build_area((-35, 0), 20, golf="green")
+
+    geometry, _ = import_first_hole(
+        build_line([(0, 350), (0, 0)], **HOLE_TAGS), GREEN, practice_green
+    )
+
+    assert list_green_centres(geometry) == [(0, 350)]
+
+
 def test_segments_and_side_tee_lines_of_one_hole_are_merged():
     segments = [[(20, 200), (0, 350)], [(0, 0), (20, 200)], [(30, 50), (20, 200)]]
 

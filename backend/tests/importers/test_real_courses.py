@@ -2,10 +2,16 @@ import csv
 import json
 from collections import defaultdict
 
+import numpy as np
 import pytest
+import shapely
 
-from pinward.geo.projection import measure_distance_m
-from pinward.geo.schemas import Position
+from pinward.courses.shapes import to_polygon, to_position
+from pinward.geo.projection import LocalProjection, measure_distance_m
+from pinward.geo.rasters.orthophoto import Orthophoto
+from pinward.geo.schemas import Frame, Position
+from pinward.importers.course.plans import CourseOptions, build_course_plans
+from pinward.importers.course.survey import survey_course_file
 
 pytestmark = pytest.mark.real_data
 
@@ -179,3 +185,25 @@ def test_omberg_is_stored_with_its_greens_and_orthophoto(
     [course] = list_courses()
     assert course.orthophoto_path is not None
     assert sum(surface.kind == "green" for surface in course.scenery.surfaces) == 23
+
+
+def test_omberg_green_outline_lies_on_the_uniform_turf_of_its_orthophoto(real_data_directory):
+    path = real_data_directory / "courses/se_omberg.geojson"
+    survey = survey_course_file(path.read_bytes(), path.name)
+    [plan] = build_course_plans(survey, CourseOptions()).plans
+    photo = Orthophoto(real_data_directory / "imagery/se_omberg.tif")
+    coverage = shapely.geometry.shape(photo.measure_coverage().model_dump())
+    greens = [item.outline for item in plan.scenery.surfaces if item.kind == "green"]
+    [outline] = [green for green in greens if coverage.contains(to_polygon(green))]
+
+    centre = to_position(to_polygon(outline).centroid)
+    frame = Frame(centre=centre, bearing_deg=0, width_m=60, height_m=60)
+    brightness = np.asarray(photo.cut_image(frame, (60, 60)).convert("L"))
+    green = LocalProjection(centre).project_geometry(to_polygon(outline))
+    x, y = np.meshgrid(np.arange(-29.5, 30), np.arange(29.5, -30, -1))
+
+    def measure_variation(east_m, north_m):
+        return brightness[shapely.contains_xy(green, x - east_m, y - north_m)].std()
+
+    shifted = [measure_variation(*shift) for shift in [(4, 0), (-4, 0), (0, 4), (0, -4)]]
+    assert measure_variation(0, 0) < min(shifted)

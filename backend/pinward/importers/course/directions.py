@@ -6,6 +6,8 @@ from pinward.importers.course.candidates import HoleCandidate
 from pinward.importers.course.course_map import CourseMap
 from pinward.importers.course.greens import MAX_GREEN_DISTANCE_M, ON_SURFACE_DISTANCE_M
 
+MAX_SHORTFALL_M = 10
+
 
 def find_reversed_ids(holes: list[HoleCandidate], course_map: CourseMap) -> set[str]:
     greens = course_map.layers["green"]
@@ -23,9 +25,14 @@ def find_reversed_ids(holes: list[HoleCandidate], course_map: CourseMap) -> set[
             return False
         if is_on("tee", hole.end):
             return True
-        # A line can start on the previous green and end between its own two greens.
-        end_greens = greens.find_within(hole.end, MAX_GREEN_DISTANCE_M)
-        has_unused_green = any(green.id not in used_green_ids for green in end_greens)
-        return is_on("green", hole.start) and not has_unused_green
+        # A line can start on the previous green and end between its own two greens, or just
+        # short of its only one. A single green farther away is a practice green by the tee.
+        distances_m = [
+            green.shape.distance(hole.end)
+            for green in greens.find_within(hole.end, MAX_GREEN_DISTANCE_M)
+            if green.id not in used_green_ids
+        ]
+        has_own_green = len(distances_m) > 1 or any(d <= MAX_SHORTFALL_M for d in distances_m)
+        return is_on("green", hole.start) and not has_own_green
 
     return {hole.id for hole in holes if is_reversed(hole)}

@@ -69,9 +69,13 @@ def _chain_holes(by_number: dict[int, list[HoleCandidate]]) -> list[dict[int, Ho
 
 def fill_gaps(routing: Routing, unnumbered: list[HoleCandidate]) -> None:
     """Move into `routing` each hole of `unnumbered` that alone fits between its neighbours."""
+    if len(routing.holes) < MIN_GROUP_SIZE:
+        return
+    # Only tagged neighbours count, so that one derived number never supports another.
+    tagged = dict(routing.holes)
     last_number = math.ceil(max(routing.holes) / HOLES_PER_LAYOUT) * HOLES_PER_LAYOUT
     for number in range(1, last_number + 1):
-        previous, following = routing.holes.get(number - 1), routing.holes.get(number + 1)
+        previous, following = tagged.get(number - 1), tagged.get(number + 1)
         if number in routing.holes or not (previous or following):
             continue
         fitting = [

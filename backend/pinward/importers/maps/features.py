@@ -34,7 +34,8 @@ def normalise_tags(raw_tags: Mapping[str, Any]) -> Tags:
         for key, value in raw_tags.items()
         if isinstance(value, str | int | float)
     }
-    return {key: value for key, value in tags.items() if value}
+    # JSON can hold unpaired surrogates, which cannot be stored or printed.
+    return {key: value.encode(errors="replace").decode() for key, value in tags.items() if value}
 
 
 def list_parts(shape: BaseGeometry, geometry_type: str) -> list[BaseGeometry]:

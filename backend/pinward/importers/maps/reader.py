@@ -47,12 +47,12 @@ def _read_xml(content: bytes) -> MapFile:
     return read_osm_elements(convert_xml_elements(root))
 
 
-def _read_json(document: dict[str, Any]) -> MapFile:
-    if "elements" in document:
-        _check_overpass_remark(document.get("remark", ""))
-        return read_osm_elements(document["elements"])
-    if document.get("type") in ("FeatureCollection", "Feature"):
-        return read_geojson(document)
+def _read_json(root: dict[str, Any]) -> MapFile:
+    if "elements" in root:
+        _check_overpass_remark(root.get("remark", ""))
+        return read_osm_elements(root["elements"])
+    if root.get("type") in ("FeatureCollection", "Feature"):
+        return read_geojson(root)
     raise ImportFileError(_UNKNOWN_FORMAT)
 
 
