@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { DerivedValue } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { IconButton, Row } from '@/components/ui';
 import type { Point } from '@/lib/golf/plane';
@@ -13,6 +13,7 @@ import { greenColors, imageryColors, sizes, slopeColors, useTheme } from '@/lib/
 import { formatArrows, formatRings, formatSideFaces, listSideFaces, type Camera } from './camera';
 import { CameraPath } from './CameraPath';
 import { formatApproachMarker, formatCup, formatFlag, formatStaff } from './markers';
+import { smoothOutline } from './outline';
 import { createVertexLookup, type SlopeGrid, type SlopeMap, type Vertex } from './slope-map';
 import { useGreenCamera } from './useGreenCamera';
 
@@ -37,12 +38,21 @@ function formatSurround(rings: Vertex[][], camera: Camera): string {
   return `M0 0h${2 * x}v${2 * y}H0Z${formatRings(rings, camera)}`;
 }
 
+const MOWING_WIDTH = 22;
+
+/** Diagonal stripes in both directions, for a green that shows no slopes. */
+function formatMowingLines({ x: width, y: height }: Point): string {
+  const spacing = 2 * Math.SQRT2 * MOWING_WIDTH;
+  const offsets = Array.from({ length: (width + height) / spacing + 1 }, (_, index) => index * spacing);
+  return offsets.map((x) => `M${x} 0l${-height} ${height}M${width - x} 0l${height} ${height}`).join('');
+}
+
 export function GreenCanvas(props: GreenCanvasProps) {
   const { green, outline, pin, grid, slopeMap, size, isTilted } = props;
   const { t } = useTranslation('green');
   const { colors } = useTheme();
   const getVertex = useMemo(() => createVertexLookup(green, grid), [green, grid]);
-  const ring = useMemo(() => outline.map(getVertex), [outline, getVertex]);
+  const ring = useMemo(() => smoothOutline(outline).map(getVertex), [outline, getVertex]);
   const { camera, gesture, turnCamera } = useGreenCamera(ring, size, isTilted);
 
   return (
@@ -56,7 +66,7 @@ export function GreenCanvas(props: GreenCanvasProps) {
               formatShape={formatRings}
               fill={slopeMap ? greenColors.noData : greenColors.turf}
             />
-            {slopeMap && <SlopeLayers camera={camera} slopeMap={slopeMap} />}
+            {slopeMap ? <SlopeLayers camera={camera} slopeMap={slopeMap} /> : <Path d={formatMowingLines(size)} stroke={greenColors.mowingLine} strokeWidth={MOWING_WIDTH} />}
             <CameraPath
               camera={camera}
               shape={[ring]}

@@ -4,7 +4,7 @@ import { listRingSegments, measureBounds, type Point } from '@/lib/golf/plane';
 
 import type { Vertex } from './slope-map';
 
-export const HEIGHT_EXAGGERATION = 4;
+export const HEIGHT_EXAGGERATION = 6;
 const SIDE_DEPTH_M = 1.6;
 const ARROW_HEAD_SIZE = 5;
 

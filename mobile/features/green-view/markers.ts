@@ -3,7 +3,7 @@
 import { formatPolygon, projectVertex, type Camera } from './camera';
 import type { Vertex } from './slope-map';
 
-const STAFF_HEIGHT = 38;
+const STAFF_HEIGHT = 34;
 const FLAG_WIDTH = 22;
 const FLAG_HEIGHT = 15;
 const CUP_RADIUS = 5;

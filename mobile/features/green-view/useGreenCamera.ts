@@ -23,7 +23,7 @@ export function useGreenCamera(outline: readonly Point[], size: Point, isTilted:
     tiltRad.set(withTiming(isTilted ? INITIAL_TILT_RAD : 0, TIMING));
   }, [isTilted, tiltRad, turnRad]);
 
-  const innerSize = { x: size.x - spacing.lg, y: size.y - spacing.xxl };
+  const innerSize = { x: size.x - spacing.lg, y: size.y - 2 * spacing.xl };
   const { focus, topScale, turningScale } = fitOutline(outline, innerSize);
   const camera = useDerivedValue<Camera>(() => {
     const tiltFraction = clampNumber(tiltRad.get() / MIN_TILT_RAD, 0, 1);

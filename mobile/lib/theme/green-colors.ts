@@ -23,6 +23,7 @@ export const slopeColors = [
 
 export const greenColors = {
   turf: '#6fae4e',
+  mowingLine: '#ffffff14',
   noData: '#8a8f88',
   fringe: '#35602f',
   side: '#24401f',
