@@ -43,8 +43,13 @@ const MOWING_WIDTH = 22;
 /** Diagonal stripes in both directions, for a green that shows no slopes. */
 function formatMowingLines({ x: width, y: height }: Point): string {
   const spacing = 2 * Math.SQRT2 * MOWING_WIDTH;
-  const offsets = Array.from({ length: (width + height) / spacing + 1 }, (_, index) => index * spacing);
-  return offsets.map((x) => `M${x} 0l${-height} ${height}M${width - x} 0l${height} ${height}`).join('');
+  const offsets = Array.from(
+    { length: (width + height) / spacing + 1 },
+    (_, index) => index * spacing,
+  );
+  return offsets
+    .map((x) => `M${x} 0l${-height} ${height}M${width - x} 0l${height} ${height}`)
+    .join('');
 }
 
 export function GreenCanvas(props: GreenCanvasProps) {
@@ -66,7 +71,15 @@ export function GreenCanvas(props: GreenCanvasProps) {
               formatShape={formatRings}
               fill={slopeMap ? greenColors.noData : greenColors.turf}
             />
-            {slopeMap ? <SlopeLayers camera={camera} slopeMap={slopeMap} /> : <Path d={formatMowingLines(size)} stroke={greenColors.mowingLine} strokeWidth={MOWING_WIDTH} />}
+            {slopeMap ? (
+              <SlopeLayers camera={camera} slopeMap={slopeMap} />
+            ) : (
+              <Path
+                d={formatMowingLines(size)}
+                stroke={greenColors.mowingLine}
+                strokeWidth={MOWING_WIDTH}
+              />
+            )}
             <CameraPath
               camera={camera}
               shape={[ring]}
