@@ -7,12 +7,13 @@ import type { Schemas } from '@/lib/api';
 import type { Size } from '@/lib/golf/label-layout';
 import type { Position } from '@/lib/golf/types';
 import { joinDetails, useTranslation } from '@/lib/i18n';
-import { imageryColors, radii, spacing, ThemeProvider } from '@/lib/theme';
+import { imageryColors, mapSizes, radii, spacing, ThemeProvider } from '@/lib/theme';
 
 import { createMapPlane } from './camera';
+import { listCornerRectangles, type Corner, type CornerSizes } from './framing';
 import { MapContext } from './map-context';
-import { MapImage } from './MapImage';
-import { listCornerRectangles, MapOverlays, type Corner, type CornerSizes } from './MapOverlays';
+import { MapBackdrop, MapImage } from './MapImage';
+import { MapOverlays } from './MapOverlays';
 import { useMapCamera } from './use-map-camera';
 import { useMapGestures, type MapInteractions } from './use-map-gestures';
 
@@ -64,14 +65,6 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
   }, [camera, cornerSizes, isGestureActive, liveCamera, plane, viewport]);
   const gesture = useMapGestures({ ...props, map, frame, isFitted, onCameraChange: setUserCamera });
 
-  const bottomLeft = (
-    <>
-      {overlays?.bottomLeft}
-      <Text variant="small" allowFontScaling={false} numberOfLines={2} style={styles.attribution}>
-        {joinDetails(t(`kinds.${kind}`), attribution)}
-      </Text>
-    </>
-  );
   const bottomRight = (
     <>
       {overlays?.bottomRight}
@@ -88,6 +81,7 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
     <MapContext value={map}>
       <GestureDetector gesture={gesture}>
         <View testID="hole-map" collapsable={false} style={styles.canvas}>
+          <MapBackdrop url={assets.fairwayImage.url} />
           <MapImage
             testID="fairway-image"
             image={assets.fairwayImage}
@@ -101,8 +95,17 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
           {props.children}
         </View>
       </GestureDetector>
+      <Text
+        variant="small"
+        allowFontScaling={false}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.attribution}
+      >
+        {joinDetails(t(`kinds.${kind}`), attribution)}
+      </Text>
       <MapOverlays
-        content={{ ...overlays, bottomLeft, bottomRight }}
+        content={{ ...overlays, bottomRight }}
         onCornerResize={(corner, size) => setCornerSizes((sizes) => ({ ...sizes, [corner]: size }))}
       />
     </MapContext>
@@ -113,10 +116,13 @@ const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', backgroundColor: imageryColors.turf },
   canvas: { flex: 1, overflow: 'hidden' },
   attribution: {
-    overflow: 'hidden',
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
+    position: 'absolute',
+    bottom: 0,
+    maxWidth: '100%',
+    lineHeight: mapSizes.attributionHeight,
+    paddingHorizontal: spacing.md,
     backgroundColor: imageryColors.scrim,
-    borderRadius: radii.sm,
+    borderTopRightRadius: radii.sm,
+    pointerEvents: 'none',
   },
 });

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useAssetUri } from '@/features/downloads';
 import type { Schemas } from '@/lib/api';
-import { durations } from '@/lib/theme';
+import { durations, mapSizes } from '@/lib/theme';
 
 import { projectToScreen } from './camera';
 import { useMap } from './map-context';
@@ -45,6 +45,18 @@ export function MapImage({ image: { url, frame }, mapBearingDeg, testID }: MapIm
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>
+  );
+}
+
+/** Fills the screen where the image does not reach, with its colours but none of its features. */
+export function MapBackdrop({ url }: { url: string }) {
+  return (
+    <Image
+      source={useAssetUri(url)}
+      alt=""
+      blurRadius={mapSizes.backdropBlur}
+      style={[styles.layer, StyleSheet.absoluteFill]}
+    />
   );
 }
 

@@ -14,6 +14,7 @@ import {
 } from '@/lib/theme';
 
 import { unprojectFromScreen } from './camera';
+import { OVERLAY_BOTTOM_MARGIN } from './framing';
 import { useMap } from './map-context';
 import { MapMarker } from './MapMarker';
 
@@ -43,7 +44,7 @@ function measureLabel({ lines }: MapLabel): Size {
       typography[variant].fontSize,
   );
   const height = lines.reduce((sum, { variant }) => sum + typography[variant].lineHeight, 0);
-  return { width: Math.ceil(Math.max(...widths)) + spacing.md, height: height + spacing.xs };
+  return { width: Math.ceil(Math.max(...widths)) + spacing.sm, height: height + spacing.xs };
 }
 
 interface MapLabelsProps {
@@ -67,7 +68,7 @@ export function MapLabels({ labels, markers }: MapLabelsProps) {
     x: spacing.xs,
     y: spacing.xs,
     width: viewport.width - 2 * spacing.xs,
-    height: viewport.height - 2 * spacing.xs,
+    height: viewport.height - spacing.xs - OVERLAY_BOTTOM_MARGIN,
   };
 
   return (

@@ -1,22 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import type { Rectangle, Size } from '@/lib/golf/label-layout';
+import type { Size } from '@/lib/golf/label-layout';
 import { imageryColors, radii, sizes, spacing, useTheme } from '@/lib/theme';
 
-export const OVERLAY_MARGIN = spacing.md;
-
-export type Corner = 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
-
-export type CornerSizes = Partial<Record<Corner, Size>>;
-
-export function listCornerRectangles(cornerSizes: CornerSizes, viewport: Size): Rectangle[] {
-  return Object.entries(cornerSizes).map(([corner, size]) => ({
-    x: corner.endsWith('Left') ? OVERLAY_MARGIN : viewport.width - OVERLAY_MARGIN - size.width,
-    y: corner.startsWith('top') ? OVERLAY_MARGIN : viewport.height - OVERLAY_MARGIN - size.height,
-    ...size,
-  }));
-}
+import { OVERLAY_BOTTOM_MARGIN, OVERLAY_MARGIN, type Corner } from './framing';
 
 interface MapOverlaysProps {
   content: Partial<Record<Corner, ReactNode>>;
@@ -67,7 +55,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   top: { top: OVERLAY_MARGIN, alignItems: 'flex-start' },
-  bottom: { bottom: OVERLAY_MARGIN, alignItems: 'flex-end' },
+  bottom: { bottom: OVERLAY_BOTTOM_MARGIN, alignItems: 'flex-end' },
   corner: { gap: spacing.xs, pointerEvents: 'box-none' },
   topLeft: { alignItems: 'flex-start' },
   topRight: { alignItems: 'flex-end', flexShrink: 1 },

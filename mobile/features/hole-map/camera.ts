@@ -40,14 +40,12 @@ export function unprojectFromScreen(camera: Camera, screenPoint: Point): Point {
   };
 }
 
-/** Fits `points` into `area`, as near to the screen position `preferredX` as they can be. */
-export function fitCamera(points: readonly Point[], area: Rectangle, preferredX: number): Camera {
+/** Centres `points` in `area`, as large as they fit. */
+export function fitCamera(points: readonly Point[], area: Rectangle): Camera {
   const { minX, maxX, minY, maxY } = measureBounds(points);
   const scale = Math.min(area.width / (maxX - minX), area.height / (maxY - minY), MAX_FITTED_SCALE);
-  const halfWidth = ((maxX - minX) * scale) / 2;
-  const centreX = clampNumber(preferredX, area.x + halfWidth, area.x + area.width - halfWidth);
   return {
-    x: centreX - ((minX + maxX) / 2) * scale,
+    x: area.x + area.width / 2 - ((minX + maxX) / 2) * scale,
     y: area.y + area.height / 2 - ((minY + maxY) / 2) * scale,
     scale,
   };

@@ -16,9 +16,10 @@ export function listCandidatesAround(
 ): Point[] {
   const offsetX = side * (radius + size.width / 2);
   const offsetY = radius + size.height / 2;
-  return [0, -offsetY, offsetY].flatMap((y) =>
-    [offsetX, -offsetX, ...(y === 0 ? [] : [0])].map((x) => ({ x: point.x + x, y: point.y + y })),
-  );
+  return [offsetX, 0, -offsetX]
+    .flatMap((x) => [0, -offsetY, offsetY].map((y) => ({ x, y })))
+    .filter(({ x, y }) => x !== 0 || y !== 0)
+    .map(({ x, y }) => ({ x: point.x + x, y: point.y + y }));
 }
 
 /** Returns positions from the middle of the line toward `end`, then the same ones beside it. */
@@ -34,7 +35,7 @@ export function listCandidatesAlong(start: Point, end: Point, size: Size): Point
   );
 }
 
-/** Returns positions on the upper half of a circle, from the right edge of the screen leftward. */
+/** Returns positions on the upper half of a circle, right to left, except above its centre. */
 export function listCandidatesOnArc(
   centre: Point,
   radius: number,
@@ -42,12 +43,12 @@ export function listCandidatesOnArc(
   viewport: Size,
 ): Point[] {
   const maxX = Math.min(
-    viewport.width - size.width / 2 - spacing.md,
+    viewport.width - size.width / 2 - spacing.sm,
     centre.x + radius * Math.SQRT1_2,
   );
   const minX = Math.max(0, centre.x - radius);
-  return Array.from({ length: Math.max(0, Math.ceil((maxX - minX) / STEP)) }, (_, index) => {
-    const x = maxX - index * STEP;
-    return { x, y: centre.y - Math.sqrt(radius ** 2 - (x - centre.x) ** 2) };
-  });
+  const stepCount = Math.max(0, Math.ceil((maxX - minX) / STEP));
+  return Array.from({ length: stepCount }, (_, index) => maxX - index * STEP)
+    .filter((x) => Math.abs(x - centre.x) > size.width / 2 + spacing.sm)
+    .map((x) => ({ x, y: centre.y - Math.sqrt(radius ** 2 - (x - centre.x) ** 2) }));
 }

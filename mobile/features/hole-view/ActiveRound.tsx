@@ -1,49 +1,26 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button, goBack, IconButton, Row } from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
-import {
-  isLocationBlocked,
-  LocationPrompt,
-  selectLocationStatus,
-  useLocation,
-} from '@/features/location';
 import { useCoursePins } from '@/features/pins';
 import { getScore, type Round } from '@/features/rounds';
-import { useDistanceFormat, useSettings } from '@/features/settings';
+import { ScoreEntrySheet } from '@/features/scoring';
+import { useDistanceFormat } from '@/features/settings';
 import { joinDetails, useTranslation } from '@/lib/i18n';
-import { spacing } from '@/lib/theme';
 
 import { findTeeLength } from './hole-lookup';
 import { GreenButton, HoleStepper } from './HoleButtons';
 import { HoleFallback } from './HoleFallback';
-import { HoleProvider } from './HoleProvider';
 import { HoleScreen } from './HoleScreen';
-import { MapView } from './MapView';
-import { NumbersView } from './NumbersView';
 import { NumbersButton, openScorecard, RoundSummary } from './RoundControls';
+import { RoundHoleView } from './RoundHoleView';
 import { RoundPicker } from './RoundPicker';
-import { ScoreOnlyDetails } from './ScoreOnlyDetails';
-import { UnmappedHole } from './UnmappedHole';
 import { useKeepAwake } from './use-keep-awake';
 import { useRoundHoles } from './use-round-holes';
-
-/** It also keeps GPS on between holes, when the views that show a position are replaced. */
-function BlockedLocationPrompt() {
-  const isBlocked = useLocation((state) => isLocationBlocked(selectLocationStatus(state)));
-  if (!isBlocked) return null;
-  return (
-    <View style={styles.prompt}>
-      <LocationPrompt purpose="distances" />
-    </View>
-  );
-}
 
 export function ActiveRound({ round }: { round: Round }) {
   const { t } = useTranslation('holeView');
   const { formatDistance } = useDistanceFormat();
-  const HoleView = useSettings((settings) => settings.numbersOnly) ? NumbersView : MapView;
   const { coursePackage, error, refetch } = useCoursePackage(round.courseId);
   const coursePins = useCoursePins(round.courseId);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -60,13 +37,6 @@ export function ActiveRound({ round }: { round: Round }) {
   const teeLength = findTeeLength(coursePackage, hole, round.tee);
   const length = teeLength && formatDistance(teeLength.lengthM);
   const { strokes } = getScore(round, round.playerId, hole.number);
-
-  function leaveScoredHole(): void {
-    setScoredHole(null);
-    if (scoredHole !== hole.number) return;
-    if (hasNext) stepHole(1);
-    else openScorecard();
-  }
 
   const footer = (
     <>
@@ -103,25 +73,17 @@ export function ActiveRound({ round }: { round: Round }) {
       trailing={<RoundSummary round={round} />}
       footer={footer}
     >
-      {!coursePackage && <HoleFallback error={error} onRetry={() => void refetch()} />}
-      {coursePackage && !holeMap && (
-        <UnmappedHole message={t('unmapped.round')} onSwipe={stepHole}>
-          <ScoreOnlyDetails round={round} hole={hole} />
-        </UnmappedHole>
-      )}
-      {holeMap && <BlockedLocationPrompt />}
-      {coursePackage && holeMap && (
-        <HoleProvider
-          key={hole.number}
+      {coursePackage ? (
+        <RoundHoleView
+          round={round}
+          hole={hole}
           course={coursePackage.course}
           holeMap={holeMap}
           coursePins={coursePins}
-          teeName={round.tee}
-          usesGps
-          isCompetition={round.isCompetition}
-        >
-          <HoleView onSwipe={stepHole} />
-        </HoleProvider>
+          onSwipe={stepHole}
+        />
+      ) : (
+        <HoleFallback error={error} onRetry={() => void refetch()} />
       )}
       <RoundPicker
         round={round}
@@ -129,8 +91,15 @@ export function ActiveRound({ round }: { round: Round }) {
         visible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
       />
+      {scoredHole !== null && (
+        <ScoreEntrySheet
+          isVisible
+          round={round}
+          hole={scoredHole}
+          onClose={() => setScoredHole(null)}
+          onNextHole={scoredHole === hole.number ? () => stepHole(1) : undefined}
+        />
+      )}
     </HoleScreen>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { padding: spacing.md } });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider, Row, Text } from '@/components/ui';
 import { MapPanel } from '@/features/hole-map';
@@ -7,12 +7,9 @@ import { useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, distancePanelSizes, spacing } from '@/lib/theme';
 
 import { TargetDistance } from './TargetDistance';
+import { createNumeralStyle, useIsCompact } from './use-numeral-sizes';
 import { useGreenReadings } from './use-origin';
 import { useReadingFormat } from './use-reading-format';
-
-export function useIsCompact(): boolean {
-  return useWindowDimensions().height < distancePanelSizes.compactWindowHeight;
-}
 
 function EdgeDistance({ edge, reading }: { edge: 'front' | 'back'; reading?: Reading | null }) {
   const { t } = useTranslation('holeView');
@@ -54,7 +51,11 @@ export function DistancePanel() {
     <MapPanel style={[styles[size], { minWidth: width }]}>
       <EdgeDistance edge="back" reading={readings?.back} />
       <Divider />
-      <TargetDistance reading={readings?.target} fontSize={fontSize} size={size} />
+      <TargetDistance
+        reading={readings?.target}
+        numeralStyle={createNumeralStyle(fontSize)}
+        size={size}
+      />
       <Divider />
       <EdgeDistance edge="front" reading={readings?.front} />
     </MapPanel>

@@ -9,7 +9,8 @@ import {
 } from '@/features/hole-map';
 import { useDistanceFormat } from '@/features/settings';
 import { listArcs } from '@/lib/golf/arcs';
-import { createCentredRectangle, type Rectangle } from '@/lib/golf/label-layout';
+import { areOverlapping, createCentredRectangle, type Rectangle } from '@/lib/golf/label-layout';
+import { listGreenPositions } from '@/lib/golf/green-distances';
 import { measureBounds, type Point } from '@/lib/golf/plane';
 import { measureReading } from '@/lib/golf/reading';
 import type { ElevatedPosition, Position } from '@/lib/golf/types';
@@ -61,23 +62,28 @@ function useMeasurementLabels({ origin, measuredPosition }: HoleLabelsProps): Ma
   });
 }
 
+function measureRectangle(points: readonly Point[]): Rectangle {
+  const { minX, maxX, minY, maxY } = measureBounds(points);
+  return { x: minX, y: minY, width: maxX - minX, height: maxY - minY };
+}
+
 function useHazardLabels(origin: Position | null): MapLabel[] {
   const project = useScreenProjection();
-  const greenX = project(useHole().green.centre).x;
-  return useHazards(origin).map(({ index, type, text, description, positions }) => {
-    const { minX, maxX, minY, maxY } = measureBounds(positions.map(project));
-    const centre = { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+  const greenArea = measureRectangle(listGreenPositions(useHole().green).map(project));
+  return useHazards(origin).map(({ index, type, side, text, description, positions }) => {
+    const { x, y, width, height } = measureRectangle(positions.map(project));
+    const centre = { x: x + width / 2, y: y + height / 2 };
+    const radius = Math.min(width / 2, spacing.xxl) + spacing.xs;
     const color = type === 'water' ? imageryColors.water : imageryColors.sand;
     return {
       key: `hazard-${index}`,
       lines: [{ text, variant: 'numeralTiny', color }],
       accessibilityLabel: description,
-      // Outside the hole first, so that the label covers neither the hazard nor the fairway.
-      listCandidates: (size) => {
-        const side = centre.x < greenX ? -1 : 1;
-        const radius = Math.min((maxX - minX) / 2, spacing.xxl) + spacing.xs;
-        return [...listCandidatesAround(centre, radius, size, side), centre];
-      },
+      // The side away from the fairway comes first, and the green is never covered.
+      listCandidates: (size) =>
+        [...listCandidatesAround(centre, radius, size, side === 'left' ? -1 : 1), centre].filter(
+          (point) => !areOverlapping(createCentredRectangle(point, size), greenArea, 0),
+        ),
     };
   });
 }

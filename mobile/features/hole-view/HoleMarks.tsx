@@ -54,7 +54,11 @@ export function HoleMarks({ measuredPosition }: { measuredPosition: Position | n
         {origin && <MapLine start={origin} end={measuredPosition ?? target} {...SOLID_LINE} />}
         {measuredPosition && <MapLine start={measuredPosition} end={target} {...DASHED_LINE} />}
       </MapShapes>
-      <FlagMarker position={target} label={t(pin ? 'markers.pin' : 'markers.centre')} />
+      <FlagMarker
+        position={target}
+        isPin={!!pin}
+        label={t(pin ? 'markers.pin' : 'markers.centre')}
+      />
       {measuredPosition && (
         <MapMarker
           position={measuredPosition}

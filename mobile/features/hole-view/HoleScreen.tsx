@@ -6,7 +6,7 @@ import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, createStyles, sizes, spacing } from '@/lib/theme';
 
-import { useIsCompact } from './DistancePanel';
+import { useIsCompact } from './use-numeral-sizes';
 
 interface HoleScreenProps {
   holeNumber: number;

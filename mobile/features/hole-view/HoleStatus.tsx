@@ -17,8 +17,7 @@ function useSourceStatus(): { text: string; tone: Tone } {
   const status = useLocation(selectLocationStatus, usesGps);
   const accuracyM = useLocation(selectAccuracyM, usesGps);
   if (useIsMeasuredFromTee()) {
-    const text = t(usesGps ? 'status.farFromHole' : 'status.fromTee', { tee: tee.name });
-    return { text, tone: usesGps ? 'warning' : 'info' };
+    return { text: t('status.fromTee', { tee: tee.name }), tone: usesGps ? 'warning' : 'info' };
   }
   const accuracy = accuracyM === null ? '' : `±${formatDistance(accuracyM)}`;
   const tone = status === 'low-accuracy' || status === 'none' ? 'warning' : 'danger';

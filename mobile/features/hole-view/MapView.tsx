@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { IconButton } from '@/components/ui';
 import { DownloadProgress } from '@/features/downloads';
 import { HoleMap, MapPanel, type SwipeStep } from '@/features/hole-map';
+import { listGreenPositions } from '@/lib/golf/green-distances';
 import { buildRemainingRoute } from '@/lib/golf/hazards';
-import type { Green, Position } from '@/lib/golf/types';
+import type { Position } from '@/lib/golf/types';
 import { useTranslation } from '@/lib/i18n';
 
 import { CompetitionBadge } from './CompetitionBadge';
@@ -14,11 +15,7 @@ import { useHole } from './hole-context';
 import { HoleMarks } from './HoleMarks';
 import { HoleStatus } from './HoleStatus';
 import { useFramedOrigin } from './use-origin';
-import { WeatherChip } from './WeatherChip';
-
-function listGreenPositions({ front, back, outline }: Green): Position[] {
-  return outline ?? [front, back];
-}
+import { HoleWeatherChip } from './WeatherChip';
 
 export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
   const { t } = useTranslation('holeView');
@@ -29,12 +26,13 @@ export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
 
   const topRight = (
     <>
-      <WeatherChip />
+      <HoleWeatherChip />
       <CompetitionBadge />
     </>
   );
   const bottomLeft = (
     <>
+      <DownloadProgress courseId={course.id} />
       <GreenSwitch />
       <MapPanel>
         <HoleStatus />
@@ -43,12 +41,6 @@ export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
   );
   const bottomRight = measuredPosition && (
     <IconButton icon="close" label={t('measure.clear')} onPress={() => setMeasuredPosition(null)} />
-  );
-  const topLeft = (
-    <>
-      <DistancePanel />
-      <DownloadProgress courseId={course.id} />
-    </>
   );
 
   return (
@@ -60,7 +52,7 @@ export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
         ...greens.flatMap(listGreenPositions),
       ]}
       greenPositions={listGreenPositions(green)}
-      overlays={{ topLeft, topRight, bottomLeft, bottomRight }}
+      overlays={{ topLeft: <DistancePanel />, topRight, bottomLeft, bottomRight }}
       draggablePosition={measuredPosition}
       onDrag={setMeasuredPosition}
       onTap={setMeasuredPosition}

@@ -1,21 +1,21 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components/ui';
 import type { SwipeStep } from '@/features/hole-map';
 import type { Reading } from '@/lib/golf/reading';
 import { useTranslation } from '@/lib/i18n';
-import { COMPACT_FONT_SCALE, distancePanelSizes, ThemeProvider } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, spacing } from '@/lib/theme';
 
 import { CompetitionBadge } from './CompetitionBadge';
-import { useIsCompact } from './DistancePanel';
 import { GreenSwitch } from './GreenSwitch';
 import { HoleStatus } from './HoleStatus';
 import { SwipeArea } from './SwipeArea';
 import { TargetDistance } from './TargetDistance';
 import { useHazards } from './use-hazards';
+import { useHeroNumeralStyle, useIsCompact } from './use-numeral-sizes';
 import { useGreenReadings, useOrigin } from './use-origin';
 import { useReadingFormat } from './use-reading-format';
-import { WeatherChip } from './WeatherChip';
+import { HoleWeatherChip } from './WeatherChip';
 
 function EdgeTile({ edge, reading }: { edge: 'front' | 'back'; reading?: Reading | null }) {
   const { t } = useTranslation('holeView');
@@ -45,13 +45,11 @@ function EdgeTile({ edge, reading }: { edge: 'front' | 'back'; reading?: Reading
 
 function GreenDistances() {
   const readings = useGreenReadings();
-  const { width, height } = useWindowDimensions();
-  const { heroWidthRatio, heroHeightRatio } = distancePanelSizes;
-  const fontSize = Math.round(Math.min(width * heroWidthRatio, height * heroHeightRatio));
+  const numeralStyle = useHeroNumeralStyle();
   return (
     <>
       <Column justify="center" style={styles.hero}>
-        <TargetDistance reading={readings?.target} fontSize={fontSize} size="hero" />
+        <TargetDistance reading={readings?.target} numeralStyle={numeralStyle} size="hero" />
       </Column>
       <Row gap="sm" align="stretch">
         <EdgeTile edge="front" reading={readings?.front} />
@@ -66,7 +64,7 @@ function HazardList() {
   const hazards = useHazards(useOrigin());
   if (hazards.length === 0) return null;
   return (
-    <Card>
+    <Card style={styles.hazards}>
       <Row justify="space-between" gap="sm" wrap>
         <Text variant="label" color="textSecondary">
           {t('hazards.title')}
@@ -98,9 +96,8 @@ export function NumbersView({ onSwipe }: { onSwipe: (step: SwipeStep) => void })
           <HoleStatus />
           <CompetitionBadge />
         </Column>
-        <ThemeProvider mode="dark">
-          <WeatherChip />
-        </ThemeProvider>
+
+        <HoleWeatherChip />
       </Row>
       <GreenDistances />
       <GreenSwitch />
@@ -112,5 +109,6 @@ export function NumbersView({ onSwipe }: { onSwipe: (step: SwipeStep) => void })
 const styles = StyleSheet.create({
   hero: { flexGrow: 1 },
   tile: { flex: 1 },
+  hazards: { gap: spacing.sm },
   name: { flexShrink: 1 },
 });

@@ -1,22 +1,28 @@
+import type { TextStyle } from 'react-native';
+
 import { Column, Icon, Row, Text } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
 import type { Reading } from '@/lib/golf/reading';
 import { joinDetails, useTranslation } from '@/lib/i18n';
-import { COMPACT_FONT_SCALE, distancePanelSizes } from '@/lib/theme';
+import { COMPACT_FONT_SCALE } from '@/lib/theme';
 
 import { useHole } from './hole-context';
 import { useReadingFormat } from './use-reading-format';
 
 interface TargetDistanceProps {
   reading: Reading | undefined;
-  fontSize: number;
+  numeralStyle: TextStyle;
   size: 'compact' | 'regular' | 'hero';
 }
 
-const ADJUSTED_VARIANTS = { compact: 'numeralSmall', regular: 'numeral', hero: 'display' } as const;
+const ADJUSTED_VARIANTS = {
+  compact: 'numeralSmall',
+  regular: 'numeral',
+  hero: 'numeralLarge',
+} as const;
 
 /** The main figure: the distance to the pin, or to the green's centre when there is no pin. */
-export function TargetDistance({ reading, fontSize, size }: TargetDistanceProps) {
+export function TargetDistance({ reading, numeralStyle, size }: TargetDistanceProps) {
   const { t } = useTranslation('holeView');
   const { pin } = useHole();
   const { unitLabel } = useDistanceFormat();
@@ -36,7 +42,7 @@ export function TargetDistance({ reading, fontSize, size }: TargetDistanceProps)
         testID="distance-target"
         variant="display"
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: Math.round(fontSize * distancePanelSizes.lineHeightRatio) }}
+        style={numeralStyle}
       >
         {raw}
       </Text>

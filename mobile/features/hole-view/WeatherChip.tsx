@@ -11,11 +11,11 @@ import {
   WeatherCredit,
   WindArrow,
 } from '@/features/weather';
-import { useIsOnline } from '@/lib/api';
+import { useIsOnline, type Schemas } from '@/lib/api';
 import { measureBearingDeg } from '@/lib/golf/projection';
 import { classifyWind, measureRelativeWindDeg } from '@/lib/golf/wind';
 import { joinDetails, MISSING_VALUE, useFormat, useTranslation } from '@/lib/i18n';
-import { COMPACT_FONT_SCALE, sizes, spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, sizes, spacing, ThemeProvider } from '@/lib/theme';
 import { useNow } from '@/lib/use-now';
 
 import { useHole } from './hole-context';
@@ -24,12 +24,17 @@ import { useFramedOrigin } from './use-origin';
 /** The server refreshes the forecast of a course with an active round every hour. */
 const MAX_LIVE_AGE_MS = hoursToMilliseconds(2);
 
-/** The forecast for this hour, with the wind relative to the line from the golfer to the target. */
-export function WeatherChip() {
+interface WeatherChipProps {
+  course: Schemas['CourseDetail'];
+  /** The direction of play. Null on a hole without a map, which hides the wind's direction. */
+  lineBearingDeg: number | null;
+}
+
+/** The forecast for this hour. A press opens its details and credit. */
+export function WeatherChip({ course, lineBearingDeg }: WeatherChipProps) {
   const { t } = useTranslation(['holeView', 'common']);
   const { formatTime } = useFormat();
-  const { course, target } = useHole();
-  const origin = useFramedOrigin();
+
   const { data: weather, isError } = useCourseWeather(course.id);
   const isOnline = useIsOnline();
   const nowMs = useNow();
@@ -38,8 +43,11 @@ export function WeatherChip() {
   if (!slot || !weather.updatedAt) return null;
 
   const isLive = isOnline && !isError && nowMs - Date.parse(weather.updatedAt) <= MAX_LIVE_AGE_MS;
-  const relativeDeg = measureRelativeWindDeg(slot.windDirDeg, measureBearingDeg(origin, target));
-  const windName = t(`weather.wind.${classifyWind(relativeDeg)}`);
+  const relativeDeg =
+    lineBearingDeg === null ? null : measureRelativeWindDeg(slot.windDirDeg, lineBearingDeg);
+  const windName = t(
+    `weather.wind.${relativeDeg === null ? 'unknown' : classifyWind(relativeDeg)}`,
+  );
   const speed = t('weather.speed', { speed: Math.round(slot.windMs) });
   const temperature = formatTemperature(slot.tempC);
   const rain = slot.rainPct === null ? MISSING_VALUE : `${slot.rainPct}%`;
@@ -51,30 +59,32 @@ export function WeatherChip() {
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       >
-        <MapPanel testID="weather-chip" style={styles.chip}>
-          <Row gap="xs" wrap justify="flex-end">
-            <WindArrow fromDeg={relativeDeg} />
-            <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-              {joinDetails(speed, temperature)}
-            </Text>
-            <Row gap="xxs">
-              <Icon name="water" size="iconSmall" color="info" />
+        <ThemeProvider mode="dark">
+          <MapPanel testID="weather-chip" style={styles.chip}>
+            <Row gap="xs" wrap justify="flex-end">
+              {relativeDeg !== null && <WindArrow fromDeg={relativeDeg} />}
               <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {rain}
+                {joinDetails(speed, temperature)}
               </Text>
+              <Row gap="xxs">
+                <Icon name="water" size="iconSmall" color="info" />
+                <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                  {rain}
+                </Text>
+              </Row>
             </Row>
-          </Row>
-          {!isLive && (
-            <Text
-              variant="small"
-              color="warning"
-              align="right"
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {t('common:lastUpdated', { time: formatTime(weather.updatedAt, course.timeZone) })}
-            </Text>
-          )}
-        </MapPanel>
+            {!isLive && (
+              <Text
+                variant="small"
+                color="warning"
+                align="right"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
+                {t('common:lastUpdated', { time: formatTime(weather.updatedAt, course.timeZone) })}
+              </Text>
+            )}
+          </MapPanel>
+        </ThemeProvider>
       </Touchable>
       <Sheet
         visible={isSheetVisible}
@@ -91,6 +101,12 @@ export function WeatherChip() {
       </Sheet>
     </>
   );
+}
+
+export function HoleWeatherChip() {
+  const { course, target } = useHole();
+  const lineBearingDeg = measureBearingDeg(useFramedOrigin(), target);
+  return <WeatherChip course={course} lineBearingDeg={lineBearingDeg} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { BackButton, Chip } from '@/components/ui';
+import { BackButton, Chip, EmptyState } from '@/components/ui';
 import type { CoursePackage } from '@/features/downloads';
 import type { SwipeStep } from '@/features/hole-map';
 import { useCoursePins } from '@/features/pins';
@@ -17,7 +17,7 @@ import { HolePicker } from './HolePicker';
 import { HoleProvider } from './HoleProvider';
 import { HoleScreen } from './HoleScreen';
 import { MapView } from './MapView';
-import { UnmappedHole } from './UnmappedHole';
+import { SwipeArea } from './SwipeArea';
 
 /** Optional route parameters. */
 export type YardageStart = { layoutId?: string; holeNumber?: string; tee?: string };
@@ -114,7 +114,13 @@ export function YardageBook({ coursePackage, start }: YardageBookProps) {
           <MapView onSwipe={stepHole} />
         </HoleProvider>
       ) : (
-        <UnmappedHole message={t('unmapped.yardage')} onSwipe={stepHole} />
+        <SwipeArea onSwipe={stepHole}>
+          <EmptyState
+            icon="golf-outline"
+            title={t('unmapped.title')}
+            message={t('unmapped.yardage')}
+          />
+        </SwipeArea>
       )}
       <HolePicker
         visible={isPickerVisible}

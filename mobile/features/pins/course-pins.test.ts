@@ -1,11 +1,11 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { selectPin } from '@/lib/golf/pins';
 import type { Pin } from '@/lib/golf/types';
-import { createTestApp } from '@/test';
+import { addCleanup, createTestApp } from '@/test';
 import { createPin } from '@/test/factories/pin';
 
-import { useCoursePins } from './hooks';
+import { readCoursePins, watchCoursePins } from './course-pins';
 
 const TOPIC = 'course:course-1';
 const HOUR_MS = 3_600_000;
@@ -14,13 +14,17 @@ function createPinAt(id: string, effectiveFromMs: number): Pin {
   return createPin({ id, effectiveFrom: new Date(effectiveFromMs).toISOString() });
 }
 
-async function renderPins(pins: Pin[], clockOffsetMs = 0) {
+async function startWatching(pins: Pin[], clockOffsetMs = 0) {
   const app = await createTestApp();
   app.server.route('get', '/courses/{course_id}/pins', () => ({
     pins,
     serverTime: new Date(Date.now() + clockOffsetMs).toISOString(),
   }));
-  const { result } = app.renderHook(() => useCoursePins('course-1'));
+  // Mounting the providers starts the connection.
+  app.renderHook(() => null);
+  const result = { current: readCoursePins(app, 'course-1') };
+  const stop = watchCoursePins(app.services, 'course-1', (next) => (result.current = next));
+  addCleanup(stop);
   await waitFor(() => expect(result.current.status).toBe('live'));
   await waitFor(() => expect(app.server.socket.hasSubscriber(TOPIC)).toBe(true));
   const waitForPin = (expectedId: string) =>
@@ -34,10 +38,10 @@ async function renderPins(pins: Pin[], clockOffsetMs = 0) {
   return { app, result, waitForPin };
 }
 
-describe('useCoursePins', () => {
+describe('watchCoursePins', () => {
   it('replaces the pin on pin.updated', async () => {
     const pins = [createPin()];
-    const { app, waitForPin } = await renderPins(pins);
+    const { app, waitForPin } = await startWatching(pins);
     const pin = createPinAt('new', Date.now());
     pins.push(pin);
     app.server.socket.publish({ type: 'pin.updated', topic: TOPIC, ...pin });
@@ -46,7 +50,7 @@ describe('useCoursePins', () => {
 
   it('drops a scheduled pin on pin.cancelled', async () => {
     const pins = [createPin(), createPinAt('scheduled', Date.now() + HOUR_MS)];
-    const { app, result } = await renderPins(pins);
+    const { app, result } = await startWatching(pins);
     const { id, courseId } = pins.pop()!;
     app.server.socket.publish({ type: 'pin.cancelled', topic: TOPIC, id, courseId });
     await waitFor(() => expect(result.current.pins).toHaveLength(1));
@@ -54,31 +58,31 @@ describe('useCoursePins', () => {
 
   it('applies a scheduled pin while offline', async () => {
     const scheduledPin = createPinAt('scheduled', Date.now() + 2000);
-    const { app, waitForPin } = await renderPins([createPin(), scheduledPin]);
-    act(() => app.setOnline(false));
+    const { app, waitForPin } = await startWatching([createPin(), scheduledPin]);
+    app.setOnline(false);
     await waitForPin('scheduled');
   });
 
   it('follows the clock of the server when the device clock is an hour behind', async () => {
     const pins = [createPin(), createPinAt('current', Date.now() + HOUR_MS / 2)];
-    const { waitForPin } = await renderPins(pins, HOUR_MS);
+    const { waitForPin } = await startWatching(pins, HOUR_MS);
     await waitForPin('current');
   });
 
   it('reports the time at which the connection was lost as the last update', async () => {
-    const { app, result } = await renderPins([createPin()]);
+    const { app, result } = await startWatching([createPin()]);
     const disconnectedAtMs = Date.now();
-    act(() => app.setOnline(false));
+    app.setOnline(false);
     await waitFor(() => expect(result.current.status).toBe('offline'));
     expect(result.current.updatedAtMs).toBeGreaterThanOrEqual(disconnectedAtMs);
   });
 
   it('fetches a pin that was published while offline', async () => {
     const pins = [createPin()];
-    const { app, waitForPin } = await renderPins(pins);
-    act(() => app.setOnline(false));
+    const { app, waitForPin } = await startWatching(pins);
+    app.setOnline(false);
     pins.push(createPinAt('missed', Date.now()));
-    act(() => app.setOnline(true));
+    app.setOnline(true);
     await waitForPin('missed');
   });
 });

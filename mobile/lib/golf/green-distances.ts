@@ -53,3 +53,8 @@ export function measureDistanceToGreenM(position: Position, green: Green): numbe
   const radiusM = measureDistanceM(green.front, green.back) / 2;
   return Math.max(0, measureDistanceM(position, green.centre) - radiusM);
 }
+
+/** Returns positions that bound the green. */
+export function listGreenPositions({ front, back, outline }: Green): Position[] {
+  return outline ?? [front, back];
+}

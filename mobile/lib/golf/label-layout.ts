@@ -16,7 +16,7 @@ export function createCentredRectangle(centre: Point, { width, height }: Size): 
   return { x: centre.x - width / 2, y: centre.y - height / 2, width, height };
 }
 
-function areOverlapping(first: Rectangle, second: Rectangle, gap: number): boolean {
+export function areOverlapping(first: Rectangle, second: Rectangle, gap: number): boolean {
   return (
     first.x < second.x + second.width + gap &&
     second.x < first.x + first.width + gap &&

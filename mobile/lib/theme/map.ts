@@ -12,6 +12,8 @@ export const mapSizes = {
   flagHeight: 28,
   flagWidth: 16,
   cup: 8,
+  attributionHeight: 18,
+  backdropBlur: 24,
 } as const;
 
 export const distancePanelSizes = {

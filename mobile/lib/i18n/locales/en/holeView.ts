@@ -33,7 +33,6 @@ export const holeView = {
     denied: 'No location access',
     approximate: 'No precise location',
     fromTee: 'From the {{tee}} tee',
-    farFromHole: 'Away from this hole · From the {{tee}} tee',
     pinSet: 'Pin {{time}}',
     pinLastUpdated: 'Pin last updated {{time}}',
     pinUnavailable: 'Pins can’t be loaded',
@@ -65,11 +64,17 @@ export const holeView = {
   greens: { left: 'Left green', right: 'Right green', switch: '{{green}}. Switch green' },
   weather: {
     title: 'Weather now',
-    subtitle: 'The forecast for this hour, with the wind on your line to the green',
+    subtitle: 'The forecast for this hour',
     speed: '{{speed, number}} m/s',
     temperature: 'Temp',
     rain: 'Rain',
-    wind: { ahead: 'Headwind', right: 'From right', behind: 'Tailwind', left: 'From left' },
+    wind: {
+      unknown: 'Wind',
+      ahead: 'Headwind',
+      right: 'From right',
+      behind: 'Tailwind',
+      left: 'From left',
+    },
     description: 'Weather: {{windName}} {{speed}}, {{temperature}}, rain {{rain}}',
   },
   picker: {
@@ -82,7 +87,7 @@ export const holeView = {
   advance: { notice: 'On to hole {{number, number}}', score: 'Score hole {{number, number}}' },
   unmapped: {
     title: 'No GPS map for this hole',
-    round: 'There are no distances here, but your scorecard and statistics work as usual.',
+    hole: 'Hole',
     yardage: 'This hole hasn’t been mapped yet. Swipe on to the next one.',
     thisHole: 'This hole',
     total: 'Total',
@@ -98,6 +103,7 @@ export const holeView = {
   yardage: {
     title: 'Yardage book',
     tee: 'Tee',
+    open: 'Open the yardage book',
     emptyTitle: 'No GPS maps yet',
     emptyMessage: 'This course has no hole maps. You can still play a round and keep your score.',
   },

@@ -36,7 +36,6 @@ export const holeView: Translation<typeof english> = {
     denied: '위치 권한 없음',
     approximate: '정확한 위치 꺼짐',
     fromTee: '{{tee}} 티 기준',
-    farFromHole: '이 홀에서 멀리 있어요 · {{tee}} 티 기준',
     pinSet: '핀 {{time}}',
     pinLastUpdated: '핀 마지막 업데이트 {{time}}',
     pinUnavailable: '핀 위치를 불러올 수 없어요',
@@ -62,11 +61,17 @@ export const holeView: Translation<typeof english> = {
   greens: { left: '좌그린', right: '우그린', switch: '{{green}}. 그린 바꾸기' },
   weather: {
     title: '현재 날씨',
-    subtitle: '이 시간대의 예보예요. 바람은 그린을 향한 방향 기준이에요',
+    subtitle: '이 시간대의 예보예요',
     speed: '{{speed, number}} m/s',
     temperature: '기온',
     rain: '강수 확률',
-    wind: { ahead: '맞바람', right: '오른쪽 바람', behind: '뒷바람', left: '왼쪽 바람' },
+    wind: {
+      unknown: '바람',
+      ahead: '맞바람',
+      right: '오른쪽 바람',
+      behind: '뒷바람',
+      left: '왼쪽 바람',
+    },
     description: '날씨: {{windName}} {{speed}}, {{temperature}}, 강수 확률 {{rain}}',
   },
   picker: {
@@ -82,7 +87,7 @@ export const holeView: Translation<typeof english> = {
   },
   unmapped: {
     title: '이 홀은 GPS 지도가 없어요',
-    round: '거리는 볼 수 없지만 스코어카드와 통계는 그대로 쓸 수 있어요.',
+    hole: '홀',
     yardage: '아직 지도가 없는 홀이에요. 옆으로 밀어 다음 홀을 보세요.',
     thisHole: '이 홀',
     total: '합계',
@@ -98,6 +103,7 @@ export const holeView: Translation<typeof english> = {
   yardage: {
     title: '야디지북',
     tee: '티',
+    open: '야디지북 보기',
     emptyTitle: '아직 GPS 지도가 없어요',
     emptyMessage: '홀 지도가 없는 골프장이에요. 라운드를 시작해 스코어는 기록할 수 있어요.',
   },
