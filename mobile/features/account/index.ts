@@ -1,0 +1,6 @@
+export { AttributionsScreen } from './AttributionsScreen';
+export { DeleteAccountScreen } from './DeleteAccountScreen';
+export { FirstRunGuard } from './FirstRunGuard';
+export { MyPageScreen } from './MyPageScreen';
+export { PrivacyScreen } from './PrivacyScreen';
+export { SettingsScreen } from './SettingsScreen';

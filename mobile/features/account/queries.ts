@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { showToast } from '@/components/ui';
+import { useConnection, useCurrentUser, type Schemas } from '@/lib/api';
+import { useTranslation, type Language } from '@/lib/i18n';
+import { useServices } from '@/lib/services';
+import { clearUserData, getUserDirectory } from '@/lib/storage';
+
+export type ExportName = 'rounds' | 'shots';
+
+export function useUpdateProfile() {
+  const { api, session } = useConnection();
+  return useMutation({
+    mutationFn: (body: Schemas['ProfileUpdate']) => api.patch('/me', { body }),
+    onSuccess: (user) => session.updateUser(user),
+  });
+}
+
+/** Keeps the account's language, in which staff answer, equal to the app's. */
+export function useLocaleSync(): void {
+  const locale = useTranslation().i18n.language as Language;
+  const isOutdated = useCurrentUser().locale !== locale;
+  const { mutate } = useUpdateProfile();
+  useEffect(() => {
+    if (isOutdated) mutate({ locale });
+  }, [isOutdated, locale, mutate]);
+}
+
+export function useExportData() {
+  const { t } = useTranslation('account');
+  const { fileStore, shareSheet } = useServices();
+  const { api } = useConnection();
+  const user = useCurrentUser();
+  return useMutation({
+    async mutationFn(name: ExportName) {
+      const path = `${getUserDirectory(user.id)}/exports/pinward-${name}.csv`;
+      const url = api.resolveUrl(`/me/export/${name}.csv`);
+      await fileStore.download(url, path, { headers: api.getAuthHeaders() });
+      const uri = await fileStore.getUri(path);
+      if (!uri) throw new Error(`The export ${name}.csv is missing after its download`);
+      await shareSheet.shareFile({ uri, mimeType: 'text/csv', title: t(`export.${name}.title`) });
+    },
+  });
+}
+
+export function useDeleteAccount() {
+  const { t } = useTranslation('account');
+  const { fileStore } = useServices();
+  const { api, session } = useConnection();
+  const user = useCurrentUser();
+  return useMutation({
+    mutationFn: () => api.delete('/me'),
+    async onSuccess() {
+      // Ending the session first stops the features that write this user's data.
+      await session.end();
+      await clearUserData(user.id, fileStore);
+      showToast({ message: t('deletion.done') });
+    },
+  });
+}
