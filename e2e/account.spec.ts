@@ -23,7 +23,9 @@ async function confirmDeletion(page: Page): Promise<void> {
   await getButton(page, 'Delete permanently').click();
 }
 
-test('a new account chooses a name and unit, and then meets the location prompt', async ({ launchApp }) => {
+test('a new account chooses a name and unit, and then meets the location prompt', async ({
+  launchApp,
+}) => {
   const { page } = await launchApp({ account: null, simulator: { permission: 'undetermined' } });
   await signInWithCode(page, createEmail());
 
@@ -53,7 +55,10 @@ test('a changed name is shown and saved on the server', async ({ launchApp, golf
   expect((await golfer.api.get('/me')).displayName).toBe('박민아');
 });
 
-test('settings survive a restart, and the language reaches the account', async ({ launchApp, golfer }) => {
+test('settings survive a restart, and the language reaches the account', async ({
+  launchApp,
+  golfer,
+}) => {
   const phone = await launchApp({ path: '/settings' });
   const { page } = phone;
 
@@ -101,9 +106,13 @@ test('exporting rounds shares a CSV file', async ({ launchApp, golfer, course })
   await getButton(phone.page, 'Export my data').click();
   await getButton(phone.page, /^Rounds/).click();
 
-  await expect.poll(async () => (await phone.getLog()).sharedFiles).toMatchObject([{ mimeType: 'text/csv' }]);
+  await expect
+    .poll(async () => (await phone.getLog()).sharedFiles)
+    .toMatchObject([{ mimeType: 'text/csv' }]);
   const [file] = (await phone.getLog()).sharedFiles;
-  const lines = String(await phone.readFile(String(file?.uri))).trim().split('\r\n');
+  const lines = String(await phone.readFile(String(file?.uri)))
+    .trim()
+    .split('\r\n');
   expect(lines).toHaveLength(19);
   expect(lines[1]).toContain(course.name);
 });
@@ -118,7 +127,11 @@ test('an export without a network says so', async ({ launchApp }) => {
   await expect(phone.page.getByText('The export didn’t finish')).toBeVisible();
 });
 
-test('deleting the account signs out every phone and clears this one', async ({ launchApp, golfer, course }) => {
+test('deleting the account signs out every phone and clears this one', async ({
+  launchApp,
+  golfer,
+  course,
+}) => {
   await startRound(golfer, course);
   const otherPhone = await launchApp();
   const { page } = await launchApp({ path: '/delete-account' });
@@ -143,7 +156,11 @@ test('a deletion without a network fails and keeps the account', async ({ launch
   expect((await golfer.api.get('/me')).email).toBe(golfer.user.email);
 });
 
-test('a rendering error is reported, and recovery keeps the active round', async ({ launchApp, golfer, course }) => {
+test('a rendering error is reported, and recovery keeps the active round', async ({
+  launchApp,
+  golfer,
+  course,
+}) => {
   await startRound(golfer, course);
   const phone = await launchApp();
 

@@ -23,11 +23,11 @@ test('a wrong code is refused and the right one still works', async ({ launchApp
 });
 
 test('a link opened while signed out leads to its screen after sign-in', async ({ launchApp }) => {
-  const { page } = await launchApp({ account: null, path: '/no-such-screen' });
+  const { page } = await launchApp({ account: null, path: '/privacy' });
 
   await signInWithCode(page, REGULAR_GOLFER_EMAIL);
 
-  await expect(page.getByText('Out of bounds')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
 });
 
 test('a revoked session returns to sign-in', async ({ launchApp, golfer }) => {

@@ -35,7 +35,10 @@ test('a reply shows a badge until the chat is opened', async ({ launchApp, golfe
   await expect(getButton(page, 'Support, Ask us anything')).toBeVisible();
 });
 
-test('a message written offline survives a restart and is sent on retry', async ({ launchApp, golfer }) => {
+test('a message written offline survives a restart and is sent on retry', async ({
+  launchApp,
+  golfer,
+}) => {
   const phone = await launchApp({ path: '/support' });
   const { page } = phone;
   await expect(page.getByText('How can we help?')).toBeVisible();

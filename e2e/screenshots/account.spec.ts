@@ -49,7 +49,10 @@ test('support', async ({ launchApp, golfer }) => {
 
   await sendSupportMessage(page, 'The pin on Lake 7 is shown at the front, but it’s at the back.');
   await expect(page.getByText(/· Sent$/)).toBeVisible();
-  await sendSupportReply(golfer, 'Sorry about that. The greenkeeper has just published the new position.');
+  await sendSupportReply(
+    golfer,
+    'Sorry about that. The greenkeeper has just published the new position.',
+  );
   await expect(page.getByText('Sorry about that')).toBeVisible();
   await phone.setOnline(false);
   await sendSupportMessage(page, 'That’s it, thank you!');

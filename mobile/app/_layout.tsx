@@ -1,1 +1,1 @@
-export { RootLayout as default } from '@/features/navigation';
+export { CrashScreen as ErrorBoundary, RootLayout as default } from '@/features/navigation';

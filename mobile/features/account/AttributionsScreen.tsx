@@ -1,4 +1,12 @@
-import { Header, Icon, ListRow, openExternalUrl, Screen, ScreenScroll, Text } from '@/components/ui';
+import {
+  Header,
+  Icon,
+  ListRow,
+  openExternalUrl,
+  Screen,
+  ScreenScroll,
+  Text,
+} from '@/components/ui';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 
 const SOURCES = [

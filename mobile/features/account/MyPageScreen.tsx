@@ -45,7 +45,11 @@ export function MyPageScreen() {
 
         <SectionTitle title={t('menu.accountSection')} />
         <ExportRow />
-        <ListRow icon="log-out-outline" title={t('menu.signOut')} onPress={() => setIsSigningOut(true)} />
+        <ListRow
+          icon="log-out-outline"
+          title={t('menu.signOut')}
+          onPress={() => setIsSigningOut(true)}
+        />
         <ListRow
           destructive
           icon="trash-outline"

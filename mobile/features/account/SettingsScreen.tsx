@@ -18,7 +18,9 @@ interface ChoiceSettingProps<Name extends ChoiceName> {
 
 function ChoiceSetting<Name extends ChoiceName>({ name, values }: ChoiceSettingProps<Name>) {
   const { t } = useTranslation('account');
-  const labels: Record<string, string> = t(`settings.${name as ChoiceName}`, { returnObjects: true });
+  const labels: Record<string, string> = t(`settings.${name as ChoiceName}`, {
+    returnObjects: true,
+  });
   const title = t(`settings.${name as ChoiceName}.title`);
   return (
     <>

@@ -16,7 +16,12 @@ export function Shortcuts() {
   return (
     <Row gap="sm" align="stretch">
       {SHORTCUTS.map(({ key, icon, href }) => (
-        <Card key={key} label={t(`menu.${key}`)} style={styles.tile} onPress={() => router.push(href)}>
+        <Card
+          key={key}
+          label={t(`menu.${key}`)}
+          style={styles.tile}
+          onPress={() => router.push(href)}
+        >
           <Icon name={icon} size="iconLarge" color="accent" />
           <Text variant="smallStrong" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t(`menu.${key}`)}

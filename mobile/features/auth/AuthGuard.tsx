@@ -11,5 +11,5 @@ import { SignInScreen } from './SignInScreen';
 export function AuthGuard({ children }: { children: ReactNode }) {
   const status = useSessionStatus();
   if (status === 'restoring') return null;
-  return status === 'signedIn' ? children : <SignInScreen />;
+  return status === 'signedIn' ? children : <SignInScreen key={status} />;
 }

@@ -4,6 +4,7 @@ import { Button, TextField } from '@/components/ui';
 import { getErrorMessage, hasErrorCode } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
+import { KakaoSignIn } from './KakaoSignIn';
 import { useSendCode, type SentCode } from './queries';
 import { StepHeading } from './StepHeading';
 
@@ -56,6 +57,7 @@ export function EmailStep({ email, onChangeEmail, onSent }: EmailStepProps) {
         autoCorrect={false}
       />
       <Button label={t('email.submit')} loading={sendCode.isPending} onPress={submit} />
+      <KakaoSignIn />
     </>
   );
 }

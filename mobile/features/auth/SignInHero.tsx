@@ -4,10 +4,10 @@ import Svg, { Defs, Ellipse, LinearGradient, RadialGradient, Stop } from 'react-
 
 import { BrandMark, Column, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
-import { imageryColors, sizes, spacing, useTheme } from '@/lib/theme';
+import { sizes, spacing, useTheme } from '@/lib/theme';
 
 const MARK_SIZE = 1.5 * sizes.emblem;
-const MIN_HEIGHT_FOR_MARK = 2 * MARK_SIZE;
+const MIN_HEIGHT_FOR_MARK = 1.75 * MARK_SIZE;
 
 // In the 100-unit view box of `BrandMark`, whose own two arcs these continue.
 const CUP = { cx: 50, cy: 74.5 };
@@ -22,8 +22,8 @@ function DistanceArcs() {
     <Svg aria-hidden width={size} height={size} viewBox="-150 -150 400 400" style={styles.arcs}>
       <Defs>
         <RadialGradient id="turf">
-          <Stop offset={0} stopColor={imageryColors.turf} stopOpacity={0.55} />
-          <Stop offset={1} stopColor={imageryColors.turf} stopOpacity={0} />
+          <Stop offset={0} stopColor={colors.success} stopOpacity={0.3} />
+          <Stop offset={1} stopColor={colors.success} stopOpacity={0} />
         </RadialGradient>
         <LinearGradient id="arc" x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0} stopColor={colors.accent} stopOpacity={0.45} />

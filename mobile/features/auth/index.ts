@@ -1,3 +1,4 @@
 export { AuthGuard } from './AuthGuard';
+export { redirectSystemPath } from './kakao';
 export { useSignOutTask } from './sign-out';
 export { SignOutDialog } from './SignOutDialog';

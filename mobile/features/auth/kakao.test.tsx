@@ -13,7 +13,10 @@ jest.mock('expo-crypto', () => ({
 async function renderButton(isConfigured = true) {
   const app = await createTestApp({ user: null });
   app.server.route('get', '/auth/providers', () => ({ kakao: isConfigured }));
-  app.server.route('post', '/auth/kakao/start', () => ({ url: '', returnUri: 'pinward://sign-in' }));
+  app.server.route('post', '/auth/kakao/start', () => ({
+    url: '',
+    returnUri: 'pinward://sign-in',
+  }));
   app.render(<KakaoSignIn />);
   return app;
 }

@@ -1,17 +1,22 @@
 import { Stack } from 'expo-router';
 
+import { FirstRunGuard } from '@/features/account';
 import { AuthGuard } from '@/features/auth';
 import { AutomaticDownloads } from '@/features/downloads';
 import { RoundSync } from '@/features/rounds';
+import { SupportSync } from '@/features/support';
 
 export function RootStack() {
   return (
     <AuthGuard>
       <AutomaticDownloads />
       <RoundSync />
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-      </Stack>
+      <SupportSync />
+      <FirstRunGuard>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+        </Stack>
+      </FirstRunGuard>
     </AuthGuard>
   );
 }

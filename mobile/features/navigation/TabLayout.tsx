@@ -2,8 +2,9 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components/ui';
+import { useUnreadReplyCount } from '@/features/support';
 import { useTranslation } from '@/lib/i18n';
-import { sizes, spacing } from '@/lib/theme';
+import { sizes, spacing, useTheme } from '@/lib/theme';
 
 const TABS = [
   { name: 'index', labelKey: 'home', icon: 'home' },
@@ -15,10 +16,13 @@ const TABS = [
 export function TabLayout() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { colors } = useTheme();
+  const unreadCount = useUnreadReplyCount();
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
+        tabBarBadgeStyle: { color: colors.onAccent },
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: sizes.tabBar + insets.bottom, paddingTop: spacing.xxs },
       }}
@@ -30,6 +34,7 @@ export function TabLayout() {
           options={{
             title: t(`tabs.${labelKey}`),
             tabBarAccessibilityLabel: t(`tabs.${labelKey}`),
+            tabBarBadge: name === 'my-page' && unreadCount > 0 ? unreadCount : undefined,
             tabBarLabel: ({ focused, children }) => (
               <Text
                 variant="smallStrong"

@@ -1,3 +1,4 @@
+export { CrashScreen } from './CrashScreen';
 export { NotFoundScreen } from './NotFoundScreen';
 export { RootLayout } from './RootLayout';
 export { TabLayout } from './TabLayout';

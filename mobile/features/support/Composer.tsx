@@ -42,7 +42,13 @@ export function Composer({ onSend }: { onSend: (text: string) => void }) {
           style={styles.input}
         />
       </Column>
-      <IconButton icon="send" color="accent" label={t('composer.send')} disabled={!text.trim()} onPress={submit} />
+      <IconButton
+        icon="send"
+        color="accent"
+        label={t('composer.send')}
+        disabled={!text.trim()}
+        onPress={submit}
+      />
     </Row>
   );
 }

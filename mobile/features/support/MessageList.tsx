@@ -29,7 +29,13 @@ function Bubble({ message, onRetry, onDiscard }: UnsentActions & { message: Chat
   const time = formatTime(message.createdAt);
   return (
     <Column gap="xs" align={state ? 'flex-end' : 'flex-start'}>
-      <View style={[styles.bubble, state ? styles.own : styles.reply, state === 'failed' && styles.failed]}>
+      <View
+        style={[
+          styles.bubble,
+          state ? styles.own : styles.reply,
+          state === 'failed' && styles.failed,
+        ]}
+      >
         <Text selectable>{message.text}</Text>
       </View>
       <Text variant="small" color={state === 'failed' ? 'danger' : 'textTertiary'}>
@@ -37,8 +43,18 @@ function Bubble({ message, onRetry, onDiscard }: UnsentActions & { message: Chat
       </Text>
       {'status' in message && state === 'failed' && (
         <Row gap="sm">
-          <Button compact variant="neutral" label={t('common:delete')} onPress={() => onDiscard(message)} />
-          <Button compact variant="secondary" label={t('common:retry')} onPress={() => onRetry(message)} />
+          <Button
+            compact
+            variant="neutral"
+            label={t('common:delete')}
+            onPress={() => onDiscard(message)}
+          />
+          <Button
+            compact
+            variant="secondary"
+            label={t('common:retry')}
+            onPress={() => onRetry(message)}
+          />
         </Row>
       )}
     </Column>

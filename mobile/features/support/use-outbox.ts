@@ -1,4 +1,9 @@
-import { useMutation, useMutationState, useQueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 
@@ -67,12 +72,10 @@ export function useOutbox(deliveredMessages: SupportMessage[]) {
   }, [messages, setStoredMessages, storedMessages]);
 
   return {
-    unsentMessages: messages.map(
-      (message): UnsentMessage => ({
-        ...message,
-        status: sendingIds.includes(message.id) ? 'sending' : 'failed',
-      }),
-    ),
+    unsentMessages: messages.map((message): UnsentMessage => ({
+      ...message,
+      status: sendingIds.includes(message.id) ? 'sending' : 'failed',
+    })),
     send(text: string) {
       const message = { id: randomUUID(), text, createdAt: new Date().toISOString() };
       sendMessage(message);

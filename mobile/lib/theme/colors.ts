@@ -122,3 +122,6 @@ export const skyColors = [
   { zenith: '#0c1c1c', horizon: '#6f8a62' },
   { zenith: '#0b1226', horizon: '#44598c' },
 ] as const;
+
+/** Kakao's design guide prescribes it for the login button. */
+export const KAKAO_YELLOW = '#fee500';

@@ -1,4 +1,4 @@
-export { imageryColors, skyColors, type ForegroundColor, type Tone } from './colors';
+export { imageryColors, KAKAO_YELLOW, skyColors, type ForegroundColor, type Tone } from './colors';
 export { fontSources } from './fonts';
 export { selectHangulFont } from './hangul';
 export { greenColors, slopeColors } from './green-colors';

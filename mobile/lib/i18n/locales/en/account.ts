@@ -44,7 +44,10 @@ export const account = {
       title: 'Advance holes automatically',
       subtitle: 'When you walk from the green to the next tee.',
     },
-    keepAwake: { title: 'Keep the screen on', subtitle: 'While a hole is shown. Uses more battery.' },
+    keepAwake: {
+      title: 'Keep the screen on',
+      subtitle: 'While a hole is shown. Uses more battery.',
+    },
   },
   export: {
     title: 'Export my data',
@@ -56,7 +59,8 @@ export const account = {
   },
   deletion: {
     title: 'Delete account',
-    introduction: 'Your account closes at once on every device, and everything below is erased within 30 days.',
+    introduction:
+      'Your account closes at once on every device, and everything below is erased within 30 days.',
     rounds: {
       title: 'Rounds, scores, shots and videos',
       message: 'Your playing partners keep their own cards.',
@@ -105,7 +109,8 @@ export const account = {
         'You can export your rounds or delete your account in My page. Your data is then erased within 30 days. We keep an anonymous record of each purchase so that it can’t be used twice.',
     },
     attributionsTitle: 'Data and credits',
-    attributionsIntroduction: 'Pinward is built on this open work. Each course also names the source of its own map and imagery.',
+    attributionsIntroduction:
+      'Pinward is built on this open work. Each course also names the source of its own map and imagery.',
     uses: { maps: 'Course maps', weather: 'Weather', typeface: 'Typeface', icons: 'Icons' },
   },
 } as const;

@@ -19,6 +19,12 @@ export const auth = {
     resent: 'A new code is on its way.',
     changeEmail: 'Change e-mail',
   },
+  kakao: {
+    or: 'or',
+    submit: 'Continue with Kakao',
+    cancelled: 'Kakao sign-in was cancelled.',
+    failed: 'Kakao sign-in didn’t finish. Try again, or use your e-mail.',
+  },
   signOut: {
     title: 'Sign out?',
     message: 'Your rounds stay in your account.',

@@ -33,6 +33,10 @@ export const common = {
     message: 'This may have been removed, or the link is wrong.',
     action: 'Go back',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Pinward couldn’t show this screen. Your round and scores are saved.',
+  },
   notFound: {
     title: 'Out of bounds',
     message: 'This link doesn’t lead anywhere in Pinward.',

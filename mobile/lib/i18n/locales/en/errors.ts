@@ -6,6 +6,8 @@ export const errors = {
   forbidden: 'You don’t have permission to do this.',
   hole_not_in_round: 'This hole isn’t part of the round.',
   invalid_request: 'Check what you entered and try again.',
+  kakao_login_failed: 'Kakao sign-in expired. Please try again.',
+  kakao_unavailable: 'Kakao isn’t responding. Try again, or sign in with your e-mail.',
   layout_not_found: 'The course no longer has this nine.',
   mail_unavailable: 'We couldn’t send the e-mail. Please try again in a moment.',
   network: 'Can’t reach the server. Check your connection and try again.',

@@ -1,3 +1,4 @@
+export { account } from './account';
 export { articles } from './articles';
 export { auth } from './auth';
 export { common } from './common';
@@ -15,4 +16,5 @@ export { roundReview } from './roundReview';
 export { rounds } from './rounds';
 export { scoring } from './scoring';
 export { startRound } from './startRound';
+export { support } from './support';
 export { weather } from './weather';

@@ -8,7 +8,8 @@ export const support = {
   call: 'Call {{phone}}',
   empty: {
     title: 'How can we help?',
-    message: 'Write to us below and our reply will appear here. For a wrong distance, tell us the course and hole.',
+    message:
+      'Write to us below and our reply will appear here. For a wrong distance, tell us the course and hole.',
   },
   composer: { label: 'Message', placeholder: 'Write a message', send: 'Send' },
   delivery: { sending: 'Sending…', failed: 'Not sent', sent: 'Sent', read: 'Read' },

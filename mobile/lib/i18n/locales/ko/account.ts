@@ -108,7 +108,8 @@ export const account: Translation<typeof english> = {
         '마이페이지에서 기록을 내보내거나 탈퇴할 수 있어요. 탈퇴하면 30일 안에 정보가 삭제돼요. 중복 사용을 막기 위해 구매 기록만 익명으로 남겨요.',
     },
     attributionsTitle: '데이터 출처',
-    attributionsIntroduction: 'Pinward는 아래 공개 자료를 사용해요. 골프장별 지도와 사진의 출처는 각 화면에 표시돼요.',
+    attributionsIntroduction:
+      'Pinward는 아래 공개 자료를 사용해요. 골프장별 지도와 사진의 출처는 각 화면에 표시돼요.',
     uses: { maps: '코스 지도', weather: '날씨', typeface: '글꼴', icons: '아이콘' },
   },
 };

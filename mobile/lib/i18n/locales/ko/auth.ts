@@ -22,6 +22,12 @@ export const auth: Translation<typeof english> = {
     resent: '새 인증번호를 보냈어요.',
     changeEmail: '이메일 변경',
   },
+  kakao: {
+    or: '또는',
+    submit: '카카오 로그인',
+    cancelled: '카카오 로그인을 취소했어요.',
+    failed: '카카오 로그인을 마치지 못했어요. 다시 시도하거나 이메일을 이용해 주세요.',
+  },
   signOut: {
     title: '로그아웃할까요?',
     message: '라운드 기록은 계정에 그대로 남아요.',

@@ -36,6 +36,10 @@ export const common: Translation<typeof english> = {
     message: '삭제되었거나 잘못된 링크예요.',
     action: '돌아가기',
   },
+  crash: {
+    title: '문제가 생겼어요',
+    message: '화면을 표시하지 못했어요. 라운드와 스코어는 저장돼 있어요.',
+  },
   notFound: {
     title: 'OB예요',
     message: 'Pinward에서 열 수 없는 링크예요.',

@@ -8,6 +8,8 @@ export const errors: Translation<typeof english> = {
   forbidden: '이 작업을 할 권한이 없어요.',
   hole_not_in_round: '이 라운드에 없는 홀이에요.',
   invalid_request: '입력한 내용을 확인하고 다시 시도해 주세요.',
+  kakao_login_failed: '카카오 로그인 시간이 지났어요. 다시 시도해 주세요.',
+  kakao_unavailable: '카카오가 응답하지 않아요. 다시 시도하거나 이메일로 로그인해 주세요.',
   layout_not_found: '골프장에서 삭제된 코스예요.',
   mail_unavailable: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
   network: '서버에 연결할 수 없어요. 연결 상태를 확인하고 다시 시도해 주세요.',

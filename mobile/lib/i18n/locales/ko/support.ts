@@ -11,7 +11,8 @@ export const support: Translation<typeof english> = {
   call: '전화 문의 {{phone}}',
   empty: {
     title: '무엇을 도와드릴까요?',
-    message: '아래에 문의를 남기면 여기로 답변해 드려요. 거리가 맞지 않으면 골프장과 홀을 알려 주세요.',
+    message:
+      '아래에 문의를 남기면 여기로 답변해 드려요. 거리가 맞지 않으면 골프장과 홀을 알려 주세요.',
   },
   composer: { label: '메시지', placeholder: '메시지 입력', send: '보내기' },
   delivery: { sending: '보내는 중…', failed: '전송 실패', sent: '보냄', read: '읽음' },
