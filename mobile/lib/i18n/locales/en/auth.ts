@@ -15,7 +15,7 @@ export const auth = {
     label: 'Sign-in code',
     submit: 'Sign in',
     resend: 'Resend code',
-    resendIn: 'Resend in {{seconds}} s',
+    resendIn: 'Resend in {{seconds, number}} s',
     resent: 'A new code is on its way.',
     changeEmail: 'Change e-mail',
   },

@@ -18,7 +18,7 @@ export const auth: Translation<typeof english> = {
     label: '인증번호',
     submit: '로그인',
     resend: '다시 받기',
-    resendIn: '{{seconds}}초 후 재전송',
+    resendIn: '{{seconds, number}}초 후 재전송',
     resent: '새 인증번호를 보냈어요.',
     changeEmail: '이메일 변경',
   },
