@@ -16,7 +16,7 @@ from pinward.geo.schemas import Frame
 from pinward.rendering.framing import frame_positions, list_hole_positions, measure_hole_bearing_deg
 from pinward.rendering.scene import project_green
 
-TERRAIN_CELL_SIZE_M = 3
+TERRAIN_CELL_SIZE_M = 4
 TERRAIN_MARGIN_M = 60
 MAX_TERRAIN_CELLS_PER_SIDE = 240
 SLOPE_CELL_SIZE_M = 0.5

@@ -13,9 +13,10 @@ from pinward.geo.schemas import Frame, MultiPolygon
 from pinward.rendering.framing import list_hole_positions
 from pinward.rendering.map_image import CourseMap, draw_map, fit_image_size
 
-# With these, 18 holes and their grids download in under 8 MB.
-MAP_QUALITY = 74
-PHOTO_QUALITY = 55
+# At this density, 18 holes and their grids download in under 8 MB.
+MAX_BYTES_PER_PIXEL = 0.078
+MIN_BYTE_LIMIT = 40_000
+WEBP_QUALITIES = (82, 68, 50, 32, 16)
 WEBP_METHOD = 2
 COVERED_MARGIN_M = 10
 PHOTO_FEATHER_M = 4
@@ -41,7 +42,7 @@ def render_image(
     """Return `frame` from `orthophoto`; what that leaves uncovered is drawn."""
     size = fit_image_size(frame, pixel_count)
     if orthophoto is None:
-        return _encode_webp(draw_map(course_map, frame, size, focus), MAP_QUALITY)
+        return _encode_webp(draw_map(course_map, frame, size, focus))
     photo = orthophoto.cut_image(frame, size)
     coverage = photo.getchannel("A")
     image = photo.convert("RGB")
@@ -50,10 +51,15 @@ def render_image(
         blurred = coverage.filter(ImageFilter.BoxBlur(PHOTO_FEATHER_M * size[0] / frame.width_m))
         mask = ImageChops.darker(coverage, blurred.point(lambda value: max(0, 2 * value - 255)))
         image = Image.composite(image, draw_map(course_map, frame, size, focus), mask)
-    return _encode_webp(image, PHOTO_QUALITY)
+    return _encode_webp(image)
 
 
-def _encode_webp(image: Image.Image, quality: int) -> bytes:
-    output = io.BytesIO()
-    image.save(output, "WEBP", quality=quality, method=WEBP_METHOD)
+def _encode_webp(image: Image.Image) -> bytes:
+    """Use the highest quality that fits the byte limit: woods and photos cost more than grass."""
+    byte_limit = max(MIN_BYTE_LIMIT, MAX_BYTES_PER_PIXEL * image.width * image.height)
+    for quality in WEBP_QUALITIES:
+        output = io.BytesIO()
+        image.save(output, "WEBP", quality=quality, method=WEBP_METHOD)
+        if output.tell() <= byte_limit:
+            break
     return output.getvalue()

@@ -13,13 +13,13 @@ from pinward.rendering.canvas import Box, Canvas, blend_colours
 from pinward.rendering.scene import Scene
 
 SHADOW_COLOUR = (8, 20, 12)
-SAND_COLOUR = (238, 223, 184)
+SAND_COLOURS = ((226, 208, 164), (246, 234, 200))
 SAND_SHADOW_COLOUR = (150, 122, 80)
 BUNKER_LIP_COLOUR = (40, 84, 40)
 BANK_COLOUR = (104, 106, 68)
-SHALLOW_WATER_COLOUR = (74, 146, 156)
-OPEN_WATER_COLOUR = (36, 104, 134)
-DEEP_WATER_COLOURS = ((19, 66, 100), (29, 84, 120))
+SHALLOW_WATER_COLOUR = (88, 158, 162)
+OPEN_WATER_COLOUR = (40, 110, 136)
+DEEP_WATER_COLOURS = ((16, 62, 90), (30, 88, 116))
 PATH_COLOUR = (176, 172, 154)
 ROOF_COLOURS = ((98, 100, 104), (140, 141, 141))
 PATH_HALF_WIDTH_M = 1.1
@@ -31,7 +31,7 @@ def paint_bunkers(canvas: Canvas, scene: Scene) -> None:
     for bunker in scene.surfaces["bunker"]:
         canvas.fill_shape(bunker.buffer(0.6), BUNKER_LIP_COLOUR, opacity=0.75, blur_m=0.6)
     for bunker in scene.surfaces["bunker"]:
-        canvas.fill_shape(bunker, SAND_COLOUR)
+        canvas.fill_shape(bunker, partial(_draw_sand, canvas))
         # A pot bunker would be all shadow at the depth of a large one.
         depth_m = min(0.8, math.sqrt(bunker.area) / 10)
         rim = _build_rim(bunker, depth_m)
@@ -45,8 +45,8 @@ def paint_water(canvas: Canvas, scene: Scene) -> None:
         canvas.fill_shape(water.buffer(1.8), SHADOW_COLOUR, opacity=0.3, blur_m=1.3)
         canvas.fill_shape(water.buffer(0.7), BANK_COLOUR, opacity=0.9, blur_m=0.45)
         canvas.fill_shape(water, SHALLOW_WATER_COLOUR)
-        canvas.fill_shape(water.buffer(-1), OPEN_WATER_COLOUR, blur_m=1.5, clip=water)
-        canvas.fill_shape(water.buffer(-7), partial(_draw_ripples, canvas), blur_m=5, clip=water)
+        canvas.fill_shape(water.buffer(-2), OPEN_WATER_COLOUR, blur_m=2.2, clip=water)
+        canvas.fill_shape(water.buffer(-8), partial(_draw_ripples, canvas), blur_m=5, clip=water)
         canvas.fill_shape(
             _build_rim(water, 0.5), SHADOW_COLOUR, opacity=0.4, blur_m=0.7, clip=water
         )
@@ -80,6 +80,11 @@ def _split_line(line: LineString) -> list[LineString]:
     points = shapely.get_coordinates(line)
     starts = range(0, len(points) - 1, PATH_SECTION_SEGMENT_COUNT)
     return [LineString(points[start : start + PATH_SECTION_SEGMENT_COUNT + 1]) for start in starts]
+
+
+def _draw_sand(canvas: Canvas, box: Box) -> Image.Image:
+    drifts, grains = canvas.sample_noise(box, 3.1, seed=23), canvas.sample_noise(box, 0.3, seed=24)
+    return blend_colours(*SAND_COLOURS, 0.55 + 0.2 * drifts + 0.25 * grains)
 
 
 def _draw_ripples(canvas: Canvas, box: Box) -> Image.Image:

@@ -19,9 +19,9 @@ from pinward.rendering.trees import paint_trees
 from pinward.rendering.turf import paint_turf
 
 DIMMING_COLOUR = (9, 24, 16)
-DIMMING_OPACITY = 0.42
+DIMMING_OPACITY = 0.36
 FOCUS_HALF_WIDTH_M = 58
-FOCUS_BLUR_M = 17
+FOCUS_BLUR_M = 20
 
 
 @dataclass(frozen=True)

@@ -31,6 +31,7 @@ HAZARD_RADII_M = {"bunker": 4, "water": 8}
 class Scene:
     area: Polygon
     surfaces: dict[SurfaceKind, list[Polygon]]
+    woodland: BaseGeometry
     lines_of_play: list[LineString]
     paths: list[LineString]
     streams: list[LineString]
@@ -52,6 +53,7 @@ def build_scene(scenery: Scenery, holes: Sequence[HoleGeometry], frame: Frame) -
             kind: [part for polygon in polygons for part in _smooth_polygon(polygon, kind)]
             for kind, polygons in surfaces.items()
         },
+        woodland=shapely.union_all(surfaces["wood"]).intersection(area),
         lines_of_play=_project_lines((hole.line_of_play for hole in holes), projection, area),
         paths=_smooth_lines(_project_lines(scenery.paths, projection, area)),
         streams=_smooth_lines(_project_lines(scenery.streams, projection, area)),

@@ -12,12 +12,12 @@ from pinward.rendering.features import SHADOW_COLOUR
 from pinward.rendering.noise import hash_lattice
 from pinward.rendering.scene import Scene
 
-TREE_SPACING_M = 6.4
+TREE_SPACING_M = 6.8
 WOOD_DENSITY = 0.9
-MIN_CROWN_RADIUS_M = 3.3
-CROWN_RADIUS_RANGE_M = 3.4
+MIN_CROWN_RADIUS_M = 3.8
+CROWN_RADIUS_RANGE_M = 3.7
 SHADOW_OFFSET_RATIO = 0.5
-SURFACE_CLEARANCE_M = 4
+SURFACE_CLEARANCE_M = 6
 PATH_CLEARANCE_M = 3
 LINE_OF_PLAY_CLEARANCE_M = 10
 
@@ -64,7 +64,7 @@ def _plant_woods(canvas: Canvas, scene: Scene, anchor_projection: LocalProjectio
 
 def _build_woodland(scene: Scene) -> shapely.Geometry:
     """Return the woods without what is mapped inside them: a wood often spans a whole course."""
-    woodland = shapely.union_all(scene.surfaces["wood"]).intersection(scene.area)
+    woodland = scene.woodland
     if not woodland.is_empty:
         surfaces = [
             area for kind, areas in scene.surfaces.items() if kind != "wood" for area in areas

@@ -19,7 +19,7 @@ FIRST_CUT_WIDTH_M = 2.6
 FRINGE_WIDTH_M = 1.5
 STRIPE_SHARPNESS = 3
 MIN_MAPPED_FAIRWAY_M = 15
-CORRIDOR_HALF_WIDTH_M = 16
+CORRIDOR_HALF_WIDTH_M = 15
 CORRIDOR_LENGTH_FRACTION = 0.7
 MAX_PAR_THREE_LENGTH_M = 220
 APPROACH_LENGTH_M = 30
@@ -61,13 +61,13 @@ def paint_turf(canvas: Canvas, scene: Scene) -> None:
 
 
 def _paint_corridor(canvas: Canvas, line: LineString) -> None:
-    """Suggest an unmapped fairway. It has no edge, because its width is not known."""
+    """Suggest an unmapped fairway. Its edge is soft and it has no first cut: its width is not known."""
     is_par_three = line.length < MAX_PAR_THREE_LENGTH_M
     length_m = APPROACH_LENGTH_M if is_par_three else line.length * CORRIDOR_LENGTH_FRACTION
     centreline = ops.substring(line, max(0, line.length - length_m), line.length)
     corridor = centreline.buffer(CORRIDOR_HALF_WIDTH_M)
     stripes = partial(_draw_stripes, canvas, corridor, FAIRWAY_PATTERN)
-    canvas.fill_shape(corridor, stripes, opacity=0.72, blur_m=5)
+    canvas.fill_shape(corridor, stripes, opacity=0.75, blur_m=1.6)
 
 
 def _mow_area(canvas: Canvas, area: Polygon, pattern: MowingPattern) -> None:
