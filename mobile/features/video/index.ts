@@ -1,0 +1,2 @@
+export { ExportVideoButton } from './ExportVideoButton';
+export { VideoScreen } from './VideoScreen';
