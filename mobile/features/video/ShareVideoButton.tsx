@@ -15,6 +15,11 @@ export function ShareVideoButton({ uri }: { uri: string }) {
   });
   useEffect(() => shareVideo(), [shareVideo]);
   return (
-    <Button icon="share-outline" label={t('share')} disabled={isPending} onPress={() => shareVideo()} />
+    <Button
+      icon="share-outline"
+      label={t('share')}
+      disabled={isPending}
+      onPress={() => shareVideo()}
+    />
   );
 }

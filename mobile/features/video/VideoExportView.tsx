@@ -74,8 +74,25 @@ function ExportFailure({ error, onRetry }: { error: Error | null; onRetry: () =>
     return <EmptyState icon="golf-outline" title={t('noShotsTitle')} message={t('noShots')} />;
   }
   if (error && !isOnline) {
-    return <EmptyState icon="cloud-offline-outline" title={t('offlineTitle')} message={t('offline')} action={action} />;
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title={t('offlineTitle')}
+        message={t('offline')}
+        action={action}
+      />
+    );
   }
-  const message = error instanceof ApiError ? getErrorMessage(error) : t(error ? 'downloadFailed' : 'renderFailed');
-  return <EmptyState icon="videocam-off-outline" title={t('failedTitle')} message={message} action={action} />;
+  const message =
+    error instanceof ApiError
+      ? getErrorMessage(error)
+      : t(error ? 'downloadFailed' : 'renderFailed');
+  return (
+    <EmptyState
+      icon="videocam-off-outline"
+      title={t('failedTitle')}
+      message={message}
+      action={action}
+    />
+  );
 }

@@ -18,7 +18,12 @@ export function VideoPreview({ uri }: { uri: string }) {
   }, [isMotionReduced, player]);
   // Android's default surface ignores the frame's rounded corners.
   return (
-    <VideoView aria-label={t('preview')} player={player} surfaceType="textureView" style={styles.video} />
+    <VideoView
+      aria-label={t('preview')}
+      player={player}
+      surfaceType="textureView"
+      style={styles.video}
+    />
   );
 }
 

@@ -40,7 +40,11 @@ async function downloadVideo(
 }
 
 /** Requests the video on mount, follows its rendering and downloads it. A new `attempt` starts again. */
-export function useVideoExport(round: Round, options: Schemas['VideoOptions'], attempt: number): VideoExport {
+export function useVideoExport(
+  round: Round,
+  options: Schemas['VideoOptions'],
+  attempt: number,
+): VideoExport {
   const api = useApi();
   const { fileStore } = useServices();
   const queryKey = ['video', round.id, options, attempt];
@@ -59,7 +63,8 @@ export function useVideoExport(round: Round, options: Schemas['VideoOptions'], a
     queryKey: [...queryKey, 'status', path],
     queryFn: ({ signal }) => api.get('/videos/{video_id}', { path, signal }),
     enabled: ({ state }) => request.isSuccess && isPending(state.data ?? request.data),
-    refetchInterval: ({ state }) => (state.error instanceof ApiError && !state.error.isRetryable ? false : POLL_INTERVAL_MS),
+    refetchInterval: ({ state }) =>
+      state.error instanceof ApiError && !state.error.isRetryable ? false : POLL_INTERVAL_MS,
   });
   const video = status.data ?? request.data;
   const file = useQuery({

@@ -17,4 +17,5 @@ export { rounds } from './rounds';
 export { scoring } from './scoring';
 export { startRound } from './startRound';
 export { support } from './support';
+export { video } from './video';
 export { weather } from './weather';
