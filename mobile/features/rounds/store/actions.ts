@@ -6,7 +6,7 @@ import { applyScoreChange, type ScoreEntry } from '@/lib/golf/scoring';
 import type { Position } from '@/lib/golf/types';
 
 import { createInviteCode, planNine } from './planning';
-import { getActiveRound, getCurrentHole, getRound, getRoundClient } from './round-store';
+import { getActiveRound, getCurrentHole, getRound, getRoundClient, roundStore } from './round-store';
 import { getScore } from './round-view';
 import type { Round, ShotInput } from './types';
 import type { RoundWrite } from './writes';
@@ -105,7 +105,9 @@ export function updateScore(
   return enqueueWrites(() => {
     const round = requireRound(roundId);
     // Until it is set, the current hole follows the scores, and would move during this entry.
-    if (round.state === 'active') setCurrentHole(roundId, getCurrentHole(round));
+    if (round.state === 'active' && roundStore.getState().currentHole?.roundId !== roundId) {
+      setCurrentHole(roundId, getCurrentHole(round));
+    }
     const entry = applyScoreChange(getScore(round, playerId, hole), change);
     return [{ kind: 'score', roundId, score: { ...entry, playerId, hole } }];
   });
