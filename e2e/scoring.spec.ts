@@ -2,13 +2,7 @@ import { expect, getHole, test } from './support';
 import { getButton } from './support/guide';
 import { getHoleTitle } from './support/hole-view';
 import { startRound } from './support/rounds';
-import {
-  addGuest,
-  enterScore,
-  fetchActiveRound,
-  getCell,
-  selectChoice,
-} from './support/scoring';
+import { addGuest, enterScore, fetchActiveRound, getCell, selectChoice } from './support/scoring';
 
 const SCORECARD_PATH = '/round/scorecard';
 

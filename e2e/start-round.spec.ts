@@ -4,6 +4,8 @@ import { getHoleTitle } from './support/hole-view';
 import { startRound } from './support/rounds';
 import { addGuest, fetchActiveRound, getCell, selectChoice } from './support/scoring';
 
+const DOWNLOAD_TIMEOUT_MS = 50_000;
+
 test('acceptance 1: Start round on the course opens hole 1 with distances', async ({
   launchApp,
   course,
@@ -70,14 +72,17 @@ test('the chosen nines, start hole, guest and competition mode reach the server'
     });
 });
 
-test('a round started offline on a stored course reaches the server later', async ({
+test('a round started offline on a downloaded course reaches the server later', async ({
   launchApp,
   course,
   golfer,
 }) => {
   const path = `/course/${course.id}/start`;
   const phone = await launchApp({ path });
-  await expect(getButton(phone.page, 'Start round')).toBeEnabled();
+  await getButton(phone.page, /^Download for offline play/).click();
+  await expect(getButton(phone.page, /^Ready offline/)).toBeVisible({
+    timeout: DOWNLOAD_TIMEOUT_MS,
+  });
   await phone.setOnline(false);
   await phone.open(path);
 

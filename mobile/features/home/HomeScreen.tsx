@@ -15,7 +15,7 @@ import {
 import { ArticlesSection } from '@/features/articles';
 import { COURSE_ROW_HEIGHT, CourseRow, isAtCourse, useNearbyCourses } from '@/features/courses';
 import { LocationPrompt, useApproximatePosition } from '@/features/location';
-import { useActiveRound, useAreRoundsLoaded } from '@/features/rounds';
+import { SyncStatus, useActiveRound, useAreRoundsLoaded } from '@/features/rounds';
 import { ForecastCard, ForecastSkeleton } from '@/features/weather';
 import { useCurrentUser } from '@/lib/api';
 import { useRefreshQueries } from '@/lib/api/use-refresh-queries';
@@ -48,6 +48,7 @@ export function HomeScreen() {
       <ScreenScroll onRefresh={refresh}>
         {query.isRefetchError && <CachedNotice updatedAt={query.dataUpdatedAt} />}
         {round && <ActiveRoundCard round={round} />}
+        <SyncStatus />
         {areRoundsLoaded && !round && currentCourse && <ArrivalCard course={currentCourse} />}
         <LocationPrompt purpose="nearby" />
         {(weatherCourse || query.isPending) && <WeatherSection course={weatherCourse} />}

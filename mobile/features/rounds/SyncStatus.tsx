@@ -12,7 +12,7 @@ import { useRefusedChangeCount, useUnsentChangeCount } from './hooks';
 const SHOW_DELAY_MS = 2000;
 
 export function openUnsentChanges(): void {
-  router.push('/unsent-changes');
+  router.navigate('/unsent-changes');
 }
 
 /** How many changes the server does not have yet. Renders nothing when there are none. */

@@ -1,16 +1,13 @@
 import type { TFunction } from 'i18next';
-import { useState } from 'react';
 
-import { Card, Column, Dialog, Icon, IconButton, Row, Text } from '@/components/ui';
+import { Card, Column, Icon, IconButton, Row, Text } from '@/components/ui';
 import { ApiError, getErrorMessage } from '@/lib/api';
 import { joinDetails, useFormat, useTranslation } from '@/lib/i18n';
 import type { QueueEntry } from '@/lib/sync';
 
 import { useRoundsState } from './hooks';
-import { getRoundClient } from './store/round-store';
 import type { RoundWrite } from './store/writes';
 import { usePlayerName } from './use-player-name';
-import { useRoundAction } from './use-round-action';
 
 function describeWrite(t: TFunction<'rounds'>, write: RoundWrite): string {
   switch (write.kind) {
@@ -33,19 +30,17 @@ function describeWrite(t: TFunction<'rounds'>, write: RoundWrite): string {
   }
 }
 
-function describeDiscard(t: TFunction<'rounds'>, { kind }: RoundWrite): string {
-  if (kind === 'start') return t('unsent.discardStartMessage');
-  return t(kind === 'guest' ? 'unsent.discardGuestMessage' : 'unsent.discardMessage');
+interface UnsentChangeRowProps {
+  entry: QueueEntry<RoundWrite>;
+  onDiscard: () => void;
 }
 
-export function UnsentChangeRow({ entry }: { entry: QueueEntry<RoundWrite> }) {
+export function UnsentChangeRow({ entry, onDiscard }: UnsentChangeRowProps) {
   const { write, editedAt, refusalCode } = entry;
   const { t } = useTranslation('rounds');
   const { formatTime } = useFormat();
   const getPlayerName = usePlayerName();
   const round = useRoundsState((state) => state.roundsById[write.roundId]);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const discard = useRoundAction();
 
   const title = describeWrite(t, write);
   const playerId = write.kind === 'score' ? write.score.playerId : null;
@@ -73,20 +68,10 @@ export function UnsentChangeRow({ entry }: { entry: QueueEntry<RoundWrite> }) {
           <IconButton
             icon="trash-outline"
             label={t('unsent.discardLabel', { change: title })}
-            onPress={() => setIsConfirming(true)}
+            onPress={onDiscard}
           />
         ) : null}
       </Row>
-      <Dialog
-        destructive
-        visible={isConfirming}
-        title={t('unsent.discardTitle')}
-        message={describeDiscard(t, write)}
-        confirmLabel={t('unsent.discard')}
-        error={discard.errorMessage}
-        onConfirm={() => discard.run(() => getRoundClient().queue.discardRefused(entry))}
-        onCancel={() => setIsConfirming(false)}
-      />
     </Card>
   );
 }

@@ -24,7 +24,7 @@ export {
   updateScore,
   updateShot,
 } from './store/actions';
-export { createInviteCode, MAX_GUEST_NAME_LENGTH, MAX_PLAYERS, planNine } from './store/planning';
+export { createInviteCode, MAX_GUEST_NAME_LENGTH, MAX_PLAYERS } from './store/planning';
 export {
   getActiveRound,
   getCurrentHole,
@@ -32,13 +32,7 @@ export {
   loadRounds,
   subscribeToRounds,
 } from './store/round-store';
-export {
-  getCard,
-  getScore,
-  listHoles,
-  listScoredPlayers,
-  summarizePlayer,
-} from './store/round-view';
+export { getCard, getScore, listScoredPlayers, summarizePlayer } from './store/round-view';
 export type { Player, Round, RoundHole, Shot } from './store/types';
 export { SyncStatus } from './SyncStatus';
 export { UnsentChangesScreen } from './UnsentChangesScreen';

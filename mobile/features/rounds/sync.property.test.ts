@@ -28,7 +28,10 @@ const steps = fc.array(
         strokes: fc.integer({ min: 1, max: 15 }),
       }),
     },
-    { weight: 3, arbitrary: fc.record({ action: fc.constantFrom('flush', 'restart'), deviceIndex }) },
+    {
+      weight: 3,
+      arbitrary: fc.record({ action: fc.constantFrom('flush', 'restart'), deviceIndex }),
+    },
     { weight: 1, arbitrary: fc.record({ action: fc.constant('duplicate'), index: fc.nat() }) },
   ),
   { minLength: 10, maxLength: 40 },

@@ -72,17 +72,17 @@ function PlayerRow(props: NineGridProps & { player: Player; nineLabel: string })
   const name = usePlayerName()(round, player);
   const card = sliceNine(getCard(round, player.id), nineIndex);
   const subtotal = String(summarizeCard(card).strokes || MISSING_VALUE);
-  const isUser = player.id === round.playerId;
+  const isOnlyCard = listScoredPlayers(round).length === 1;
   return (
     <Column>
-      {!isUser && (
-        <Text {...CELL_TEXT} variant="smallStrong" color="text" adjustsFontSizeToFit={false}>
+      {!isOnlyCard && (
+        <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
       )}
       <Row>
         <Text {...CELL_TEXT} variant="smallStrong" color="text" style={styles.edgeCell}>
-          {isUser ? name : ''}
+          {isOnlyCard ? name : ''}
         </Text>
         {card.map(({ number: hole, par, strokes }) => (
           <Touchable
@@ -157,6 +157,7 @@ export function NineGrid(props: NineGridProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   headingRow: { minHeight: spacing.xl },
+  name: { marginTop: spacing.xs, marginBottom: -spacing.xs, zIndex: 1 },
   edgeCell: { width: spacing.xxl },
   headingCell: { flex: 1 },
   scoreCell: { flex: 1, height: sizes.control, alignItems: 'center', justifyContent: 'center' },

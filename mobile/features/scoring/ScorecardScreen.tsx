@@ -72,14 +72,16 @@ function ActiveScorecard({ round }: { round: Round }) {
     <Screen
       header={<Header title={t('scorecard.title')} subtitle={subtitle} />}
       footer={
-        <Button
-          label={t(round.isOwner ? 'finish.action' : 'leave.action')}
-          onPress={() => setDialog('end')}
-        />
+        <>
+          <SyncStatus />
+          <Button
+            label={t(round.isOwner ? 'finish.action' : 'leave.action')}
+            onPress={() => setDialog('end')}
+          />
+        </>
       }
     >
       <ScreenScroll onRefresh={refetch}>
-        <SyncStatus />
         <ScorecardGrid round={round} currentHole={currentHole} />
         <ScoreDisplayControl />
         <PlayersSection round={round} />

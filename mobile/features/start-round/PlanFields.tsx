@@ -1,4 +1,4 @@
-import { Chip, ChipGroup, Column, SectionTitle } from '@/components/ui';
+import { Chip, ChipGroup, Column, Row, SectionTitle } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
 import { sumTeeLength } from '@/lib/golf/layouts';
 import { HOLES_PER_NINE, listPlayOrder } from '@/lib/golf/scoring';
@@ -11,22 +11,30 @@ interface ChipFieldProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** One scrolling line, for many options. Otherwise they wrap, so that all are visible. */
+  isScrollable?: boolean;
 }
 
-function ChipField<Value>({ label, options, value, onChange }: ChipFieldProps<Value>) {
+function ChipField<Value>(props: ChipFieldProps<Value>) {
+  const { label, options, value, onChange, isScrollable } = props;
+  const chips = options.map((option) => (
+    <Chip
+      key={String(option.value)}
+      label={option.label}
+      selected={option.value === value}
+      onPress={() => onChange(option.value)}
+    />
+  ));
   return (
     <Column>
       <SectionTitle title={label} />
-      <ChipGroup label={label}>
-        {options.map((option) => (
-          <Chip
-            key={String(option.value)}
-            label={option.label}
-            selected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </ChipGroup>
+      {isScrollable ? (
+        <ChipGroup label={label}>{chips}</ChipGroup>
+      ) : (
+        <Row wrap role="radiogroup" aria-label={label} gap="sm">
+          {chips}
+        </Row>
+      )}
     </Column>
   );
 }
@@ -106,6 +114,7 @@ export function PlanFields(props: PlanFieldsProps) {
       {course.layouts.length > 0 ? <LayoutFields {...props} /> : <HoleCountField {...props} />}
       {plan.tees.length > 0 && <TeeField {...props} />}
       <ChipField
+        isScrollable
         label={t('startHole')}
         options={listPlayOrder(1, plan.holeCount).map((hole) => ({
           value: hole,

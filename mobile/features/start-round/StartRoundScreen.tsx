@@ -10,7 +10,7 @@ import {
   SkeletonList,
   SwitchRow,
 } from '@/components/ui';
-import { useCoursePackage } from '@/features/downloads';
+import { CourseDownloadRow, useCoursePackage } from '@/features/downloads';
 import { LocationPrompt } from '@/features/location';
 import { startRound, useActiveRound } from '@/features/rounds';
 import { getErrorMessage } from '@/lib/api';
@@ -82,6 +82,7 @@ function StartRoundForm({ course }: { course: Course }) {
           value={isCompetition}
           onChange={setIsCompetition}
         />
+        <CourseDownloadRow courseId={course.id} />
       </ScreenScroll>
     </Screen>
   );

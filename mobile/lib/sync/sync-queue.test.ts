@@ -105,7 +105,7 @@ test('discarding a refused write discards those that depend on it', async () => 
   sendWrite.mockRejectedValueOnce(REFUSAL);
   await send('A', 'a1');
 
-  await queue.discardRefused(queue.entries[0]!);
+  await queue.discardRefused(queue.entries.slice(0, 1));
 
   expect(listQueued()).toEqual([]);
 });

@@ -82,13 +82,13 @@ export class SyncQueue<Write> {
     await this.flush();
   }
 
-  /** Removes a refused entry and the entries that depend on it. */
-  discardRefused({ sequence, write }: QueueEntry<Write>): Promise<void> {
-    return this.updateEntries((entries) =>
-      entries.filter(
-        (entry) => entry.sequence !== sequence && !this.options.dependsOn(entry.write, write),
-      ),
-    );
+  /** Removes the `refused` entries and the entries that depend on them. */
+  discardRefused(refused: QueueEntry<Write>[]): Promise<void> {
+    const isDiscarded = ({ sequence, write }: QueueEntry<Write>): boolean =>
+      refused.some(
+        (other) => other.sequence === sequence || this.options.dependsOn(write, other.write),
+      );
+    return this.updateEntries((entries) => entries.filter((entry) => !isDiscarded(entry)));
   }
 
   /** Stops sending and writing to storage. The stored entries stay for the next sign-in. */

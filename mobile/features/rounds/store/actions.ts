@@ -6,7 +6,13 @@ import { applyScoreChange, type ScoreEntry } from '@/lib/golf/scoring';
 import type { Position } from '@/lib/golf/types';
 
 import { createInviteCode, planNine } from './planning';
-import { getActiveRound, getCurrentHole, getRound, getRoundClient, roundStore } from './round-store';
+import {
+  getActiveRound,
+  getCurrentHole,
+  getRound,
+  getRoundClient,
+  roundStore,
+} from './round-store';
 import { getScore } from './round-view';
 import type { Round, ShotInput } from './types';
 import type { RoundWrite } from './writes';
