@@ -1,4 +1,3 @@
-
 import pytest
 
 from pinward.videos import jobs

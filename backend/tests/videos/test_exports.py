@@ -1,4 +1,3 @@
-
 import pytest
 
 from pinward.accounts.deletion import purge_deleted_accounts

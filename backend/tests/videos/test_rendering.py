@@ -1,21 +1,17 @@
-import io
-
-import av
 import numpy as np
 import pytest
 from scipy import ndimage
 
 from pinward.assets.service import attach_orthophoto
 from pinward.courses.service import WITH_GEOMETRY, load_course
-from pinward.rendering.video.cards import SCORECARD_FRAME_COUNT
 from pinward.rendering.video.fonts import Fonts
 from pinward.rendering.video.storyboard import CardHole
 from pinward.rendering.video.texts import TEXTS, format_length
 from pinward.videos.jobs import render_queued_videos
 from tests.support.rasters import write_geotiff
+from tests.support.videos import decode_overview, describe_format, locate_markers, locate_regions
 
 MARK_OFFSETS_M = (0, 200)
-BETWEEN_OVERLAYS = slice(200, 1070)
 
 
 def compute_discs_at_marks(east_m, north_m):
@@ -24,32 +20,26 @@ def compute_discs_at_marks(east_m, north_m):
     return np.where(is_disc[..., None], [0, 0, 255], [20, 60, 20]).astype(np.uint8)
 
 
-def locate_blobs(mask, min_area):
-    labels, count = ndimage.label(mask)
-    indexes = [index for index in range(1, count + 1) if (labels == index).sum() >= min_area]
-    slices = ndimage.find_objects(labels)
-    return np.array(
-        [[(axis.start + axis.stop) / 2 for axis in slices[index - 1]] for index in indexes]
-    )
-
-
 @pytest.fixture
-def export_video(runtime, phone, request_video):
+def export_video(runtime, phone, request_video, tmp_path):
     def run_export():
         video_id = request_video().json()["id"]
         render_queued_videos(runtime)
-        return phone.get(f"/videos/{video_id}/file").content
+        path = tmp_path / "video.mp4"
+        path.write_bytes(phone.get(f"/videos/{video_id}/file").content)
+        return path
 
     return run_export
 
 
-def test_the_file_is_a_portrait_h264_mp4_that_starts_before_it_is_downloaded(export_video):
-    content = export_video()
-
-    stream = av.open(io.BytesIO(content)).streams.video[0]
-    video_format = (stream.name, stream.pix_fmt, stream.width, stream.height, stream.average_rate)
-    assert video_format == ("h264", "yuv420p", 720, 1280, 30)
-    assert content.index(b"moov") < content.index(b"mdat")
+def test_the_file_is_a_portrait_h264_mp4_that_plays_while_downloading(export_video):
+    assert describe_format(export_video()) == {
+        "codec": "h264",
+        "pixelFormat": "yuv420p",
+        "size": [720, 1280],
+        "frameRate": 30,
+        "isFastStart": True,
+    }
 
 
 def test_markers_are_drawn_on_the_ground_where_shots_were_marked(
@@ -60,15 +50,13 @@ def test_markers_are_drawn_on_the_ground_where_shots_were_marked(
     with storage.open_transaction() as transaction:
         attach_orthophoto(transaction, load_course(transaction, course.id, *WITH_GEOMETRY), path)
 
-    container = av.open(io.BytesIO(export_video()))
+    pixels = decode_overview(export_video())
 
-    overview_index = container.streams.video[0].frames - SCORECARD_FRAME_COUNT - 1
-    frame = next(frame for index, frame in enumerate(container.decode()) if index == overview_index)
-    pixels = frame.to_ndarray(format="rgb24")[BETWEEN_OVERLAYS].astype(int)
-    discs = ndimage.binary_closing(pixels[..., 2] - pixels[..., 0] > 100, iterations=10)
-    markers = ndimage.binary_opening(pixels.min(axis=-1) > 200, iterations=4)
-    assert len(locate_blobs(markers, 50)) == len(MARK_OFFSETS_M)
-    assert locate_blobs(markers, 50) == pytest.approx(locate_blobs(discs, 1000), abs=3)
+    discs = locate_regions(
+        ndimage.binary_closing(pixels[..., 2] - pixels[..., 0] > 100, iterations=12)
+    )
+    assert len(discs) == len(MARK_OFFSETS_M)
+    assert locate_markers(pixels) == [pytest.approx(disc, abs=3) for disc in discs]
 
 
 @pytest.mark.parametrize(

@@ -1,4 +1,3 @@
-
 import pytest
 
 from pinward.users.models import User

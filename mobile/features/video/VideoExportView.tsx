@@ -4,7 +4,7 @@ import { Button, EmptyState, goBack, Screen, ScreenScroll, Text } from '@/compon
 import type { Round } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
 import { ApiError, getErrorMessage, hasErrorCode, useIsOnline } from '@/lib/api';
-import { useTranslation } from '@/lib/i18n';
+import { useTranslation, type Language } from '@/lib/i18n';
 
 import { ExportProgress } from './ExportProgress';
 import { ShareVideoButton } from './ShareVideoButton';
@@ -22,7 +22,7 @@ export function VideoExportView({ round, hole, header }: VideoExportViewProps) {
   const { t, i18n } = useTranslation(['video', 'common']);
   const unit = useSettings((settings) => settings.unit);
   // Fixed for the visit, so that a change of settings does not start a second export.
-  const [options] = useState({ hole, unit, locale: i18n.language === 'ko' ? 'ko' : 'en' } as const);
+  const [options] = useState({ hole, unit, locale: i18n.language as Language });
   const [attempt, setAttempt] = useState(0);
   const video = useVideoExport(round, options, attempt);
 
