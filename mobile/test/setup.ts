@@ -17,6 +17,10 @@ jest.mock('expo-crypto', () => {
     getRandomBytes: crypto.randomBytes,
   };
 });
+jest.mock('expo-video', () => ({
+  useVideoPlayer: () => ({ play: jest.fn() }),
+  VideoView: jest.requireActual('react-native').View,
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -9,6 +9,7 @@ import {
   type Round,
 } from '@/features/rounds';
 import { ScorecardGrid } from '@/features/scoring';
+import { ExportVideoButton } from '@/features/video';
 import { summarizeCard } from '@/lib/golf/statistics';
 import { useTranslation } from '@/lib/i18n';
 
@@ -44,6 +45,7 @@ export function RoundReview({ round }: { round: Round }) {
       <ScoreHeadline round={round} summary={summary} />
       <SummaryTiles summary={summary} />
       <ScorecardGrid round={round} />
+      <ExportVideoButton round={round} />
       <RoundStatistics card={card} />
       <RoundActions round={round} />
     </>
