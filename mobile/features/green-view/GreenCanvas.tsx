@@ -40,16 +40,19 @@ function formatSurround(rings: Vertex[][], camera: Camera): string {
 
 const MOWING_WIDTH = 22;
 
-/** Diagonal stripes in both directions, for a green that shows no slopes. */
-function formatMowingLines({ x: width, y: height }: Point): string {
+/** Stripes in both diagonal directions, for a green that shows no slopes. */
+function MowingPattern({ size: { x: width, y: height } }: { size: Point }) {
   const spacing = 2 * Math.SQRT2 * MOWING_WIDTH;
-  const offsets = Array.from(
-    { length: (width + height) / spacing + 1 },
-    (_, index) => index * spacing,
-  );
-  return offsets
-    .map((x) => `M${x} 0l${-height} ${height}M${width - x} 0l${height} ${height}`)
-    .join('');
+  const stripeCount = Math.ceil((width + 2 * height) / spacing);
+  const offsets = Array.from({ length: stripeCount }, (_, index) => index * spacing - height);
+  return [height, -height].map((run) => (
+    <Path
+      key={run}
+      d={offsets.map((x) => `M${x} 0l${run} ${height}`).join('')}
+      stroke={greenColors.mowingLine}
+      strokeWidth={MOWING_WIDTH}
+    />
+  ));
 }
 
 export function GreenCanvas(props: GreenCanvasProps) {
@@ -74,11 +77,7 @@ export function GreenCanvas(props: GreenCanvasProps) {
             {slopeMap ? (
               <SlopeLayers camera={camera} slopeMap={slopeMap} />
             ) : (
-              <Path
-                d={formatMowingLines(size)}
-                stroke={greenColors.mowingLine}
-                strokeWidth={MOWING_WIDTH}
-              />
+              <MowingPattern size={size} />
             )}
             <CameraPath
               camera={camera}
