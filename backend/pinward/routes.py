@@ -7,6 +7,8 @@ import pinward.auth.router
 import pinward.courses.router
 import pinward.favourites.router
 import pinward.health
+import pinward.history.router
+import pinward.invitations.router
 import pinward.kakao.router
 import pinward.passes.router
 import pinward.pins.router
@@ -28,6 +30,8 @@ ROUTERS = [
     pinward.courses.router.router,
     pinward.favourites.router.router,
     pinward.health.router,
+    pinward.history.router.router,
+    pinward.invitations.router.router,
     pinward.kakao.router.router,
     pinward.passes.router.router,
     pinward.pins.router.router,

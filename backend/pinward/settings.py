@@ -16,6 +16,8 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+SHA256_FINGERPRINT = r"[0-9A-F]{2}(:[0-9A-F]{2}){31}"
+
 
 class StorageSettings(BaseSettings):
     """What the commands that only read and write stored data need."""
@@ -47,6 +49,13 @@ class Settings(StorageSettings):
 
     weather_feed_url: AnyHttpUrl | None = None
 
+    store_application_id: str = "com.pinward.app"
+    app_store_app_id: int | None = None
+    apple_team_id: str | None = Field(default=None, pattern=r"^[A-Z0-9]{10}$")
+    android_certificate_fingerprints: str | None = Field(
+        default=None, pattern=rf"^{SHA256_FINGERPRINT}(,{SHA256_FINGERPRINT})*$"
+    )
+
     sign_in_codes_per_address_per_hour: int = Field(default=6, ge=1)
     sign_in_codes_per_client_per_hour: int = Field(default=60, ge=1)
 
@@ -57,9 +66,7 @@ class Settings(StorageSettings):
 class ProductionSettings(Settings):
     redis_url: RedisDsn
 
-    store_application_id: str = "com.pinward.app"
     app_store_root_certificate: FilePath | None = None
-    app_store_app_id: int | None = None
     google_play_service_account_file: FilePath | None = None
     accept_test_purchases: bool = False
 

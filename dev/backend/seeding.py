@@ -15,8 +15,9 @@ def seed_database(runtime: Runtime) -> None:
         if transaction.session.scalar(select(exists().where(User.email == STAFF_EMAIL))):
             return
         get_or_create_user(transaction, NEW_GOLFER_EMAIL).display_name = "New Golfer"
-        get_or_create_user(transaction, REGULAR_GOLFER_EMAIL).display_name = "Regular Golfer"
+        regular_golfer = get_or_create_user(transaction, REGULAR_GOLFER_EMAIL)
+        regular_golfer.display_name = "Regular Golfer"
         staff = get_or_create_user(transaction, STAFF_EMAIL)
         staff.display_name = "Greenkeeper"
         grant_staff_access(transaction, staff, course_id=None)
-        load_demo_data(transaction, staff)
+        load_demo_data(transaction, staff, regular_golfer)

@@ -50,4 +50,6 @@ def list_rounds(
     )
     statement = order_newest_first(statement, RoundPlayer.started_at, RoundPlayer.round_id, cursor)
     rows = transaction.session.execute(statement).all()
-    return build_page(rows, limit, HistoryRound.model_validate, lambda row: (row.started_at, row.id))
+    return build_page(
+        rows, limit, HistoryRound.model_validate, lambda row: (row.started_at, row.id)
+    )

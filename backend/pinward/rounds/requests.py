@@ -23,7 +23,8 @@ ShotSource = Literal["watch", "phone"]
 Par = Annotated[int, Field(ge=MIN_PAR, le=MAX_PAR)]
 HoleNumber = Annotated[int, Field(ge=1, le=MAX_HOLES)]
 # Crockford's base 32, which has no I, L, O or U.
-InviteCode = Annotated[str, Field(pattern=rf"^[0-9A-HJKMNP-TV-Z]{{{INVITE_CODE_LENGTH}}}$")]
+INVITE_CODE_PATTERN = rf"^[0-9A-HJKMNP-TV-Z]{{{INVITE_CODE_LENGTH}}}$"
+InviteCode = Annotated[str, Field(pattern=INVITE_CODE_PATTERN)]
 
 
 class EditStamp(Schema):
