@@ -1,0 +1,188 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import {
+  Banner,
+  Button,
+  CachedNotice,
+  Column,
+  ErrorState,
+  Header,
+  Icon,
+  Row,
+  Screen,
+  ScreenScroll,
+  SectionTitle,
+  SkeletonList,
+  Text,
+} from '@/components/ui';
+import { getErrorMessage } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
+import type { ProductId, StoreProduct } from '@/lib/services';
+import { sizes } from '@/lib/theme';
+import { useNow } from '@/lib/use-now';
+import { useWatchStatus } from '@/lib/use-watch-status';
+
+import { BuyButton, getWatchWarning } from './BuyButton';
+import { findValidPass } from './coverage';
+import { usePasses, useProducts } from './hooks';
+import { OutcomeBanner } from './OutcomeBanner';
+import { PassStatusCard } from './PassStatusCard';
+import { PASS_TYPES, PlanCard } from './PlanCard';
+import { useCheckout } from './use-checkout';
+import { WatchIllustration } from './WatchIllustration';
+
+const BENEFITS = [
+  { key: 'distances', icon: 'flag-outline' },
+  { key: 'pins', icon: 'radio-outline' },
+  { key: 'shots', icon: 'golf-outline' },
+] as const;
+
+export function PassesScreen() {
+  const { t } = useTranslation('passes');
+  const { status, updatedAtMs, query } = usePasses();
+  const products = useProducts();
+  const checkout = useCheckout(status);
+  const nowMs = useNow();
+  const [chosenId, setChosenId] = useState<ProductId>('watch_pass_annual');
+  const header = <Header title={t('title')} />;
+
+  if (!status && query.isError) {
+    return (
+      <Screen header={header}>
+        <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+      </Screen>
+    );
+  }
+
+  // A second annual pass would run from its purchase, and so waste the days left on the first.
+  const isSelling = status !== null && findValidPass(status, nowMs)?.type !== 'annual';
+  const plans = products.data ?? [];
+  const product = plans.find(({ id }) => id === chosenId) ?? plans[0];
+  const canBuy = isSelling && product !== undefined;
+  const footer = (canBuy || checkout.outcome || checkout.error) && (
+    <Column gap="md">
+      {checkout.outcome && <OutcomeBanner outcome={checkout.outcome} />}
+      {checkout.error && <Banner tone="danger" message={getErrorMessage(checkout.error)} />}
+      {canBuy && (
+        <BuyButton
+          product={product}
+          loading={checkout.runningAction === product.id}
+          disabled={checkout.runningAction !== null}
+          onBuy={() => checkout.run(product.id)}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ScreenScroll onRefresh={() => Promise.all([query.refetch(), products.refetch()])}>
+        <Hero />
+        {query.isError && <CachedNotice updatedAt={updatedAtMs} />}
+        {status ? <PassStatusCard status={status} /> : <SkeletonList count={2} height={sizes.emblem} />}
+        {isSelling && <WatchWarning />}
+        {isSelling && <Plans selected={product} onSelect={setChosenId} />}
+        <Benefits />
+        <Button
+          variant="text"
+          label={t('restore')}
+          loading={checkout.runningAction === 'restore'}
+          disabled={checkout.runningAction !== null}
+          onPress={() => checkout.run('restore')}
+        />
+        <Text variant="small" color="textTertiary" align="center">
+          {t('terms')}
+        </Text>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+function Hero() {
+  const { t } = useTranslation('passes');
+  return (
+    <Row gap="lg">
+      <WatchIllustration />
+      <Column fill gap="xs">
+        <Text variant="heading">{t('headline')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('tagline')}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function WatchWarning() {
+  const { t } = useTranslation('passes');
+  const { data, isPending } = useWatchStatus();
+  const warning = getWatchWarning(data);
+  if (isPending || !warning) return null;
+  const setUpAction = { label: t('setUpWatch'), onPress: () => router.navigate('/watch') };
+  return (
+    <Banner
+      tone="warning"
+      icon="watch-outline"
+      title={t(`warnings.${warning}.title`)}
+      message={t(`warnings.${warning}.message`)}
+      action={warning === 'notPaired' ? setUpAction : undefined}
+    />
+  );
+}
+
+interface PlansProps {
+  selected: StoreProduct | undefined;
+  onSelect: (productId: ProductId) => void;
+}
+
+function Plans({ selected, onSelect }: PlansProps) {
+  const { t } = useTranslation(['passes', 'common']);
+  const { data = [], isPending, refetch } = useProducts();
+  const sortedProducts = Object.keys(PASS_TYPES).flatMap((id) => data.filter((item) => item.id === id));
+  return (
+    <>
+      <SectionTitle title={t('choosePlan')} />
+      {isPending && <SkeletonList count={1} height={sizes.watchFace} />}
+      {!isPending && data.length === 0 && (
+        <Banner
+          tone="danger"
+          message={t('pricesUnavailable')}
+          action={{ label: t('common:retry'), onPress: () => void refetch() }}
+        />
+      )}
+      {data.length > 0 && (
+        <Row gap="md" align="stretch" role="radiogroup" aria-label={t('choosePlan')}>
+          {sortedProducts.map((product) => (
+            <PlanCard
+              key={product.id}
+              product={product}
+              isSelected={product.id === selected?.id}
+              onPress={() => onSelect(product.id)}
+            />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+function Benefits() {
+  const { t } = useTranslation('passes');
+  return (
+    <>
+      <SectionTitle title={t('included')} />
+      {BENEFITS.map(({ key, icon }) => (
+        <Row key={key} gap="md" align="flex-start">
+          <Icon name={icon} color="accent" />
+          <Column fill gap="xxs">
+            <Text variant="subheading">{t(`benefits.${key}.title`)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t(`benefits.${key}.detail`)}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { showToast } from '@/components/ui';
+import { useCurrentUser } from '@/lib/api';
+import { i18n } from '@/lib/i18n';
+import { useServices } from '@/lib/services';
+
+import { usePasses } from './hooks';
+import { deliverPurchases } from './purchases';
+
+export const RECOVERY_QUERY_KEY = ['purchase-recovery'];
+const RETRY_INTERVAL_MS = 2 * 60_000;
+
+/**
+ * Delivers purchases that were interrupted or approved later: at launch, in the foreground, on
+ * reconnection and on the store's signal. It also keeps the stored passes current.
+ */
+export function PurchaseRecovery(): null {
+  const services = useServices();
+  const userId = useCurrentUser().id;
+  usePasses();
+  const { refetch } = useQuery({
+    queryKey: RECOVERY_QUERY_KEY,
+    queryFn: async () => {
+      const purchases = await services.billing.listUnfinishedPurchases();
+      const outcomes = await deliverPurchases(services, userId, purchases);
+      if (outcomes.some(({ kind }) => kind === 'added')) {
+        showToast({ message: i18n.t('outcomes.added.title', { ns: 'passes' }), tone: 'success' });
+      }
+      return { isDelayed: outcomes.some(({ kind }) => kind === 'deliveryDelayed') };
+    },
+    staleTime: 0,
+    refetchInterval: ({ state }) => (state.data?.isDelayed ? RETRY_INTERVAL_MS : false),
+  });
+  useEffect(() => services.billing.subscribe(() => void refetch()), [services, refetch]);
+  return null;
+}

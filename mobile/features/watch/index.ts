@@ -1,0 +1,3 @@
+export { registerWatchTasks } from './tasks';
+export { WatchRow } from './WatchRow';
+export { WatchScreen } from './WatchScreen';
