@@ -2,9 +2,10 @@
 import type { Settings } from '@/features/settings/store';
 import type { Credentials } from '@/lib/api/types';
 import type { Position } from '@/lib/golf/types';
-import type { LocationPermission, SharedFile, SharedText } from '@/lib/services';
+import type { LocationPermission, SharedFile, SharedText, WatchStatus } from '@/lib/services';
+import type { FakeBillingState } from '@/test/fake-billing';
 
-export interface SimulatorState {
+export interface SimulatorState extends FakeBillingState {
   /** Null gives no fix. */
   position: Position | null;
   accuracyM: number;
@@ -12,6 +13,7 @@ export interface SimulatorState {
   signal: 'live' | 'stale' | 'none' | 'device';
   permission: LocationPermission['status'];
   isOnline: boolean;
+  watchStatus: WatchStatus;
   isDrawerHidden: boolean;
 }
 

@@ -1,4 +1,5 @@
 import { updateSettings } from '@/features/settings';
+import { WatchBridge } from '@/features/watch/bridge';
 import { getConnection } from '@/lib/api';
 import type { Services } from '@/lib/services';
 import { createStoredValue } from '@/lib/storage';
@@ -32,5 +33,6 @@ export async function launchDevTools(services: Services): Promise<void> {
   if (!initialState && !useSimulator.getState().position) {
     moveToFirstTee(services.apiUrl).catch(console.warn);
   }
+  new WatchBridge(services).start();
   globalThis.pinwardControl = { updateSimulator, updateSettings, getLog: () => deviceLog };
 }

@@ -2,14 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { INITIAL_BILLING_STATE } from '@/test/fake-billing';
+
 import type { DeviceLog, SimulatorState } from './control';
 
 const DEFAULT_STATE: SimulatorState = {
+  ...INITIAL_BILLING_STATE,
   position: null,
   accuracyM: 4,
   signal: 'live',
   permission: 'undetermined',
   isOnline: true,
+  watchStatus: 'notPaired',
   isDrawerHidden: false,
 };
 

@@ -64,7 +64,9 @@ export class FakeBilling implements Billing {
   async finishPurchase(transactionId: string) {
     const { unfinishedPurchases } = this.readState();
     this.store.setState({
-      unfinishedPurchases: unfinishedPurchases.filter((item) => item.transactionId !== transactionId),
+      unfinishedPurchases: unfinishedPurchases.filter(
+        (item) => item.transactionId !== transactionId,
+      ),
     });
   }
 

@@ -7,6 +7,9 @@ import type {
   TokenStore,
 } from '@/lib/services';
 
+import { FakeBilling } from './fake-billing';
+import { FakeWatchTransport } from './fake-watch-transport';
+
 function createFakeTokenStore(): TokenStore {
   let storedToken: string | null = null;
   return {
@@ -76,6 +79,7 @@ export function createFakeServices(apiUrl: string) {
   return {
     apiUrl,
     authBrowser: { open: jest.fn<Promise<string | null>, [string, string]>(async () => null) },
+    billing: new FakeBilling(),
     crashReporter: { recordError: jest.fn() },
     fileStore: createFakeFileStore(),
     keepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
@@ -83,6 +87,7 @@ export function createFakeServices(apiUrl: string) {
     networkMonitor: createFakeNetworkMonitor(),
     shareSheet: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     tokenStore: createFakeTokenStore(),
+    watchTransport: new FakeWatchTransport(),
   } satisfies Services;
 }
 

@@ -11,6 +11,8 @@ import { useSimulator } from '../simulator';
 import { DevicePanel } from './DevicePanel';
 import { PositionPanel } from './PositionPanel';
 import { SignInPanel } from './SignInPanel';
+import { StorePanel } from './StorePanel';
+import { WatchPanel } from './WatchPanel';
 
 const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' } } });
 
@@ -35,6 +37,8 @@ export function DevDrawer({ services }: { services: Services }) {
             <SignInPanel />
             <PositionPanel />
             <DevicePanel />
+            <WatchPanel />
+            <StorePanel />
           </Sheet>
         </QueryClientProvider>
       </ServicesContext>

@@ -14,11 +14,21 @@ export function StorePanel() {
       <SectionTitle title="Store’s answer" />
       <Row gap="sm" wrap role="radiogroup" aria-label="Store’s answer">
         {ANSWERS.map((answer) => (
-          <Chip key={answer} label={answer} selected={answer === storeAnswer} onPress={() => updateSimulator({ storeAnswer: answer })} />
+          <Chip
+            key={answer}
+            label={answer}
+            selected={answer === storeAnswer}
+            onPress={() => updateSimulator({ storeAnswer: answer })}
+          />
         ))}
       </Row>
       {pendingPurchases.length > 0 && (
-        <Button compact variant="neutral" label="Approve pending purchases" onPress={() => billing.approvePendingPurchases()} />
+        <Button
+          compact
+          variant="neutral"
+          label="Approve pending purchases"
+          onPress={() => billing.approvePendingPurchases()}
+        />
       )}
     </>
   );

@@ -43,7 +43,12 @@ export function WatchPanel() {
       <SectionTitle title="Watch" />
       <Row gap="sm" wrap role="radiogroup" aria-label="Watch">
         {STATUSES.map(({ value, label }) => (
-          <Chip key={value} label={label} selected={value === watchStatus} onPress={() => updateSimulator({ watchStatus: value })} />
+          <Chip
+            key={value}
+            label={label}
+            selected={value === watchStatus}
+            onPress={() => updateSimulator({ watchStatus: value })}
+          />
         ))}
       </Row>
       {(watchStatus === 'connected' || watchStatus === 'disconnected') && position && (
@@ -57,7 +62,13 @@ export function WatchPanel() {
             ))}
           </Card>
           <Row gap="sm">
-            <Button compact fill variant="neutral" label="Start on watch" onPress={() => requestStart(position)} />
+            <Button
+              compact
+              fill
+              variant="neutral"
+              label="Start on watch"
+              onPress={() => requestStart(position)}
+            />
             <Button
               compact
               fill

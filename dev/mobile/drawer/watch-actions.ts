@@ -1,7 +1,13 @@
 /** Hand-made watch messages. The watch's own checks are in watch/core, and none is repeated here. */
 import { randomUUID } from 'expo-crypto';
 
-import { decodeMessage, encodeMessage, type PhoneMessages, type WatchMessages, type WatchShot } from '@/features/watch/protocol';
+import {
+  decodeMessage,
+  encodeMessage,
+  type PhoneMessages,
+  type WatchMessages,
+  type WatchShot,
+} from '@/features/watch/protocol';
 import type { Position } from '@/lib/golf/types';
 
 import { simulatedWatch } from '../services/watch';

@@ -17,6 +17,8 @@ import {
 import { browserFileStore } from './browser-file-store';
 import { simulatedLocationProvider } from './location';
 import { simulateNetwork } from './network';
+import { createDevBilling } from './store';
+import { simulatedWatch } from './watch';
 
 export function createDevServices(): Services {
   const apiUrl = globalThis.pinwardLaunchOptions?.apiUrl ?? process.env.EXPO_PUBLIC_API_URL;
@@ -25,6 +27,7 @@ export function createDevServices(): Services {
   return {
     apiUrl,
     authBrowser: isBrowser ? browserAuthBrowser : deviceAuthBrowser,
+    billing: createDevBilling(apiUrl),
     crashReporter: {
       recordError(error) {
         deviceLog.recordedErrors.push(String(error));
@@ -37,5 +40,6 @@ export function createDevServices(): Services {
     networkMonitor: simulateNetwork(),
     shareSheet: isBrowser ? browserShareSheet : deviceShareSheet,
     tokenStore: isBrowser ? browserTokenStore : deviceTokenStore,
+    watchTransport: simulatedWatch,
   };
 }

@@ -2,6 +2,6 @@ export type { CoursePackage } from './course-files';
 export { CourseDownloadRow } from './CourseDownloadRow';
 export { DownloadProgress } from './DownloadProgress';
 export { useAssetUri, useCoursePackage, useGrid, useTerrainGrid } from './hooks';
-export { loadCoursePackage, loadGrid } from './loaders';
+export { downloadCourse, listDownloadedCourseIds, loadCoursePackage, loadGrid } from './loaders';
 export { DownloadsScreen } from './DownloadsScreen';
 export { AutomaticDownloads } from './AutomaticDownloads';

@@ -2,13 +2,12 @@ import { getConnection, selectUserId, type Schemas } from '@/lib/api';
 import type { Services } from '@/lib/services';
 
 import type { CoursePackage } from './course-files';
-import { getDownloader } from './downloader';
-import type { CourseQueries } from './queries';
+import { getDownloader, type CourseDownloader } from './downloader';
 
-function getQueries(services: Services): CourseQueries {
+function getUserDownloader(services: Services): CourseDownloader {
   const userId = selectUserId(getConnection(services).session.getState());
   if (!userId) throw new Error('a course was requested before sign-in');
-  return getDownloader(services, userId).queries;
+  return getDownloader(services, userId);
 }
 
 /** `useCoursePackage` for code outside React. */
@@ -16,11 +15,22 @@ export async function loadCoursePackage(
   services: Services,
   courseId: string,
 ): Promise<CoursePackage> {
-  const query = getQueries(services).describePackage(courseId);
+  const query = getUserDownloader(services).queries.describePackage(courseId);
   return getConnection(services).queryClient.fetchQuery(query);
 }
 
 /** `useTerrainGrid` for code outside React. */
 export async function loadGrid(services: Services, url: string): Promise<Schemas['ElevationGrid']> {
-  return getConnection(services).queryClient.fetchQuery(getQueries(services).describeGrid(url));
+  const query = getUserDownloader(services).queries.describeGrid(url);
+  return getConnection(services).queryClient.fetchQuery(query);
+}
+
+export async function downloadCourse(services: Services, courseId: string): Promise<void> {
+  await getUserDownloader(services).downloadCourse(courseId);
+}
+
+/** Most recently used first. */
+export async function listDownloadedCourseIds(services: Services): Promise<string[]> {
+  const courses = await getUserDownloader(services).refreshStoredCourses();
+  return courses.map(({ courseId }) => courseId);
 }

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { FirstRunGuard } from '@/features/account';
 import { AuthGuard } from '@/features/auth';
 import { AutomaticDownloads } from '@/features/downloads';
+import { PurchaseRecovery } from '@/features/passes';
 import { RoundSync } from '@/features/rounds';
 import { SupportSync } from '@/features/support';
 
@@ -10,6 +11,7 @@ export function RootStack() {
   return (
     <AuthGuard>
       <AutomaticDownloads />
+      <PurchaseRecovery />
       <RoundSync />
       <SupportSync />
       <FirstRunGuard>

@@ -8,7 +8,9 @@ import { useWatchStatus } from '@/lib/use-watch-status';
 import { PASS_TYPES } from './PlanCard';
 
 /** Returns why this phone could not use a pass, or null. A failed check counts as no watch. */
-export function getWatchWarning(status: WatchStatus | undefined): 'unsupported' | 'notPaired' | null {
+export function getWatchWarning(
+  status: WatchStatus | undefined,
+): 'unsupported' | 'notPaired' | null {
   if (status === 'unsupported') return status;
   return status === 'notPaired' || status === undefined ? 'notPaired' : null;
 }

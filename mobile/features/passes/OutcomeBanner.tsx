@@ -22,5 +22,11 @@ export function OutcomeBanner({ outcome }: { outcome: RestoreOutcome }) {
     outcome.kind === 'rejected'
       ? getErrorMessage(outcome.error)
       : t(`outcomes.${outcome.kind}.message`);
-  return <Banner tone={TONES[outcome.kind]} title={t(`outcomes.${outcome.kind}.title`)} message={message} />;
+  return (
+    <Banner
+      tone={TONES[outcome.kind]}
+      title={t(`outcomes.${outcome.kind}.title`)}
+      message={message}
+    />
+  );
 }

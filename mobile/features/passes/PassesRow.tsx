@@ -10,6 +10,11 @@ export function PassesRow() {
   const { t } = useTranslation('passes');
   const summary = usePassSummary(usePasses().status);
   return (
-    <ListRow icon="ticket-outline" title={t('title')} subtitle={summary} onPress={() => router.navigate('/passes')} />
+    <ListRow
+      icon="ticket-outline"
+      title={t('title')}
+      subtitle={summary}
+      onPress={() => router.navigate('/passes')}
+    />
   );
 }

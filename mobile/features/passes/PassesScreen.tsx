@@ -80,7 +80,11 @@ export function PassesScreen() {
       <ScreenScroll onRefresh={() => Promise.all([query.refetch(), products.refetch()])}>
         <Hero />
         {query.isError && <CachedNotice updatedAt={updatedAtMs} />}
-        {status ? <PassStatusCard status={status} /> : <SkeletonList count={2} height={sizes.emblem} />}
+        {status ? (
+          <PassStatusCard status={status} />
+        ) : (
+          <SkeletonList count={2} height={sizes.emblem} />
+        )}
         {isSelling && <WatchWarning />}
         {isSelling && <Plans selected={product} onSelect={setChosenId} />}
         <Benefits />
@@ -139,7 +143,9 @@ interface PlansProps {
 function Plans({ selected, onSelect }: PlansProps) {
   const { t } = useTranslation(['passes', 'common']);
   const { data = [], isPending, refetch } = useProducts();
-  const sortedProducts = Object.keys(PASS_TYPES).flatMap((id) => data.filter((item) => item.id === id));
+  const sortedProducts = Object.keys(PASS_TYPES).flatMap((id) =>
+    data.filter((item) => item.id === id),
+  );
   return (
     <>
       <SectionTitle title={t('choosePlan')} />

@@ -18,7 +18,8 @@ export function canCoverRound(status: PassStatus, startedAtMs: number): boolean 
 
 /** Returns the status as it will be once the server has applied a pass to the round. */
 export function applyCoverage(status: PassStatus, startedAt: string): PassStatus {
-  if (findValidPass(status, Date.parse(startedAt)) || status.unusedDayPassCount === 0) return status;
+  if (findValidPass(status, Date.parse(startedAt)) || status.unusedDayPassCount === 0)
+    return status;
   const expiresAt = addHours(startedAt, DAY_PASS_HOURS).toISOString();
   return {
     latestPass: { type: 'day', activatedAt: startedAt, expiresAt },

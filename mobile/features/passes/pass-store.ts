@@ -95,7 +95,8 @@ export class PassStore {
     this.passes = { ...this.passes, ...changes };
     const { serverStatus, unsentRounds, updatedAtMs } = this.passes;
     const status =
-      serverStatus && unsentRounds.map(({ startedAt }) => startedAt).reduce(applyCoverage, serverStatus);
+      serverStatus &&
+      unsentRounds.map(({ startedAt }) => startedAt).reduce(applyCoverage, serverStatus);
     this.state.setState({ status, updatedAtMs });
   }
 

@@ -19,7 +19,9 @@ async function deliverPurchase(
 ): Promise<PurchaseOutcome> {
   // If this fails, the next recovery submits the receipt again without effect.
   const finishPurchase = () =>
-    services.billing.finishPurchase(purchase.transactionId).catch(services.crashReporter.recordError);
+    services.billing
+      .finishPurchase(purchase.transactionId)
+      .catch(services.crashReporter.recordError);
   try {
     await getPassStore(services, userId).redeemReceipt(purchase);
   } catch (error) {

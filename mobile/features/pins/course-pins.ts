@@ -41,6 +41,12 @@ export function readCoursePins(
   };
 }
 
+/** For a background task, in which the socket may be down and no timer retries. */
+export async function refreshCoursePins(services: Services, courseId: string): Promise<void> {
+  const { api, queryClient } = getConnection(services);
+  await queryClient.refetchQueries({ queryKey: createPinQuery(api, courseId).queryKey });
+}
+
 /**
  * Calls `listener` now, after each change, and when a scheduled pin takes effect, until the
  * returned function is called.

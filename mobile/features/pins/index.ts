@@ -1,3 +1,3 @@
 export { chooseGreen, selectChosenGreenKey, useGreenChoices } from './green-choices';
 export { useCoursePins, useHoleTarget, usePinTimeFormat, type HoleTarget } from './hooks';
-export { watchCoursePins, type CoursePins } from './course-pins';
+export { refreshCoursePins, watchCoursePins, type CoursePins } from './course-pins';

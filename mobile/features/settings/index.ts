@@ -1,3 +1,3 @@
 export { SettingsProvider } from './SettingsProvider';
-export { updateSettings, useSettings, type Settings } from './store';
+export { loadSettings, updateSettings, useSettings, type Settings } from './store';
 export { useDistanceFormat } from './use-distance-format';

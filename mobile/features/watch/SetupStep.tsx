@@ -38,7 +38,9 @@ export function SetupStep({ number, title, detail, isDone, action }: SetupStepPr
             {detail}
           </Text>
         )}
-        {!isDone && action && <Button compact variant="secondary" style={styles.action} {...action} />}
+        {!isDone && action && (
+          <Button compact variant="secondary" style={styles.action} {...action} />
+        )}
       </Column>
     </Row>
   );

@@ -89,7 +89,10 @@ function SetupSteps({ status }: { status: WatchStatus }) {
     {
       key: 'battery',
       isDone: false,
-      action: { label: t('common:openSettings'), onPress: () => void locationProvider.openSettings() },
+      action: {
+        label: t('common:openSettings'),
+        onPress: () => void locationProvider.openSettings(),
+      },
     },
   ] as const;
   return (

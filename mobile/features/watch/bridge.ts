@@ -27,7 +27,8 @@ export class WatchBridge {
 
   /** Follows the watch and the session until the returned function is called. */
   start(): () => void {
-    const synchronize = () => void this.synchronize().catch(this.services.crashReporter.recordError);
+    const synchronize = () =>
+      void this.synchronize().catch(this.services.crashReporter.recordError);
     const cleanups = [
       this.services.watchTransport.subscribe(synchronize),
       getConnection(this.services).session.subscribe(synchronize),

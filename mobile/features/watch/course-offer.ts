@@ -1,4 +1,8 @@
-import { listDownloadedCourseIds, loadCoursePackage, type CoursePackage } from '@/features/downloads';
+import {
+  listDownloadedCourseIds,
+  loadCoursePackage,
+  type CoursePackage,
+} from '@/features/downloads';
 import { ApiError, getConnection } from '@/lib/api';
 import { isOnCourse } from '@/lib/golf/boundary';
 import type { Position } from '@/lib/golf/types';

@@ -15,7 +15,11 @@ export interface LinkContext {
   storedShotIds: StoredValue<string[]>;
 }
 
-export function createLinkContext(services: Services, userId: string, publish: Publish): LinkContext {
+export function createLinkContext(
+  services: Services,
+  userId: string,
+  publish: Publish,
+): LinkContext {
   return {
     services,
     publish,

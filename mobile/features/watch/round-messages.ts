@@ -30,7 +30,10 @@ export async function publishStatus(context: LinkContext): Promise<void> {
 }
 
 /** The watch shows no imagery, so it gets only the shapes that distances need. */
-export async function publishRound({ services, publish }: LinkContext, round: Round | null): Promise<void> {
+export async function publishRound(
+  { services, publish }: LinkContext,
+  round: Round | null,
+): Promise<void> {
   if (!round) return publish('round', null);
   const holes = listHolesInPlayOrder(round, await loadCoursePackage(services, round.courseId));
   const { unit, autoAdvance } = useSettings.getState();
@@ -47,7 +50,11 @@ export async function publishRound({ services, publish }: LinkContext, round: Ro
       layoutId,
       layoutHoleNumber,
       geometry: map
-        ? { lineOfPlay: map.geometry.lineOfPlay, tees: map.geometry.tees, greens: map.geometry.greens }
+        ? {
+            lineOfPlay: map.geometry.lineOfPlay,
+            tees: map.geometry.tees,
+            greens: map.geometry.greens,
+          }
         : null,
     })),
   });

@@ -18,7 +18,10 @@ export function hasPass({ passStore }: LinkContext): boolean {
 }
 
 /** Returns the active round if the watch is used in it and its pass has not been refunded. */
-export async function findWatchRound({ passStore, watchRoundIds }: LinkContext): Promise<Round | null> {
+export async function findWatchRound({
+  passStore,
+  watchRoundIds,
+}: LinkContext): Promise<Round | null> {
   const roundIds = await watchRoundIds.read();
   const round = getActiveRound();
   const { status } = passStore.state.getState();
@@ -26,7 +29,10 @@ export async function findWatchRound({ passStore, watchRoundIds }: LinkContext):
   return isCovered && roundIds?.includes(round.id) ? round : null;
 }
 
-async function admitWatch({ passStore, watchRoundIds }: LinkContext, round: Round): Promise<boolean> {
+async function admitWatch(
+  { passStore, watchRoundIds }: LinkContext,
+  round: Round,
+): Promise<boolean> {
   if (!(await passStore.coverRound(round))) return false;
   const otherIds = ((await watchRoundIds.read()) ?? []).filter((id) => id !== round.id);
   await watchRoundIds.write([round.id, ...otherIds].slice(0, REMEMBERED_ROUND_COUNT));
@@ -40,7 +46,9 @@ export async function admitWatchToNewRound(context: LinkContext): Promise<void> 
   if ((await context.services.watchTransport.getStatus()) !== 'connected') return;
   // A round without GPS maps gives the watch nothing to show, so it uses no pass.
   const { holeMaps } = await loadCoursePackage(context.services, round.courseId);
-  const isMapped = holeMaps.some((map) => round.nines.some((nine) => nine.layoutId === map.layoutId));
+  const isMapped = holeMaps.some((map) =>
+    round.nines.some((nine) => nine.layoutId === map.layoutId),
+  );
   if (isMapped) await admitWatch(context, round);
 }
 

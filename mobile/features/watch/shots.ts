@@ -9,7 +9,9 @@ export async function storeShots(context: LinkContext, shots: WatchShot[]): Prom
   const storedIds = (await context.storedShotIds.read()) ?? [];
   const watchRoundIds = (await context.watchRoundIds.read()) ?? [];
   // The shots of another account's round stay on the watch until that account signs in again.
-  const ownShots = shots.filter(({ roundId }) => watchRoundIds.includes(roundId) || getRound(roundId));
+  const ownShots = shots.filter(
+    ({ roundId }) => watchRoundIds.includes(roundId) || getRound(roundId),
+  );
   // A shot that was stored and then deleted on the phone must not come back.
   const newShots = ownShots.filter(({ id }) => !storedIds.includes(id));
   for (const { id, roundId, hole, lat, lng, recordedAtMs } of newShots) {

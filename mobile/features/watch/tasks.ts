@@ -9,7 +9,13 @@ export function registerWatchTasks(services: Services): void {
   const bridge = new WatchBridge(services);
   // React Native never finishes a task that rejects, which would keep the service running.
   const { recordError } = services.crashReporter;
-  AppRegistry.registerHeadlessTask('WatchSync', () => () => bridge.runSyncTask().catch(recordError));
-  AppRegistry.registerHeadlessTask('WatchRelay', () => () => bridge.runRelayTask().catch(recordError));
+  AppRegistry.registerHeadlessTask(
+    'WatchSync',
+    () => () => bridge.runSyncTask().catch(recordError),
+  );
+  AppRegistry.registerHeadlessTask(
+    'WatchRelay',
+    () => () => bridge.runRelayTask().catch(recordError),
+  );
   bridge.start();
 }

@@ -28,7 +28,10 @@ export class UserLink {
 
   private readonly syncShots = this.createTask(async () => {
     const queues = await this.readMessages('shots');
-    await storeShots(this.context, queues.flatMap(({ shots }) => shots));
+    await storeShots(
+      this.context,
+      queues.flatMap(({ shots }) => shots),
+    );
   });
 
   private readonly syncOffer = this.createTask(async () => {
@@ -93,7 +96,8 @@ export class UserLink {
   async isWatchPlaying(): Promise<boolean> {
     const round = await findWatchRound(this.context);
     return (await this.readMessages('heartbeat')).some(
-      ({ roundId, sentAtMs }) => roundId === round?.id && Date.now() - sentAtMs < MAX_HEARTBEAT_AGE_MS,
+      ({ roundId, sentAtMs }) =>
+        roundId === round?.id && Date.now() - sentAtMs < MAX_HEARTBEAT_AGE_MS,
     );
   }
 
@@ -123,7 +127,8 @@ export class UserLink {
 
   private takeNewRequests<Request extends WatchRequest>(requests: Request[]): Request[] {
     const newRequests = requests.filter(
-      ({ id, sentAtMs }) => !this.handledRequestIds.has(id) && Date.now() - sentAtMs <= MAX_REQUEST_AGE_MS,
+      ({ id, sentAtMs }) =>
+        !this.handledRequestIds.has(id) && Date.now() - sentAtMs <= MAX_REQUEST_AGE_MS,
     );
     newRequests.forEach(({ id }) => this.handledRequestIds.add(id));
     return newRequests;

@@ -1,4 +1,5 @@
 import { deviceAuthBrowser } from './auth-browser';
+import { createDeviceBilling } from './billing';
 import { createDeviceCrashReporter } from './crash-reporter';
 import { deviceFileStore } from './file-store';
 import { deviceKeepAwake } from './keep-awake';
@@ -7,6 +8,7 @@ import { deviceNetworkMonitor } from './network-monitor';
 import { deviceShareSheet } from './share-sheet';
 import { deviceTokenStore } from './token-store';
 import type { Services } from './types';
+import { createDeviceWatchTransport } from './watch-transport';
 
 export function createDeviceServices(): Services {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -14,6 +16,7 @@ export function createDeviceServices(): Services {
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     authBrowser: deviceAuthBrowser,
+    billing: createDeviceBilling(),
     crashReporter: createDeviceCrashReporter(),
     fileStore: deviceFileStore,
     keepAwake: deviceKeepAwake,
@@ -21,5 +24,6 @@ export function createDeviceServices(): Services {
     networkMonitor: deviceNetworkMonitor,
     shareSheet: deviceShareSheet,
     tokenStore: deviceTokenStore,
+    watchTransport: createDeviceWatchTransport(),
   };
 }

@@ -1,5 +1,6 @@
 // Only types are re-exported, so importing this module loads no native code. See ./device.ts.
 export type { AuthBrowser } from './auth-browser';
+export type { Billing, ProductId, StoreProduct, StorePurchase, StoreResult } from './billing';
 export { ServicesContext, useServices } from './context';
 export type { CrashReporter } from './crash-reporter';
 export type { FileStore, StoredFile } from './file-store';
@@ -9,3 +10,4 @@ export type { NetworkMonitor } from './network-monitor';
 export type { SharedFile, SharedText, ShareSheet } from './share-sheet';
 export type { TokenStore } from './token-store';
 export type { Services } from './types';
+export type { TransportMessage, WatchStatus, WatchTransport } from './watch-transport';

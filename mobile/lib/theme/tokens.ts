@@ -28,6 +28,7 @@ export const sizes = {
   tabBar: 60,
   thumbnail: 56,
   emblem: 72,
+  watchFace: 108,
   textArea: 132,
   dialog: 420,
   greenCanvas: 260,

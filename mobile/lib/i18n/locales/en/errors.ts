@@ -16,7 +16,13 @@ export const errors = {
   offline: 'You’re offline. Reconnect and try again.',
   outside_course: 'The round was started outside the course.',
   player_not_found: 'This player is no longer in the round.',
+  purchase_other_account:
+    'This purchase was made for another Pinward account. Sign in with that account to get the pass.',
+  purchase_refunded: 'This purchase was refunded or cancelled.',
   rate_limited: 'Too many attempts. Wait a while and try again.',
+  receipt_invalid:
+    'The store’s receipt couldn’t be confirmed. If you were charged, contact support.',
+  receipt_used: 'This purchase has already been used on another account.',
   round_deleted: 'This round was deleted.',
   round_full: 'This round already has four players.',
   round_not_found: 'This round can’t be found.',
