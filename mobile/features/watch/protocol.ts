@@ -45,7 +45,7 @@ export interface PhoneMessages {
   round: WatchRound | null;
   pins: { pins: Pin[]; clockOffsetMs: number };
   /** One topic a hole, because a Data Layer item holds at most 100 KB. */
-  [topic: `terrain-${number}`]: { roundId: string; hole: number; grid: ElevationGrid };
+  [topic: `terrain-${number}`]: { roundId: string; grid: ElevationGrid };
   shotReceipt: { shotIds: string[] };
 }
 

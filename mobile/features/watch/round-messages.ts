@@ -75,7 +75,7 @@ export async function publishTerrain(
     // Until a later call succeeds, the watch interpolates the stored elevations, as the phone does.
     const grid = await loadGrid(services, url).catch(() => null);
     if (!grid) return;
-    await publish(`terrain-${number}`, { roundId: round.id, hole: number, grid });
+    await publish(`terrain-${number}`, { roundId: round.id, grid });
     publishedKeys.add(key);
   }
 }

@@ -68,7 +68,7 @@ internal class RoundController(
             holes = round.holes.map { HoleLabel(it.number, it.par) },
             distances = lastDistances,
             warning = findWarning(conditions),
-            queuedShotCount = store.state.queuedShots.size,
+            queuedShotCount = store.state.queuedShots.count { it.roundId == round.id },
             canSwitchGreen = pin == null && hole.geometry?.greens?.size == 2,
             undoHole = lastAdvance?.takeIf { conditions.nowMs - it.atMs < UNDO_DURATION_MS }?.previousHole,
         )
@@ -94,8 +94,8 @@ internal class RoundController(
         val origin = if (isFromTee) geometry.selectTee(round.tee) else fix
         val green = geometry.selectGreen(pin, progress.greenKey)
         val target = pin ?: green.centre
-        val terrain = conditions.phone.terrains[hole.number]?.takeIf { it.roundId == round.id }
-        val elevations = if (round.isCompetition) null else ElevationLookup(geometry.tees, green, terrain?.grid)
+        val terrainGrid = conditions.phone.findTerrainGrid(round.id, hole.number)
+        val elevations = if (round.isCompetition) null else ElevationLookup(geometry.tees, green, terrainGrid)
         val (frontM, targetM, backM) = measureGreenDistances(origin, target, green)
         return Distances(
             front = frontM?.let(round.unit::convertMetres),

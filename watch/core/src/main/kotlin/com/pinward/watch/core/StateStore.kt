@@ -1,6 +1,5 @@
 package com.pinward.watch.core
 
-import com.google.gson.JsonParseException
 import com.pinward.watch.core.protocol.Shot
 import com.pinward.watch.core.protocol.decodeEnvelope
 import com.pinward.watch.core.protocol.encodeEnvelope
@@ -45,10 +44,6 @@ class StateStore(
 
     private fun readState(): StoredState? {
         if (!file.exists()) return null
-        return try {
-            decodeEnvelope(file.readText())?.takeIf { it.version == STORAGE_VERSION }?.readBody()
-        } catch (_: JsonParseException) {
-            null
-        }
+        return decodeEnvelope(file.readText())?.takeIf { it.version == STORAGE_VERSION }?.readBody()
     }
 }

@@ -1,12 +1,10 @@
 package com.pinward.watch.core
 
-import com.google.gson.JsonParseException
 import com.pinward.watch.core.golf.Fix
 import com.pinward.watch.core.protocol.Heartbeat
 import com.pinward.watch.core.protocol.PhoneTransport
 import com.pinward.watch.core.protocol.Shot
 import com.pinward.watch.core.protocol.ShotQueue
-import com.pinward.watch.core.protocol.decodeEnvelope
 import com.pinward.watch.core.protocol.send
 import java.io.IOException
 import java.util.UUID
@@ -46,16 +44,11 @@ class WatchSession(
             }
         }
 
-    /** Ignores a [payload] that is not valid JSON of its [topic]. */
     fun receiveMessage(
         topic: String,
         payload: String,
     ) = handleEvent {
-        try {
-            decodeEnvelope(payload)?.let { conditions = conditions.copy(phone = conditions.phone.applyMessage(topic, it)) }
-        } catch (_: JsonParseException) {
-            return@handleEvent
-        }
+        conditions = conditions.copy(phone = conditions.phone.applyMessage(topic, payload))
         removeStoredShots()
         if (startController.isAccepted(conditions)) store.update { copy(stoppedRoundId = null) }
     }

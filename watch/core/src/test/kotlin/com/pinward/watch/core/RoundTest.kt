@@ -62,14 +62,14 @@ class RoundTest : SessionTestCase() {
     @Test
     fun `the terrain grid gives the golfer's elevation`() {
         enterRound()
-        receive("terrain-1", HoleTerrain(ROUND.id, 1, flatGrid))
+        receive("terrain-1", HoleTerrain(ROUND.id, flatGrid))
         assertEquals(280, playing.distances?.adjustedTarget)
     }
 
     @Test
     fun `the terrain grid of another round is ignored`() {
         enterRound()
-        receive("terrain-1", HoleTerrain("earlier", 1, flatGrid))
+        receive("terrain-1", HoleTerrain("earlier", flatGrid))
         assertEquals(310, playing.distances?.adjustedTarget)
     }
 

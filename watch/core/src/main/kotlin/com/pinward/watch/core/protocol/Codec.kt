@@ -4,6 +4,7 @@ import com.google.gson.Gson
 import com.google.gson.GsonBuilder
 import com.google.gson.JsonDeserializer
 import com.google.gson.JsonElement
+import com.google.gson.JsonParseException
 import java.time.Instant
 
 const val PROTOCOL_VERSION = 1
@@ -27,4 +28,10 @@ fun encodeEnvelope(
     body: Any?,
 ): String = gson.toJson(Envelope(version, gson.toJsonTree(body)))
 
-fun decodeEnvelope(json: String): Envelope? = gson.fromJson(json, Envelope::class.java)
+/** Returns null for malformed JSON. */
+fun decodeEnvelope(json: String): Envelope? =
+    try {
+        gson.fromJson(json, Envelope::class.java)
+    } catch (_: JsonParseException) {
+        null
+    }

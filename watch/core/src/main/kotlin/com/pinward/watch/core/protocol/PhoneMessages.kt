@@ -9,6 +9,8 @@ import com.pinward.watch.core.golf.Pin
 
 // The phone's side of these types is mobile/features/watch/protocol.ts.
 
+private const val TERRAIN_TOPIC_PREFIX = "terrain-"
+
 data class OfferedLayout(
     val id: String,
     val name: String,
@@ -86,9 +88,15 @@ data class PinList(
 
 data class HoleTerrain(
     val roundId: String,
-    val hole: Int,
     val grid: ElevationGrid,
 )
+
+/** A round has megabytes of grids, so only the current hole's is parsed. */
+data class TerrainPayload(
+    private val payload: String,
+) {
+    val terrain: HoleTerrain? by lazy { decodeEnvelope(payload)?.takeIf { it.version == PROTOCOL_VERSION }?.readBody() }
+}
 
 data class ShotReceipt(
     val shotIds: List<String>,
@@ -102,22 +110,28 @@ data class PhoneState(
     val startResult: StartResult? = null,
     val round: WatchRound? = null,
     val pinList: PinList? = null,
-    val terrains: Map<Int, HoleTerrain> = emptyMap(),
+    private val terrainPayloads: Map<String, TerrainPayload> = emptyMap(),
     val shotReceipt: ShotReceipt? = null,
 ) {
+    fun findTerrainGrid(
+        roundId: String,
+        hole: Int,
+    ): ElevationGrid? = terrainPayloads["$TERRAIN_TOPIC_PREFIX$hole"]?.terrain?.takeIf { it.roundId == roundId }?.grid
+
     fun applyMessage(
         topic: String,
-        envelope: Envelope,
+        payload: String,
     ): PhoneState {
+        if (topic.startsWith(TERRAIN_TOPIC_PREFIX)) return copy(terrainPayloads = terrainPayloads + (topic to TerrainPayload(payload)))
+        val envelope = decodeEnvelope(payload) ?: return this
         // Items of an earlier version can remain on other topics, so only `status` reports the phone's version.
         if (envelope.version != PROTOCOL_VERSION) return if (topic == "status") copy(hasOtherVersion = true) else this
-        return when (topic.substringBefore('-')) {
+        return when (topic) {
             "status" -> copy(status = envelope.readBody(), hasOtherVersion = false)
             "offer" -> copy(offer = envelope.readBody())
             "startResult" -> copy(startResult = envelope.readBody())
             "round" -> copy(round = envelope.readBody())
             "pins" -> copy(pinList = envelope.readBody())
-            "terrain" -> envelope.readBody<HoleTerrain>()?.let { copy(terrains = terrains + (it.hole to it)) } ?: this
             "shotReceipt" -> copy(shotReceipt = envelope.readBody())
             else -> this
         }
