@@ -4,8 +4,10 @@ import { useState } from 'react';
 
 import { ListRow, Screen, ScreenScroll, SectionTitle, TabHeader, Text } from '@/components/ui';
 import { SignOutDialog } from '@/features/auth';
+import { PassesRow } from '@/features/passes';
 import { useSettings } from '@/features/settings';
 import { SupportRow } from '@/features/support';
+import { WatchRow } from '@/features/watch';
 import { useTranslation } from '@/lib/i18n';
 
 import { ExportRow } from './ExportRow';
@@ -23,6 +25,8 @@ export function MyPageScreen() {
         <Shortcuts />
 
         <SectionTitle title={t('menu.golfSection')} />
+        <WatchRow />
+        <PassesRow />
         <ListRow
           icon="options-outline"
           title={t('settings.title')}
