@@ -1,4 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Column, Icon, Row, Stepper, Text } from '@/components/ui';
@@ -43,7 +44,8 @@ function GreenResult({ isHit }: { isHit: boolean }) {
 
 /** Each tap is saved at once. A button shows as selected only after its value is stored. */
 export function ScoreForm({ round, hole, playerId }: ScoreFormProps) {
-  const { t } = useTranslation('scoring');
+  const { t } = useTranslation(['scoring', 'common']);
+  const [clearedScore, setClearedScore] = useState<ScoreEntry | null>(null);
   const save = useRoundAction(() => void selectionAsync());
   const score = getScore(round, playerId, hole.number);
   const isGreenHit = isGreenInRegulation(score, hole.par);
@@ -52,6 +54,11 @@ export function ScoreForm({ round, hole, playerId }: ScoreFormProps) {
 
   function changeScore(change: Partial<ScoreEntry>): void {
     save.run(() => updateScore(round.id, playerId, hole.number, change));
+  }
+
+  function clearScore(): void {
+    setClearedScore(score);
+    changeScore(EMPTY_SCORE);
   }
 
   return (
@@ -76,11 +83,14 @@ export function ScoreForm({ round, hole, playerId }: ScoreFormProps) {
       <Row style={styles.resultRow}>
         <Column fill>{isGreenHit !== null && <GreenResult isHit={isGreenHit} />}</Column>
         {!isEmpty && (
+          <Button compact variant="text" label={t('entry.clear')} onPress={clearScore} />
+        )}
+        {isEmpty && clearedScore && (
           <Button
             compact
             variant="text"
-            label={t('entry.clear')}
-            onPress={() => changeScore(EMPTY_SCORE)}
+            label={t('common:undo')}
+            onPress={() => changeScore(clearedScore)}
           />
         )}
       </Row>

@@ -71,6 +71,16 @@ test('clearing a score makes the hole unscored', async () => {
   expect(await screen.findByText('No holes scored yet')).toBeVisible();
 });
 
+test('undo restores a cleared score', async () => {
+  await openScoreSheet();
+  fireEvent.press(getChoice('Strokes', '5, Bogey'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear score' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText('Total 5 (+1) thru 1')).toBeVisible();
+});
+
 test('a score that cannot be stored is reported and not shown as entered', async () => {
   await openScoreSheet();
   const { setItem } = AsyncStorage;

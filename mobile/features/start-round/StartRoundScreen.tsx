@@ -74,7 +74,6 @@ function StartRoundForm({ course }: { course: Course }) {
           plan={plan}
           onChange={(change) => setChoices({ ...choices, ...change })}
         />
-        <GuestFields guestNames={guestNames} onChange={setGuestNames} />
         <SwitchRow
           icon="trophy-outline"
           title={t('competition')}
@@ -82,6 +81,7 @@ function StartRoundForm({ course }: { course: Course }) {
           value={isCompetition}
           onChange={setIsCompetition}
         />
+        <GuestFields guestNames={guestNames} onChange={setGuestNames} />
         <CourseDownloadRow courseId={course.id} />
       </ScreenScroll>
     </Screen>
