@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-import { expect, test } from '../support';
+import { API_URL, expect, test } from '../support';
 import { findCourseId, getButton, getCourseRow } from '../support/guide';
 
 const SINGLE = { variants: false };
@@ -31,6 +31,18 @@ test('home without location or network', async ({ launchApp }) => {
   const offlinePhone = await launchApp({ simulator: { isOnline: false } });
   await expect(getButton(offlinePhone.page, 'Try again').first()).toBeVisible();
   await offlinePhone.screenshot('home-error', SINGLE);
+});
+
+test('loading', async ({ launchApp, course }) => {
+  const phone = await launchApp({ path: '/favourites' });
+  await phone.page.route(`${API_URL}/{courses,articles}**`, () => {});
+  await phone.page.route(`${API_URL}/courses/**`, () => {});
+
+  await phone.open('/');
+  await phone.screenshot('home-loading', SINGLE);
+
+  await phone.open(`/course/${course.id}`);
+  await phone.screenshot('course-loading', SINGLE);
 });
 
 test('course search', async ({ launchApp }) => {

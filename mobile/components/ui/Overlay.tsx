@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createStyles } from '@/lib/theme';
@@ -10,9 +10,31 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A modal layer that closes on a backdrop press and on Android's back button. */
-export function Overlay({ label, onClose, children }: OverlayProps) {
-  const styles = useStyles();
+type SetNestedOverlay = (overlay: OverlayProps | null) => void;
+
+const NestedOverlayContext = createContext<SetNestedOverlay | null>(null);
+
+/**
+ * A modal layer that closes on a backdrop press and on Android's back button. An overlay inside
+ * another shares its native modal, because iOS can leave one on screen when two close together.
+ */
+export function Overlay(props: OverlayProps) {
+  const setNestedOverlay = use(NestedOverlayContext);
+  if (!setNestedOverlay) return <ModalOverlay {...props} />;
+  return <NestedOverlay overlay={props} setOverlay={setNestedOverlay} />;
+}
+
+function NestedOverlay(props: { overlay: OverlayProps; setOverlay: SetNestedOverlay }) {
+  const { overlay, setOverlay } = props;
+  useLayoutEffect(() => {
+    setOverlay(overlay);
+    return () => setOverlay(null);
+  }, [overlay, setOverlay]);
+  return null;
+}
+
+function ModalOverlay({ label, onClose, children }: OverlayProps) {
+  const [nestedOverlay, setNestedOverlay] = useState<OverlayProps | null>(null);
   return (
     <Modal
       transparent
@@ -20,19 +42,37 @@ export function Overlay({ label, onClose, children }: OverlayProps) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={nestedOverlay?.onClose ?? onClose}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.content}>
-          {children}
-        </KeyboardAvoidingView>
+      <GestureHandlerRootView>
+        <View aria-hidden={nestedOverlay !== null} style={StyleSheet.absoluteFill}>
+          <NestedOverlayContext value={setNestedOverlay}>
+            <Backdrop onClose={onClose}>{children}</Backdrop>
+          </NestedOverlayContext>
+        </View>
+        {nestedOverlay && (
+          <View role="alertdialog" aria-label={nestedOverlay.label} style={StyleSheet.absoluteFill}>
+            <Backdrop onClose={nestedOverlay.onClose}>{nestedOverlay.children}</Backdrop>
+          </View>
+        )}
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
+function Backdrop({ onClose, children }: Omit<OverlayProps, 'label'>) {
+  const styles = useStyles();
+  return (
+    <>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.content}>
+        {children}
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   content: { flex: 1, justifyContent: 'center' },
 }));

@@ -30,7 +30,7 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A bottom sheet. iOS presents a `Dialog` over it only when the dialog is one of its children. */
+/** A bottom sheet. To show a `Dialog` over it, render the dialog as one of its children. */
 export function Sheet({ visible, ...props }: SheetProps) {
   if (!visible) return null;
   return (

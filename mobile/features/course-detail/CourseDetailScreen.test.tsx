@@ -53,6 +53,13 @@ test('a booking link with another scheme than https is not offered', async () =>
   expect(screen.queryByRole('button', { name: 'Book' })).toBeNull();
 });
 
+test('data that a course lacks is marked as not available', async () => {
+  await renderCourse({ hasElevation: true, hasGreenSlopes: false });
+
+  expect(screen.getByRole('img', { name: 'Elevation' })).toBeVisible();
+  expect(screen.getByRole('img', { name: 'Green slopes: not available' })).toBeVisible();
+});
+
 test('a domestic course has no trip section', async () => {
   await renderCourse({ country: 'KR' });
 

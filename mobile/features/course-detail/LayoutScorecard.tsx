@@ -1,15 +1,16 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Row, Text } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
 import { findTeeLengthM, listTees, sumPar, sumTeeLength, type Layout } from '@/lib/golf/layouts';
 import { convertMetres } from '@/lib/golf/units';
 import { MISSING_VALUE, useFormat, useTranslation } from '@/lib/i18n';
-import { COMPACT_FONT_SCALE, createStyles, radii, sizes, spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, createStyles, radii, sizes } from '@/lib/theme';
 
 const ROW_HEIGHT = 36;
-const NARROW_COLUMN_WIDTH = 38;
-const TEE_COLUMN_WIDTH = 54;
+// Four tees fit a screen 320 points wide. More tees scroll.
+const NARROW_COLUMN_WIDTH = 34;
+const TEE_COLUMN_WIDTH = 44;
 
 const ROW_TEXT = {
   heading: { variant: 'smallStrong', color: 'textSecondary' },
@@ -27,7 +28,10 @@ interface TableRowProps {
 
 function TableRow({ kind, cells, teeCells }: TableRowProps) {
   const styles = useStyles();
-  const leadingStyle = kind === 'rating' ? styles.spanningCell : styles.narrowCell;
+  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
+  const span = kind === 'rating' ? 3 : 1;
+  const leadingStyle = { flexGrow: span, width: span * NARROW_COLUMN_WIDTH * fontScale };
+  const teeStyle = { flexGrow: 1, width: TEE_COLUMN_WIDTH * fontScale };
   return (
     <Row accessible role="row" style={[styles.row, styles[kind]]}>
       {[...cells, ...teeCells].map((cell, index) => (
@@ -39,7 +43,7 @@ function TableRow({ kind, cells, teeCells }: TableRowProps) {
           align="center"
           numberOfLines={2}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          style={index < cells.length ? leadingStyle : styles.teeCell}
+          style={index < cells.length ? leadingStyle : teeStyle}
         >
           {cell}
         </Text>
@@ -106,12 +110,9 @@ export function LayoutScorecard({ layout }: { layout: Layout }) {
 
 const useStyles = createStyles(({ colors }) => ({
   table: { flexGrow: 1 },
-  row: { minHeight: ROW_HEIGHT, paddingHorizontal: spacing.xs },
+  row: { minHeight: ROW_HEIGHT },
   heading: {},
   hole: { borderTopColor: colors.border, borderTopWidth: sizes.border },
   total: { backgroundColor: colors.accentFill, borderRadius: radii.sm },
-  narrowCell: { flexGrow: 1, width: NARROW_COLUMN_WIDTH },
   rating: {},
-  spanningCell: { flexGrow: 3, width: 3 * NARROW_COLUMN_WIDTH },
-  teeCell: { flexGrow: 1, width: TEE_COLUMN_WIDTH },
 }));

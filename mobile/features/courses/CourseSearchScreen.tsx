@@ -39,12 +39,12 @@ export function CourseSearchScreen() {
   }
 
   const recentSearches = searches.length > 0 && (
-    <Column>
+    <Column style={styles.recent}>
       <SectionTitle
         title={t('search.recent')}
         action={{ label: t('search.clearRecent'), onPress: clearSearches }}
       />
-      <Row wrap gap="sm">
+      <Row wrap gap="sm" style={styles.chips}>
         {searches.map((search) => (
           <Chip key={search} icon="time-outline" label={search} onPress={() => setInput(search)} />
         ))}
@@ -105,5 +105,8 @@ export function CourseSearchScreen() {
 }
 
 const styles = StyleSheet.create({
+  // The section title already includes the space that the list adds below its header.
+  recent: { marginBottom: -spacing.md },
+  chips: { marginBottom: spacing.md },
   filters: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 });

@@ -25,7 +25,7 @@ export interface Colors extends ForegroundColors {
   accentBorder: string;
   onAccent: string;
   backdrop: string;
-  /** Each fill is its tone at 13% over `card`, made opaque so that contrast is the same anywhere. */
+  /** Each fill is an opaque tint of its tone, so that contrast is the same on any background. */
   accentFill: string;
   successFill: string;
   warningFill: string;
@@ -89,7 +89,7 @@ export const lightColors: Colors = {
   scorePar: '#16181c',
   scoreBogey: '#934f00',
   scoreDoubleBogey: '#c03038',
-  accentFill: '#eeeae0',
+  accentFill: '#f4e8c6',
   successFill: '#e3ece7',
   warningFill: '#f1e8de',
   dangerFill: '#f7e4e5',

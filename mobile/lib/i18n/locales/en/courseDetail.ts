@@ -10,6 +10,7 @@ export const courseDetail = {
   scoreOnly:
     'This course has no GPS maps yet. You can still keep score, set pars as you play and measure your shots.',
   features: {
+    unavailable: '{{feature}}: not available',
     livePins: 'Live pins',
     greenSlopes: 'Green slopes',
     elevation: 'Elevation',
@@ -24,7 +25,7 @@ export const courseDetail = {
     hole: 'Hole',
     par: 'Par',
     handicap: 'Hcp',
-    total: 'Total',
+    total: 'Tot',
     courseRating: 'Course rating',
     slopeRating: 'Slope rating',
   },

@@ -13,6 +13,7 @@ export const courseDetail: Translation<typeof english> = {
   scoreOnly:
     '아직 GPS 코스맵이 없는 골프장이에요. 스코어 기록, 홀별 파 설정, 샷 거리 측정은 할 수 있어요.',
   features: {
+    unavailable: '{{feature}}: 제공되지 않음',
     livePins: '실시간 핀',
     greenSlopes: '그린 경사',
     elevation: '고저차',

@@ -1,0 +1,38 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal } from 'react-native';
+
+import { Dialog, Sheet, Text } from '.';
+
+function SheetWithDialog() {
+  const [isAsking, setIsAsking] = useState(true);
+  return (
+    <Sheet visible title="Review" onClose={jest.fn()}>
+      <Text>Draft</Text>
+      <Dialog
+        visible={isAsking}
+        title="Discard?"
+        message="It is not saved."
+        confirmLabel="Discard"
+        onConfirm={jest.fn()}
+        onCancel={() => setIsAsking(false)}
+      />
+    </Sheet>
+  );
+}
+
+test('a dialog over a sheet shares its native modal and hides it from screen readers', () => {
+  render(<SheetWithDialog />);
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  expect(screen.queryByText('Draft')).toBeNull();
+});
+
+test('the back button closes the dialog and leaves the sheet', () => {
+  render(<SheetWithDialog />);
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(screen.queryByText('Discard?')).toBeNull();
+  expect(screen.getByText('Draft')).toBeOnTheScreen();
+});
