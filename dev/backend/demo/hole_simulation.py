@@ -89,10 +89,11 @@ class HoleSimulator:
         lay_up = self._line.interpolate(self._line.project(Point(ball)) + length_m)
         aim = self._flag if remaining_m < length_m + MIN_FULL_SHOT_M else np.array(lay_up.coords[0])
         forward = (aim - ball) / math.dist(aim, ball)
-        is_mishit = rng.random() < 0.24 - 0.16 * skill
-        spread = 0.045 if club else 0.16
-        length_m *= rng.uniform(0.45, 0.8) if is_mishit else rng.normal(1, spread)
-        sideways_m = length_m * rng.normal(0.015, 0.115 - 0.03 * skill)
+        is_mishit = rng.random() < 0.4 - 0.24 * skill
+        spread = 0.05 if club else 0.28
+        length_m *= rng.uniform(0.3, 0.75) if is_mishit else rng.normal(1, spread)
+        dispersion = (0.085 if club == "driver" else 0.15) - 0.02 * skill
+        sideways_m = length_m * rng.normal(0.015, dispersion)
         sideways_m = min(max(sideways_m, -MAX_SIDEWAYS_M), MAX_SIDEWAYS_M)
         right = np.array([forward[1], -forward[0]])
         return ball + forward * length_m + right * sideways_m, sideways_m
@@ -106,6 +107,6 @@ class HoleSimulator:
 
 def _count_putts(distance_m: float, skill: float, rng: Generator) -> int:
     chance = rng.random()
-    if chance < math.exp(-distance_m / (2.2 + skill)):
+    if chance < math.exp(-distance_m / (1.7 + skill / 2)):
         return 1
-    return 3 if chance > 1 - distance_m * (0.032 - 0.018 * skill) else 2
+    return 3 if chance > 1 - distance_m * (0.034 - 0.016 * skill) else 2

@@ -14,6 +14,10 @@ const SKELETON_COUNT = 5;
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  /** Replaces the query's items, for a list that adds changes which are only on the phone. */
+  items?: Item[];
+  /** Replaces the query's refetch, for a `header` with queries of its own. */
+  onRefresh?: () => Promise<unknown>;
   renderItem: (item: Item) => ReactElement;
   /** The usual height of an item. */
   skeletonHeight: number;
@@ -24,7 +28,7 @@ interface PagedListProps<Item> {
 /** An infinitely scrolling list with pull to refresh and every loading and failure state. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
   const { query, renderItem, skeletonHeight, empty, header } = props;
-  const items = useMemo(() => listPageItems(query.data), [query.data]);
+  const items = useMemo(() => props.items ?? listPageItems(query.data), [props.items, query.data]);
 
   function renderEmpty(): ReactElement {
     if (query.data) return empty;
@@ -45,7 +49,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
-      onRefresh={query.refetch}
+      onRefresh={props.onRefresh ?? query.refetch}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();
       }}

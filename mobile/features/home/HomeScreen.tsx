@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { ArticlesSection } from '@/features/articles';
 import { COURSE_ROW_HEIGHT, CourseRow, isAtCourse, useNearbyCourses } from '@/features/courses';
+import { JoinRoundRow } from '@/features/invitations';
 import { LocationPrompt, useApproximatePosition } from '@/features/location';
 import { SyncStatus, useActiveRound, useAreRoundsLoaded } from '@/features/rounds';
 import { ForecastCard, ForecastSkeleton } from '@/features/weather';
@@ -76,6 +77,7 @@ export function HomeScreen() {
             )}
           </QueryView>
         </Column>
+        <JoinRoundRow />
         <ArticlesSection />
       </ScreenScroll>
     </Screen>

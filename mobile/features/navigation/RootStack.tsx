@@ -4,6 +4,7 @@ import { FirstRunGuard } from '@/features/account';
 import { AuthGuard } from '@/features/auth';
 import { AutomaticDownloads } from '@/features/downloads';
 import { PurchaseRecovery } from '@/features/passes';
+import { HistorySync } from '@/features/history';
 import { RoundSync } from '@/features/rounds';
 import { SupportSync } from '@/features/support';
 
@@ -13,6 +14,7 @@ export function RootStack() {
       <AutomaticDownloads />
       <PurchaseRecovery />
       <RoundSync />
+      <HistorySync />
       <SupportSync />
       <FirstRunGuard>
         <Stack screenOptions={{ headerShown: false }}>

@@ -11,14 +11,13 @@ import {
   Skeleton,
   SkeletonGroup,
 } from '@/components/ui';
-import { useRound, useRoundsState } from '@/features/rounds';
+import { useRound, useRoundDetails, useRoundsState } from '@/features/rounds';
 import { getErrorMessage, hasErrorCode } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
 
 import { RoundReview } from './RoundReview';
 import { ShareScoreButton } from './ShareScoreButton';
-import { useRoundDetails } from './use-round-details';
 
 function RoundReviewSkeleton() {
   return (

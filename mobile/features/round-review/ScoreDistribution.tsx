@@ -3,7 +3,12 @@ import { useTranslation } from '@/lib/i18n';
 
 import { DistributionBar } from './DistributionBar';
 
-export function ScoreDistribution({ summary }: { summary: CardSummary }) {
+type ResultCounts = Pick<
+  CardSummary,
+  'underParCount' | 'parCount' | 'bogeyCount' | 'overBogeyCount'
+>;
+
+export function ScoreDistribution({ summary }: { summary: ResultCounts }) {
   const { t } = useTranslation('roundReview');
   return (
     <DistributionBar

@@ -1,10 +1,8 @@
 import { IconButton } from '@/components/ui';
-import { summarizePlayer, type Round } from '@/features/rounds';
+import { summarizePlayer, useRoundDetails, type Round } from '@/features/rounds';
 import { formatToPar } from '@/lib/golf/scoring';
 import { useTranslation } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
-
-import { useRoundDetails } from './use-round-details';
 
 export function ShareScoreButton({ round }: { round: Round }) {
   const { t } = useTranslation('roundReview');

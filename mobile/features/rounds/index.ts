@@ -14,6 +14,7 @@ export {
   deleteShot,
   finishRound,
   flushRoundWrites,
+  joinRound,
   leaveRound,
   removeGuest,
   saveGuest,
@@ -38,3 +39,4 @@ export { SyncStatus } from './SyncStatus';
 export { UnsentChangesScreen } from './UnsentChangesScreen';
 export { usePlayerName } from './use-player-name';
 export { useRoundAction } from './use-round-action';
+export { useRoundDetails } from './use-round-details';

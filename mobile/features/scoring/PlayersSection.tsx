@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { Button, Column, Dialog, ListRow, SectionTitle } from '@/components/ui';
+import { InviteToRoundButton } from '@/features/invitations';
 import {
   MAX_PLAYERS,
   removeGuest,
@@ -51,6 +52,7 @@ export function PlayersSection({ round }: { round: Round }) {
           onPress={() => setDialog({ kind: 'name', guestId: randomUUID() })}
         />
       )}
+      {round.players.length < MAX_PLAYERS && <InviteToRoundButton round={round} />}
       {dialog?.kind === 'name' && (
         <GuestNameDialog
           initialName={dialog.name}

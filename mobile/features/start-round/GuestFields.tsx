@@ -1,18 +1,23 @@
 import { useState } from 'react';
 
 import { Button, Column, SectionTitle } from '@/components/ui';
+import { InviteBeforeStartButton } from '@/features/invitations';
 import { MAX_PLAYERS } from '@/features/rounds';
 import { GuestNameDialog, GuestRow } from '@/features/scoring';
 import { useTranslation } from '@/lib/i18n';
 
+import type { Course } from './round-plan';
+
 interface GuestFieldsProps {
+  course: Course;
   guestNames: string[];
   onChange: (guestNames: string[]) => void;
 }
 
-export function GuestFields({ guestNames, onChange }: GuestFieldsProps) {
+export function GuestFields({ course, guestNames, onChange }: GuestFieldsProps) {
   const { t } = useTranslation('scoring');
   const [isAdding, setIsAdding] = useState(false);
+  const hasVacancy = guestNames.length + 1 < MAX_PLAYERS;
   return (
     <Column gap="sm">
       <SectionTitle title={t('players.title')} />
@@ -23,7 +28,7 @@ export function GuestFields({ guestNames, onChange }: GuestFieldsProps) {
           onRemove={() => onChange(guestNames.filter((_, otherIndex) => otherIndex !== index))}
         />
       ))}
-      {guestNames.length + 1 < MAX_PLAYERS && (
+      {hasVacancy && (
         <Button
           compact
           variant="secondary"
@@ -32,6 +37,7 @@ export function GuestFields({ guestNames, onChange }: GuestFieldsProps) {
           onPress={() => setIsAdding(true)}
         />
       )}
+      {hasVacancy && <InviteBeforeStartButton course={course} />}
       {isAdding && (
         <GuestNameDialog
           onSubmit={(name) => {

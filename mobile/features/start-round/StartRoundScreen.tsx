@@ -11,9 +11,10 @@ import {
   SwitchRow,
 } from '@/components/ui';
 import { CourseDownloadRow, useCoursePackage } from '@/features/downloads';
+import { takeReservedCode } from '@/features/invitations';
 import { LocationPrompt } from '@/features/location';
 import { startRound, useActiveRound } from '@/features/rounds';
-import { getErrorMessage } from '@/lib/api';
+import { getErrorMessage, useCurrentUser } from '@/lib/api';
 import { sumPar } from '@/lib/golf/layouts';
 import type { Position } from '@/lib/golf/types';
 import { joinDetails, useTranslation } from '@/lib/i18n';
@@ -48,14 +49,19 @@ function Notices({ course }: { course: Course }) {
 
 function StartRoundForm({ course }: { course: Course }) {
   const { t } = useTranslation('startRound');
+  const user = useCurrentUser();
   const [choices, setChoices] = useState<RoundChoices>({});
   const [isCompetition, setIsCompetition] = useState(false);
   const [guestNames, setGuestNames] = useState<string[]>([]);
   const plan = resolvePlan(course, choices);
   const { layoutIds, layouts, holeCount, tee, startHole } = plan;
 
-  const start = (position: Position) =>
-    startRound({ course, layoutIds, tee, startHole, isCompetition, guestNames, position });
+  async function start(position: Position): Promise<void> {
+    const inviteCode = await takeReservedCode(user.id, course.id);
+    const options = { layoutIds, tee, startHole, isCompetition, guestNames };
+    await startRound({ ...options, course, position, inviteCode });
+  }
+
   const par = layouts.reduce((sum, layout) => sum + sumPar(layout), 0);
   const subtitle = joinDetails(
     course.name,
@@ -81,7 +87,7 @@ function StartRoundForm({ course }: { course: Course }) {
           value={isCompetition}
           onChange={setIsCompetition}
         />
-        <GuestFields guestNames={guestNames} onChange={setGuestNames} />
+        <GuestFields course={course} guestNames={guestNames} onChange={setGuestNames} />
         <CourseDownloadRow courseId={course.id} />
       </ScreenScroll>
     </Screen>

@@ -170,6 +170,11 @@ export function finishRound(roundId: string): Promise<void> {
   return enqueueWrites(() => [{ kind: 'finish', roundId }]);
 }
 
+/** Needs the server, unlike the other actions. The round replaces the active one. */
+export function joinRound(inviteCode: string): Promise<void> {
+  return getRoundClient().joinRound(inviteCode);
+}
+
 /** For an invitee, who cannot finish the round: it stops being their active round. */
 export function leaveRound(roundId: string): Promise<void> {
   return enqueueWrites(() => [{ kind: 'leave', roundId }]);

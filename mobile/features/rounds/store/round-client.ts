@@ -95,6 +95,14 @@ export class RoundClient {
     await Promise.all(ended.map(({ id }) => this.refreshRound(id)));
   }
 
+  async joinRound(code: string): Promise<void> {
+    await this.loaded;
+    // A start that arrived after the join would replace the joined round.
+    await this.queue.flush();
+    await this.options.api.post('/invitations/{code}/accept', { path: { code } });
+    await this.refreshActiveRound();
+  }
+
   async handleEvent(event: SocketEvent): Promise<void> {
     await this.loaded;
     if (event.type === 'round.deleted') await this.cache.deleteRound(event.roundId);

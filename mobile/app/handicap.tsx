@@ -1,0 +1,1 @@
+export { HandicapScreen as default } from '@/features/history';

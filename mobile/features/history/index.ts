@@ -1,0 +1,3 @@
+export { HandicapScreen } from './HandicapScreen';
+export { HistoryScreen } from './HistoryScreen';
+export { HistorySync } from './HistorySync';

@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button, Header, Screen, ScreenScroll, TextField } from '@/components/ui';
+import { useTranslation } from '@/lib/i18n';
+
+import { parseInviteCode } from './invite-code';
+
+export function EnterCodeScreen() {
+  const { t } = useTranslation('invitations');
+  const [text, setText] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const code = parseInviteCode(text);
+
+  function submitCode(): void {
+    setIsSubmitted(true);
+    if (code) router.replace(`/invite/${code}`);
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('enterCode.title')} subtitle={t('enterCode.subtitle')} />}
+      footer={<Button label={t('enterCode.submit')} onPress={submitCode} />}
+    >
+      <ScreenScroll>
+        <TextField
+          autoFocus
+          label={t('enterCode.label')}
+          placeholder={t('enterCode.placeholder')}
+          hint={t('enterCode.hint')}
+          error={isSubmitted && !code ? t('enterCode.invalid') : undefined}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={submitCode}
+          autoCapitalize="characters"
+          autoComplete="off"
+          autoCorrect={false}
+          keyboardType="ascii-capable"
+          returnKeyType="go"
+        />
+      </ScreenScroll>
+    </Screen>
+  );
+}

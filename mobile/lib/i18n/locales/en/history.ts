@@ -1,0 +1,55 @@
+export const history = {
+  title: 'History',
+  average: 'Average',
+  best: 'Best',
+  roundCount_one: '{{count}} round',
+  roundCount_other: '{{count}} rounds',
+  allRounds_one: 'In your one round',
+  allRounds_other: 'Over all {{count}} rounds',
+  abandoned: 'Abandoned',
+  unsent: 'Not synced yet',
+  lengths: { label: 'Round length', eighteenHoles: '18 holes', nineHoles: '9' },
+  metrics: {
+    score: 'Score',
+    fairways: 'Fairways',
+    greens: 'Greens',
+    putts: 'Putts',
+    scrambling: 'Scrambling',
+  },
+  descriptions: {
+    fairways: 'Fairways hit on par 4s and 5s',
+    greens: 'Greens in regulation',
+    putts: 'Putts a hole',
+    scrambling: 'Par or better after a missed green',
+  },
+  trend: {
+    label: 'Trend',
+    tooFewRounds: 'The trend appears once two complete rounds have this figure.',
+  },
+  empty: {
+    title: 'No rounds yet',
+    message: 'Finish a round to see its scorecard here, with your trends and handicap estimate.',
+    action: 'Find a course',
+  },
+  handicap: {
+    title: 'Handicap estimate',
+    short: 'HCP est.',
+    open: 'See trend ›',
+    missingShort_one: '{{count}} round to go',
+    missingShort_other: '{{count}} rounds to go',
+    missing_one: 'Complete {{count}} more 18-hole round on rated tees to get an estimate.',
+    missing_other: 'Complete {{count}} more 18-hole rounds on rated tees to get an estimate.',
+    unrated_one:
+      '{{count}} of your rounds doesn’t count: its tees have no course and slope rating.',
+    unrated_other:
+      '{{count}} of your rounds don’t count: their tees have no course and slope rating.',
+    basis: 'From the best {{averagedCount, number}} of your last {{roundCount, number}} rounds',
+    reduction: 'Lowered by {{strokes}} until you have more rounds',
+    record: 'Score differentials',
+    adjustedScore: 'Adjusted {{strokes, number}}',
+    counted: 'Counts',
+    methodTitle: 'How it’s worked out',
+    method:
+      'Each hole is capped at net double bogey, and the total is compared with the course and slope rating, as in the World Handicap System. This is an estimate, not an official handicap.',
+  },
+} as const;
