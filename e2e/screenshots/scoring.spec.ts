@@ -1,25 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, getHole, test, type Account } from '../support';
 import { findCourseId, getButton } from '../support/guide';
-import { startRound } from '../support/rounds';
+import { addGuests, createStamp, startRound } from '../support/rounds';
 import { addGuest, enterScore, fetchActiveRound, getCell, selectChoice } from '../support/scoring';
 
 const GUEST_NAMES = ['김지훈', 'Christopher Featherstonehaugh'];
 const SCORES_TO_PAR = [1, 0, 0, -1, 2, 0, 1, -2, 6, 0, 1];
 
-function createStamp() {
-  const now = new Date().toISOString();
-  return { deviceId: randomUUID(), sequence: 0, editedAt: now, sentAt: now };
-}
-
 async function playElevenHoles(golfer: Account, roundId: string, guestNames: string[]) {
-  for (const name of guestNames) {
-    await golfer.api.put('/rounds/{round_id}/guests/{guest_id}', {
-      path: { round_id: roundId, guest_id: randomUUID() },
-      body: { name, stamp: createStamp() },
-    });
-  }
+  await addGuests(golfer, roundId, guestNames);
   const { players = [], nines = [] } = (await fetchActiveRound(golfer)) ?? {};
   const pars = nines.flatMap((nine) => nine.pars).slice(0, SCORES_TO_PAR.length);
   const scores = players.flatMap(({ id }, playerIndex) =>

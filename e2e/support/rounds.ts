@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/lib/api/types';
+import { EMPTY_SCORE } from '@/lib/golf/scoring';
 
 import { getSpotPosition, type DevCourse } from '../../dev/mobile/courses';
 import { getHole, type Account } from './server';
@@ -8,6 +9,11 @@ import { getHole, type Account } from './server';
 const HOLES_PER_NINE = 9;
 
 type RoundOptions = Partial<Schemas['RoundStart']>;
+
+export function createStamp(): Schemas['EditStamp'] {
+  const now = new Date().toISOString();
+  return { deviceId: randomUUID(), sequence: 1, editedAt: now, sentAt: now };
+}
 
 /** Starts a round of two score-only nines on the server. */
 export async function startRoundAt(
@@ -17,7 +23,6 @@ export async function startRoundAt(
   options: RoundOptions = {},
 ): Promise<string> {
   const id = randomUUID();
-  const now = new Date().toISOString();
   const nine = { layoutId: null, pars: Array<number>(HOLES_PER_NINE).fill(4) };
   await api.post('/rounds', {
     body: {
@@ -29,7 +34,7 @@ export async function startRoundAt(
       startHole: 1,
       isCompetition: false,
       inviteCode: String(randomInt(1e9, 1e10)),
-      stamp: { deviceId: randomUUID(), sequence: 1, editedAt: now, sentAt: now },
+      stamp: createStamp(),
       ...options,
     },
   });
@@ -54,4 +59,43 @@ export function startRound(
     tee,
     ...options,
   });
+}
+
+export async function addGuests({ api }: Account, roundId: string, names: string[]): Promise<void> {
+  for (const name of names) {
+    await api.put('/rounds/{round_id}/guests/{guest_id}', {
+      path: { round_id: roundId, guest_id: randomUUID() },
+      body: { name, stamp: createStamp() },
+    });
+  }
+}
+
+export async function finishRound({ api }: Account, roundId: string): Promise<void> {
+  await api.post('/rounds/{round_id}/finish', {
+    path: { round_id: roundId },
+    body: { stamp: createStamp() },
+  });
+}
+
+/** Finishes a round in which the first `holeCount` holes are bogeys with two putts. */
+export async function playRound(
+  account: Account,
+  course: DevCourse,
+  holeCount = 2 * HOLES_PER_NINE,
+  options: RoundOptions = {},
+): Promise<string> {
+  const roundId = await startRound(account, course, options);
+  const scores = course.holes.slice(0, holeCount).map(({ par }, index) => ({
+    ...EMPTY_SCORE,
+    playerId: account.user.id,
+    hole: index + 1,
+    strokes: par + 1,
+    putts: 2,
+  }));
+  await account.api.put('/rounds/{round_id}/scores', {
+    path: { round_id: roundId },
+    body: { scores, stamp: createStamp() },
+  });
+  await finishRound(account, roundId);
+  return roundId;
 }

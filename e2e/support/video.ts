@@ -4,7 +4,7 @@ import { createProjectionAlong } from '@/lib/golf/projection';
 import type { Position } from '@/lib/golf/types';
 
 import type { DevCourse, DevHole } from '../../dev/mobile/courses';
-import { startRound } from './rounds';
+import { createStamp, startRound } from './rounds';
 import type { Account } from './server';
 
 /** Metres right of the line from the tee to the green, and the fraction of the way along it. */
@@ -35,12 +35,7 @@ export async function finishTrackedRound(
   const { api, user } = account;
   const path = { round_id: await startRound(account, course) };
   const now = new Date();
-  const stamp = {
-    deviceId: randomUUID(),
-    sequence: 1,
-    editedAt: now.toISOString(),
-    sentAt: now.toISOString(),
-  };
+  const stamp = createStamp();
   const shots = markedHoles.flatMap((marked) =>
     locateMarks(marked).map(({ position }, index) => ({
       ...position,
