@@ -30,6 +30,14 @@ test('a link opened while signed out leads to its screen after sign-in', async (
   await expect(page.getByRole('heading', { name: 'Privacy notice' })).toBeVisible();
 });
 
+test('the privacy notice can be read before signing in', async ({ launchApp }) => {
+  const { page } = await launchApp({ account: null });
+
+  await page.getByRole('button', { name: 'Privacy notice' }).click();
+
+  await expect(page.getByText('What we store')).toBeVisible();
+});
+
 test('a revoked session returns to sign-in', async ({ launchApp, golfer }) => {
   const phone = await launchApp();
   await golfer.api.post('/auth/sign-out');

@@ -32,6 +32,9 @@ const issuer = `http://${host}:${(server.address() as AddressInfo).port}`;
 const client = { client_id: 'pinward', client_secret: randomUUID() };
 const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
+// The library warns that it keeps its state in memory, which is intended here.
+console.warn = () => {};
+
 const provider = new Provider(issuer, {
   clients: [
     { ...client, redirect_uris: [redirectUri], token_endpoint_auth_method: 'client_secret_post' },

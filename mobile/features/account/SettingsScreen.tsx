@@ -1,13 +1,8 @@
-import {
-  Header,
-  Screen,
-  ScreenScroll,
-  SectionTitle,
-  SegmentedControl,
-  SwitchRow,
-} from '@/components/ui';
+import { Header, Screen, ScreenScroll, SegmentedControl, SwitchRow } from '@/components/ui';
 import { updateSettings, useSettings, type Settings } from '@/features/settings';
 import { useTranslation } from '@/lib/i18n';
+
+import { Section } from './Section';
 
 type ChoiceName = 'unit' | 'scoreDisplay' | 'theme' | 'language';
 
@@ -23,15 +18,14 @@ function ChoiceSetting<Name extends ChoiceName>({ name, values }: ChoiceSettingP
   });
   const title = t(`settings.${name as ChoiceName}.title`);
   return (
-    <>
-      <SectionTitle title={title} />
+    <Section title={title}>
       <SegmentedControl
         label={title}
         options={values.map((value) => ({ value, label: labels[value] ?? value }))}
         value={useSettings((settings) => settings[name])}
         onChange={(value) => updateSettings({ [name]: value })}
       />
-    </>
+    </Section>
   );
 }
 
@@ -54,9 +48,10 @@ export function SettingsScreen() {
       <ScreenScroll>
         <ChoiceSetting name="unit" values={['metres', 'yards']} />
         <ChoiceSetting name="scoreDisplay" values={['strokes', 'toPar']} />
-        <SectionTitle title={t('settings.roundSection')} />
-        <SwitchSetting name="autoAdvance" />
-        <SwitchSetting name="keepAwake" />
+        <Section title={t('settings.roundSection')}>
+          <SwitchSetting name="autoAdvance" />
+          <SwitchSetting name="keepAwake" />
+        </Section>
         <ChoiceSetting name="theme" values={['dark', 'light', 'system']} />
         <ChoiceSetting name="language" values={['en', 'ko', 'system']} />
       </ScreenScroll>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Card, Screen, ScreenScroll } from '@/components/ui';
@@ -11,7 +11,7 @@ import { EmailStep } from './EmailStep';
 import type { SentCode } from './queries';
 import { SignInHero } from './SignInHero';
 
-export function SignInScreen() {
+export function SignInScreen({ footer }: { footer: ReactNode }) {
   const { t } = useTranslation('auth');
   const { session } = useConnection();
   const isExpired = useSessionStatus() === 'expired';
@@ -34,6 +34,7 @@ export function SignInScreen() {
             <EmailStep email={email} onChangeEmail={setEmail} onSent={setSentCode} />
           )}
         </Card>
+        {!sentCode && footer}
       </ScreenScroll>
     </Screen>
   );

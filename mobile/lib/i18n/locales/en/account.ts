@@ -30,7 +30,7 @@ export const account = {
       title: 'Front, pin and back',
       message: 'Measured from where you stand, and adjusted for slope.',
     },
-    nearby: { title: 'Courses near you', message: 'Arrive at the course and start in two taps.' },
+    nearby: { title: 'Courses near you', message: 'Start your round as soon as you arrive.' },
     privacy: { title: 'No trail of your movements', message: 'We keep only the shots you mark.' },
   },
   settings: {
@@ -42,7 +42,7 @@ export const account = {
     language: { title: 'Language', en: 'English', ko: '한국어', system: 'Auto' },
     autoAdvance: {
       title: 'Advance holes automatically',
-      subtitle: 'When you walk from the green to the next tee.',
+      subtitle: 'As you walk to the next tee.',
     },
     keepAwake: {
       title: 'Keep the screen on',
