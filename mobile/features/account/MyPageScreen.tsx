@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ListRow, Screen, ScreenScroll, SectionTitle, TabHeader, Text } from '@/components/ui';
+import { ListRow, Screen, ScreenScroll, TabHeader, Text } from '@/components/ui';
 import { SignOutDialog } from '@/features/auth';
 import { PassesRow } from '@/features/passes';
 import { useSettings } from '@/features/settings';
@@ -12,6 +12,7 @@ import { useTranslation } from '@/lib/i18n';
 
 import { ExportRow } from './ExportRow';
 import { ProfileCard } from './ProfileCard';
+import { Section } from './Section';
 import { Shortcuts } from './Shortcuts';
 
 export function MyPageScreen() {
@@ -24,43 +25,43 @@ export function MyPageScreen() {
         <ProfileCard />
         <Shortcuts />
 
-        <SectionTitle title={t('menu.golfSection')} />
-        <WatchRow />
-        <PassesRow />
-        <ListRow
-          icon="options-outline"
-          title={t('settings.title')}
-          value={t(`settings.unit.${unit}`)}
-          onPress={() => router.push('/settings')}
-        />
-
-        <SectionTitle title={t('menu.helpSection')} />
-        <SupportRow />
-        <ListRow
-          icon="shield-checkmark-outline"
-          title={t('legal.privacyTitle')}
-          onPress={() => router.push('/privacy')}
-        />
-        <ListRow
-          icon="map-outline"
-          title={t('legal.attributionsTitle')}
-          onPress={() => router.push('/attributions')}
-        />
-
-        <SectionTitle title={t('menu.accountSection')} />
-        <ExportRow />
-        <ListRow
-          icon="log-out-outline"
-          title={t('menu.signOut')}
-          onPress={() => setIsSigningOut(true)}
-        />
-        <ListRow
-          destructive
-          icon="trash-outline"
-          title={t('deletion.title')}
-          onPress={() => router.push('/delete-account')}
-        />
-
+        <Section title={t('menu.golfSection')}>
+          <WatchRow />
+          <PassesRow />
+          <ListRow
+            icon="options-outline"
+            title={t('settings.title')}
+            value={t(`settings.unit.${unit}`)}
+            onPress={() => router.push('/settings')}
+          />
+        </Section>
+        <Section title={t('menu.helpSection')}>
+          <SupportRow />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('legal.privacyTitle')}
+            onPress={() => router.push('/privacy')}
+          />
+          <ListRow
+            icon="map-outline"
+            title={t('legal.attributionsTitle')}
+            onPress={() => router.push('/attributions')}
+          />
+        </Section>
+        <Section title={t('menu.accountSection')}>
+          <ExportRow />
+          <ListRow
+            icon="log-out-outline"
+            title={t('menu.signOut')}
+            onPress={() => setIsSigningOut(true)}
+          />
+          <ListRow
+            destructive
+            icon="trash-outline"
+            title={t('deletion.title')}
+            onPress={() => router.push('/delete-account')}
+          />
+        </Section>
         <Text variant="small" color="textTertiary" align="center">
           {t('menu.version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>

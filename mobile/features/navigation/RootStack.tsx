@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { FirstRunGuard } from '@/features/account';
+import { FirstRunGuard, PrivacyNoticeButton } from '@/features/account';
 import { AuthGuard } from '@/features/auth';
 import { AutomaticDownloads } from '@/features/downloads';
 import { PurchaseRecovery } from '@/features/passes';
@@ -10,7 +10,7 @@ import { SupportSync } from '@/features/support';
 
 export function RootStack() {
   return (
-    <AuthGuard>
+    <AuthGuard signInFooter={<PrivacyNoticeButton />}>
       <AutomaticDownloads />
       <PurchaseRecovery />
       <RoundSync />
