@@ -15,8 +15,10 @@ import com.google.android.gms.wearable.Wearable
 import com.pinward.watch.core.WatchSession
 import com.pinward.watch.core.protocol.PhoneTransport
 import kotlinx.coroutines.CoroutineScope
+import kotlinx.coroutines.Dispatchers
 import kotlinx.coroutines.launch
 import kotlinx.coroutines.tasks.await
+import kotlinx.coroutines.withContext
 import java.io.ByteArrayOutputStream
 import java.util.zip.GZIPInputStream
 import java.util.zip.GZIPOutputStream
@@ -45,8 +47,9 @@ class PhoneLink(
         scope.launch {
             try {
                 val items = dataClient.getDataItems(PHONE_ITEMS_URI, DataClient.FILTER_PREFIX).await()
-                items.forEach(::receiveItem)
+                val messages = withContext(Dispatchers.Default) { items.mapNotNull(::decodeItem) }
                 items.release()
+                messages.forEach(::receiveMessage)
                 receiveCapability(capabilityClient.getCapability(PHONE_CAPABILITY, CapabilityClient.FILTER_REACHABLE).await())
             } catch (error: ApiException) {
                 Log.w(LOG_TAG, "Reading the Data Layer failed", error)
@@ -67,13 +70,16 @@ class PhoneLink(
     }
 
     private fun receiveEvents(events: DataEventBuffer) {
-        events.filter { it.type == DataEvent.TYPE_CHANGED }.forEach { receiveItem(it.dataItem) }
+        events.filter { it.type == DataEvent.TYPE_CHANGED }.mapNotNull { decodeItem(it.dataItem) }.forEach(::receiveMessage)
     }
 
-    private fun receiveItem(item: DataItem) {
-        val data = item.data ?: return
+    private fun receiveMessage(message: Pair<String, String>) = getSession().receiveMessage(message.first, message.second)
+
+    /** Returns the topic and the payload. */
+    private fun decodeItem(item: DataItem): Pair<String, String>? {
+        val data = item.data ?: return null
         val payload = GZIPInputStream(data.inputStream()).use { it.readBytes().decodeToString() }
-        getSession().receiveMessage(item.uri.lastPathSegment.orEmpty(), payload)
+        return item.uri.lastPathSegment.orEmpty() to payload
     }
 
     // A phone that is reachable only through the cloud is not nearby.
