@@ -68,7 +68,10 @@ export function DownloadsScreen() {
       />
       <Dialog
         visible={coursesToRemove.length > 0}
-        title={t('removeTitle', { count: coursesToRemove.length, name: coursesToRemove[0]?.name })}
+        title={t('removeTitle', {
+          count: coursesToRemove.length,
+          name: coursesToRemove[0]?.name ?? '',
+        })}
         message={t('removeMessage')}
         confirmLabel={t('remove')}
         destructive

@@ -25,7 +25,7 @@ export function GreenViewScreen() {
   const round = useActiveRound();
 
   const holeNumber = Number(params.holeNumber);
-  const title = t('title', { number: params.roundHole ?? holeNumber });
+  const title = t('title', { number: params.roundHole ?? params.holeNumber });
   if (!coursePackage) {
     return (
       <Screen header={<Header title={title} />}>
