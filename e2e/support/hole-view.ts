@@ -12,6 +12,7 @@ import { API_URL, getCourse, type Account } from './server';
 
 const UPHILL_COURSE_NAME = 'Uphill Short Course';
 const GESTURE_STEP_COUNT = 12;
+const IMAGE_TIMEOUT_MS = 60_000;
 const SETTLE_INTERVAL_MS = 300;
 
 export async function getUphillCourse(): Promise<DevCourse> {
@@ -121,4 +122,12 @@ export async function findOverlaps(page: Page): Promise<string[]> {
       }),
     ),
   );
+}
+
+/** The server renders an image on its first request. */
+export async function waitForHoleImage(page: Page): Promise<void> {
+  for (const testId of ['fairway-image', 'green-image']) {
+    const image = page.getByTestId(testId).locator('img').last();
+    await expect(image).not.toHaveJSProperty('naturalWidth', 0, { timeout: IMAGE_TIMEOUT_MS });
+  }
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -11,6 +11,7 @@ import { imageryColors, mapSizes, radii, spacing, ThemeProvider } from '@/lib/th
 
 import { createMapPlane } from './camera';
 import { listCornerRectangles, type Corner, type CornerSizes } from './framing';
+import { ImageStatus, type ImageState } from './ImageStatus';
 import { MapContext } from './map-context';
 import { MapBackdrop, MapImage } from './MapImage';
 import { MapOverlays } from './MapOverlays';
@@ -53,6 +54,8 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
   const { frame, kind } = assets.fairwayImage;
   const plane = useMemo(() => createMapPlane(frame), [frame]);
   const [cornerSizes, setCornerSizes] = useState<CornerSizes>({});
+  const [imageState, setImageState] = useState<ImageState>('loading');
+  const [attemptCount, setAttemptCount] = useState(0);
   const { camera, liveCamera, isGestureActive, isFitted, setUserCamera, zoomTo } = useMapCamera({
     plane,
     viewport,
@@ -65,6 +68,17 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
   }, [camera, cornerSizes, isGestureActive, liveCamera, plane, viewport]);
   const gesture = useMapGestures({ ...props, map, frame, isFitted, onCameraChange: setUserCamera });
 
+  function reloadImages(): void {
+    setImageState('loading');
+    setAttemptCount(attemptCount + 1);
+  }
+
+  const bottomLeft = (
+    <>
+      <ImageStatus state={imageState} onRetry={reloadImages} />
+      {overlays?.bottomLeft}
+    </>
+  );
   const bottomRight = (
     <>
       {overlays?.bottomRight}
@@ -81,17 +95,21 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
     <MapContext value={map}>
       <GestureDetector gesture={gesture}>
         <View testID="hole-map" collapsable={false} style={styles.canvas}>
-          <MapBackdrop url={assets.fairwayImage.url} />
-          <MapImage
-            testID="fairway-image"
-            image={assets.fairwayImage}
-            mapBearingDeg={frame.bearingDeg}
-          />
-          <MapImage
-            testID="green-image"
-            image={assets.greenImage}
-            mapBearingDeg={frame.bearingDeg}
-          />
+          <Fragment key={attemptCount}>
+            <MapBackdrop url={assets.fairwayImage.url} />
+            <MapImage
+              testID="fairway-image"
+              image={assets.fairwayImage}
+              mapBearingDeg={frame.bearingDeg}
+              onLoad={() => setImageState('loaded')}
+              onError={() => setImageState('failed')}
+            />
+            <MapImage
+              testID="green-image"
+              image={assets.greenImage}
+              mapBearingDeg={frame.bearingDeg}
+            />
+          </Fragment>
           {props.children}
         </View>
       </GestureDetector>
@@ -105,7 +123,7 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
         {joinDetails(t(`kinds.${kind}`), attribution)}
       </Text>
       <MapOverlays
-        content={{ ...overlays, bottomRight }}
+        content={{ ...overlays, bottomLeft, bottomRight }}
         onCornerResize={(corner, size) => setCornerSizes((sizes) => ({ ...sizes, [corner]: size }))}
       />
     </MapContext>

@@ -17,9 +17,16 @@ interface MapImageProps {
   /** The compass direction of the screen's top edge. */
   mapBearingDeg: number;
   testID: string;
+  onLoad?: () => void;
+  onError?: () => void;
 }
 
-export function MapImage({ image: { url, frame }, mapBearingDeg, testID }: MapImageProps) {
+export function MapImage({
+  image: { url, frame },
+  mapBearingDeg,
+  testID,
+  ...listeners
+}: MapImageProps) {
   const { plane, liveCamera } = useMap();
   const uri = useAssetUri(url);
   const centre = plane.convertToPoint(frame.centre);
@@ -43,6 +50,7 @@ export function MapImage({ image: { url, frame }, mapBearingDeg, testID }: MapIm
         allowDownscaling={false}
         transition={durations.fast}
         style={StyleSheet.absoluteFill}
+        {...listeners}
       />
     </Animated.View>
   );

@@ -2,8 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui';
-import { layOutLabels, type Rectangle, type Size } from '@/lib/golf/label-layout';
-import type { Point } from '@/lib/golf/plane';
+import {
+  layOutLabels,
+  type LabelRequest,
+  type Rectangle,
+  type Size,
+} from '@/lib/golf/label-layout';
+
 import {
   durations,
   imageryColors,
@@ -23,12 +28,9 @@ const NARROW_CHARACTER_WIDTH = 0.3;
 const CHARACTER_WIDTH = 0.66;
 const HANGUL_WIDTH = 1;
 
-export interface MapLabel {
-  key: string;
+export interface MapLabel extends Pick<LabelRequest, 'key' | 'listCandidates'> {
   lines: { text: string; variant: TextVariant; color: string }[];
   accessibilityLabel: string;
-  /** Returns screen positions for the centre of a label of `size`, best first. */
-  listCandidates: (size: Size) => Point[];
 }
 
 function measureCharacterWidth(character: string): number {
@@ -60,10 +62,7 @@ export function MapLabels({ labels, markers }: MapLabelsProps) {
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isGestureActive.get() ? 0 : 1, { duration: durations.fast }),
   }));
-  const requests = labels.map((label) => {
-    const size = measureLabel(label);
-    return { ...label, ...size, candidates: label.listCandidates(size) };
-  });
+  const requests = labels.map((label) => ({ ...label, ...measureLabel(label) }));
   const bounds = {
     x: spacing.xs,
     y: spacing.xs,

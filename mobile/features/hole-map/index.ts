@@ -1,7 +1,12 @@
 export { projectToScreen } from './camera';
 export { FlagMarker } from './FlagMarker';
 export { HoleMap } from './HoleMap';
-export { listCandidatesAlong, listCandidatesAround, listCandidatesOnArc } from './label-candidates';
+export {
+  listCandidatesAlong,
+  listCandidatesBeside,
+  listCandidatesNear,
+  listCandidatesOnArc,
+} from './label-candidates';
 export { useMap } from './map-context';
 export { MapLabels, type MapLabel } from './MapLabels';
 export { MapMarker } from './MapMarker';

@@ -7,19 +7,15 @@ import { spacing } from '@/lib/theme';
 const STEP = spacing.md;
 const MAX_STEP_COUNT = 40;
 
-/** Returns the positions that touch a circle around `point`, first on `side` (1 is the right). */
-export function listCandidatesAround(
+/** Returns positions `radius` from `point`, to its right for a `direction` of 1, else its left. */
+export function listCandidatesBeside(
   point: Point,
   radius: number,
   size: Size,
-  side: 1 | -1 = 1,
+  direction: 1 | -1,
 ): Point[] {
-  const offsetX = side * (radius + size.width / 2);
-  const offsetY = radius + size.height / 2;
-  return [offsetX, 0, -offsetX]
-    .flatMap((x) => [0, -offsetY, offsetY].map((y) => ({ x, y })))
-    .filter(({ x, y }) => x !== 0 || y !== 0)
-    .map(({ x, y }) => ({ x: point.x + x, y: point.y + y }));
+  const x = point.x + direction * (radius + size.width / 2);
+  return [0, -0.5, 0.5, -1, 1].map((ratio) => ({ x, y: point.y + ratio * size.height }));
 }
 
 /** Returns positions from the middle of the line toward `end`, then the same ones beside it. */
@@ -51,4 +47,16 @@ export function listCandidatesOnArc(
   return Array.from({ length: stepCount }, (_, index) => maxX - index * STEP)
     .filter((x) => Math.abs(x - centre.x) > size.width / 2 + spacing.sm)
     .map((x) => ({ x, y: centre.y - Math.sqrt(radius ** 2 - (x - centre.x) ** 2) }));
+}
+
+/** Returns a grid over the viewport, nearest to `point` first, for a label that must be shown. */
+export function listCandidatesNear(point: Point, viewport: Size): Point[] {
+  const columnCount = Math.ceil(viewport.width / STEP);
+  const rowCount = Math.ceil(viewport.height / STEP);
+  return Array.from({ length: columnCount * rowCount }, (_, index) => {
+    const cell = { x: (index % columnCount) * STEP, y: Math.floor(index / columnCount) * STEP };
+    return { cell, distance: measureLength(point, cell) };
+  })
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ cell }) => cell);
 }

@@ -12,6 +12,7 @@ import { findTeeLength } from './hole-lookup';
 import { GreenButton, HoleStepper } from './HoleButtons';
 import { HoleFallback } from './HoleFallback';
 import { HoleScreen } from './HoleScreen';
+import { useOpenRoundRecord } from './round-restoration';
 import { NumbersButton, openScorecard, RoundSummary } from './RoundControls';
 import { RoundHoleView } from './RoundHoleView';
 import { RoundPicker } from './RoundPicker';
@@ -33,6 +34,7 @@ export function ActiveRound({ round }: { round: Round }) {
     onEnterScore: setScoredHole,
   });
   useKeepAwake();
+  useOpenRoundRecord(round.id);
 
   const teeLength = findTeeLength(coursePackage, hole, round.tee);
   const length = teeLength && formatDistance(teeLength.lengthM);

@@ -1,6 +1,7 @@
 import {
   listCandidatesAlong,
-  listCandidatesAround,
+  listCandidatesBeside,
+  listCandidatesNear,
   listCandidatesOnArc,
   MapLabels,
   projectToScreen,
@@ -14,7 +15,7 @@ import { listGreenPositions } from '@/lib/golf/green-distances';
 import { measureBounds, type Point } from '@/lib/golf/plane';
 import { measureReading } from '@/lib/golf/reading';
 import type { ElevatedPosition, Position } from '@/lib/golf/types';
-import { useTranslation } from '@/lib/i18n';
+import { joinDetails, useTranslation } from '@/lib/i18n';
 import { imageryColors, mapSizes, spacing, useTheme } from '@/lib/theme';
 
 import { useHole } from './hole-context';
@@ -36,6 +37,7 @@ function useMeasurementLabels({ origin, measuredPosition }: HoleLabelsProps): Ma
   const { colors } = useTheme();
   const { pin, target, getElevation } = useHole();
   const project = useScreenProjection();
+  const { viewport } = useMap();
   const formatReading = useReadingFormat();
   if (!measuredPosition) return [];
 
@@ -54,11 +56,11 @@ function useMeasurementLabels({ origin, measuredPosition }: HoleLabelsProps): Ma
     if (!end) return [];
     const lines: MapLabel['lines'] = [{ text: raw, variant: 'numeralSmall', color: colors.accent }];
     if (slope) lines.push({ text: slope, variant: 'small', color: colors.text });
-    const listCandidates: MapLabel['listCandidates'] = (size) => [
-      ...listCandidatesAlong(project(end), point, size),
-      ...[1, 2].flatMap((ring) => listCandidatesAround(point, ring * mapSizes.target, size)),
+    const label = { key, lines, accessibilityLabel: description };
+    return [
+      { ...label, listCandidates: (size) => listCandidatesAlong(project(end), point, size) },
+      { ...label, listCandidates: () => listCandidatesNear(point, viewport) },
     ];
-    return [{ key, lines, accessibilityLabel: description, listCandidates }];
   });
 }
 
@@ -70,21 +72,28 @@ function measureRectangle(points: readonly Point[]): Rectangle {
 function useHazardLabels(origin: Position | null): MapLabel[] {
   const project = useScreenProjection();
   const greenArea = measureRectangle(listGreenPositions(useHole().green).map(project));
-  return useHazards(origin).map(({ index, type, side, text, description, positions }) => {
+  return useHazards(origin).flatMap(({ index, type, side, figures, description, positions }) => {
     const { x, y, width, height } = measureRectangle(positions.map(project));
     const centre = { x: x + width / 2, y: y + height / 2 };
     const radius = Math.min(width / 2, spacing.xxl) + spacing.xs;
+    const outward = side === 'left' ? -1 : 1;
     const color = type === 'water' ? imageryColors.water : imageryColors.sand;
-    return {
+    const createLabel = (texts: string[], direction: 1 | -1): MapLabel => ({
       key: `hazard-${index}`,
-      lines: [{ text, variant: 'numeralTiny', color }],
+      lines: texts.map((text) => ({ text, variant: 'numeralTiny', color })),
       accessibilityLabel: description,
-      // The side away from the fairway comes first, and the green is never covered.
       listCandidates: (size) =>
-        [...listCandidatesAround(centre, radius, size, side === 'left' ? -1 : 1), centre].filter(
+        listCandidatesBeside(centre, radius, size, direction).filter(
           (point) => !areOverlapping(createCentredRectangle(point, size), greenArea, 0),
         ),
-    };
+    });
+    // Where one line does not fit, the carry stands above the reach, as on the hole.
+    const stackedFigures = [...figures].reverse();
+    return [
+      createLabel([joinDetails(...figures)], outward),
+      createLabel(stackedFigures, outward),
+      createLabel(stackedFigures, outward === 1 ? -1 : 1),
+    ];
   });
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/ui';
 import { DownloadProgress } from '@/features/downloads';
 import { HoleMap, MapPanel, type SwipeStep } from '@/features/hole-map';
+import { SyncStatus } from '@/features/rounds';
 import { listGreenPositions } from '@/lib/golf/green-distances';
 import { buildRemainingRoute } from '@/lib/golf/hazards';
 import type { Position } from '@/lib/golf/types';
@@ -14,25 +15,31 @@ import { GreenSwitch } from './GreenSwitch';
 import { useHole } from './hole-context';
 import { HoleMarks } from './HoleMarks';
 import { HoleStatus } from './HoleStatus';
+import { useIsCompact } from './use-numeral-sizes';
 import { useFramedOrigin } from './use-origin';
 import { HoleWeatherChip } from './WeatherChip';
 
 export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
   const { t } = useTranslation('holeView');
-  const { course, holeMap, green } = useHole();
+  const { course, holeMap, green, usesGps } = useHole();
   const { greens, lineOfPlay } = holeMap.geometry;
   const framedOrigin = useFramedOrigin();
   const [measuredPosition, setMeasuredPosition] = useState<Position | null>(null);
 
+  // A short screen has no room for it below the distance panel.
+  const isCompact = useIsCompact();
+  const syncStatus = usesGps && <SyncStatus />;
   const topRight = (
     <>
       <HoleWeatherChip />
       <CompetitionBadge />
+      {isCompact && syncStatus}
     </>
   );
   const bottomLeft = (
     <>
       <DownloadProgress courseId={course.id} />
+      {!isCompact && syncStatus}
       <GreenSwitch />
       <MapPanel>
         <HoleStatus />

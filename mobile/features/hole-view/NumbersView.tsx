@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components/ui';
 import type { SwipeStep } from '@/features/hole-map';
+import { SyncStatus } from '@/features/rounds';
 import type { Reading } from '@/lib/golf/reading';
-import { useTranslation } from '@/lib/i18n';
+import { joinDetails, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, spacing } from '@/lib/theme';
 
 import { CompetitionBadge } from './CompetitionBadge';
@@ -73,13 +74,13 @@ function HazardList() {
           {t('hazards.columns')}
         </Text>
       </Row>
-      {hazards.map(({ index, type, side, text, description }) => (
+      {hazards.map(({ index, type, side, figures, description }) => (
         <Row key={index} accessible role="group" aria-label={description} justify="space-between">
           <Text variant="bodyStrong" color={type === 'water' ? 'info' : 'text'} style={styles.name}>
             {t(`hazards.${side}`, { name: t(`hazards.${type}`) })}
           </Text>
           <Text variant="numeralSmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {text}
+            {joinDetails(...figures)}
           </Text>
         </Row>
       ))}
@@ -95,6 +96,7 @@ export function NumbersView({ onSwipe }: { onSwipe: (step: SwipeStep) => void })
         <Column fill gap="xs" align="flex-start">
           <HoleStatus />
           <CompetitionBadge />
+          <SyncStatus />
         </Column>
 
         <HoleWeatherChip />

@@ -4,7 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Button, ChoiceButton, Column, Row, showToast, StatTile, Text } from '@/components/ui';
 import type { SwipeStep } from '@/features/hole-map';
 import { LocationPrompt } from '@/features/location';
-import { getScore, setPar, summarizePlayer, type Round, type RoundHole } from '@/features/rounds';
+import {
+  getScore,
+  setPar,
+  summarizePlayer,
+  SyncStatus,
+  type Round,
+  type RoundHole,
+} from '@/features/rounds';
 import type { Schemas } from '@/lib/api';
 import { formatToPar, MAX_PAR, MIN_PAR } from '@/lib/golf/scoring';
 import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
@@ -38,6 +45,7 @@ function HoleScore({ round, hole }: HoleProps) {
         <Text variant="display" allowFontScaling={false} style={useHeroNumeralStyle()}>
           {hole.number}
         </Text>
+        <SyncStatus />
       </Column>
       <Row gap="sm" align="stretch">
         <StatTile label={t('unmapped.thisHole')} value={strokes ?? MISSING_VALUE} />

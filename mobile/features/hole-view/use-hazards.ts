@@ -2,13 +2,13 @@ import { useDistanceFormat } from '@/features/settings';
 import { measureHazards, type HazardReading } from '@/lib/golf/hazards';
 import type { Position } from '@/lib/golf/types';
 import { convertMetres } from '@/lib/golf/units';
-import { joinDetails, useTranslation } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 
 import { useHole } from './hole-context';
 
 export interface FormattedHazard extends HazardReading {
-  /** Reach and carry: "73 · 95". */
-  text: string;
+  /** The reach, then the carry if it is known. */
+  figures: string[];
   description: string;
 }
 
@@ -25,7 +25,7 @@ export function useHazards(origin: Position | null): FormattedHazard[] {
     const values = { name: t(`hazards.${hazard.type}`), reach, unit: unitLabel };
     return {
       ...hazard,
-      text: joinDetails(String(reach), carry !== null && String(carry)),
+      figures: (carry === null ? [reach] : [reach, carry]).map(String),
       description:
         carry === null
           ? t('hazards.reach', values)

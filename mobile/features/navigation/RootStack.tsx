@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { FirstRunGuard, PrivacyNoticeButton } from '@/features/account';
 import { AuthGuard } from '@/features/auth';
 import { AutomaticDownloads } from '@/features/downloads';
+import { RoundRestoration } from '@/features/hole-view';
 import { PurchaseRecovery } from '@/features/passes';
 import { HistorySync } from '@/features/history';
 import { RoundSync } from '@/features/rounds';
@@ -20,6 +21,7 @@ export function RootStack() {
         <Stack screenOptions={{ headerShown: false }}>
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
         </Stack>
+        <RoundRestoration />
       </FirstRunGuard>
     </AuthGuard>
   );

@@ -7,11 +7,24 @@ describe('measureGreenReadings', () => {
   it.each(vectors.cases)('measures $name', ({ green, origin, target, expected }) => {
     const greenVector = vectors.greens[green as keyof typeof vectors.greens];
     const readings = measureGreenReadings(origin, target, greenVector, null);
-    expect([readings.front?.distanceM, readings.target.distanceM, readings.back.distanceM]).toEqual(
+    expect([
+      readings.front?.distanceM,
+      readings.target.distanceM,
+      readings.back?.distanceM,
+    ]).toEqual(
       [expected.frontM, expected.targetM, expected.backM].map((distanceM) =>
         distanceM === null ? undefined : expect.closeTo(distanceM, 1),
       ),
     );
+  });
+
+  it('has no front or back for a green that is one point', () => {
+    const { key, centre } = createGreen();
+    const green = { key, front: centre, centre, back: centre, outline: null };
+    expect(measureGreenReadings(createPosition(0, 0), centre, green, null)).toMatchObject({
+      front: null,
+      back: null,
+    });
   });
 });
 

@@ -5,16 +5,19 @@ import { measureReading, type Reading } from './reading';
 import { measureDistanceM } from './distance';
 import type { ElevatedPosition, Green, Position } from './types';
 
+const MIN_GREEN_DEPTH_M = 1;
+
+/** Front and back are null for a green that is stored as a single point. */
 export interface GreenReadings {
-  /** Null when the golfer stands on the green. */
+  /** Also null when the golfer stands on the green. */
   front: Reading | null;
   target: Reading;
-  back: Reading;
+  back: Reading | null;
 }
 
 interface GreenEdges {
   front: ElevatedPosition | null;
-  back: ElevatedPosition;
+  back: ElevatedPosition | null;
 }
 
 /** Returns where the ray from `origin` through `target` first enters and last leaves the green. */
@@ -26,7 +29,10 @@ function findGreenEdges(origin: Position, target: Position, green: Green): Green
     .map((y) => unproject({ x: 0, y }));
   const [entry] = crossings;
   const exit = crossings.at(-1);
-  if (!entry || !exit) return green;
+  if (!entry || !exit) {
+    const hasDepth = measureDistanceM(green.front, green.back) >= MIN_GREEN_DEPTH_M;
+    return hasDepth ? green : { front: null, back: null };
+  }
   return { front: containsOrigin(ring) ? null : entry, back: exit };
 }
 
@@ -41,7 +47,7 @@ export function measureGreenReadings(
   return {
     front: front && measureReading(origin, front, getElevation),
     target: measureReading(origin, target, getElevation),
-    back: measureReading(origin, back, getElevation),
+    back: back && measureReading(origin, back, getElevation),
   };
 }
 

@@ -50,6 +50,13 @@ describe('measureHazards', () => {
     ]);
   });
 
+  it('measures all of a bunker that is partly within 50 m of the line of play', () => {
+    const outline = createRectangle(49, 100, 60, 120);
+    const geometry = createHoleGeometry({ hazards: [{ ...outline[0]!, type: 'bunker', outline }] });
+    const [reading] = measureHazards(createPosition(0, 0), createPosition(0, 300), geometry);
+    expect(reading?.carryM).toBeCloseTo(Math.hypot(60, 120), 0);
+  });
+
   it('gives a point hazard a reach and no carry', () => {
     const hazards = [{ ...createPosition(0, 200), type: 'bunker' as const, outline: null }];
     const geometry = createHoleGeometry({ hazards });

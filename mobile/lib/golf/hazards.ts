@@ -70,10 +70,14 @@ function findLateralEdge(origin: Position, route: readonly Position[], hazard: H
   const target = path.at(-1) ?? ORIGIN;
   const segments = listConsecutivePairs(path);
   const maxTargetDistanceM = measureLength(ORIGIN, target) - MIN_DISTANCE_AHEAD_M;
-  return (hazard.outline ? sampleRing(hazard.outline.map(project)) : [project(hazard)])
-    .filter((point) => measureLength(point, target) < maxTargetDistanceM)
-    .filter((point) => measureDistanceToSegments(point, segments) <= CORRIDOR_HALF_WIDTH_M)
-    .map(unproject);
+  const edge = hazard.outline ? sampleRing(hazard.outline.map(project)) : [project(hazard)];
+  const edgeAhead = edge.filter((point) => measureLength(point, target) < maxTargetDistanceM);
+  const edgeInCorridor = edgeAhead.filter(
+    (point) => measureDistanceToSegments(point, segments) <= CORRIDOR_HALF_WIDTH_M,
+  );
+  // A bunker is measured whole. A lake can extend across the course.
+  const isWhole = hazard.type === 'bunker' && edgeInCorridor.length > 0;
+  return (isWhole ? edgeAhead : edgeInCorridor).map(unproject);
 }
 
 /** Returns the side of the route's nearest leg on which `position` lies. */

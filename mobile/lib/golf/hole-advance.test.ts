@@ -25,7 +25,7 @@ function shouldAdvanceAfter(stays: Stay[], isManualChoice = false): boolean {
 }
 
 describe('updateAdvanceState', () => {
-  const onGreen: Stay = [GREEN, 10];
+  const onGreen: Stay = [GREEN, 20];
 
   it.each([
     [5, false],
@@ -35,8 +35,17 @@ describe('updateAdvanceState', () => {
   });
 
   it('does not advance before the golfer has been within 8 m of the green', () => {
-    const besideGreen: Stay = [createPosition(19, 300), 10];
+    const besideGreen: Stay = [createPosition(19, 300), 30];
     expect(shouldAdvanceAfter([besideGreen, [NEXT_TEE, 30]])).toBe(false);
+  });
+
+  it('does not advance when the golfer passed the green without a stop of 20 s', () => {
+    expect(
+      shouldAdvanceAfter([
+        [GREEN, 19],
+        [NEXT_TEE, 30],
+      ]),
+    ).toBe(false);
   });
 
   it('does not advance when the golfer walks away from the next tee', () => {

@@ -5,6 +5,9 @@ import type { Green, Position } from './types';
 
 const MAX_ACCURACY_M = 40;
 const ARRIVAL_DISTANCE_M = 8;
+/** A golfer who putts stops at the green; one who passes it on the way to a ball does not. */
+const STOP_DURATION_MS = 20_000;
+const STOP_RADIUS_M = 8;
 const DEPARTURE_DISTANCE_M = 25;
 const DEPARTURE_DURATION_MS = 6000;
 const MANUAL_HOLD_DISTANCE_M = 40;
@@ -15,8 +18,14 @@ export interface AdvanceCourse {
   nextTees: readonly Position[];
 }
 
+interface Stop extends Position {
+  startedAtMs: number;
+}
+
 export interface AdvanceState {
   recentFixes: readonly Fix[];
+  /** Where and when the current stop at the green began. */
+  stop: Stop | null;
   hasReachedGreen: boolean;
   departedAtMs: number | null;
   /** Where the golfer chose this hole by hand; `pending` until the first fix after the choice. */
@@ -27,6 +36,7 @@ export interface AdvanceState {
 export function createAdvanceState(isManualChoice: boolean): AdvanceState {
   return {
     recentFixes: [],
+    stop: null,
     hasReachedGreen: false,
     departedAtMs: null,
     manualHold: isManualChoice ? 'pending' : null,
@@ -39,6 +49,11 @@ function averagePositions(positions: readonly Position[]): Position {
     lat: positions.reduce((sum, { lat }) => sum + lat, 0) / positions.length,
     lng: positions.reduce((sum, { lng }) => sum + lng, 0) / positions.length,
   };
+}
+
+function updateStop({ stop }: AdvanceState, position: Position, nowMs: number): Stop {
+  const isSameStop = stop && measureDistanceM(stop, position) <= STOP_RADIUS_M;
+  return isSameStop ? stop : { ...position, startedAtMs: nowMs };
 }
 
 function updateManualHold({ manualHold }: AdvanceState, position: Position): Position | null {
@@ -62,7 +77,9 @@ export function updateAdvanceState(
   const centreM = Math.min(...greens.map(({ centre }) => measureDistanceM(position, centre)));
   const nextTeeM = Math.min(...nextTees.map((tee) => measureDistanceM(position, tee)));
 
-  const hasReachedGreen = state.hasReachedGreen || edgeM <= ARRIVAL_DISTANCE_M;
+  const stop = edgeM <= ARRIVAL_DISTANCE_M ? updateStop(state, position, fix.timestampMs) : null;
+  const stopDurationMs = stop ? fix.timestampMs - stop.startedAtMs : 0;
+  const hasReachedGreen = state.hasReachedGreen || stopDurationMs >= STOP_DURATION_MS;
   const hasDeparted =
     hasReachedGreen &&
     edgeM > ARRIVAL_DISTANCE_M &&
@@ -74,5 +91,5 @@ export function updateAdvanceState(
     manualHold === null &&
     departedAtMs !== null &&
     fix.timestampMs - departedAtMs >= DEPARTURE_DURATION_MS;
-  return { recentFixes, hasReachedGreen, departedAtMs, manualHold, shouldAdvance };
+  return { recentFixes, stop, hasReachedGreen, departedAtMs, manualHold, shouldAdvance };
 }

@@ -5,14 +5,15 @@ const FIRST = { x: 100, y: 100 };
 const SECOND = { x: 100, y: 200 };
 
 function createRequest(...candidates: { x: number; y: number }[]) {
-  return { width: 40, height: 20, candidates };
+  return { width: 40, height: 20, listCandidates: () => candidates };
 }
 
 function listCentres(
   requests: ReturnType<typeof createRequest>[],
   obstacles = [] as (typeof BOUNDS)[],
 ) {
-  return layOutLabels(requests, BOUNDS, obstacles, 4).map(({ centre }) => centre);
+  const keyedRequests = requests.map((request, index) => ({ ...request, key: String(index) }));
+  return layOutLabels(keyedRequests, BOUNDS, obstacles, 4).map(({ centre }) => centre);
 }
 
 describe('layOutLabels', () => {
@@ -23,6 +24,15 @@ describe('layOutLabels', () => {
 
   it('omits a label that would be closer than the gap to another', () => {
     expect(listCentres([createRequest(FIRST), createRequest({ x: 143, y: 100 })])).toEqual([FIRST]);
+  });
+
+  it('uses only the first form of a label that fits', () => {
+    const forms = [400, 40, 20].map((width) => ({
+      ...createRequest(FIRST, SECOND),
+      key: 'a',
+      width,
+    }));
+    expect(layOutLabels(forms, BOUNDS, [], 4)).toMatchObject([{ width: 40 }]);
   });
 
   it('avoids obstacles', () => {

@@ -8,8 +8,10 @@ export interface Size {
 export type Rectangle = Point & Size;
 
 export interface LabelRequest extends Size {
-  /** Positions for the label's centre, best first. */
-  candidates: readonly Point[];
+  /** Requests with the same key are forms of one label; only the first that fits is used. */
+  key: string;
+  /** Returns positions for the label's centre, best first. */
+  listCandidates: (size: Size) => readonly Point[];
 }
 
 export function createCentredRectangle(centre: Point, { width, height }: Size): Rectangle {
@@ -45,8 +47,10 @@ export function layOutLabels<Request extends LabelRequest>(
   gap: number,
 ): (Request & { centre: Point })[] {
   const occupied = [...obstacles];
+  const usedKeys = new Set<string>();
   return requests.flatMap((request) => {
-    const centre = request.candidates.find((candidate) => {
+    if (usedKeys.has(request.key)) return [];
+    const centre = request.listCandidates(request).find((candidate) => {
       const rectangle = createCentredRectangle(candidate, request);
       return (
         containsRectangle(bounds, rectangle) &&
@@ -54,6 +58,7 @@ export function layOutLabels<Request extends LabelRequest>(
       );
     });
     if (!centre) return [];
+    usedKeys.add(request.key);
     occupied.push(createCentredRectangle(centre, request));
     return [{ ...request, centre }];
   });
