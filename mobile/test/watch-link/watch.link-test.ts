@@ -163,7 +163,7 @@ test('the watch’s figures equal the phone’s, in yards and on the terrain gri
     expect(watch.screen.distances).toMatchObject({
       front: convertReading(front!, 'yards').raw,
       target: convertReading(target, 'yards').raw,
-      back: convertReading(back, 'yards').raw,
+      back: convertReading(back!, 'yards').raw,
       adjustedTarget: convertReading(target, 'yards').adjusted,
     }),
   );
