@@ -7,12 +7,14 @@ const MAX_PROCESS_COUNT = 2;
 
 const python = `cd backend && "${findPython()}" -m`;
 
+const env = { ...PYTHON_ENV, MYPYPATH: ROOT_DIRECTORY };
+
 const COMMANDS = {
   eslint: 'eslint . --max-warnings 0',
   'tsc app': 'tsc --noEmit --project mobile',
   'tsc dev app': 'tsc --noEmit --project dev/mobile',
   'tsc tools': 'tsc --noEmit',
-  mypy: `${python} mypy pinward ../dev`,
+  mypy: `${python} mypy -p pinward -p dev`,
   prettier: 'prettier --check . --log-level warn',
   ruff: `${python} ruff check . ../dev`,
   'ruff format': `${python} ruff format --check . ../dev`,
@@ -20,7 +22,7 @@ const COMMANDS = {
 };
 
 const { result } = concurrently(
-  Object.entries(COMMANDS).map(([name, command]) => ({ name, command, env: PYTHON_ENV })),
+  Object.entries(COMMANDS).map(([name, command]) => ({ name, command, env })),
   { cwd: ROOT_DIRECTORY, maxProcesses: MAX_PROCESS_COUNT, group: true },
 );
 

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern. */
 import { test as base, expect, type Browser, type Page } from '@playwright/test';
 
 import type { InitialState, LaunchOptions } from '../../dev/mobile/control';

@@ -1,6 +1,6 @@
 import { create, isAxiosError, isCancel } from 'axios';
 
-import { ApiError, convertAxiosError } from './errors';
+import { convertAxiosError, type ApiError } from './errors';
 import type { ApiPath, ApiRequest, ApiResponse, HttpMethod } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
