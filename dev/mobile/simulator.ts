@@ -11,7 +11,7 @@ const DEFAULT_STATE: SimulatorState = {
   position: null,
   accuracyM: 4,
   signal: 'live',
-  permission: 'undetermined',
+  permission: 'granted',
   isOnline: true,
   watchStatus: 'notPaired',
   isDrawerHidden: false,

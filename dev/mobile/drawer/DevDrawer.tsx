@@ -29,7 +29,7 @@ export function DevDrawer({ services }: { services: Services }) {
         style={styles.handle}
         onPress={() => setIsOpen(true)}
       >
-        <Icon name="construct" size="iconSmall" color="textSecondary" />
+        <Icon name="construct" size="iconSmall" color="accent" />
       </Touchable>
       <ServicesContext value={services}>
         <QueryClientProvider client={queryClient}>
@@ -55,6 +55,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderTopRightRadius: radii.sm,
     borderBottomRightRadius: radii.sm,
+    borderWidth: sizes.border,
+    borderLeftWidth: 0,
+    borderColor: imageryColors.arc,
     backgroundColor: imageryColors.overlay,
   },
 });

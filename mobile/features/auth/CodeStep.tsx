@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { Button, Column, Row, showToast } from '@/components/ui';
 import { getErrorMessage, hasErrorCode } from '@/lib/api';
@@ -47,6 +47,7 @@ export function CodeStep({
   const error = sendCode.error ?? verifyCode.error;
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onChangeEmail();
       return true;
