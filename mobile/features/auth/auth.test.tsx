@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text } from '@/components/ui';
 import { createTestApp, createUser, FakeApiError, TEST_TOKEN } from '@/test';
 
-import { AuthGuard, SignOutDialog, useSignOutTask } from '.';
+import { AuthGuard, SignOutDialog, useSignOutWarning } from '.';
 
 const CODE = '123456';
 
@@ -102,17 +102,17 @@ test('an expired session returns to sign-in with the address filled in', async (
 });
 
 describe('sign-out', () => {
-  async function renderDialog(task: Parameters<typeof useSignOutTask>[0] = {}) {
+  async function renderDialog(warning: string | null = null) {
     const app = await createTestApp();
-    app.renderHook(() => useSignOutTask(task));
+    app.renderHook(() => useSignOutWarning(warning));
     app.render(<SignOutDialog visible onCancel={jest.fn()} />);
     return app;
   }
 
   const confirm = () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
-  test('the confirmation shows the warning of a registered task', async () => {
-    await renderDialog({ warning: '2 scores are not synced.' });
+  test('the confirmation shows a registered warning', async () => {
+    await renderDialog('2 scores are not synced.');
 
     expect(screen.getByText('2 scores are not synced.')).toBeOnTheScreen();
   });
@@ -127,8 +127,8 @@ describe('sign-out', () => {
     );
   });
 
-  test('the token is removed although the server is unreachable and a task fails', async () => {
-    const { server, services } = await renderDialog({ run: () => Promise.reject(new Error()) });
+  test('the token is removed although the server is unreachable', async () => {
+    const { server, services } = await renderDialog();
     server.isReachable = false;
 
     confirm();

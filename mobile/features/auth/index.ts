@@ -1,4 +1,4 @@
 export { AuthGuard } from './AuthGuard';
 export { redirectSystemPath } from './kakao';
-export { useSignOutTask } from './sign-out';
+export { useSignOutWarning } from './sign-out';
 export { SignOutDialog } from './SignOutDialog';

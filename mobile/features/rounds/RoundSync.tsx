@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { showToast } from '@/components/ui';
-import { useSignOutTask } from '@/features/auth';
+import { useSignOutWarning } from '@/features/auth';
 import { useTranslation } from '@/lib/i18n';
 
 import { useRefusedChangeCount, useUnsentChangeCount } from './hooks';
@@ -14,9 +14,7 @@ export function RoundSync() {
   const refusedCount = useRefusedChangeCount();
   const previousRefusedCount = useRef(0);
 
-  useSignOutTask({
-    warning: unsentCount > 0 ? t('signOutWarning', { count: unsentCount }) : null,
-  });
+  useSignOutWarning(unsentCount > 0 ? t('signOutWarning', { count: unsentCount }) : null);
 
   useEffect(() => {
     if (refusedCount > previousRefusedCount.current) {
