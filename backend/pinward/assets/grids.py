@@ -4,9 +4,8 @@ import math
 
 import numpy as np
 import shapely
-from scipy import ndimage
-from scipy.spatial import KDTree
 
+from pinward.assets.plane_fitting import fit_local_planes
 from pinward.assets.schemas import ElevationGrid, SlopeGrid
 from pinward.courses.geometry import Green, HoleGeometry
 from pinward.geo.frames import build_frame, create_projection, list_cell_centres
@@ -22,11 +21,6 @@ MAX_TERRAIN_CELLS_PER_SIDE = 240
 SLOPE_CELL_SIZE_M = 0.5
 SLOPE_MARGIN_M = 2
 MAX_SLOPE_CELLS_PER_SIDE = 64
-MIN_SMOOTHING_M = 0.6
-# Airborne LiDAR has about 3 cm of noise, which a narrower fit would show as false breaks.
-SMOOTHING_PER_SPACING = 1.3
-MAX_POINT_DISTANCE_M = 2
-MIN_PLANE_DETERMINANT = 1e-9
 
 
 def build_terrain_grid(hole: HoleGeometry, terrain: Terrain) -> ElevationGrid:
@@ -56,7 +50,7 @@ def build_slope_grid(green: Green, points: FloatArray) -> SlopeGrid:
     frame = _frame_green(green)
     cells = _list_cells(frame, SLOPE_CELL_SIZE_M, MAX_SLOPE_CELLS_PER_SIDE)
     xy = create_projection(frame).project_coordinates(points[:, :2])
-    elevations_m, x_slopes, y_slopes = _fit_local_planes(frame, cells, xy, points[:, 2])
+    elevations_m, x_slopes, y_slopes = fit_local_planes(frame, cells, xy, points[:, 2])
     bearings_deg = np.degrees(np.arctan2(-x_slopes, -y_slopes)) + frame.bearing_deg
     return SlopeGrid(
         frame=frame,
@@ -86,40 +80,6 @@ def _frame_green(green: Green) -> Frame:
 def _list_cells(frame: Frame, cell_size_m: float, max_cells_per_side: int) -> FloatArray:
     size_m = max(cell_size_m, max(frame.width_m, frame.height_m) / max_cells_per_side)
     return list_cell_centres(frame, round(frame.width_m / size_m), round(frame.height_m / size_m))
-
-
-def _fit_local_planes(
-    frame: Frame, cells: FloatArray, xy: FloatArray, elevations_m: FloatArray
-) -> FloatArray:
-    """Return the elevation, x slope and y slope of each cell, or NaN far from every point.
-
-    Each cell has a least-squares plane with Gaussian weights. Unlike a blur, this keeps the slope
-    right at the edge of the data, and accepts points of any density and arrangement.
-    """
-    shape, size_m = np.array(cells.shape[:2]), np.array([frame.height_m, frame.width_m])
-    indexes = np.floor((0.5 + xy[:, ::-1] * [-1, 1] / size_m) * shape).astype(int)
-    is_inside = ((indexes >= 0) & (indexes < shape)).all(axis=1)
-    planes = np.full((*shape, 3), np.nan)
-    if is_inside.sum() >= 3:
-        xy, flat_indexes = xy[is_inside], indexes[is_inside] @ [shape[1], 1]
-        spacing_m = math.sqrt(
-            shapely.multipoints(xy[:: 1 + len(xy) // 5000]).convex_hull.area / len(xy)
-        )
-        sigmas = max(MIN_SMOOTHING_M, SMOOTHING_PER_SPACING * spacing_m) * shape / size_m
-
-        def sum_nearby(values: FloatArray) -> FloatArray:
-            sums = np.bincount(flat_indexes, values, shape.prod()).reshape(shape)
-            return np.asarray(ndimage.gaussian_filter(sums, sigmas, mode="constant"))
-
-        terms = [np.ones(len(xy)), xy[:, 0], xy[:, 1]]
-        sums = [[sum_nearby(a * b) for b in [*terms, elevations_m[is_inside]]] for a in terms]
-        equations = np.moveaxis(np.array(sums), (0, 1), (2, 3))
-        is_solvable = np.linalg.det(equations[..., :3]) > MIN_PLANE_DETERMINANT
-        is_solvable &= KDTree(xy).query(cells)[0] <= MAX_POINT_DISTANCE_M
-        solvable = equations[is_solvable]
-        planes[is_solvable] = np.linalg.solve(solvable[..., :3], solvable[..., 3:])[..., 0]
-    planes[..., 0] += (planes[..., 1:] * cells).sum(axis=-1)
-    return np.moveaxis(planes, -1, 0)
 
 
 def _list_values(values: FloatArray, decimals: int) -> list[float | None]:

@@ -16,7 +16,7 @@ from pinward.rendering.map_image import CourseMap, draw_map, fit_image_size
 # At this density, 18 holes and their grids download in under 8 MB.
 MAX_BYTES_PER_PIXEL = 0.078
 MIN_BYTE_LIMIT = 40_000
-WEBP_QUALITIES = (82, 68, 50, 32, 16)
+WEBP_QUALITIES = (82, 58, 36, 16)
 WEBP_METHOD = 2
 COVERED_MARGIN_M = 10
 PHOTO_FEATHER_M = 4

@@ -8,7 +8,7 @@ from pinward.courses.models import Course
 from pinward.media import get_public_url
 
 # Increment this whenever the same inputs would render differently.
-RENDERER_VERSION = 1
+RENDERER_VERSION = 2
 ASSET_DIRECTORY = "assets"
 DIGEST_LENGTH = 32
 THUMBNAIL_NAME = "thumbnail.webp"

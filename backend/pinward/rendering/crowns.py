@@ -29,13 +29,13 @@ SHADOW_SCALE = 1.5
 
 @lru_cache(maxsize=2048)
 def get_crown(variant: int, size: int) -> Image.Image:
-    return _draw_crown(variant).resize((size, size), Image.Resampling.LANCZOS)
+    return _draw_crown(variant).resize((max(1, size),) * 2, Image.Resampling.LANCZOS)
 
 
 @lru_cache(maxsize=2048)
 def get_crown_shadow(variant: int, size: int) -> Image.Image:
     """Return a mask, `SHADOW_SCALE` times as wide as the crown of `size`."""
-    return _draw_shadow(variant).resize((round(size * SHADOW_SCALE),) * 2)
+    return _draw_shadow(variant).resize((max(1, round(size * SHADOW_SCALE)),) * 2)
 
 
 @cache
@@ -84,5 +84,5 @@ def _build_heights(rng: np.random.Generator) -> FloatArray:
 def _measure_light(heights: FloatArray) -> FloatArray:
     row_slopes, column_slopes = np.gradient(heights, 2 / SPRITE_SIZE)
     normals = np.dstack([-column_slopes, -row_slopes, np.ones_like(heights)])
-    light: FloatArray = normals @ LIGHT_DIRECTION / np.linalg.norm(normals, axis=-1)
-    return light.clip(0, 1)
+    light: FloatArray = np.clip(normals @ LIGHT_DIRECTION / np.linalg.norm(normals, axis=-1), 0, 1)
+    return light

@@ -2,12 +2,11 @@
 
 import numpy as np
 import shapely
-from PIL import Image
 
 from pinward.geo.projection import FloatArray, LocalProjection
 from pinward.geo.schemas import Position
 from pinward.rendering.canvas import Canvas
-from pinward.rendering.crowns import VARIANT_COUNT, get_crown, get_crown_shadow
+from pinward.rendering.crowns import SHADOW_SCALE, VARIANT_COUNT, get_crown, get_crown_shadow
 from pinward.rendering.features import SHADOW_COLOUR
 from pinward.rendering.noise import hash_lattice
 from pinward.rendering.scene import Scene
@@ -29,17 +28,17 @@ def paint_trees(canvas: Canvas, scene: Scene, anchor: Position) -> None:
     centres = canvas.locate_pixels(trees[:, :2])
     reach = 2 * radii[:, None]
     is_visible = ((centres > -reach) & (centres < canvas.image.size + reach)).all(axis=1)
+    variants = np.floor(trees[:, 3] * VARIANT_COUNT)
+    shadow_corners = centres + (SHADOW_OFFSET_RATIO - SHADOW_SCALE) * radii[:, None]
+    sprites = np.column_stack([variants, 2 * radii, centres - radii[:, None], shadow_corners])
     # Small trees are drawn first, so that taller ones overlap and shade them.
-    for index in sorted(np.flatnonzero(is_visible), key=lambda index: radii[index]):
-        variant, size = int(trees[index, 3] * (VARIANT_COUNT - 0.01)), round(2 * radii[index])
-        shadow, crown = get_crown_shadow(variant, size), get_crown(variant, size)
-        shadow_centre = centres[index] + SHADOW_OFFSET_RATIO * radii[index]
-        canvas.image.paste(SHADOW_COLOUR, _find_corner(shadow, shadow_centre), shadow)
-        canvas.image.paste(crown, _find_corner(crown, centres[index]), crown)
-
-
-def _find_corner(sprite: Image.Image, centre: FloatArray) -> tuple[int, int]:
-    return round(centre[0] - sprite.width / 2), round(centre[1] - sprite.height / 2)
+    visible_sprites = sprites[is_visible][np.argsort(radii[is_visible])].round().astype(int)
+    for variant, size, left, top, shadow_left, shadow_top in visible_sprites.tolist():
+        crown = get_crown(variant, size)
+        canvas.image.paste(
+            SHADOW_COLOUR, (shadow_left, shadow_top), get_crown_shadow(variant, size)
+        )
+        canvas.image.paste(crown, (left, top), crown)
 
 
 def _vary_trees(scene: Scene) -> FloatArray:

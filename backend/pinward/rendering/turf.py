@@ -61,7 +61,7 @@ def paint_turf(canvas: Canvas, scene: Scene) -> None:
 
 
 def _paint_corridor(canvas: Canvas, line: LineString) -> None:
-    """Suggest an unmapped fairway. Its edge is soft and it has no first cut: its width is not known."""
+    """Suggest an unmapped fairway. Its edge is soft, because its width is not known."""
     is_par_three = line.length < MAX_PAR_THREE_LENGTH_M
     length_m = APPROACH_LENGTH_M if is_par_three else line.length * CORRIDOR_LENGTH_FRACTION
     centreline = ops.substring(line, max(0, line.length - length_m), line.length)

@@ -9,7 +9,7 @@ from pinward.assets.grids import build_slope_grid, measure_slope_coverage
 from pinward.assets.renderer import CourseRenderer
 from pinward.assets.service import attach_terrain
 from pinward.courses.saving import save_course_plan
-from pinward.courses.shapes import to_position
+from pinward.courses.shapes import to_polygon, to_position
 from pinward.geo.frames import create_projection, list_cell_centres
 from pinward.geo.rasters.orthophoto import Orthophoto
 from pinward.geo.rasters.scans import read_green_scan
@@ -26,15 +26,24 @@ def read_plan(path):
 
 
 @pytest.mark.parametrize("hole_number", [1, 2, 3])
-def test_a_fox_hollow_scan_covers_its_green_with_putting_slopes(real_data_directory, hole_number):
+def test_a_fox_hollow_green_has_the_fall_of_its_raw_scan(real_data_directory, hole_number):
     plan = read_plan(real_data_directory / "courses/us_fox_hollow.overpass.json")
     (green,) = plan.layouts[0].holes[hole_number - 1].geometry.greens
     path = real_data_directory / f"greens/us_fox_hollow_hole{hole_number}_epsg32618.xyz"
+    points = read_green_scan(path, 32618)
 
-    grid = build_slope_grid(green, read_green_scan(path, 32618))
+    grid = build_slope_grid(green, points)
 
     assert measure_slope_coverage(green, grid) == 1
-    assert 1 < np.nanmedian(np.array(grid.slope_percents, dtype=float)) < 6
+    cells = list_cell_centres(grid.frame, grid.column_count, grid.row_count).reshape(-1, 2)
+    lng_lat = create_projection(grid.frame).unproject_coordinates(cells)
+    outline = to_polygon(green.outline)
+    elevations_m = np.array(grid.elevations_m, dtype=float)[shapely.contains_xy(outline, lng_lat)]
+    expected_m = points[shapely.contains_xy(outline, points[:, :2]), 2]
+    percentiles = [5, 50, 95]
+    assert np.percentile(elevations_m, percentiles) == pytest.approx(
+        np.percentile(expected_m, percentiles), abs=0.05
+    )
 
 
 @pytest.mark.parametrize("bearing_deg", [0, 130])
@@ -51,12 +60,12 @@ def test_the_omberg_green_outline_lies_on_the_green_in_its_orthophoto(
         for item in features
         if "green" in item["properties"].values()
     ]
-    green = min(greens, key=coverage.centroid.distance)
+    (green,) = filter(coverage.contains, greens)
     frame = Frame(
         centre=to_position(green.centroid), bearing_deg=bearing_deg, width_m=80, height_m=80
     )
     outline = create_projection(frame).project_geometry(green)
-    is_green = shapely.contains_xy(outline, list_cell_centres(frame, 160, 160))
+    is_green = shapely.contains_xy(outline, *np.moveaxis(list_cell_centres(frame, 160, 160), -1, 0))
 
     pixels = np.array(photo.cut_image(frame, (160, 160)))[..., :3].astype(float)
 

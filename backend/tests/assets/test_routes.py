@@ -4,6 +4,7 @@ import pytest
 
 from pinward.assets.files import ensure_asset
 from pinward.assets.renderer import build_overview_image
+from pinward.assets.urls import RENDERER_VERSION
 from pinward.courses.saving import record_course_change
 from tests.support.factories import create_course, get_course_position
 from tests.support.rasters import decode_image
@@ -96,13 +97,15 @@ def test_an_unmapped_draft_has_a_north_up_overview(client, storage):
 @pytest.mark.parametrize(
     "template",
     [
-        "/assets/1/{digest}/9-9-fairway.webp",
+        "/assets/{version}/{digest}/9-9-fairway.webp",
         "/assets/999/{digest}/cover.webp",
-        "/assets/1/{other}/cover.webp",
+        "/assets/{version}/{other}/cover.webp",
     ],
 )
 def test_an_unknown_file_is_not_found_and_creates_nothing(client, course, storage, template):
-    response = client.get(template.format(digest=course.map_digest, other="0" * 32))
+    response = client.get(
+        template.format(version=RENDERER_VERSION, digest=course.map_digest, other="0" * 32)
+    )
 
     assert response.status_code == 404
     assert not storage.media.get_path("assets").exists()

@@ -66,6 +66,15 @@ def test_sea_level_is_an_elevation_when_no_nodata_value_is_declared(path):
     assert sample_elevation_m(path, 0, 0) == 0
 
 
+def test_scaled_integers_are_converted_to_metres(path):
+    metadata = '<GDALMetadata><Item name="SCALE" sample="0" role="scale">0.01</Item></GDALMetadata>'
+    write_geotiff(
+        path, lambda x, y: np.full(x.shape, 4250, np.int16), extra_tags=[(42112, "s", 0, metadata)]
+    )
+
+    assert sample_elevation_m(path, 0, 0) == pytest.approx(42.5)
+
+
 def test_a_position_outside_the_file_has_no_elevation(path):
     write_geotiff(path, compute_north_rise)
 

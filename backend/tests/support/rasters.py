@@ -24,6 +24,7 @@ def write_geotiff(
     epsg_code=KOREAN_EPSG_CODE,
     cell_size=5,
     nodata=None,
+    extra_tags=(),
     **options,
 ):
     """`compute_values` takes each cell's metres east and north of `origin`."""
@@ -39,6 +40,7 @@ def write_geotiff(
         (33550, "d", 3, (cell_size, cell_size, 0)),
         (33922, "d", 6, (0, 0, 0, west, north, 0)),
         (34735, "H", 8, (1, 1, 0, 1, key, 0, 1, epsg_code)),
+        *extra_tags,
     ]
     if nodata is not None:
         tags.append((42113, "s", 0, str(nodata)))

@@ -1,6 +1,7 @@
 """A GeoTIFF's georeferencing, and decoding of only the part that a caller needs."""
 
 import math
+import re
 import struct
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -53,6 +54,8 @@ class GeoTiff:
             self.dtype = np.dtype(page.dtype)
             self.has_alpha = any(page.extrasamples)
             self.nodata = _read_nodata(page)
+            self.value_scale = _read_band_setting(page, "scale", default=1)
+            self.value_offset = _read_band_setting(page, "offset", default=0)
             keys = page.geotiff_tags or {}
             self._pixel_matrix = _read_pixel_matrix(keys)
             self._inverse_matrix = np.linalg.inv(self._pixel_matrix).astype(np.float64)
@@ -158,6 +161,12 @@ def _list_segment_indexes(page: tifffile.TiffPage, window: Window) -> list[int]:
 def _read_nodata(page: tifffile.TiffPage) -> float | None:
     # `page.nodata` is 0 when the tag is absent, which is a valid elevation.
     return float(page.nodata) if "GDAL_NODATA" in page.tags else None
+
+
+def _read_band_setting(page: tifffile.TiffPage, role: str, default: float) -> float:
+    """Return a number from GDAL's metadata, such as the scale of elevations in centimetres."""
+    match = re.search(f'role="{role}">([^<]+)<', page.tags.valueof("GDAL_METADATA", ""))
+    return float(match[1]) if match else default
 
 
 def _read_epsg_code(keys: dict[str, Any]) -> int:

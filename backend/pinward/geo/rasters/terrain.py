@@ -46,7 +46,8 @@ class Terrain(GeoTiff):
     def read_elevations_m(self, window: Window) -> FloatArray:
         """Return the cells of `window` by row and column. A cell without data is NaN."""
         values = self.read_window(window)[..., 0]
-        elevations_m = values.astype(np.float64) * self.metres_per_height_unit
+        heights = values.astype(np.float64) * self.value_scale + self.value_offset
+        elevations_m = heights * self.metres_per_height_unit
         has_data = (elevations_m >= MIN_ELEVATION_M) & (elevations_m <= MAX_ELEVATION_M)
         elevations_m[~has_data | (values == self.nodata)] = np.nan
         return elevations_m

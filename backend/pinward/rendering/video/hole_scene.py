@@ -34,11 +34,11 @@ MAX_FLIGHT_SECONDS = 1.4
 FLIGHT_SPEED_M_PER_S = 320
 # The camera starts toward the next shot when this much of a shot's time has passed.
 CAMERA_DELAY = 0.35
-HEADER_CORNER = (GUTTER, 72)
-CAPTION_CORNER = ((FRAME_WIDTH - CAPTION_SIZE[0]) / 2, 1084)
+HEADER_CORNER = (GUTTER, 52)
+CAPTION_CORNER = ((FRAME_WIDTH - CAPTION_SIZE[0]) / 2, 1100)
 LABEL_GAP = 22
 LABEL_FADE_DISTANCE = 30
-LABEL_RANGE_Y = (184, 1034)
+LABEL_RANGE_Y = (164, 1050)
 
 
 @dataclass(frozen=True)

@@ -5,7 +5,7 @@ from pathlib import Path
 
 import av
 import numpy as np
-from av.video.reformatter import VideoReformatter
+from av.video.reformatter import ColorRange, Colorspace, VideoReformatter
 from PIL import Image
 
 from pinward.rendering.video import cards
@@ -49,7 +49,10 @@ def render_video(
                 report_progress(index / frame_count)
             rgb = av.VideoFrame.from_numpy_buffer(np.asarray(image), "rgb24")
             frame = reformatter.reformat(
-                rgb, format="yuv420p", dst_colorspace="ITU709", dst_color_range="MPEG"
+                rgb,
+                format="yuv420p",
+                dst_colorspace=Colorspace.ITU709,
+                dst_color_range=ColorRange.MPEG,
             )
             frame.pts = index
             container.mux(stream.encode(frame))

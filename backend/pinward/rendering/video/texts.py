@@ -13,7 +13,7 @@ NO_VALUE = "—"
 
 @dataclass(frozen=True)
 class Texts:
-    date: str
+    date_format: str
     round_title: str
     hole_title: str
     hole: str
@@ -29,7 +29,7 @@ class Texts:
     score_names: dict[int, str]
 
     def format_date(self, value: date) -> str:
-        return self.date.format(value)
+        return self.date_format.format(value)
 
     def format_score_name(self, hole: CardHole, strokes: int) -> str:
         to_par = strokes - hole.par
@@ -40,7 +40,7 @@ class Texts:
 
 TEXTS: dict[Locale, Texts] = {
     "en": Texts(
-        date="{0.day} {0:%B} {0.year}",
+        date_format="{0.day} {0:%B} {0.year}",
         round_title="ROUND REPLAY",
         hole_title="HOLE {0} REPLAY",
         hole="HOLE",
@@ -64,7 +64,7 @@ TEXTS: dict[Locale, Texts] = {
         },
     ),
     "ko": Texts(
-        date="{0.year}년 {0.month}월 {0.day}일",
+        date_format="{0.year}년 {0.month}월 {0.day}일",
         round_title="라운드 리플레이",
         hole_title="{0}번 홀 리플레이",
         hole="홀",
