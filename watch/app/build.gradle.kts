@@ -47,6 +47,8 @@ dependencies {
     implementation(libs.compose.foundation)
     implementation(libs.coroutines.android)
     implementation(libs.coroutines.play.services)
+    // Play services brings a version that breaks registerForActivityResult.
+    implementation(libs.fragment)
     implementation(libs.play.services.wearable)
     implementation(libs.wear)
     implementation(libs.wear.compose.foundation)

@@ -36,7 +36,7 @@ export function requestStart(position: Position): void {
     const layouts = offer.course.layouts.slice(0, 2);
     const layoutIds = layouts.map((layout) => layout.id);
     const choice = { courseId: offer.course.id, layoutIds, tee: layouts[0]?.tees[0] ?? null };
-    send('startRequest', { id, sentAtMs: Date.now(), position, choice });
+    send('startRequest', { id: randomUUID(), sentAtMs: Date.now(), position, choice });
   });
   send('courseRequest', { id, sentAtMs: Date.now(), position });
 }

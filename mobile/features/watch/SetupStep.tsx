@@ -57,5 +57,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.accent,
   },
   doneMarker: { backgroundColor: colors.accent },
-  action: { alignSelf: 'flex-start', marginTop: spacing.xs },
+  action: { alignSelf: 'flex-start', marginTop: spacing.xs, paddingHorizontal: spacing.lg },
 }));

@@ -52,7 +52,7 @@ export class WatchBridge {
   async runRelayTask(): Promise<void> {
     this.isRelayRunning = true;
     try {
-      while (await this.current?.link.isWatchPlaying()) {
+      while (await this.current?.link.needsRelay()) {
         await new Promise((resolve) => setTimeout(resolve, RELAY_CHECK_INTERVAL_MS));
       }
     } finally {
@@ -62,9 +62,11 @@ export class WatchBridge {
 
   private async synchronize(): Promise<void> {
     await this.updateLink();
-    const link = this.current?.link;
-    await link?.synchronize();
-    if (this.isRelayRunning || !(await link?.isWatchPlaying())) return;
+    await this.current?.link.synchronize();
+  }
+
+  private async startRelay(): Promise<void> {
+    if (this.isRelayRunning) return;
     // Without screens, nothing has applied the chosen language.
     const { language } = useSettings.getState();
     const t = i18n.getFixedT(language === 'system' ? i18n.language : language, 'watch');
@@ -88,8 +90,8 @@ export class WatchBridge {
     const publishForUser: Publish = async (topic, body) => {
       if (selectUserId(session.getState()) === userId) await this.publish(topic, body);
     };
-    const link = new UserLink(createLinkContext(this.services, userId, publishForUser));
-    this.current = { userId, link };
+    const context = createLinkContext(this.services, userId, publishForUser);
+    this.current = { userId, link: new UserLink(context, () => this.startRelay()) };
   }
 
   private closeLink(): void {

@@ -20,12 +20,16 @@ function listHolesInPlayOrder(round: Round, { holeMaps }: CoursePackage): Mapped
     }));
 }
 
+/** Lists only the round's own layouts, so that the watch joins no round without maps. */
+async function describeActiveRound({ services }: LinkContext, { id, courseId, nines }: Round) {
+  const course = describeCourse(await loadCoursePackage(services, courseId));
+  const layouts = course.layouts.filter((layout) => nines.some((nine) => nine.layoutId === layout.id));
+  return { id, course: { ...course, layouts } };
+}
+
 export async function publishStatus(context: LinkContext): Promise<void> {
   const round = getActiveRound();
-  const activeRound = round && {
-    id: round.id,
-    course: describeCourse(await loadCoursePackage(context.services, round.courseId)),
-  };
+  const activeRound = round && (await describeActiveRound(context, round));
   await context.publish('status', { isSignedIn: true, hasPass: hasPass(context), activeRound });
 }
 

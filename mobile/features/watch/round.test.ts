@@ -73,13 +73,20 @@ test('without a socket event, a heartbeat fetches the new pin for the watch', as
   await waitFor(() => expect(app.read('pins')?.pins).toEqual([createPin()]));
 });
 
-test('the relay is requested only while the watch shows the round', async () => {
+test('the relay is requested at the start, before any heartbeat', async () => {
   const app = await startWatchRound();
-  expect(app.transport.relayStartCount).toBe(0);
-
-  await app.sendHeartbeat();
 
   expect(app.transport.relayStartCount).toBeGreaterThan(0);
+});
+
+test('the relay is not requested after Stop on the watch', async () => {
+  const app = await startWatchRound();
+  await app.send('heartbeat', { roundId: null, sentAtMs: Date.now() });
+  app.transport.relayStartCount = 0;
+
+  await app.bridge.runSyncTask();
+
+  expect(app.transport.relayStartCount).toBe(0);
 });
 
 test('the relay task runs until the round is finished', async () => {

@@ -49,6 +49,7 @@ export class UserLink {
     if (!(await findWatchRound(this.context))) await admitWatchToNewRound(this.context);
     const round = await findWatchRound(this.context);
     this.followPins(round?.courseId ?? null);
+    if (await this.needsRelay()) await this.startRelay();
     await publishRound(this.context, round);
     await publishStatus(this.context);
     void this.syncTerrain();
@@ -62,7 +63,10 @@ export class UserLink {
 
   private readonly syncPasses = this.createTask(() => this.context.passStore.sendCoveredRounds());
 
-  constructor(private readonly context: LinkContext) {
+  constructor(
+    private readonly context: LinkContext,
+    private readonly startRelay: () => Promise<void>,
+  ) {
     let lastRound = getActiveRound();
     this.cleanups = [
       useSettings.subscribe(this.syncRound),
@@ -92,13 +96,19 @@ export class UserLink {
     ]);
   }
 
-  /** True while the watch shows the active round. */
-  async isWatchPlaying(): Promise<boolean> {
+  /**
+   * True while the watch shows the active round, and also before its first heartbeat: Android
+   * allows the relay to start while the golfer still holds the phone, but rarely afterwards.
+   */
+  async needsRelay(): Promise<boolean> {
     const round = await findWatchRound(this.context);
-    return (await this.readMessages('heartbeat')).some(
-      ({ roundId, sentAtMs }) =>
-        roundId === round?.id && Date.now() - sentAtMs < MAX_HEARTBEAT_AGE_MS,
+    if (!round) return false;
+    const start = { roundId: round.id, sentAtMs: Date.parse(round.startedAt) };
+    const latest = (await this.readMessages('heartbeat')).reduce(
+      (newest, heartbeat) => (heartbeat.sentAtMs > newest.sentAtMs ? heartbeat : newest),
+      start,
     );
+    return latest.roundId === round.id && Date.now() - latest.sentAtMs < MAX_HEARTBEAT_AGE_MS;
   }
 
   close(): void {

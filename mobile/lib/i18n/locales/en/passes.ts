@@ -1,6 +1,6 @@
 export const passes = {
   title: 'Watch passes',
-  headline: 'Leave your phone in the cart',
+  headline: 'Leave your phone in\u00a0the\u00a0cart',
   tagline: 'Distances and shot tracking on Galaxy Watch4 and later.',
   active: 'Active',
   remaining: 'Time left',
@@ -10,7 +10,7 @@ export const passes = {
   endsAt: 'Ends {{time}}',
   endedAt: 'Your last pass ended {{time}}.',
   noPass: 'No active pass',
-  noPassHint: 'Everything on your phone works without one.',
+  noPassHint: 'Only the watch needs one.',
   unusedCount_one: '{{count}} unused day pass',
   unusedCount_other: '{{count}} unused day passes',
   unusedHint: 'A day pass starts with your next round on the watch. Unused, it never expires.',
@@ -33,7 +33,7 @@ export const passes = {
   benefits: {
     distances: {
       title: 'Front, pin and back',
-      detail: 'From the watch’s own GPS, with the slope-adjusted figure.',
+      detail: 'From the watch’s own GPS, adjusted for slope.',
     },
     pins: {
       title: 'Live pin positions',
@@ -41,7 +41,7 @@ export const passes = {
     },
     shots: {
       title: 'One-tap shot tracking',
-      detail: 'Mark each shot, then replay the round on your phone.',
+      detail: 'Mark each shot and replay it on your phone.',
     },
   },
   restore: 'Restore purchases',

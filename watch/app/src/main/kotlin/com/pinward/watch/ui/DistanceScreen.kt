@@ -9,6 +9,7 @@ import androidx.compose.foundation.layout.fillMaxSize
 import androidx.compose.foundation.layout.height
 import androidx.compose.foundation.layout.offset
 import androidx.compose.foundation.layout.width
+import androidx.compose.foundation.layout.wrapContentHeight
 import androidx.compose.runtime.Composable
 import androidx.compose.runtime.CompositionLocalProvider
 import androidx.compose.runtime.LaunchedEffect
@@ -25,6 +26,7 @@ import androidx.compose.ui.platform.LocalHapticFeedback
 import androidx.compose.ui.res.stringResource
 import androidx.compose.ui.semantics.contentDescription
 import androidx.compose.ui.semantics.semantics
+import androidx.compose.ui.text.TextStyle
 import androidx.compose.ui.unit.Density
 import androidx.wear.compose.material3.Button
 import androidx.wear.compose.material3.ButtonDefaults
@@ -115,11 +117,11 @@ private fun TargetRow(
                 if (distances.isFromTee) Label(stringResource(R.string.from_tee), Colors.text)
             }
         }
-        Text(distances?.target?.toString() ?: MISSING_VALUE, color = color, style = TextStyles.target, maxLines = 1)
+        Numeral(distances?.target?.toString() ?: MISSING_VALUE, TextStyles.target, color)
         Annotation {
             distances?.adjustedTarget?.let {
                 Label(stringResource(R.string.slope))
-                Text(it.toString(), color = Colors.text, style = TextStyles.annotation)
+                Numeral(it.toString(), TextStyles.annotation, Colors.text)
             }
         }
     }
@@ -137,7 +139,19 @@ private fun EdgeFigure(
 ) {
     val figure = distance?.toString() ?: MISSING_VALUE
     val description = stringResource(descriptionId, figure)
-    Text(figure, Modifier.semantics { contentDescription = description }, color = Colors.text, style = TextStyles.edge)
+    Numeral(figure, TextStyles.edge, Colors.text, Modifier.semantics { contentDescription = description })
+}
+
+/** Digits need none of the font's space for accents and descenders, so a line is as high as its font size. */
+@Composable
+private fun Numeral(
+    text: String,
+    style: TextStyle,
+    color: Color,
+    modifier: Modifier = Modifier,
+) {
+    val height = with(LocalDensity.current) { style.fontSize.toDp() }
+    Text(text, modifier.height(height).wrapContentHeight(unbounded = true), color = color, style = style, maxLines = 1)
 }
 
 @Composable
@@ -186,6 +200,6 @@ private fun PillButton(
         colors = if (isFilled) ButtonDefaults.buttonColors() else ButtonDefaults.outlinedButtonColors(contentColor = Colors.accent),
         border = if (isFilled) null else ButtonDefaults.outlinedButtonBorder(enabled = true),
     ) {
-        Text(label, Modifier.align(Alignment.CenterVertically), style = TextStyles.label, maxLines = 1)
+        Text(label, Modifier.align(Alignment.CenterVertically), style = TextStyles.button, maxLines = 1)
     }
 }

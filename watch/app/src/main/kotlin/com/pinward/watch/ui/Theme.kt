@@ -6,7 +6,6 @@ import androidx.compose.ui.text.TextStyle
 import androidx.compose.ui.text.font.Font
 import androidx.compose.ui.text.font.FontFamily
 import androidx.compose.ui.text.font.FontWeight
-import androidx.compose.ui.text.style.LineHeightStyle
 import androidx.compose.ui.text.style.TextAlign
 import androidx.compose.ui.unit.TextUnit
 import androidx.compose.ui.unit.dp
@@ -41,7 +40,8 @@ object TextStyles {
     val target = createNumeralStyle(54.sp)
     val edge = createNumeralStyle(22.sp)
     val annotation = createNumeralStyle(16.sp)
-    val label = TextStyle(fontSize = 11.sp, lineHeight = 13.sp, fontWeight = FontWeight.Bold, textAlign = TextAlign.Center)
+    val label = TextStyle(fontSize = 10.sp, lineHeight = 12.sp, fontWeight = FontWeight.Bold, textAlign = TextAlign.Center)
+    val button = TextStyle(fontSize = 13.sp, fontWeight = FontWeight.Bold)
     val title = TextStyle(fontSize = 15.sp, fontWeight = FontWeight.Bold, textAlign = TextAlign.Center)
     val body = TextStyle(fontSize = 12.sp, textAlign = TextAlign.Center)
 }
@@ -51,8 +51,6 @@ private fun createNumeralStyle(size: TextUnit) =
         fontFamily = FontFamily(Font(R.font.fraunces_bold, FontWeight.Bold)),
         fontWeight = FontWeight.Bold,
         fontSize = size,
-        lineHeight = size,
-        lineHeightStyle = LineHeightStyle(LineHeightStyle.Alignment.Center, LineHeightStyle.Trim.None, LineHeightStyle.Mode.Fixed),
     )
 
 @Composable

@@ -100,7 +100,7 @@ internal class RoundController(
         return Distances(
             front = frontM?.let(round.unit::convertMetres),
             target = round.unit.convertMetres(targetM),
-            back = round.unit.convertMetres(backM),
+            back = backM?.let(round.unit::convertMetres),
             adjustedTarget = round.unit.convertAdjusted(targetM, elevations?.measureChangeM(origin, target)),
             unit = round.unit,
             isPin = pin != null,

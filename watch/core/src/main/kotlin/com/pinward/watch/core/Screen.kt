@@ -67,7 +67,7 @@ data class HoleLabel(
 data class Distances(
     val front: Int?,
     val target: Int,
-    val back: Int,
+    val back: Int?,
     val adjustedTarget: Int?,
     val unit: DistanceUnit,
     val isPin: Boolean,

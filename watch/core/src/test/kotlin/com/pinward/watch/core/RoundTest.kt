@@ -3,6 +3,7 @@ package com.pinward.watch.core
 import com.pinward.watch.core.golf.DistanceUnit
 import com.pinward.watch.core.golf.ElevationGrid
 import com.pinward.watch.core.golf.Frame
+import com.pinward.watch.core.golf.Green
 import com.pinward.watch.core.protocol.Heartbeat
 import com.pinward.watch.core.protocol.HoleTerrain
 import org.junit.Assert.assertEquals
@@ -137,7 +138,7 @@ class RoundTest : SessionTestCase() {
     @Test
     fun `leaving the green for the next tee advances the hole with undo`() {
         enterRound()
-        standAt(300, 10)
+        standAt(300, 30)
         standAt(360, 15)
         assertEquals(2 to 1, playing.hole.number to playing.undoHole)
     }
@@ -145,7 +146,7 @@ class RoundTest : SessionTestCase() {
     @Test
     fun `with automatic advance off, the hole stays`() {
         enterRound(ROUND.copy(isAutoAdvance = false))
-        standAt(300, 10)
+        standAt(300, 30)
         standAt(360, 15)
         assertEquals(1, playing.hole.number)
     }
@@ -159,10 +160,25 @@ class RoundTest : SessionTestCase() {
     }
 
     @Test
+    fun `crossing the green without a stop does not advance`() {
+        enterRound()
+        standAt(300, 15)
+        standAt(360, 30)
+        assertEquals(1, playing.hole.number)
+    }
+
+    @Test
+    fun `a green stored as one point has no front or back`() {
+        val centre = createPosition(0, 300)
+        enterRound(ROUND.copy(holes = listOf(createHole(1, 0, listOf(Green("main", centre, centre, centre, null))))))
+        assertEquals(Triple(null, 300, null), playing.distances?.let { Triple(it.front, it.target, it.back) })
+    }
+
+    @Test
     fun `a manual choice holds until the golfer has moved 40 m`() {
         enterRound()
         session.selectHole(1)
-        standAt(320, 10)
+        standAt(320, 30)
         standAt(350, 30)
         assertEquals(1, playing.hole.number)
         standAt(365, 10)

@@ -1,10 +1,13 @@
 package com.pinward.watch.core.golf
 
+private const val MIN_GREEN_DEPTH_M = 1.0
+
+/** Front and back are null for a green that is stored as a single point. */
 data class GreenDistances(
-    /** Null when the golfer stands on the green. */
+    /** Also null when the golfer stands on the green. */
     val frontM: Double?,
     val targetM: Double,
-    val backM: Double,
+    val backM: Double?,
 )
 
 /** Front and back are where the ray from [origin] through [target] first enters and last leaves the green. */
@@ -17,8 +20,11 @@ fun measureGreenDistances(
     val projection = createProjectionAlong(origin, target)
     val ring = green.outline.orEmpty().map(projection::project)
     val crossings = findForwardCrossings(ring).map { y -> measureDistanceM(origin, projection.unproject(Point(0.0, y))) }
-    if (crossings.isEmpty()) return GreenDistances(measureDistanceM(origin, green.front), targetM, measureDistanceM(origin, green.back))
-    return GreenDistances(crossings.first().takeUnless { containsOrigin(ring) }, targetM, crossings.last())
+    return when {
+        crossings.isNotEmpty() -> GreenDistances(crossings.first().takeUnless { containsOrigin(ring) }, targetM, crossings.last())
+        measureDistanceM(green.front, green.back) < MIN_GREEN_DEPTH_M -> GreenDistances(null, targetM, null)
+        else -> GreenDistances(measureDistanceM(origin, green.front), targetM, measureDistanceM(origin, green.back))
+    }
 }
 
 /** Returns 0 on the green. A green without an outline is a circle from its front to its back. */
