@@ -23,7 +23,9 @@ function listHolesInPlayOrder(round: Round, { holeMaps }: CoursePackage): Mapped
 /** Lists only the round's own layouts, so that the watch joins no round without maps. */
 async function describeActiveRound({ services }: LinkContext, { id, courseId, nines }: Round) {
   const course = describeCourse(await loadCoursePackage(services, courseId));
-  const layouts = course.layouts.filter((layout) => nines.some((nine) => nine.layoutId === layout.id));
+  const layouts = course.layouts.filter((layout) =>
+    nines.some((nine) => nine.layoutId === layout.id),
+  );
   return { id, course: { ...course, layouts } };
 }
 

@@ -41,7 +41,8 @@ class HoleAdvanceDetector(
         return !isHeld && departedAtMs?.let { fix.timestampMs - it >= DEPARTURE_DURATION_MS } == true
     }
 
-    private fun findStopStart(averagedFix: Fix): Fix = stopStart?.takeIf { measureDistanceM(it, averagedFix) <= STOP_RADIUS_M } ?: averagedFix
+    private fun findStopStart(averagedFix: Fix): Fix =
+        stopStart?.takeIf { measureDistanceM(it, averagedFix) <= STOP_RADIUS_M } ?: averagedFix
 
     private fun updateHold(position: Position) {
         val origin = holdPosition ?: position.also { holdPosition = it }
