@@ -4,6 +4,7 @@ import pinward.accounts.router
 import pinward.articles.router
 import pinward.assets.router
 import pinward.auth.router
+import pinward.clubs.router
 import pinward.courses.router
 import pinward.favourites.router
 import pinward.health
@@ -27,6 +28,7 @@ ROUTERS = [
     pinward.articles.router.router,
     pinward.assets.router.router,
     pinward.auth.router.router,
+    pinward.clubs.router.router,
     pinward.courses.router.router,
     pinward.favourites.router.router,
     pinward.health.router,

@@ -161,6 +161,18 @@ def upgrade() -> None:
         op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False
     )
     op.create_table(
+        "clubs",
+        sa.Column("user_id", sa.String(length=36), nullable=False),
+        sa.Column("id", sa.String(length=8), nullable=False),
+        sa.Column("typed_distance_m", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_clubs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "external_identities",
         sa.Column("provider", sa.String(length=16), nullable=False),
         sa.Column("subject", sa.String(length=255), nullable=False),

@@ -70,6 +70,24 @@ def list_pins_in_effect(
     return list(session.scalars(select(PinPosition).where(PinPosition.id.in_(pin_ids))))
 
 
+def list_pins_during(
+    transaction: Transaction, course_id: str, times: list[datetime]
+) -> list[PinPosition]:
+    """Return each pin that was in effect at some moment of `times`, oldest first."""
+    if not times:
+        return []
+    later_pins = select(PinPosition).where(
+        PinPosition.course_id == course_id,
+        PinPosition.cancelled_at.is_(None),
+        PinPosition.effective_from.between(min(times), max(times)),
+    )
+    pins = [
+        *list_pins_in_effect(transaction, course_id, min(times)),
+        *transaction.session.scalars(later_pins),
+    ]
+    return sorted(pins, key=lambda pin: (pin.effective_from, pin.published_at))
+
+
 def list_scheduled_pins(transaction: Transaction, course_id: str) -> list[PinPosition]:
     statement = select(PinPosition).where(
         PinPosition.course_id == course_id,

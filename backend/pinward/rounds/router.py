@@ -5,7 +5,8 @@ from fastapi import APIRouter, Path
 
 from pinward.auth.dependencies import CurrentUser
 from pinward.dependencies import TransactionDep
-from pinward.rounds import detail, lifecycle, planning, scores, shots
+from pinward.pins.schemas import Pin
+from pinward.rounds import detail, lifecycle, pins, planning, scores, shots
 from pinward.rounds.requests import (
     MAX_NINES,
     GuestWrite,
@@ -106,3 +107,9 @@ def remove_guest(
 ) -> RoundDetail:
     """Remove a guest and their scores. Owner only."""
     return planning.remove_guest(transaction, user, round_id, guest_id)
+
+
+@router.get("/{round_id}/pins")
+def list_round_pins(transaction: TransactionDep, user: CurrentUser, round_id: str) -> list[Pin]:
+    """Every pin that was in effect at some moment of the round, oldest first."""
+    return pins.list_round_pins(transaction, user, round_id)

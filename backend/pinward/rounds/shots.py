@@ -44,6 +44,19 @@ def list_shots(transaction: Transaction, round_id: str, player_id: str) -> list[
     )
 
 
+def list_shots_by_round(
+    transaction: Transaction, round_ids: Iterable[str], player_id: str
+) -> dict[str, list[ShotDetail]]:
+    """The caller must have checked that the user is `player_id`."""
+    statement = (
+        select(Shot)
+        .where(Shot.round_id.in_(round_ids), Shot.player_id == player_id)
+        .order_by(Shot.round_id)
+    )
+    groups = groupby(transaction.session.scalars(statement), key=lambda shot: shot.round_id)
+    return {round_id: measure_shots(shots) for round_id, shots in groups}
+
+
 def _check_capacity(transaction: Transaction, round_id: str, user: User, new_count: int) -> None:
     statement = select(func.count()).where(_is_shot_of(round_id, user.id))
     if transaction.session.execute(statement).scalar_one() + new_count > MAX_SHOTS_PER_PLAYER:

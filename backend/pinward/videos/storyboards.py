@@ -1,11 +1,8 @@
 """Collects what a video shows from a player's round."""
 
 from collections import defaultdict
-from datetime import datetime
 from itertools import pairwise
 from zoneinfo import ZoneInfo
-
-from sqlalchemy import select
 
 from pinward.assets.renderer import CourseRenderer
 from pinward.assets.urls import compute_digest
@@ -17,7 +14,7 @@ from pinward.errors import ConflictError
 from pinward.geo.projection import measure_distance_m
 from pinward.geo.schemas import Position
 from pinward.pins.models import PinPosition
-from pinward.pins.service import is_on_green, list_pins_in_effect
+from pinward.pins.service import is_on_green, list_pins_during
 from pinward.rendering.video.storyboard import CardHole, Rate, Storyboard, TrackedHole, TrackedShot
 from pinward.rounds.access import load_round
 from pinward.rounds.models import Round
@@ -103,7 +100,7 @@ def _track_holes(
     for shot in shots:
         marks_by_hole[shot.hole].append(shot)
     maps = {(item.layout_id, item.hole_number): item for item in hole_maps}
-    pins = _list_pins(transaction, golf_round.course_id, [shot.recorded_at for shot in shots])
+    pins = list_pins_during(transaction, golf_round.course_id, [shot.recorded_at for shot in shots])
     holes = []
     to_par: int | None = None
     for hole in card[golf_round.start_hole - 1 :] + card[: golf_round.start_hole - 1]:
@@ -124,24 +121,6 @@ def _track_holes(
         if hole.strokes is not None:
             to_par = (to_par or 0) + hole.strokes - hole.par
     return holes
-
-
-def _list_pins(
-    transaction: Transaction, course_id: str, times: list[datetime]
-) -> list[PinPosition]:
-    """Return each pin that was in effect at some moment of `times`, oldest first."""
-    if not times:
-        return []
-    later_pins = select(PinPosition).where(
-        PinPosition.course_id == course_id,
-        PinPosition.cancelled_at.is_(None),
-        PinPosition.effective_from.between(min(times), max(times)),
-    )
-    pins = [
-        *list_pins_in_effect(transaction, course_id, min(times)),
-        *transaction.session.scalars(later_pins),
-    ]
-    return sorted(pins, key=lambda pin: (pin.effective_from, pin.published_at))
 
 
 def _join_marks(

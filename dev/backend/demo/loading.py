@@ -2,6 +2,7 @@
 
 from dev.backend.demo.articles import create_articles
 from dev.backend.demo.catalogue import COURSES, PINE_LAKE
+from dev.backend.demo.clubs import create_clubs
 from dev.backend.demo.courses import create_course
 from dev.backend.demo.pins import publish_demo_pins
 from dev.backend.demo.restaurants import create_restaurants
@@ -23,3 +24,4 @@ def load_demo_data(transaction: Transaction, staff: User, regular_golfer: User) 
             publish_demo_pins(transaction, staff, course, spec.create_rng("pins"))
     create_articles(transaction, courses)
     create_season(transaction, regular_golfer, courses)
+    create_clubs(transaction, regular_golfer)

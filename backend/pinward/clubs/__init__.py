@@ -1,0 +1,1 @@
+"""A golfer's clubs and how far each one goes."""
