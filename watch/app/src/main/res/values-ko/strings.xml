@@ -47,6 +47,7 @@
     <string name="centre">중앙</string>
     <string name="from_tee">티 기준</string>
     <string name="slope">보정</string>
+    <string name="competition">대회</string>
     <string name="metres">m</string>
     <string name="yards">yd</string>
     <string name="front_distance">그린 앞 %1$s</string>

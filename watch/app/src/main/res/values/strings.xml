@@ -47,6 +47,7 @@
     <string name="centre">Centre</string>
     <string name="from_tee">From tee</string>
     <string name="slope">Slope</string>
+    <string name="competition">Comp</string>
     <string name="metres">m</string>
     <string name="yards">yd</string>
     <string name="front_distance">Front %1$s</string>

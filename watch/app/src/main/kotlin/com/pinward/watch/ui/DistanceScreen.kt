@@ -84,7 +84,7 @@ private fun Figures(
             Column(Modifier.fillMaxSize(), Arrangement.Center, Alignment.CenterHorizontally) {
                 Heading(screen)
                 EdgeFigure(R.string.back_distance, distances?.back)
-                TargetRow(distances, targetColor)
+                TargetRow(distances, screen.isCompetition, targetColor)
                 EdgeFigure(R.string.front_distance, distances?.front)
                 Spacer(Modifier.height(Sizes.gap))
                 footer()
@@ -107,6 +107,7 @@ private fun Heading(screen: Screen.Playing) {
 @Composable
 private fun TargetRow(
     distances: Distances?,
+    isCompetition: Boolean,
     color: Color,
 ) {
     Row(verticalAlignment = Alignment.CenterVertically) {
@@ -119,6 +120,7 @@ private fun TargetRow(
         }
         Numeral(distances?.target?.toString() ?: MISSING_VALUE, TextStyles.target, color)
         Annotation {
+            if (isCompetition) Label(stringResource(R.string.competition))
             distances?.adjustedTarget?.let {
                 Label(stringResource(R.string.slope))
                 Numeral(it.toString(), TextStyles.annotation, Colors.text)

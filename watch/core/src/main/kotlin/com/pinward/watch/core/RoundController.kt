@@ -68,6 +68,7 @@ internal class RoundController(
             holes = round.holes.map { HoleLabel(it.number, it.par) },
             distances = lastDistances,
             warning = findWarning(conditions),
+            isCompetition = round.isCompetition,
             queuedShotCount = store.state.queuedShots.count { it.roundId == round.id },
             canSwitchGreen = pin == null && hole.geometry?.greens?.size == 2,
             undoHole = lastAdvance?.takeIf { conditions.nowMs - it.atMs < UNDO_DURATION_MS }?.previousHole,

@@ -31,6 +31,7 @@ sealed interface Screen {
         val holes: List<HoleLabel>,
         val distances: Distances?,
         val warning: Warning?,
+        val isCompetition: Boolean,
         val queuedShotCount: Int,
         val canSwitchGreen: Boolean,
         /** The hole just left by an automatic advance, while it can be undone. */

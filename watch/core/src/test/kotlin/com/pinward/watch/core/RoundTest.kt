@@ -9,6 +9,7 @@ import com.pinward.watch.core.protocol.HoleTerrain
 import org.junit.Assert.assertEquals
 import org.junit.Assert.assertFalse
 import org.junit.Assert.assertNull
+import org.junit.Assert.assertTrue
 import org.junit.Test
 
 class RoundTest : SessionTestCase() {
@@ -55,8 +56,9 @@ class RoundTest : SessionTestCase() {
     }
 
     @Test
-    fun `competition mode has no adjusted figure`() {
+    fun `competition mode is shown and has no adjusted figure`() {
         enterRound(ROUND.copy(isCompetition = true))
+        assertTrue(playing.isCompetition)
         assertNull(playing.distances!!.adjustedTarget)
     }
 
