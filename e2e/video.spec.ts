@@ -50,7 +50,7 @@ test('acceptance 10: exporting a finished round with 5 shots opens the share she
   const videoPath = testInfo.outputPath('shared.mp4');
   await writeFile(videoPath, await phone.readFile(sharedFile!.uri));
   const report: VideoReport = JSON.parse(
-    runPythonOnServerData(['-m', 'tests.support.videos', videoPath]),
+    await runPythonOnServerData(['-m', 'tests.support.videos', videoPath]),
   );
   expect(report.format).toEqual({
     codec: 'h264',

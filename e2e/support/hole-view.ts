@@ -18,7 +18,7 @@ const SETTLE_INTERVAL_MS = 300;
 export async function getUphillCourse(): Promise<DevCourse> {
   const courses = await fetchCourses(API_URL);
   if (!courses.some(({ name }) => name === UPHILL_COURSE_NAME)) {
-    runPythonOnServerData([path.join(__dirname, 'create_uphill_course.py')]);
+    await runPythonOnServerData([path.join(__dirname, 'create_uphill_course.py')]);
   }
   return getCourse(UPHILL_COURSE_NAME);
 }

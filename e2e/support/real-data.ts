@@ -11,14 +11,14 @@ export function getRealDataPath(relativePath: string): string {
 }
 
 /** Imports and publishes a file with `pinward import-course`. Repeating an import is harmless. */
-export function importRealCourse(
+export async function importRealCourse(
   name: string,
   file: string,
   options: string[] = [],
 ): Promise<DevCourse> {
   const filePath = getRealDataPath(`courses/${file}`);
   const command = ['-m', 'pinward', 'import-course', filePath, '--publish', '--name', name];
-  runPythonOnServerData([...command, ...options]);
+  await runPythonOnServerData([...command, ...options]);
   return getCourse(name);
 }
 

@@ -79,6 +79,8 @@ export function useMapGestures(options: GestureOptions): ComposedGesture {
       } else if (dragMode.get() === 'swipe') {
         liveCamera.set({ ...current, x: current.x + changeX * SWIPE_RESISTANCE });
       } else {
+        // A pinch can end, and settle the camera, while one finger goes on panning.
+        isGestureActive.set(true);
         liveCamera.set(panCamera(current, { x: changeX, y: changeY }, frame, viewport));
       }
     })

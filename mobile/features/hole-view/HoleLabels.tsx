@@ -10,7 +10,12 @@ import {
 } from '@/features/hole-map';
 import { useDistanceFormat } from '@/features/settings';
 import { listArcs } from '@/lib/golf/arcs';
-import { areOverlapping, createCentredRectangle, type Rectangle } from '@/lib/golf/label-layout';
+import {
+  areOverlapping,
+  createCentredRectangle,
+  type Rectangle,
+  type Size,
+} from '@/lib/golf/label-layout';
 import { listGreenPositions } from '@/lib/golf/green-distances';
 import { measureBounds, type Point } from '@/lib/golf/plane';
 import { measureReading } from '@/lib/golf/reading';
@@ -52,14 +57,22 @@ function useMeasurementLabels({ origin, measuredPosition }: HoleLabelsProps): Ma
     },
   ];
   const point = project(measuredPosition);
-  return legs.flatMap(({ key, end, raw, slope, description }): MapLabel[] => {
+  return legs.flatMap(({ key, end, raw, adjusted, slope, description }): MapLabel[] => {
     if (!end) return [];
-    const lines: MapLabel['lines'] = [{ text: raw, variant: 'numeralSmall', color: colors.accent }];
-    if (slope) lines.push({ text: slope, variant: 'small', color: colors.text });
-    const label = { key, lines, accessibilityLabel: description };
+    const createForm = (caption: string | null): Omit<MapLabel, 'listCandidates'> => {
+      const lines: MapLabel['lines'] = [
+        { text: raw, variant: 'numeralSmall', color: colors.accent },
+      ];
+      if (caption) lines.push({ text: caption, variant: 'small', color: colors.text });
+      return { key, lines, accessibilityLabel: description };
+    };
+    const fullForm = createForm(slope);
+    const narrowForm = createForm(adjusted && `(${adjusted})`);
+    const listAlongLine = (size: Size) => listCandidatesAlong(project(end), point, size);
     return [
-      { ...label, listCandidates: (size) => listCandidatesAlong(project(end), point, size) },
-      { ...label, listCandidates: () => listCandidatesNear(point, viewport) },
+      { ...fullForm, listCandidates: listAlongLine },
+      { ...narrowForm, listCandidates: listAlongLine },
+      { ...narrowForm, listCandidates: () => listCandidatesNear(point, viewport) },
     ];
   });
 }

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +33,8 @@ export function HoleScreen(props: HoleScreenProps) {
 
   return (
     <View style={styles.screen}>
+      {/* A swipe across the screen changes the hole, so only the edge goes back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <Row gap="sm" style={[styles.header, { padding, paddingTop: insets.top + padding }]}>
         {leading}
         <Touchable label={t('picker.open', { title })} onPress={onOpenPicker} style={styles.title}>
