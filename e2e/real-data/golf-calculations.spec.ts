@@ -8,6 +8,9 @@ import { getRealDataPath, importDeerRun, importRealCourse } from '../support/rea
 
 const ROUND_COUNT = 200;
 
+// The simulation processes about two million fixes.
+test.describe.configure({ timeout: 300_000 });
+
 test('the distance is within 0.6% of all 897 WGS 84 geodesics', () => {
   const text = readFileSync(getRealDataPath('geodesic/GeodTest-short_under_1km.dat'), 'utf8');
   const relativeErrors = text

@@ -57,6 +57,17 @@ describe('measureHazards', () => {
     expect(reading?.carryM).toBeCloseTo(Math.hypot(60, 120), 0);
   });
 
+  it('measures all of a bunker whose corner the line of play crosses', () => {
+    const outline = [createPosition(1, 200), createPosition(-15, 190), createPosition(-15, 220)];
+    const geometry = createHoleGeometry({ hazards: [{ ...outline[0]!, type: 'bunker', outline }] });
+    const [reading] = measureHazards(createPosition(0, 0), createPosition(0, 300), geometry);
+    expect(reading?.carryM).toBeCloseTo(Math.hypot(15, 220), 0);
+  });
+
+  it('measures the reach to a hazard just in front of the golfer', () => {
+    expect(measureOutline(createRectangle(-50, 105, 50, 160), 100)).toEqual([[5, 61]]);
+  });
+
   it('gives a point hazard a reach and no carry', () => {
     const hazards = [{ ...createPosition(0, 200), type: 'bunker' as const, outline: null }];
     const geometry = createHoleGeometry({ hazards });

@@ -14,7 +14,7 @@ import { createProjection, createProjectionAlong } from './projection';
 import type { Hazard, HoleGeometry, Position } from './types';
 
 const CORRIDOR_HALF_WIDTH_M = 50;
-const MIN_DISTANCE_AHEAD_M = 10;
+const CROSSING_HALF_WIDTH_M = 10;
 const MIN_DOGLEG_DISTANCE_M = 40;
 const OUTLINE_SAMPLE_STEP_M = 2;
 
@@ -44,13 +44,10 @@ export function buildRemainingRoute(
   return [origin, ...doglegs, target];
 }
 
-function findRouteCrossings(route: readonly Position[], outline: readonly Position[]): Position[] {
-  return listConsecutivePairs(route).flatMap(([start, end]) => {
-    const { project, unproject } = createProjectionAlong(start, end);
-    const lengthM = project(end).y;
-    return findYAxisCrossings(outline.map(project))
-      .filter((y) => y >= 0 && y < lengthM)
-      .map((y) => unproject({ x: 0, y }));
+function isCrossedByRoute(route: readonly Position[], outline: readonly Position[]): boolean {
+  return listConsecutivePairs(route).some(([start, end]) => {
+    const { project } = createProjectionAlong(start, end);
+    return findYAxisCrossings(outline.map(project)).some((y) => y >= 0 && y < project(end).y);
   });
 }
 
@@ -63,17 +60,22 @@ function sampleRing(ring: readonly Point[]): Point[] {
   });
 }
 
-/** Returns the part of the hazard's edge that is ahead and inside the corridor around `route`. */
-function findLateralEdge(origin: Position, route: readonly Position[], hazard: Hazard): Position[] {
+/** Returns the part of the hazard's edge that is ahead and within `halfWidthM` of `route`. */
+function findEdgeInPlay(
+  origin: Position,
+  route: readonly Position[],
+  hazard: Hazard,
+  halfWidthM: number,
+): Position[] {
   const { project, unproject } = createProjection(origin);
   const path = route.map(project);
   const target = path.at(-1) ?? ORIGIN;
   const segments = listConsecutivePairs(path);
-  const maxTargetDistanceM = measureLength(ORIGIN, target) - MIN_DISTANCE_AHEAD_M;
+  const maxTargetDistanceM = measureLength(ORIGIN, target);
   const edge = hazard.outline ? sampleRing(hazard.outline.map(project)) : [project(hazard)];
   const edgeAhead = edge.filter((point) => measureLength(point, target) < maxTargetDistanceM);
   const edgeInCorridor = edgeAhead.filter(
-    (point) => measureDistanceToSegments(point, segments) <= CORRIDOR_HALF_WIDTH_M,
+    (point) => measureDistanceToSegments(point, segments) <= halfWidthM,
   );
   // A bunker is measured whole. A lake can extend across the course.
   const isWhole = hazard.type === 'bunker' && edgeInCorridor.length > 0;
@@ -99,9 +101,9 @@ function measureHazard(
   const outline = hazard.outline ?? [];
   if (containsOrigin(outline.map(createProjection(origin).project))) return null;
 
-  const crossings = findRouteCrossings(route, outline);
-  const isAcross = crossings.length >= 2;
-  const positions = isAcross ? crossings : findLateralEdge(origin, route, hazard);
+  const isAcross = isCrossedByRoute(route, outline);
+  const halfWidthM = isAcross ? CROSSING_HALF_WIDTH_M : CORRIDOR_HALF_WIDTH_M;
+  const positions = findEdgeInPlay(origin, route, hazard, halfWidthM);
   const middle = positions[Math.floor(positions.length / 2)];
   if (!middle) return null;
 
