@@ -1,14 +1,20 @@
 """FastAPI dependencies that every domain uses."""
 
+import asyncio
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 
+from pinward.errors import UnavailableError
 from pinward.runtime import Runtime
 from pinward.storage import Transaction
+
+# Shorter than the app's request timeout, so that abandoned requests do not pile up.
+SLOT_TIMEOUT_SECONDS = 10
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:
@@ -19,12 +25,25 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 RuntimeDep = Annotated[Runtime, Depends(get_runtime)]
 
 
+@asynccontextmanager
+async def _hold_slot(slots: asyncio.Semaphore) -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(SLOT_TIMEOUT_SECONDS):
+            await slots.acquire()
+    except TimeoutError:
+        raise UnavailableError(f"no transaction could start in {SLOT_TIMEOUT_SECONDS} s") from None
+    try:
+        yield
+    finally:
+        slots.release()
+
+
 async def open_request_transaction(
     request: Request, runtime: RuntimeDep
 ) -> AsyncIterator[Transaction]:
     # Requests wait here, not in the thread pool: threads that all wait for a connection would
     # starve the requests that hold one and need a thread to finish.
-    async with request.app.state.transaction_slots:
+    async with _hold_slot(request.app.state.transaction_slots):
         transaction = Transaction(runtime.storage)
         try:
             yield transaction

@@ -47,3 +47,7 @@ class InvalidRequestError(PinwardError):
 class UnavailableError(PinwardError):
     status = HTTPStatus.SERVICE_UNAVAILABLE
     code = "unavailable"
+
+
+class ConcurrentChangeError(UnavailableError):
+    code = "concurrent_change"

@@ -16,14 +16,23 @@ from pinward.settings import StorageSettings
 
 POOL_SIZE = 16
 CONNECT_TIMEOUT_SECONDS = 5
+# Without it, a connection to a host that has vanished would hold its request indefinitely.
+QUERY_TIMEOUT_SECONDS = 30
 
 listen(Session, "after_flush", invalidate_on_course_change)
 
 
-def create_database_engine(database_url: str | URL) -> Engine:
+def create_database_engine(
+    database_url: str | URL, query_timeout_seconds: float | None = None
+) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="mysql+pymysql"),
-        connect_args={"charset": "utf8mb4", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "charset": "utf8mb4",
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "read_timeout": query_timeout_seconds,
+            "write_timeout": query_timeout_seconds,
+        },
         # A read that follows SELECT ... FOR UPDATE must see the previous lock holder's writes.
         isolation_level="READ COMMITTED",
         pool_size=POOL_SIZE,
@@ -43,7 +52,7 @@ class Storage:
         clock: Clock = get_utc_now,
         event_bus: EventBus | None = None,
     ) -> None:
-        self.engine = create_database_engine(str(settings.database_url))
+        self.engine = create_database_engine(str(settings.database_url), QUERY_TIMEOUT_SECONDS)
         self.media = MediaStore(settings.media_directory)
         self.clock = clock
         self.event_bus = event_bus or InProcessEventBus()

@@ -139,7 +139,7 @@ def cancel_pin(transaction: Transaction, user: User, course_id: str, pin_id: str
         raise PinInEffectError(f"pin {pin_id!r} has taken effect; publish a new position instead")
     pin.cancelled_at = transaction.now
     transaction.publish_event(
-        PinCancelled(topic=get_course_topic(course_id), id=pin.id, course_id=course_id)
+        PinCancelled(topic=get_course_topic(pin.course_id), id=pin.id, course_id=pin.course_id)
     )
 
 

@@ -1,10 +1,12 @@
 """The event bus of a deployment with several processes."""
 
 import asyncio
+import time
 
 import redis
 import redis.asyncio
 import structlog
+from pydantic import ValidationError
 from redis.backoff import NoBackoff
 from redis.retry import Retry
 
@@ -14,6 +16,8 @@ CHANNEL = "pinward:events"
 TIMEOUT_SECONDS = 2
 RECONNECT_DELAY_SECONDS = 1
 HEALTH_CHECK_SECONDS = 15
+# Each gap makes every client refetch, so during an outage this is their polling interval.
+OUTAGE_GAP_INTERVAL_SECONDS = 15
 
 logger = structlog.get_logger()
 
@@ -37,12 +41,15 @@ class RedisEventBus:
             logger.error("event_publish_failed", error=str(error))
 
     async def forward_envelopes(self, listener: EventListener) -> None:
+        next_gap_time = time.monotonic()
         while True:
             try:
                 await self._forward_until_disconnected(listener)
-            except (redis.RedisError, OSError) as error:
-                logger.error("event_subscription_failed", error=str(error))
-                listener.handle_gap()
+            except (redis.RedisError, OSError, ValidationError) as error:
+                logger.error("event_subscription_failed", error_type=type(error).__name__)
+                if time.monotonic() >= next_gap_time:
+                    next_gap_time = time.monotonic() + OUTAGE_GAP_INTERVAL_SECONDS
+                    listener.handle_gap()
                 await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _forward_until_disconnected(self, listener: EventListener) -> None:

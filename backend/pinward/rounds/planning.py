@@ -94,6 +94,9 @@ def save_guest(
     transaction: Transaction, user: User, round_id: str, guest_id: str, write: GuestWrite
 ) -> RoundDetail:
     golf_round = lock_owned_round(transaction, user, round_id)
+    # A user's player id is their user id, so this guest would take their place on joining.
+    if transaction.session.get(User, guest_id):
+        raise ConflictError(f"guest_id {guest_id!r} is not available")
     guest = _find_guest(golf_round, guest_id)
     key = f"guest:{guest_id}"
     was_removed = guest is None and key in golf_round.plan_edits

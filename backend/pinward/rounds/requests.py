@@ -31,7 +31,7 @@ class EditStamp(Schema):
     """Orders edits. Both times are on the device's clock, which may be wrong by any amount."""
 
     device_id: Id
-    sequence: int = Field(ge=0, lt=2**31, description="Increases with each edit on the device.")
+    sequence: int = Field(ge=0, lt=2**53, description="Increases with each edit on the device.")
     edited_at: AwareDatetime
     sent_at: AwareDatetime
 

@@ -54,3 +54,13 @@ def test_lost_redis_connection_makes_clients_reconnect(redis_client, client, gol
             socket.receive_json()
 
     assert closed.value.code == 1013
+
+
+def test_malformed_message_makes_clients_reconnect(redis_client, client, golfer):
+    with open_socket(client, golfer) as socket:
+        redis_client.publish(CHANNEL, "not an envelope")
+
+        with pytest.raises(WebSocketDisconnect) as closed:
+            socket.receive_json()
+
+    assert closed.value.code == 1013

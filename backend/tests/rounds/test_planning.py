@@ -72,3 +72,9 @@ def test_earlier_par_edit_that_arrives_late_loses(phone, tablet, round_id, clock
     response = tablet.send("PUT", f"/rounds/{round_id}/pars/10", offline_stamp, par=3)
 
     assert response.json()["nines"][1]["pars"][0] == 5
+
+
+def test_guest_cannot_take_the_id_of_a_user_who_may_join_later(phone, round_id, other_golfer):
+    response = phone.save_guest(round_id, "Jun", guest_id=other_golfer.id)
+
+    assert response.status_code == 409

@@ -1,0 +1,87 @@
+"""The limits in docs/limits.md."""
+
+import asyncio
+import socket
+
+import pytest
+from fastapi import WebSocketDisconnect
+from fastapi.testclient import TestClient
+from pydantic import MySQLDsn
+
+from pinward import storage as storage_module
+from pinward.app import MAX_BODY_BYTES, create_app
+from pinward.pagination import MAX_PAGE_SIZE
+from pinward.realtime import connection
+from tests.support.factories import create_course
+from tests.support.sockets import open_socket, request_subscription
+
+
+def test_every_oversized_body_is_refused(client, scenario, operations):
+    def send_oversized_body(operation):
+        request = scenario.build_request(operation) | {"body": "a" * MAX_BODY_BYTES}
+        return operation.send_request(client, request, scenario.owner.headers).status_code
+
+    operations = [item for item in operations if "body" in item.schema["properties"]]
+
+    assert {send_oversized_body(operation) for operation in operations} == {413}
+
+
+def test_oversized_body_without_a_length_is_refused(client):
+    chunks = (b" " * MAX_BODY_BYTES for _ in range(2))
+
+    assert client.post("/auth/code", content=chunks).status_code == 413
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"[" * 100_000, b'{"email": ' + b"9" * 100_000 + b"}", b"\xff\xfe\x00", b'{"e'],
+    ids=["deep nesting", "long number", "invalid encoding", "truncation"],
+)
+def test_malformed_json_is_refused(client, content):
+    headers = {"Content-Type": "application/json"}
+
+    assert client.post("/auth/code", content=content, headers=headers).status_code in (400, 422)
+
+
+def test_every_oversized_page_is_refused(client, scenario, operations):
+    def request_oversized_page(operation):
+        request = scenario.build_request(operation)
+        request["query"]["limit"] = MAX_PAGE_SIZE + 1
+        return operation.send_request(client, request, scenario.owner.headers).status_code
+
+    operations = [item for item in operations if "cursor" in scenario.build_request(item)["query"]]
+
+    assert {request_oversized_page(operation) for operation in operations} == {422}
+
+
+def test_subscription_past_the_topic_limit_is_refused(client, storage, golfer, course, monkeypatch):
+    # The session's own topic counts as one.
+    monkeypatch.setattr(connection, "MAX_TOPIC_COUNT", 2)
+    other_course = create_course(storage, "Other Course")
+
+    with open_socket(client, golfer, f"course:{course.id}") as websocket:
+        assert request_subscription(websocket, f"course:{other_course.id}") == "refused"
+
+
+def test_socket_that_does_not_authenticate_is_closed(client, monkeypatch):
+    monkeypatch.setattr(connection, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
+
+    with client.websocket_connect("/socket") as websocket, pytest.raises(WebSocketDisconnect):
+        websocket.receive_json()
+
+
+def test_database_that_never_answers_gives_503(settings, services, monkeypatch):
+    monkeypatch.setattr(storage_module, "QUERY_TIMEOUT_SECONDS", 0.1)
+
+    with socket.create_server(("127.0.0.1", 0)) as silent_server:
+        port = silent_server.getsockname()[1]
+        settings.database_url = MySQLDsn(f"mysql+pymysql://root@127.0.0.1:{port}/pinward")
+        with TestClient(create_app(settings, services)) as client:
+            assert client.get("/health").status_code == 503
+
+
+def test_request_that_gets_no_transaction_slot_gives_503(client, monkeypatch):
+    monkeypatch.setattr("pinward.dependencies.SLOT_TIMEOUT_SECONDS", 0.01)
+    client.app.state.transaction_slots = asyncio.Semaphore(0)
+
+    assert client.get("/health").status_code == 503
