@@ -1,6 +1,7 @@
 """Who may change which course."""
 
 from sqlalchemy import exists, or_, select
+from sqlalchemy.orm import joinedload
 
 from pinward.courses.service import load_course
 from pinward.errors import ForbiddenError
@@ -25,3 +26,10 @@ def require_course_access(transaction: Transaction, user: User, course_id: str) 
     )
     if not transaction.session.scalar(select(has_grant)):
         raise ForbiddenError(f"the user is not staff of course {course_id!r}")
+
+
+def list_grants(transaction: Transaction) -> list[StaffGrant]:
+    statement = select(StaffGrant).options(
+        joinedload(StaffGrant.user), joinedload(StaffGrant.course)
+    )
+    return sorted(transaction.session.scalars(statement), key=lambda grant: grant.user.email or "")

@@ -1,0 +1,43 @@
+"""Validation errors and importer messages, in the words of the staff tool's forms."""
+
+import re
+from collections.abc import Mapping
+from typing import Any
+
+REQUIRED_MESSAGE = "Fill this in."
+VALIDATION_MESSAGES = {
+    "missing": REQUIRED_MESSAGE,
+    "string_too_short": REQUIRED_MESSAGE,
+    "string_too_long": "Use at most {max_length} characters.",
+    "string_pattern_mismatch": "This is not in the expected format.",
+    "too_long": "Use at most {max_length} entries.",
+    "greater_than_equal": "Enter {ge} or more.",
+    "less_than_equal": "Enter {le} or less.",
+    "int_parsing": "Enter a whole number.",
+    "float_parsing": "Enter a number.",
+    "literal_error": "Choose one of the options.",
+}
+FIELD_LABELS_BY_OPTION = {
+    "--column": "“Other column names”",
+    "--country": "“Country”",
+    "--course": "“Course to import”",
+    "--crs": "“Coordinate system”",
+    "--encoding": "“Encoding”",
+    "--name": "the “Course” column",
+    "--time-zone": "“Time zone” on the course’s Details tab",
+}
+
+
+def describe_validation_error(error: Mapping[str, Any]) -> str:
+    if error.get("input") == "":
+        return REQUIRED_MESSAGE
+    if template := VALIDATION_MESSAGES.get(error["type"]):
+        return template.format(**error.get("ctx", {}))
+    return reword_message(error["msg"].removeprefix("value is ").removeprefix("Value error, "))
+
+
+def reword_message(message: str) -> str:
+    """Return a sentence that names form fields in place of command-line options."""
+    text = re.sub(r"\b[Pp]ass (?=--)", "Set ", message)
+    text = re.sub(r"--[a-z-]+", lambda match: FIELD_LABELS_BY_OPTION.get(match[0], match[0]), text)
+    return text[:1].upper() + text[1:].removesuffix(".") + "."

@@ -1,0 +1,140 @@
+"""The pin page."""
+
+from typing import Annotated
+
+from fastapi import APIRouter, Request, Response
+from pydantic import Field
+from sqlalchemy import select
+
+from pinward.admin.access import REQUIRE_COURSE_STAFF, CurrentStaff, StaffCourse
+from pinward.admin.forms import FieldError, Form, FormResult, LocalTime, convert_local_time
+from pinward.admin.green_views import GreenView, build_green_views
+from pinward.admin.pages import format_count, format_time, render_page
+from pinward.admin.routes.layouts import get_layout, select_layout
+from pinward.assets.renderer import CourseRenderer
+from pinward.courses.models import Course
+from pinward.courses.plans import HOLES_PER_LAYOUT
+from pinward.dependencies import TransactionDep
+from pinward.errors import ConflictError
+from pinward.pagination import Cursor, build_page, order_newest_first
+from pinward.pins import service
+from pinward.pins.models import PinPosition
+from pinward.pins.schemas import PinPlacement, PinPublication
+from pinward.schemas import Page
+from pinward.storage import Transaction
+from pinward.users.models import User
+
+HISTORY_PAGE_SIZE = 2 * HOLES_PER_LAYOUT
+
+OffsetM = Annotated[float, Field(ge=-500, le=500)]
+
+router = APIRouter(prefix="/courses/{course_id}/pins", dependencies=[REQUIRE_COURSE_STAFF])
+
+
+class PinFields(Form):
+    """`x` and `y` are in the coordinates of the green's `GreenView`."""
+
+    hole_number: int
+    green_key: str
+    x: OffsetM
+    y: OffsetM
+
+
+class PinForm(Form):
+    layout_id: str
+    pins: list[PinFields] = Field(min_length=1, max_length=HOLES_PER_LAYOUT)
+    is_scheduled: bool = False
+    local_time: LocalTime | None = None
+
+
+def _build_views(
+    transaction: Transaction, course: Course, layout_id: str
+) -> dict[int, dict[str, GreenView]]:
+    """Return the views of the layout's mapped holes, by hole number and green key."""
+    return {
+        hole_map.hole_number: {view.key: view for view in build_green_views(hole_map)}
+        for hole_map in CourseRenderer(transaction, course).hole_maps
+        if hole_map.layout_id == layout_id
+    }
+
+
+def _list_history(
+    transaction: Transaction, layout_id: str, cursor: str | None
+) -> Page[PinPosition]:
+    statement = select(PinPosition).where(
+        PinPosition.layout_id == layout_id,
+        (PinPosition.effective_from <= transaction.now) | PinPosition.cancelled_at.is_not(None),
+    )
+    statement = order_newest_first(statement, PinPosition.published_at, PinPosition.id, cursor)
+    return build_page(
+        transaction.session.scalars(statement.limit(HISTORY_PAGE_SIZE + 1)).all(),
+        HISTORY_PAGE_SIZE,
+        lambda pin: pin,
+        lambda pin: (pin.published_at, pin.id),
+    )
+
+
+@router.get("")
+def show_pins(
+    request: Request,
+    transaction: TransactionDep,
+    course: StaffCourse,
+    layout_id: str | None = None,
+    cursor: Cursor = None,
+) -> Response:
+    layout = select_layout(course, layout_id)
+    if layout is None:
+        return render_page(request, "course_pins.html", course=course, layout=None, views={})
+    pins_in_effect = service.list_pins_in_effect(transaction, course.id, transaction.now)
+    scheduled_pins = service.list_scheduled_pins(transaction, course.id)
+    history = _list_history(transaction, layout.id, cursor)
+    author_ids = {pin.published_by for pin in [*history.items, *scheduled_pins]}
+    authors = transaction.session.scalars(select(User).where(User.id.in_(author_ids)))
+    return render_page(
+        request,
+        "course_pins.html",
+        course=course,
+        layout=layout,
+        views=_build_views(transaction, course, layout.id),
+        current_pins={pin.hole_number: pin for pin in pins_in_effect if pin.layout_id == layout.id},
+        scheduled_pins=[pin for pin in scheduled_pins if pin.layout_id == layout.id],
+        history=history,
+        authors={author.id: author for author in authors},
+        point_green_radius_m=service.POINT_GREEN_RADIUS_M,
+    )
+
+
+@router.post("")
+def publish_pins(
+    staff: CurrentStaff, transaction: TransactionDep, course: StaffCourse, form: PinForm
+) -> FormResult:
+    effective_from = None
+    if form.is_scheduled:
+        effective_from = convert_local_time("local_time", form.local_time, course.time_zone)
+        if effective_from <= transaction.now:
+            raise FieldError("local_time", "This time has passed at the course.")
+    views = _build_views(transaction, course, get_layout(course, form.layout_id).id)
+    placements = []
+    for pin in form.pins:
+        view = views.get(pin.hole_number, {}).get(pin.green_key)
+        if view is None:
+            raise ConflictError(f"The map of hole {pin.hole_number} has changed. Reload the page.")
+        position = view.projection.unproject_position(pin.x, -pin.y)
+        placements.append(
+            PinPlacement(layout_id=form.layout_id, hole_number=pin.hole_number, **dict(position))
+        )
+    publication = PinPublication(placements=placements, effective_from=effective_from)
+    service.publish_pins(transaction, staff.user, course.id, publication)
+    pin_count = format_count(len(placements), "pin")
+    if effective_from is None:
+        return FormResult(message=f"Published {pin_count}.")
+    time = format_time(effective_from, course.time_zone)
+    return FormResult(message=f"Scheduled {pin_count} for {time}.")
+
+
+@router.post("/{pin_id}/cancel")
+def cancel_pin(
+    staff: CurrentStaff, transaction: TransactionDep, course_id: str, pin_id: str
+) -> FormResult:
+    service.cancel_pin(transaction, staff.user, course_id, pin_id)
+    return FormResult(message="The scheduled pin is cancelled.")

@@ -1,0 +1,61 @@
+/** Feedback that every page shares. */
+import { fetchCurrentPage } from './requests.js';
+
+const TOAST_DURATION_MS = 6000;
+const PENDING_TOAST_KEY = 'pending-toast';
+
+let toastTimer;
+
+export function showToast(message, tone = 'success') {
+  const toast = document.getElementById('toast');
+  toast.className = `toast ${tone}`;
+  toast.hidden = false;
+  toast.textContent = message;
+  clearTimeout(toastTimer);
+  toastTimer = setTimeout(() => (toast.hidden = true), TOAST_DURATION_MS);
+}
+
+/** Shows `message` in `element`, or hides the element when it is empty. */
+export function setErrorText(element, message) {
+  element.hidden = !message;
+  element.textContent = message;
+}
+
+export function openPage(url, toastMessage) {
+  sessionStorage.setItem(PENDING_TOAST_KEY, toastMessage);
+  location.assign(url);
+}
+
+/** Replaces each `data-live` element with its current version, leaving typed text alone. */
+export async function refreshLiveRegions() {
+  const page = await fetchCurrentPage();
+  for (const region of page?.querySelectorAll('[data-live]') ?? []) {
+    const shown = document.getElementById(region.id);
+    if (shown && !shown.isEqualNode(region)) shown.replaceWith(region);
+  }
+  document.dispatchEvent(new Event('refreshed'));
+}
+
+export function askConfirmation(question, actionLabel) {
+  const dialog = document.getElementById('confirmation');
+  document.getElementById('confirmation-text').textContent = question;
+  document.getElementById('confirmation-button').textContent = actionLabel;
+  dialog.returnValue = '';
+  dialog.showModal();
+  return new Promise((resolve) => {
+    dialog.onclose = () => resolve(dialog.returnValue === 'confirmed');
+  });
+}
+
+export function guardUnsavedChanges(hasUnsavedChanges) {
+  addEventListener('beforeunload', (event) => hasUnsavedChanges() && event.preventDefault());
+}
+
+const pendingToast = sessionStorage.getItem(PENDING_TOAST_KEY);
+sessionStorage.removeItem(PENDING_TOAST_KEY);
+if (pendingToast) showToast(pendingToast);
+
+for (const link of document.querySelectorAll('[aria-current="page"]')) {
+  const { left, width } = link.getBoundingClientRect();
+  link.parentElement.scrollLeft = left + width / 2 - innerWidth / 2;
+}

@@ -1,0 +1,43 @@
+{% extends "course_base.html" %}
+{% block scripts %}{% if course.has_location %}<script type="module" src="/admin/static/map-editor.js"></script>{% endif %}{% endblock %}
+{% block content %}
+{% if not course.has_location %}
+{{ ui.empty("Where is this course?", "Enter its latitude and longitude to open the map.", course_path ~ "/details", "Enter the position") }}
+{% else %}
+{% set frame = image.frame %}
+{% if not course.layouts %}<p class="notice"><a href="{{ course_path }}/layouts">Add a layout</a> to draw its holes.</p>{% endif %}
+{% if not course.orthophoto_path and not course.has_gps_maps %}<p class="notice"><a href="{{ course_path }}/files">Upload an orthophoto</a> to draw over it.</p>{% endif %}
+<div class="editor" id="editor" data-url="{{ course_path }}/map" data-centre='{{ frame.centre.model_dump()|tojson }}' data-layers='{{ layers|tojson }}' {{ "data-has-photo" if course.orthophoto_path }}>
+  <div class="stack editor-tools">
+    <div class="field"><label for="layer">Editing</label><select id="layer"></select></div>
+    <div class="tools" role="radiogroup" aria-label="Tool">
+      {% for kind, name in {"select": "Select", "tee": "Tee", "green": "Green", "bend": "Dogleg", "fairway": "Fairway", "bunker": "Bunker", "water": "Water", "boundary": "Boundary", "exclusion": "Cut-out"}.items() %}
+      <label data-tool="{{ kind }}"><input type="radio" name="tool" value="{{ kind }}"><i class="swatch {{ kind }}"></i>{{ name }}</label>
+      {% endfor %}
+    </div>
+  </div>
+  <div class="map">
+    <svg id="map" viewBox="{{ -frame.width_m / 2 }} {{ -frame.height_m / 2 }} {{ frame.width_m }} {{ frame.height_m }}" role="img" aria-label="Course map">
+      <image href="{{ image.url }}" x="{{ -frame.width_m / 2 }}" y="{{ -frame.height_m / 2 }}" width="{{ frame.width_m }}" height="{{ frame.height_m }}" preserveAspectRatio="none"/>
+      <image id="detail-image"/>
+      <g id="other-layers"></g>
+      <g id="shapes"></g>
+    </svg>
+    {{ ui.zoom_buttons() }}
+    <small class="credit">{{ [course.attribution, course.orthophoto_attribution]|select|join(" · ") }}</small>
+  </div>
+  <div class="card stack editor-actions">
+    <p class="muted" id="tool-hint" role="status"></p>
+    <div class="field" id="tee-field"><label><span>Tee name</span><input id="tee-name" maxlength="20"></label></div>
+    <div class="row">
+      <button type="button" class="button secondary" id="finish">Finish shape</button>
+      <button type="button" class="button" id="undo">Undo</button>
+      <button type="button" class="button danger" id="delete-point">Delete point</button>
+      <button type="button" class="button danger" id="delete-shape">Delete shape</button>
+    </div>
+    <p class="error" id="editor-error" role="alert" hidden></p>
+    <button type="button" class="button primary" id="save">Save</button>
+  </div>
+</div>
+{% endif %}
+{% endblock %}
