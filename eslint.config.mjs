@@ -80,6 +80,10 @@ export default defineConfig([
     },
   },
   {
+    files: ['backend/pinward/admin/static/*.js'],
+    rules: { 'no-undef': 'error', 'no-unused-vars': 'error' },
+  },
+  {
     files: ['mobile/lib/golf/**'],
     ignores: TEST_FILES,
     rules: {

@@ -10,6 +10,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from pinward.admin.app import mount_admin_app
 from pinward.error_handlers import register_error_handlers
 from pinward.errors import ErrorResponse
 from pinward.logs import RequestLogMiddleware
@@ -30,6 +31,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     public_directory = runtime.storage.media.get_path(PUBLIC_DIRECTORY)
     public_directory.mkdir(parents=True, exist_ok=True)
     app.mount(PUBLIC_URL_PREFIX, StaticFiles(directory=public_directory))
+    mount_admin_app(app, settings)
     return app
 
 

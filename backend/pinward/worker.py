@@ -6,6 +6,7 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.base import BaseScheduler
 
 from pinward.accounts.deletion import purge_deleted_accounts
+from pinward.admin.uploads import delete_stale_uploads
 from pinward.assets.jobs import delete_unreferenced_assets, render_pending_assets
 from pinward.auth.sessions import delete_expired_credentials
 from pinward.kakao.service import delete_expired_logins
@@ -23,6 +24,7 @@ JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
     delete_expired_credentials: timedelta(hours=1),
     delete_expired_logins: timedelta(hours=1),
     delete_obsolete_videos: timedelta(minutes=1),
+    delete_stale_uploads: timedelta(hours=1),
     delete_unreferenced_assets: timedelta(days=1),
     purge_deleted_accounts: timedelta(minutes=1),
     render_pending_assets: timedelta(seconds=30),

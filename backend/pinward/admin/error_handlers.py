@@ -29,7 +29,6 @@ MESSAGES_BY_STATUS: dict[int, str] = {
 }
 
 
-
 def _build_response(request: Request, status: int, failure: FormFailure) -> Response:
     if request.method != "GET":
         return JSONResponse(failure.model_dump(), status)

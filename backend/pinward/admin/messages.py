@@ -32,7 +32,8 @@ def describe_validation_error(error: Mapping[str, Any]) -> str:
     if error.get("input") == "":
         return REQUIRED_MESSAGE
     if template := VALIDATION_MESSAGES.get(error["type"]):
-        return template.format(**error.get("ctx", {}))
+        limits = error.get("ctx", {}).items()
+        return template.format(**{name: str(value).removesuffix(".0") for name, value in limits})
     return reword_message(error["msg"].removeprefix("value is ").removeprefix("Value error, "))
 
 

@@ -36,7 +36,10 @@ def import_restaurants(transaction: Transaction, course: Course, content: bytes)
     rows = read_table(content, COLUMN_NAMES, REQUIRED_FIELDS)
     if not 1 <= len(rows) <= MAX_ROW_COUNT:
         raise ImportFileError(f"The file must list 1 to {MAX_ROW_COUNT} restaurants.")
-    stored = [(item.id, item.name, Position(lat=item.lat, lng=item.lng)) for item in list_restaurants(transaction, course)]
+    stored = [
+        (item.id, item.name, Position(lat=item.lat, lng=item.lng))
+        for item in list_restaurants(transaction, course)
+    ]
     for row in rows:
         draft = _convert_row(row)
         matching_ids = (

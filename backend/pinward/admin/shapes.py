@@ -86,7 +86,7 @@ def build_hole_geometry(shapes: list[Shape], stored: HoleGeometry | None) -> Hol
     greens = [_build_green(shape, route[-1], stored) for shape in green_shapes]
     view = LocalProjection(route[-1], measure_bearing_deg(route[-1], target))
     return HoleGeometry(
-        line_of_play=[*route, target],
+        line_of_play=[*route, Position(lat=greens[0].centre.lat, lng=greens[0].centre.lng)],
         tees=tees,
         greens=sorted(greens, key=lambda green: view.project_position(green.centre)[0]),
         hazards=[

@@ -1,6 +1,7 @@
 """Publishing and reading pin positions."""
 
 from datetime import datetime
+from zoneinfo import ZoneInfo
 
 import shapely
 from sqlalchemy import select, tuple_
@@ -23,6 +24,7 @@ from pinward.pins.schemas import (
     PinUpdated,
 )
 from pinward.realtime.schemas import get_course_topic
+from pinward.staff.audit import record_audit_entry
 from pinward.staff.service import require_course_access
 from pinward.storage import Transaction
 from pinward.users.models import User
@@ -122,6 +124,8 @@ def publish_pins(
         )
     transaction.session.add_all(rows)
     transaction.session.flush()
+    verb = "Published" if effective_from == transaction.now else "Scheduled"
+    _record_pin_change(transaction, user, verb, rows)
     pins = [Pin.model_validate(row) for row in rows]
     for pin in pins:
         transaction.publish_event(PinUpdated(topic=get_course_topic(course.id), **dict(pin)))
@@ -138,6 +142,7 @@ def cancel_pin(transaction: Transaction, user: User, course_id: str, pin_id: str
     if pin.effective_from <= transaction.now:
         raise PinInEffectError(f"pin {pin_id!r} has taken effect; publish a new position instead")
     pin.cancelled_at = transaction.now
+    _record_pin_change(transaction, user, "Cancelled", [pin])
     transaction.publish_event(
         PinCancelled(topic=get_course_topic(pin.course_id), id=pin.id, course_id=pin.course_id)
     )
@@ -148,6 +153,22 @@ def is_on_green(green: Green, position: Position) -> bool:
         return measure_distance_m(green.centre, position) <= POINT_GREEN_RADIUS_M
     outline = shapely.Polygon(LocalProjection(position).project_positions(green.outline))
     return bool(outline.covers(shapely.Point(0, 0)))
+
+
+def _record_pin_change(
+    transaction: Transaction, user: User, verb: str, pins: list[PinPosition]
+) -> None:
+    """`pins` must share their course and `effective_from`."""
+    session = transaction.session
+    course = session.get_one(Course, pins[0].course_id)
+    layouts = session.scalars(select(Layout).filter_by(course_id=course.id))
+    layout_names = {layout.id: layout.name for layout in layouts}
+    holes = ", ".join(f"{layout_names[pin.layout_id]} {pin.hole_number}" for pin in pins)
+    summary = f"{verb} the {'pin' if len(pins) == 1 else 'pins'} of {holes}"
+    if pins[0].effective_from > transaction.now:
+        local_time = pins[0].effective_from.astimezone(ZoneInfo(course.time_zone))
+        summary += f" for {local_time:%Y-%m-%d %H:%M}"
+    record_audit_entry(transaction, user, summary, course.id)
 
 
 def _load_geometries(

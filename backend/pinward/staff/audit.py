@@ -1,5 +1,6 @@
 """The record of who changed what."""
 
+from pydantic import InstanceOf
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
@@ -31,7 +32,7 @@ def record_audit_entry(
 
 def list_audit_entries(
     transaction: Transaction, course_id: str | None, cursor: str | None, limit: int
-) -> Page[AuditEntry]:
+) -> Page[InstanceOf[AuditEntry]]:
     """List the entries of `course_id`, or every entry when it is None, newest first."""
     statement = select(AuditEntry).options(
         joinedload(AuditEntry.author),

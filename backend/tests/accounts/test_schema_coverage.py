@@ -14,6 +14,7 @@ TABLES_CLEARED_BY_CODE = {
 # These may refer to a user only by a key that the database sets to null.
 TABLES_WITHOUT_USER_DATA = {
     "articles",
+    "audit_entries",
     "courses",
     "deleted_rounds",
     "forecasts",

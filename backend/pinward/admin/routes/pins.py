@@ -3,7 +3,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Request, Response
-from pydantic import Field
+from pydantic import Field, InstanceOf
 from sqlalchemy import select
 
 from pinward.admin.access import REQUIRE_COURSE_STAFF, CurrentStaff, StaffCourse
@@ -60,7 +60,7 @@ def _build_views(
 
 def _list_history(
     transaction: Transaction, layout_id: str, cursor: str | None
-) -> Page[PinPosition]:
+) -> Page[InstanceOf[PinPosition]]:
     statement = select(PinPosition).where(
         PinPosition.layout_id == layout_id,
         (PinPosition.effective_from <= transaction.now) | PinPosition.cancelled_at.is_not(None),

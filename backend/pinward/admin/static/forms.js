@@ -2,7 +2,13 @@
  * Submits every `<form method="post">` without leaving the page, so that a refusal or a lost
  * connection keeps what was typed. An input named `holes.0.par` becomes `{holes: [{par}]}`.
  */
-import { askConfirmation, guardUnsavedChanges, openPage, refreshLiveRegions, showToast } from './page.js';
+import {
+  askConfirmation,
+  guardUnsavedChanges,
+  openPage,
+  refreshLiveRegions,
+  showToast,
+} from './page.js';
 import { postFile, postJson, RequestError } from './requests.js';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -39,7 +45,8 @@ async function uploadFile(form, url, input) {
   const showProgress = (fraction) => {
     if (fraction < 1) bar.value = fraction;
     else bar.removeAttribute('value');
-    caption.textContent = fraction < 1 ? `Uploading ${Math.floor(fraction * 100)}%` : 'Checking the file…';
+    caption.textContent =
+      fraction < 1 ? `Uploading ${Math.floor(fraction * 100)}%` : 'Checking the file…';
   };
   showProgress(0);
   indicator.hidden = false;
@@ -59,7 +66,11 @@ function clearErrors(form) {
 }
 
 function createError(className, message) {
-  const element = Object.assign(document.createElement('p'), { className, role: 'alert', textContent: message });
+  const element = Object.assign(document.createElement('p'), {
+    className,
+    role: 'alert',
+    textContent: message,
+  });
   element.dataset.error = '';
   return element;
 }
@@ -75,7 +86,8 @@ function showErrors(form, { message, fields }) {
   }
   const firstInvalid = form.querySelector('[aria-invalid]');
   if (firstInvalid) firstInvalid.focus();
-  else if (form.matches('.stack')) form.lastElementChild.before(createError('notice danger', message));
+  else if (form.matches('.stack'))
+    form.lastElementChild.before(createError('notice danger', message));
   else showToast(message, 'danger');
 }
 

@@ -21,6 +21,8 @@ form.addEventListener('change', ({ target }) => {
   if (!target.name.endsWith('.course')) return;
   const { course: select } = form.elements;
   const names = new Set([...form.querySelectorAll('[name$=".course"]')].map(({ value }) => value));
-  const options = [...names].filter(Boolean).map((name) => new Option(name, name, false, name === select.value));
+  const options = [...names]
+    .filter(Boolean)
+    .map((name) => new Option(name, name, false, name === select.value));
   select.replaceChildren(select.options[0], ...options);
 });

@@ -30,7 +30,9 @@ function drawMarker({ x, y }, radius, attributes, ...children) {
 /** Returns the route from the back tee through the doglegs to the green, as the server builds it. */
 function listLineOfPlay(shapes, project) {
   const listCentres = (kind) =>
-    shapes.filter((shape) => shape.kind === kind).map(({ points }) => averagePoints(points.map(project)));
+    shapes
+      .filter((shape) => shape.kind === kind)
+      .map(({ points }) => averagePoints(points.map(project)));
   const sortByDistance = (points, origin) => {
     const measure = ({ x, y }) => Math.hypot(x - origin.x, y - origin.y);
     return points.sort((first, second) => measure(first) - measure(second));
@@ -59,7 +61,9 @@ function drawHandles(shape, { shapeIndex, pointIndex, isDrawing }, project) {
   const corners = shape.points.map(project);
   const midpoints = isDrawing
     ? []
-    : corners.map((corner, index) => averagePoints([corner, corners[(index + 1) % corners.length]]));
+    : corners.map((corner, index) =>
+        averagePoints([corner, corners[(index + 1) % corners.length]]),
+      );
   return createElement(
     'g',
     { 'data-shape': shapeIndex },
@@ -67,14 +71,19 @@ function drawHandles(shape, { shapeIndex, pointIndex, isDrawing }, project) {
       drawMarker(point, RADII_PX.midpoint, { class: 'midpoint', 'data-edge': index }),
     ),
     ...corners.map((point, index) =>
-      drawMarker(point, RADII_PX.corner, { class: index === pointIndex ? 'selected' : '', 'data-point': index }),
+      drawMarker(point, RADII_PX.corner, {
+        class: index === pointIndex ? 'selected' : '',
+        'data-point': index,
+      }),
     ),
   );
 }
 
 export function drawEditedLayer(shapes, selection, project) {
   const selected = shapes[selection?.shapeIndex];
-  const elements = shapes.map((shape, index) => drawShape(shape, index, project, shape === selected));
+  const elements = shapes.map((shape, index) =>
+    drawShape(shape, index, project, shape === selected),
+  );
   const isPosition = (index) => shapes[index].points.length === 1;
   return [
     ...elements.filter((_, index) => !isPosition(index)),

@@ -26,7 +26,9 @@ let tool;
 
 function renderLayer() {
   const shape = layer.selectedShape;
-  getElement('shapes').replaceChildren(...drawEditedLayer(layer.shapes, layer.selection, plane.project));
+  getElement('shapes').replaceChildren(
+    ...drawEditedLayer(layer.shapes, layer.selection, plane.project),
+  );
   getElement('finish').hidden = !layer.selection?.isDrawing;
   getElement('delete-shape').hidden = !shape;
   getElement('delete-point').hidden = !layer.canDeletePoint;
@@ -57,7 +59,9 @@ function selectLayer(path) {
     label.hidden = BOUNDARY_TOOLS.includes(label.dataset.tool) !== isBoundary;
   }
   const otherLayers = layers.filter((item) => item !== layer);
-  getElement('other-layers').replaceChildren(...otherLayers.flatMap((item) => drawOtherLayer(item, plane.project)));
+  getElement('other-layers').replaceChildren(
+    ...otherLayers.flatMap((item) => drawOtherLayer(item, plane.project)),
+  );
   getElement('save').textContent = isBoundary ? 'Save boundary' : 'Save hole';
   setErrorText(getElement('editor-error'), '');
   selectTool(layer.shapes.length > 0 ? 'select' : isBoundary ? 'boundary' : 'tee');
@@ -71,7 +75,8 @@ function openLayer(path) {
 
 /** Prefers the names of other holes' tees, since golfers choose one tee for a whole round. */
 function suggestTeeName() {
-  const listNames = ({ shapes }) => shapes.filter(({ kind }) => kind === 'tee').map(({ name }) => name);
+  const listNames = ({ shapes }) =>
+    shapes.filter(({ kind }) => kind === 'tee').map(({ name }) => name);
   const candidates = [...layers.flatMap(listNames), ...DEFAULT_TEE_NAMES];
   return candidates.find((name) => !listNames(layer).includes(name)) ?? '';
 }
@@ -81,7 +86,11 @@ function readTarget(element) {
     const value = element.closest(`[data-${name}]`)?.dataset[name];
     return value === undefined ? undefined : Number(value);
   };
-  return { shapeIndex: readIndex('shape'), pointIndex: readIndex('point'), edgeIndex: readIndex('edge') };
+  return {
+    shapeIndex: readIndex('shape'),
+    pointIndex: readIndex('point'),
+    edgeIndex: readIndex('edge'),
+  };
 }
 
 function handleTap(point, element) {
@@ -107,7 +116,12 @@ function handleDragStart(start, element) {
 
   layer.recordUndoStep();
   if (edgeIndex !== undefined) layer.insertPoint(shapeIndex, edgeIndex, plane.unproject(start));
-  else layer.selection = { shapeIndex, pointIndex, isDrawing: isSelected && layer.selection.isDrawing };
+  else
+    layer.selection = {
+      shapeIndex,
+      pointIndex,
+      isDrawing: isSelected && layer.selection.isDrawing,
+    };
   const { points } = layer.selectedShape;
   const origins = points.map(plane.project);
   const indices = isOnHandle ? [layer.selection.pointIndex] : [...points.keys()];
@@ -125,7 +139,8 @@ async function reloadUneditedLayers() {
   const response = await fetch(`${url}/layers`).catch(() => null);
   if (!response?.ok || response.redirected) return;
   layers = (await response.json()).map(
-    (stored) => layers.find(({ path, isEdited }) => isEdited && path === stored.path) ?? new MapLayer(stored),
+    (stored) =>
+      layers.find(({ path, isEdited }) => isEdited && path === stored.path) ?? new MapLayer(stored),
   );
 }
 
@@ -152,7 +167,9 @@ const viewport = new Viewport(getElement('map'), {
   onTap: handleTap,
   onDragStart: handleDragStart,
   onViewChange:
-    'hasPhoto' in editor.dataset ? createDetailLoader(getElement('detail-image'), `${url}/detail`, plane) : undefined,
+    'hasPhoto' in editor.dataset
+      ? createDetailLoader(getElement('detail-image'), `${url}/detail`, plane)
+      : undefined,
 });
 
 const actionsByButtonId = {

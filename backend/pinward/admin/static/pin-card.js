@@ -61,7 +61,8 @@ export class PinCard {
 
   placeAtTap(event) {
     const point = toSvgPoint(this.green, event);
-    if (!this.isOnGreen(point)) return this.showError('That is off the green. Tap inside the line.');
+    if (!this.isOnGreen(point))
+      return this.showError('That is off the green. Tap inside the line.');
     this.setPendingPin(point);
     this.fillSheet();
   }

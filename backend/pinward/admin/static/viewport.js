@@ -101,7 +101,11 @@ export class Viewport {
     } else if (gesture.onDrag) {
       gesture.onDrag(to);
     } else {
-      this.setView({ ...this.view, x: this.view.x + from.x - to.x, y: this.view.y + from.y - to.y });
+      this.setView({
+        ...this.view,
+        x: this.view.x + from.x - to.x,
+        y: this.view.y + from.y - to.y,
+      });
     }
   }
 

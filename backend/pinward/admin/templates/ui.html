@@ -45,7 +45,7 @@
     <label><span>{{ label }}</span><input type="file" name="file" accept="{{ accept }}" data-max-bytes="{{ max_bytes }}"></label>
     <small>{{ hint }} Up to {{ max_bytes // MEGABYTE }} MB.</small>
   </div>
-  {{ caller() if caller }}
+  {{ caller() if caller is defined }}
   <div class="upload-progress" hidden><progress max="1" aria-label="Upload progress"></progress><small role="status"></small></div>
   <div class="row"><button class="button secondary">{{ button }}</button></div>
 </form>
