@@ -161,6 +161,54 @@ def upgrade() -> None:
         op.f("ix_users_deletion_requested_at"), "users", ["deletion_requested_at"], unique=False
     )
     op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.String(length=36), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.String(length=36), nullable=True),
+        sa.Column("affected_user_id", sa.String(length=36), nullable=True),
+        sa.Column("course_id", sa.String(length=36), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["affected_user_id"],
+            ["users.id"],
+            name=op.f("fk_audit_entries_affected_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_audit_entries_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["course_id"],
+            ["courses.id"],
+            name=op.f("fk_audit_entries_course_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_audit_entries_affected_user_id"),
+        "audit_entries",
+        ["affected_user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_author_id"), "audit_entries", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_course_id_created_at"),
+        "audit_entries",
+        ["course_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_table(
         "clubs",
         sa.Column("user_id", sa.String(length=36), nullable=False),
         sa.Column("id", sa.String(length=8), nullable=False),
