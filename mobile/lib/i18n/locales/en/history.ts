@@ -8,7 +8,7 @@ export const history = {
   allRounds_other: 'Over all {{count}} rounds',
   abandoned: 'Abandoned',
   unsent: 'Not synced yet',
-  lengths: { label: 'Round length', eighteenHoles: '18 holes', nineHoles: '9' },
+  lengths: { label: 'Round length', eighteenHoles: '18 holes', nineHoles: '9 holes' },
   metrics: {
     score: 'Score',
     fairways: 'Fairways',
