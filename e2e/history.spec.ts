@@ -95,7 +95,10 @@ test('the handicap estimate says what is missing', async ({ launchApp, golfer, c
 });
 
 test('scrolling loads the whole season', async ({ launchApp }) => {
-  const { page } = await launchApp({ path: '/history', account: await signIn(REGULAR_GOLFER_EMAIL) });
+  const { page } = await launchApp({
+    path: '/history',
+    account: await signIn(REGULAR_GOLFER_EMAIL),
+  });
 
   await expect(async () => {
     await getHistoryRows(page).last().scrollIntoViewIfNeeded();

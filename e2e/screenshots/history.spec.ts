@@ -18,7 +18,10 @@ test('history of a season', async ({ launchApp }) => {
   await phone.screenshot('history');
 
   await page.getByRole('radio', { name: 'Fairways' }).click();
-  await page.getByLabel(/^Fairways: /).first().tap();
+  await page
+    .getByLabel(/^Fairways: /)
+    .first()
+    .tap();
   await phone.screenshot('history-fairways', SINGLE);
 
   await scrollToTop(getHistoryRows(page).nth(1));
@@ -88,4 +91,9 @@ test('round review without scores, and without a round', async ({ launchApp, gol
   await phone.open('/rounds/unknown');
   await expect(phone.page.getByText('Round not found')).toBeVisible();
   await phone.screenshot('review-not-found', SINGLE);
+
+  await phone.setOnline(false);
+  await phone.open('/rounds/unknown');
+  await expect(getButton(phone.page, 'Try again')).toBeVisible();
+  await phone.screenshot('review-offline', SINGLE);
 });

@@ -17,6 +17,7 @@ class Invitation(Schema):
     owner_name: str | None
     course_name: str
     cover_url: str | None
+    attribution: str | None = Field(description="Of the map data that a drawn cover shows.")
     time_zone: str
     nines: list[NineName]
     tee: str | None

@@ -54,12 +54,14 @@ def _build_invitation(
     transaction: Transaction, golf_round: Round, viewer: RoundPlayer | None
 ) -> Invitation:
     owner = golf_round.find_player(golf_round.owner_id) if golf_round.owner_id else None
+    course = load_course(transaction, golf_round.course_id)
     return Invitation(
         status=_get_status(golf_round, viewer),
         round_id=golf_round.id if viewer else None,
         owner_name=build_player_detail(owner).name if owner else None,
         course_name=golf_round.course_name,
-        cover_url=build_picture_url(load_course(transaction, golf_round.course_id), COVER_NAME),
+        cover_url=build_picture_url(course, COVER_NAME),
+        attribution=course.attribution if course.has_gps_maps else None,
         time_zone=golf_round.time_zone,
         nines=[NineName(name=nine.name) for nine in golf_round.nines],
         tee=golf_round.tee,

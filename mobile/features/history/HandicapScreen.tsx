@@ -18,7 +18,7 @@ import {
   Text,
 } from '@/components/ui';
 import type { Schemas } from '@/lib/api';
-import { joinDetails, MISSING_VALUE, useFormat, useTranslation } from '@/lib/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
 
 import { useStatistics } from './queries';
@@ -29,6 +29,7 @@ function Headline({ handicap }: { handicap: Schemas['HandicapEstimate'] }) {
   const { t } = useTranslation('history');
   const { formatNumber } = useFormat();
   const { index, adjustment, rounds, missingRoundCount } = handicap;
+  const requiredCount = rounds.length + missingRoundCount;
   const basis = t('handicap.basis', {
     averagedCount: rounds.filter(({ isAveraged }) => isAveraged).length,
     roundCount: rounds.length,
@@ -37,17 +38,14 @@ function Headline({ handicap }: { handicap: Schemas['HandicapEstimate'] }) {
   return (
     <Column gap="sm">
       <Text variant="display" color="accent" align="center">
-        {index === null ? MISSING_VALUE : formatHandicap(index)}
+        {index === null ? `${rounds.length} / ${requiredCount}` : formatHandicap(index)}
       </Text>
       <Text color="textSecondary" align="center">
         {index === null ? t('handicap.missing', { count: missingRoundCount }) : basis}
         {adjustment < 0 && `\n${reduction}`}
       </Text>
       {index === null && (
-        <ProgressBar
-          label={t('handicap.record')}
-          progress={rounds.length / (rounds.length + missingRoundCount)}
-        />
+        <ProgressBar label={t('handicap.record')} progress={rounds.length / requiredCount} />
       )}
     </Column>
   );
@@ -99,6 +97,7 @@ function HandicapDetails({ statistics }: { statistics: Schemas['Statistics'] }) 
             label={t('handicap.title')}
             points={listHandicapPoints(handicap)}
             formatValue={formatHandicap}
+            minSpan={1}
           />
         </Card>
       )}

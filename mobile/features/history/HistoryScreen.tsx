@@ -24,6 +24,7 @@ import { useHistory, useUnsentRoundIds } from './hooks';
 import { useStatistics } from './queries';
 import { StatisticsOverview } from './StatisticsOverview';
 import { CHART_HEIGHT } from './TrendChart';
+import type { Metric } from './trends';
 
 const ROUND_LENGTHS = ['eighteenHoles', 'nineHoles'] as const;
 type RoundLength = (typeof ROUND_LENGTHS)[number];
@@ -45,6 +46,7 @@ export function HistoryScreen() {
   const monthHeadIds = useMemo(() => findMonthHeadIds(items), [items]);
   const unsentRoundIds = useUnsentRoundIds();
   const statistics = useStatistics();
+  const [metric, setMetric] = useState<Metric>('score');
   const [chosenLength, setChosenLength] = useState<RoundLength>('eighteenHoles');
   const playedLengths = ROUND_LENGTHS.filter((item) => statistics.data?.[item].roundCount);
   const length = playedLengths.length === 1 ? (playedLengths[0] ?? chosenLength) : chosenLength;
@@ -64,7 +66,14 @@ export function HistoryScreen() {
   const overview = (items.length > 0 || query.isPending) && (
     <QueryView compact query={statistics} skeleton={<StatisticsSkeleton />}>
       {(data) =>
-        data.roundCount > 0 && <StatisticsOverview statistics={data} group={data[length]} />
+        data.roundCount > 0 && (
+          <StatisticsOverview
+            statistics={data}
+            group={data[length]}
+            metric={metric}
+            onMetricChange={setMetric}
+          />
+        )
       }
     </QueryView>
   );
@@ -80,6 +89,8 @@ export function HistoryScreen() {
   return (
     <Screen header={<TabHeader title={t('title')} actions={lengthChips} />}>
       <PagedList
+        // Returns to the top, where the figures that the choice changes are.
+        key={chosenLength}
         query={query}
         items={items}
         onRefresh={useRefreshQueries()}

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import { Card, Chip, ChipGroup, Column, Divider, Row, StatTile, Text } from '@/components/ui';
 import { ScoreDistribution } from '@/features/round-review';
@@ -65,6 +64,7 @@ function TrendCard({ statistics, group, metric }: StatisticsProps & { metric: Me
           label={t(`metrics.${metric}`)}
           points={listTrendPoints(metric, group.trend)}
           formatValue={formatValue}
+          minSpan={metric === 'putts' ? 0.2 : 5}
         />
         <Divider />
         {metric === 'score' ? (
@@ -87,9 +87,13 @@ function TrendCard({ statistics, group, metric }: StatisticsProps & { metric: Me
   );
 }
 
-export function StatisticsOverview(props: StatisticsProps) {
+interface StatisticsOverviewProps extends StatisticsProps {
+  metric: Metric;
+  onMetricChange: (metric: Metric) => void;
+}
+
+export function StatisticsOverview({ metric, onMetricChange, ...props }: StatisticsOverviewProps) {
   const { t } = useTranslation('history');
-  const [metric, setMetric] = useState<Metric>('score');
   return (
     <Column gap="md">
       <OverviewTiles {...props} />
@@ -99,7 +103,7 @@ export function StatisticsOverview(props: StatisticsProps) {
             key={item}
             label={t(`metrics.${item}`)}
             selected={item === metric}
-            onPress={() => setMetric(item)}
+            onPress={() => onMetricChange(item)}
           />
         ))}
       </ChipGroup>

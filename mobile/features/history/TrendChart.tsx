@@ -6,7 +6,7 @@ import { Column, Row, Text } from '@/components/ui';
 import { joinDetails, useFormat, useTranslation } from '@/lib/i18n';
 import { sizes, typography, useTheme } from '@/lib/theme';
 
-import type { TrendPoint } from './trends';
+import { calculateAxisRange, type TrendPoint } from './trends';
 
 export const CHART_HEIGHT = 150;
 
@@ -15,6 +15,8 @@ interface TrendChartProps {
   /** Oldest first. */
   points: TrendPoint[];
   formatValue: (value: number) => string;
+  /** The least range of the value axis. */
+  minSpan: number;
 }
 
 function useChartTheme() {
@@ -35,7 +37,7 @@ function useChartTheme() {
 }
 
 /** A line over rounds. A tap selects the round that the caption above it describes. */
-export function TrendChart({ label, points, formatValue }: TrendChartProps) {
+export function TrendChart({ label, points, formatValue, minSpan }: TrendChartProps) {
   const { t } = useTranslation('history');
   const { formatDate } = useFormat();
   const { colors } = useTheme();
@@ -74,7 +76,7 @@ export function TrendChart({ label, points, formatValue }: TrendChartProps) {
             showDots={false}
             showHorizontalGridLines
             labelStrategy="hide"
-            yDomain={{ includeZero: false, nice: true }}
+            yDomain={{ ...calculateAxisRange(points, minSpan), nice: true }}
             formatYLabel={formatValue}
             selectedIndex={selectedIndex}
             activeDot={{ fill: colors.accent, stroke: colors.card }}

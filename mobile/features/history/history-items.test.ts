@@ -15,7 +15,11 @@ function listItems(sources: Partial<Parameters<typeof listHistoryItems>[0]>) {
 }
 
 test('a round that only the phone has is inserted by its date', () => {
-  expect(listItems({ serverRounds: [JUNE, APRIL], localRounds: [MAY] })).toEqual([JUNE, MAY, APRIL]);
+  expect(listItems({ serverRounds: [JUNE, APRIL], localRounds: [MAY] })).toEqual([
+    JUNE,
+    MAY,
+    APRIL,
+  ]);
 });
 
 test("the phone's copy replaces the server's", () => {

@@ -1,6 +1,6 @@
 import { summarizeCard } from '@/lib/golf/statistics';
 
-import { calculateMetric, formatHandicap, listTrendPoints } from './trends';
+import { calculateAxisRange, calculateMetric, formatHandicap, listTrendPoints } from './trends';
 
 const EMPTY_TOTALS = summarizeCard([]);
 
@@ -26,4 +26,14 @@ test.each([
   [-1.2, '+1.2'],
 ])('an index of %d is written %s', (index, expectedText) => {
   expect(formatHandicap(index)).toBe(expectedText);
+});
+
+test.each([
+  [[82, 104], { min: 82, max: 104 }],
+  [[100, 100], { min: 95, max: 100 }],
+  [[0, 0], { min: 0, max: 5 }],
+])('the axis for %j spans at least 5 and adds no negative values', (values, expectedRange) => {
+  const points = values.map((value) => ({ value, courseName: '', startedAt: '', timeZone: 'UTC' }));
+
+  expect(calculateAxisRange(points, 5)).toEqual(expectedRange);
 });

@@ -40,3 +40,14 @@ export function listHandicapPoints({ rounds }: Schemas['HandicapEstimate']): Tre
 export function formatHandicap(index: number): string {
   return index < 0 ? `+${(-index).toFixed(1)}` : index.toFixed(1);
 }
+
+/** At least `minSpan` wide, so that nearly equal values do not give an axis repeated labels. */
+export function calculateAxisRange(
+  points: TrendPoint[],
+  minSpan: number,
+): { min: number; max: number } {
+  const values = points.map(({ value }) => value);
+  const [lowest, highest] = [Math.min(...values), Math.max(...values)];
+  const min = Math.min(lowest, Math.max(highest - minSpan, 0));
+  return { min, max: Math.max(highest, min + minSpan) };
+}

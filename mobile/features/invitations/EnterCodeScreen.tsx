@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, Header, Screen, ScreenScroll, TextField } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
+import { fontFamilies, sizes, spacing, typography } from '@/lib/theme';
 
 import { parseInviteCode } from './invite-code';
 
@@ -22,7 +24,7 @@ export function EnterCodeScreen() {
       header={<Header title={t('enterCode.title')} subtitle={t('enterCode.subtitle')} />}
       footer={<Button label={t('enterCode.submit')} onPress={submitCode} />}
     >
-      <ScreenScroll>
+      <ScreenScroll contentContainerStyle={styles.content}>
         <TextField
           autoFocus
           label={t('enterCode.label')}
@@ -37,8 +39,19 @@ export function EnterCodeScreen() {
           autoCorrect={false}
           keyboardType="ascii-capable"
           returnKeyType="go"
+          style={styles.input}
         />
       </ScreenScroll>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg },
+  input: {
+    minHeight: sizes.emblem,
+    fontFamily: fontFamilies.semibold,
+    fontSize: typography.title.fontSize,
+    textAlign: 'center',
+  },
+});

@@ -32,6 +32,11 @@ export function InvitationCard({ invitation }: { invitation: Invitation }) {
           />
           {invitation.isCompetition && <Badge icon="trophy-outline" label={t('competition')} />}
         </Row>
+        {invitation.attribution ? (
+          <Text variant="small" color="textTertiary">
+            {invitation.attribution}
+          </Text>
+        ) : null}
       </Column>
     </Card>
   );

@@ -47,7 +47,7 @@ export function DistributionBar({ segments }: { segments: BarSegment[] }) {
                 {percent}
               </Text>
               <Text variant="small" color="textSecondary" {...textProps}>
-                {`${label} ${count}`}
+                {`${label} (${count})`}
               </Text>
             </Column>
           );

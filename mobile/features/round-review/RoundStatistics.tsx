@@ -51,30 +51,36 @@ export function RoundStatistics({ card }: { card: CardHole[] }) {
   const summary = summarizeCard(card);
   const holeCaption = t('holeCount', { count: summary.scoredHoleCount });
   return (
-    <Column>
-      <SectionTitle title={t('scoring')} />
-      <Column gap="sm">
-        <Card>
-          <ScoreDistribution summary={summary} />
-        </Card>
-        <ParAverageTiles card={card} />
-        <Row gap="sm">
-          <RateTile
-            label={t('scrambling')}
-            count={summary.scrambleCount}
-            total={summary.scrambleAttemptCount}
-          />
-          <StatTile
-            label={t('penalties')}
-            value={summary.scoredHoleCount > 0 ? summary.penalties : MISSING_VALUE}
-            caption={holeCaption}
-          />
-        </Row>
+    <>
+      {' '}
+      <Column>
+        <SectionTitle title={t('scoring')} />
+        <Column gap="sm">
+          <Card>
+            <ScoreDistribution summary={summary} />
+          </Card>
+          <ParAverageTiles card={card} />
+          <Row gap="sm">
+            <RateTile
+              label={t('scrambling')}
+              count={summary.scrambleCount}
+              total={summary.scrambleAttemptCount}
+            />
+            <StatTile
+              label={t('penalties')}
+              value={summary.scoredHoleCount > 0 ? summary.penalties : MISSING_VALUE}
+              caption={holeCaption}
+            />
+          </Row>
+        </Column>
       </Column>
-      <SectionTitle title={t('teeShots.title')} />
-      <Card>
-        <TeeShotBar card={card} hitCount={summary.fairwayHitCount} />
-      </Card>
-    </Column>
+      <Column>
+        {' '}
+        <SectionTitle title={t('teeShots.title')} />
+        <Card>
+          <TeeShotBar card={card} hitCount={summary.fairwayHitCount} />
+        </Card>
+      </Column>
+    </>
   );
 }

@@ -67,6 +67,9 @@
         {%- endfor %}
       </footer>
       {%- endif %}
+      {%- if invitation and invitation.attribution %}
+      <small>{{ invitation.attribution }}</small>
+      {%- endif %}
     </main>
   </body>
 </html>
