@@ -68,7 +68,7 @@ test('the delete confirmation names the partner, who then sees that the round is
   await expect(page.getByText('It is also deleted for Joon Lee.')).toBeVisible();
   await getButton(page, 'Delete round').last().click();
 
-  await expect(partnerPhone.page.getByText('Round deleted')).toBeVisible();
+  await expect(partnerPhone.page.getByRole('heading', { name: 'Round deleted' })).toBeVisible();
 });
 
 test('an abandoned round can be marked as finished', async ({ launchApp, golfer, course }) => {
