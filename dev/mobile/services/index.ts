@@ -6,6 +6,7 @@ import { deviceFileStore } from '@/lib/services/file-store';
 import { deviceKeepAwake } from '@/lib/services/keep-awake';
 import { deviceShareSheet } from '@/lib/services/share-sheet';
 import { deviceTokenStore } from '@/lib/services/token-store';
+import { discardClearedFiles } from '@/lib/storage';
 
 import { deviceLog } from '../simulator';
 import {
@@ -34,7 +35,7 @@ export function createDevServices(): Services {
         console.warn('Crash report:', error);
       },
     },
-    fileStore: isBrowser ? browserFileStore : deviceFileStore,
+    fileStore: discardClearedFiles(isBrowser ? browserFileStore : deviceFileStore),
     keepAwake: isBrowser ? browserKeepAwake : deviceKeepAwake,
     locationProvider: simulatedLocationProvider,
     networkMonitor: simulateNetwork(),

@@ -1,3 +1,5 @@
+import { discardClearedFiles } from '@/lib/storage';
+
 import { deviceAuthBrowser } from './auth-browser';
 import { createDeviceBilling } from './billing';
 import { createDeviceCrashReporter } from './crash-reporter';
@@ -18,7 +20,7 @@ export function createDeviceServices(): Services {
     authBrowser: deviceAuthBrowser,
     billing: createDeviceBilling(),
     crashReporter: createDeviceCrashReporter(),
-    fileStore: deviceFileStore,
+    fileStore: discardClearedFiles(deviceFileStore),
     keepAwake: deviceKeepAwake,
     locationProvider: deviceLocationProvider,
     networkMonitor: deviceNetworkMonitor,

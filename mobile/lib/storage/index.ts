@@ -1,3 +1,3 @@
 export { createStoredValue, type StoredValue } from './stored-value';
-export { clearUserData, getUserDirectory } from './user-data';
+export { clearUserData, discardClearedFiles, getUserDirectory } from './user-data';
 export { useStoredValue } from './use-stored-value';

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { getUserDirectory } from './user-data';
+import { getUserDirectory, isClearedPath } from './user-data';
 
 export interface StoredValue<Value> {
   /** Resolves to null if the value is missing or corrupt. Rejects if storage is unavailable. */
@@ -36,7 +36,9 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
       const value = text === null ? null : parseJson(text);
       return value !== null && (isValid?.(value) ?? true) ? (value as Value) : null;
     },
-    write: (value) => AsyncStorage.setItem(key, JSON.stringify(value)),
+    async write(value) {
+      if (!isClearedPath(key)) await AsyncStorage.setItem(key, JSON.stringify(value));
+    },
     remove: () => AsyncStorage.removeItem(key),
   };
 }

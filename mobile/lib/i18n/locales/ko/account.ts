@@ -27,7 +27,7 @@ export const account: Translation<typeof english> = {
     profileMessage: '티오프 전에 두 가지만 정해 주세요. 마이페이지에서 언제든 바꿀 수 있어요.',
     next: '계속',
     otherAccount: '다른 계정으로 로그인',
-    locationTitle: '거리를 재려면 위치가 필요해요',
+    locationTitle: '위치 권한이 필요해요',
     locationMessage: '다음 화면에서 정확한 위치와 앱 사용 중 허용을 선택해 주세요.',
     distances: {
       title: '그린 앞, 핀, 그린 뒤',
@@ -45,7 +45,7 @@ export const account: Translation<typeof english> = {
     language: { title: '언어', en: 'English', ko: '한국어', system: '자동' },
     autoAdvance: {
       title: '홀 자동 넘김',
-      subtitle: '그린에서 다음 티로 이동하면 넘어가요.',
+      subtitle: '다음 티로 이동하면 넘어가요.',
     },
     keepAwake: { title: '화면 켜짐 유지', subtitle: '홀 화면에만 적용돼요. 배터리를 더 써요.' },
   },
@@ -65,7 +65,7 @@ export const account: Translation<typeof english> = {
       message: '동반자의 스코어카드는 그대로 남아요.',
     },
     passes: {
-      title: '미사용분을 포함한 워치 이용권',
+      title: '워치 이용권(미사용 포함)',
       message: '복원하거나 새 계정으로 옮길 수 없어요.',
     },
     reviews: { title: '후기와 별점', message: '골프장 화면에서 바로 사라져요.' },
