@@ -84,6 +84,19 @@ export default defineConfig([
     rules: { 'no-undef': 'error', 'no-unused-vars': 'error' },
   },
   {
+    files: ['mobile/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'mobile/lib/storage/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@react-native-async-storage/async-storage',
+          message: 'Use lib/storage, which gives each value a version.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/lib/golf/**'],
     ignores: TEST_FILES,
     rules: {

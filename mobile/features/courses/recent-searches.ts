@@ -1,5 +1,5 @@
 import { useCurrentUser } from '@/lib/api';
-import { useStoredValue } from '@/lib/storage';
+import { isStringArray, useStoredValue } from '@/lib/storage';
 
 const MAX_RECENT_SEARCH_COUNT = 8;
 
@@ -11,7 +11,12 @@ export function prependSearch(searches: string[], text: string): string[] {
 
 export function useRecentSearches() {
   const userId = useCurrentUser().id;
-  const [stored, store] = useStoredValue<string[]>({ name: 'recent-searches', version: 1, userId });
+  const [stored, store] = useStoredValue<string[]>({
+    name: 'recent-searches',
+    version: 1,
+    userId,
+    isValid: isStringArray,
+  });
   const searches = stored ?? [];
   return {
     searches,

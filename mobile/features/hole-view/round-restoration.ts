@@ -3,9 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { getActiveRound, useAreRoundsLoaded } from '@/features/rounds';
 import { useServices } from '@/lib/services';
-import { createStoredValue } from '@/lib/storage';
+import { createStoredValue, isString } from '@/lib/storage';
 
-const openRoundId = createStoredValue<string>({ name: 'open-round', version: 1 });
+const openRoundId = createStoredValue({ name: 'open-round', version: 1, isValid: isString });
 
 /** Records that Hole View is open. The record remains only if the app is killed meanwhile. */
 export function useOpenRoundRecord(roundId: string): void {

@@ -3,7 +3,7 @@
 import { hoursToMilliseconds } from 'date-fns';
 
 import { createInviteCode } from '@/features/rounds';
-import { createStoredValue, type StoredValue } from '@/lib/storage';
+import { createStoredValue, isString, type StoredValue } from '@/lib/storage';
 
 const MAX_RESERVATION_AGE_MS = hoursToMilliseconds(7 * 24);
 
@@ -13,7 +13,12 @@ interface Reservation {
 }
 
 function getStoredReservation(userId: string, courseId: string): StoredValue<Reservation> {
-  return createStoredValue({ name: `invite-codes/${courseId}`, version: 1, userId });
+  return createStoredValue({
+    name: `invite-codes/${courseId}`,
+    version: 1,
+    userId,
+    isValid: (value): value is Reservation => isString((value as Partial<Reservation>).code),
+  });
 }
 
 async function readCode(stored: StoredValue<Reservation>): Promise<string | undefined> {

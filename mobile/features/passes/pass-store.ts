@@ -37,7 +37,13 @@ export class PassStore {
     userId: string,
   ) {
     this.api = getConnection(services).api;
-    this.storedValue = createStoredValue({ name: 'passes', version: 1, userId });
+    this.storedValue = createStoredValue({
+      name: 'passes',
+      version: 1,
+      userId,
+      isValid: (value): value is StoredPasses =>
+        Array.isArray((value as StoredPasses).unsentRounds),
+    });
     this.loaded = this.storedValue
       .read()
       .then((stored) => this.applyChanges(stored ?? {}), services.crashReporter.recordError);

@@ -2,10 +2,16 @@ import { waitFor } from '@testing-library/react-native';
 
 import { selectPin } from '@/lib/golf/pins';
 import type { Pin } from '@/lib/golf/types';
-import { addCleanup, createTestApp } from '@/test';
+import { addCleanup, createTestApp, type TestApp } from '@/test';
 import { createPin } from '@/test/factories/pin';
 
-import { readCoursePins, watchCoursePins } from './course-pins';
+import {
+  readCoursePins,
+  REFETCH_INTERVAL_MS,
+  refreshCoursePins,
+  watchCoursePins,
+} from './course-pins';
+import { createPinQuery } from './pin-query';
 
 const TOPIC = 'course:course-1';
 const HOUR_MS = 3_600_000;
@@ -14,12 +20,16 @@ function createPinAt(id: string, effectiveFromMs: number): Pin {
   return createPin({ id, effectiveFrom: new Date(effectiveFromMs).toISOString() });
 }
 
-async function startWatching(pins: Pin[], clockOffsetMs = 0) {
-  const app = await createTestApp();
+function servePins(app: TestApp, pins: Pin[], clockOffsetMs = 0): void {
   app.server.route('get', '/courses/{course_id}/pins', () => ({
     pins,
     serverTime: new Date(Date.now() + clockOffsetMs).toISOString(),
   }));
+}
+
+async function startWatching(pins: Pin[], clockOffsetMs = 0) {
+  const app = await createTestApp();
+  servePins(app, pins, clockOffsetMs);
   // Mounting the providers starts the connection.
   app.renderHook(() => null);
   const result = { current: readCoursePins(app, 'course-1') };
@@ -83,6 +93,45 @@ describe('watchCoursePins', () => {
     app.setOnline(false);
     pins.push(createPinAt('missed', Date.now()));
     app.setOnline(true);
+    await waitForPin('missed');
+  });
+
+  it('fetches a missed pin when another arrives after a failed refetch', async () => {
+    const { app, result, waitForPin } = await startWatching([createPin()]);
+    app.server.fail('get', '/courses/{course_id}/pins', 503, 'unavailable');
+    await refreshCoursePins(app.services, 'course-1');
+    expect(result.current.status).toBe('offline');
+    const otherHolePin = createPin({ id: 'other', holeNumber: 9 });
+    servePins(app, [createPinAt('missed', Date.now()), otherHolePin]);
+    app.server.socket.publish({ type: 'pin.updated', topic: TOPIC, ...otherHolePin });
+    await waitForPin('missed');
+  });
+
+  it('repeats a first request that predates the subscription', async () => {
+    const app = await createTestApp();
+    let answerFirstRequest = () => {};
+    app.server.route('get', '/courses/{course_id}/pins', async () => {
+      await new Promise<void>((resolve) => (answerFirstRequest = resolve));
+      return { pins: [], serverTime: new Date().toISOString() };
+    });
+    void app.queryClient.prefetchQuery(createPinQuery(app.api, 'course-1'));
+    await waitFor(() => expect(app.server.requests).toHaveLength(1));
+    servePins(app, [createPinAt('missed', Date.now())]);
+    addCleanup(watchCoursePins(app.services, 'course-1', jest.fn()));
+    addCleanup(
+      app.socket.subscribe(TOPIC, { onEvent: jest.fn(), onSubscribed: answerFirstRequest }),
+    );
+    await waitFor(() => expect(readCoursePins(app, 'course-1').pins).toHaveLength(1));
+  });
+
+  it('fetches a pin whose event the server lost', async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setTimeout', 'clearTimeout'] });
+    const pins = [createPin()];
+    const { app, waitForPin } = await startWatching(pins);
+    await refreshCoursePins(app.services, 'course-1');
+    pins.push(createPinAt('missed', Date.now()));
+    jest.advanceTimersByTime(REFETCH_INTERVAL_MS);
+    jest.useRealTimers();
     await waitForPin('missed');
   });
 });

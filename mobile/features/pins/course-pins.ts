@@ -11,6 +11,8 @@ import { applyPinEvent, createPinQuery } from './pin-query';
 // A delay over 24.8 days overflows `setTimeout`.
 const MAX_TIMER_DELAY_MS = hoursToMilliseconds(1);
 const RETRY_INTERVAL_MS = 15_000;
+/** An event is lost, with the socket intact, if the server fails between a commit and its event. */
+export const REFETCH_INTERVAL_MS = 120_000;
 
 export interface CoursePins {
   /** Includes scheduled pins. Pass them to `selectPin` with `serverTimeMs`. */
@@ -61,7 +63,8 @@ export function watchCoursePins(
   const query = createPinQuery(api, courseId);
   const observer = new QueryObserver(queryClient, {
     ...query,
-    refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.status === 'error' ? RETRY_INTERVAL_MS : REFETCH_INTERVAL_MS,
   });
   let timer: ReturnType<typeof setTimeout> | undefined;
   let wasLive = false;
@@ -84,10 +87,16 @@ export function watchCoursePins(
     notifyListener();
   }
 
+  async function refetchPins(): Promise<void> {
+    // `refetch` alone would reuse a first request, whose response can predate the subscription.
+    await queryClient.cancelQueries({ queryKey: query.queryKey });
+    await observer.refetch();
+  }
+
   const cleanups = [
     observer.subscribe(notifyListener),
     socket.subscribe(`course:${courseId}`, {
-      onSubscribed: () => void observer.refetch(),
+      onSubscribed: () => void refetchPins(),
       onEvent: (event) => {
         if (event.type === 'pin.updated' || event.type === 'pin.cancelled') {
           void applyPinEvent(connection, event);

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { HoleReference } from '@/lib/golf/pins';
+import { createPersistOptions } from '@/lib/storage';
 
 const MAX_CHOICE_COUNT = 72;
 
@@ -16,11 +16,7 @@ interface GreenChoices {
 
 /** The greens that the golfer chose on two-green holes without a pin, newest first. */
 export const useGreenChoices = create<GreenChoices>()(
-  persist((): GreenChoices => ({ choices: [] }), {
-    name: 'device/green-choices',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist((): GreenChoices => ({ choices: [] }), createPersistOptions('green-choices', 1)),
 );
 
 export function selectChosenGreenKey(

@@ -36,8 +36,9 @@ export async function applyPinEvent(
   event: PinEvent,
 ): Promise<void> {
   const { queryKey } = createPinQuery(api, event.courseId);
-  // A response that is already on its way can predate the event, so it is requested again.
-  const isComplete = queryClient.getQueryData(queryKey) && !queryClient.isFetching({ queryKey });
+  // A response on its way can predate the event, and after a failure other pins can be stale.
+  const state = queryClient.getQueryState(queryKey);
+  const isComplete = state?.status === 'success' && state.fetchStatus === 'idle';
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, (stored = { pins: [], clockOffsetMs: 0 }) =>
     mergePinEvent(stored, event),

@@ -237,3 +237,14 @@ test('waiting changes are counted on screen and in the sign-out question', async
   expect(await screen.findByText(/^2 changes haven’t been sent/)).toBeVisible();
   expect(screen.getByText('2 changes waiting', { includeHiddenElements: true })).toBeTruthy();
 });
+
+test('an empty response keeps the round and its score queued', async () => {
+  const { server, roundId, saveStrokes } = await startSyncedRound();
+  server.route('put', '/rounds/{round_id}/scores', () => undefined as never);
+
+  await saveStrokes(1, 5);
+  await flushRoundWrites();
+
+  expect(listUnsentWrites()).toEqual([['score', null]]);
+  expect(getRound(roundId)?.scores).toMatchObject([{ strokes: 5 }]);
+});

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { DistanceUnit } from '@/lib/golf/units';
 import type { Language } from '@/lib/i18n';
+import { createPersistOptions } from '@/lib/storage';
 import type { ThemeMode } from '@/lib/theme';
 
 /** Preferences of this device. They are kept after sign-out. */
@@ -30,9 +30,7 @@ const DEFAULT_SETTINGS: Settings = {
 
 export const useSettings = create<Settings>()(
   persist(() => DEFAULT_SETTINGS, {
-    name: 'device/settings',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
+    ...createPersistOptions<Settings>('settings', 1),
     skipHydration: true,
   }),
 );

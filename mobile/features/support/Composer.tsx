@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Column, IconButton, Row, TextField } from '@/components/ui';
 import { useCurrentUser } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { useStoredValue } from '@/lib/storage';
+import { isString, useStoredValue } from '@/lib/storage';
 import { sizes } from '@/lib/theme';
 
 const MAX_MESSAGE_LENGTH = 2000;
@@ -13,7 +13,12 @@ const MAX_MESSAGE_LENGTH = 2000;
 export function Composer({ onSend }: { onSend: (text: string) => void }) {
   const { t } = useTranslation('support');
   const userId = useCurrentUser().id;
-  const [draft, setDraft] = useStoredValue<string>({ name: 'support-draft', version: 1, userId });
+  const [draft, setDraft] = useStoredValue<string>({
+    name: 'support-draft',
+    version: 1,
+    userId,
+    isValid: isString,
+  });
   // The stored value updates asynchronously, which would break Hangul composition.
   const [typedText, setTypedText] = useState<string | null>(null);
   const text = typedText ?? draft ?? '';

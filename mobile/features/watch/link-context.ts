@@ -1,6 +1,6 @@
 import { getPassStore, type PassStore } from '@/features/passes';
 import type { Services } from '@/lib/services';
-import { createStoredValue, type StoredValue } from '@/lib/storage';
+import { createStoredValue, isStringArray, type StoredValue } from '@/lib/storage';
 
 import type { Publish } from './publisher';
 
@@ -24,7 +24,17 @@ export function createLinkContext(
     services,
     publish,
     passStore: getPassStore(services, userId),
-    watchRoundIds: createStoredValue({ name: 'watch-rounds', version: 1, userId }),
-    storedShotIds: createStoredValue({ name: 'watch-shots', version: 1, userId }),
+    watchRoundIds: createStoredValue({
+      name: 'watch-rounds',
+      version: 1,
+      userId,
+      isValid: isStringArray,
+    }),
+    storedShotIds: createStoredValue({
+      name: 'watch-shots',
+      version: 1,
+      userId,
+      isValid: isStringArray,
+    }),
   };
 }

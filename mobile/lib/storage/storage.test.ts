@@ -4,7 +4,7 @@ import { createFakeServices } from '@/test';
 
 import { clearUserData, createStoredValue, discardClearedFiles, getUserDirectory } from '.';
 
-const options = { name: 'scores', version: 1, userId: 'mina' };
+const options = { name: 'scores', version: 1, userId: 'mina', isValid: Array.isArray };
 
 test('a written value is read back', async () => {
   await createStoredValue(options).write([4, 5]);
@@ -24,7 +24,7 @@ test.each([
 test.each(['[4,', '"text"'])('the corrupt value %s is read as null', async (text) => {
   await AsyncStorage.setItem('users/mina/scores/v1', text);
 
-  expect(await createStoredValue({ ...options, isValid: Array.isArray }).read()).toBeNull();
+  expect(await createStoredValue(options).read()).toBeNull();
 });
 
 test('clearUserData removes the values and files of that user only', async () => {

@@ -15,7 +15,8 @@ interface StoredValueOptions<Value> {
   version: number;
   /** The owner of the value. Omit it for a value that belongs to the device. */
   userId?: string;
-  isValid?: (value: unknown) => value is Value;
+  /** A value that fails this check is corrupt. It is never called with null. */
+  isValid: (value: unknown) => value is Value;
 }
 
 function parseJson(text: string): unknown {
@@ -34,7 +35,7 @@ export function createStoredValue<Value>(options: StoredValueOptions<Value>): St
     async read() {
       const text = await AsyncStorage.getItem(key);
       const value = text === null ? null : parseJson(text);
-      return value !== null && (isValid?.(value) ?? true) ? (value as Value) : null;
+      return value !== null && isValid(value) ? value : null;
     },
     async write(value) {
       if (!isClearedPath(key)) await AsyncStorage.setItem(key, JSON.stringify(value));

@@ -58,7 +58,9 @@ export class SyncQueue<Write> {
   async enqueue(createWrites: () => Write[]): Promise<void> {
     const editedAt = new Date().toISOString();
     await this.runExclusively((content) => {
-      let { entries, nextSequence } = content;
+      let { entries } = content;
+      // Storage that was restored from a backup holds numbers that the server has already seen.
+      let nextSequence = Math.max(content.nextSequence, Date.now());
       for (const write of createWrites()) {
         entries = entries.filter((entry) => !this.options.supersedes(write, entry.write));
         entries.push({ sequence: nextSequence, editedAt, write, refusalCode: null });

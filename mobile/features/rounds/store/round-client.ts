@@ -131,7 +131,8 @@ export class RoundClient {
     await this.loaded;
     try {
       const response = await sendWrite(this.options.api, write, stamp);
-      if (!response) await this.cache.deleteRound(write.roundId);
+      if (write.kind === 'delete') await this.cache.deleteRound(write.roundId);
+      else if (!response) throw new Error(`The response to a ${write.kind} write has no body`);
       else if ('id' in response) await this.cache.putRound(response);
       else await this.cache.updateRound(write.roundId, response);
     } catch (error) {
