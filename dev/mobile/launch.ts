@@ -8,7 +8,11 @@ import type { InitialState } from './control';
 import { fetchCourses, getSpotPosition } from './courses';
 import { deviceLog, updateSimulator, useSimulator } from './simulator';
 
-const hasLaunched = createStoredValue<true>({ name: 'dev-has-launched', version: 1 });
+const hasLaunched = createStoredValue({
+  name: 'dev-has-launched',
+  version: 1,
+  isValid: (value) => value === true,
+});
 
 async function applyInitialState(services: Services, state: InitialState): Promise<void> {
   updateSettings(state.settings ?? {});
