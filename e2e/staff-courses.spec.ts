@@ -29,7 +29,7 @@ async function drawFirstHole(page: Page): Promise<void> {
   await openTab(page, 'Map');
   await clickButton(page, 'Zoom in');
   await clickButton(page, 'Zoom in');
-  await drawShape(page, 'Tee', [0.6, 0.9]);
+  await drawShape(page, 'Tee', [0.6, 0.75]);
   await drawShape(page, 'Green', [0.57, 0.2], [0.63, 0.2], [0.63, 0.12], [0.57, 0.12], [0.57, 0.2]);
   await clickButton(page, 'Save hole');
   await expectToast(page, 'Out 1 is saved.');

@@ -19,6 +19,7 @@ import {
 
 const COURSE_TABS = ['pins', 'details', 'layouts', 'map', 'files', 'restaurants', 'activity'];
 const MAX_HEIGHT_PX = 1400;
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 test.describe.configure({ timeout: 180_000 });
 
@@ -30,7 +31,7 @@ async function capturePage(page: Page, name: string): Promise<void> {
   })) {
     await page.setViewportSize(viewport);
     await page.screenshot({
-      path: path.join(ROOT_DIRECTORY, 'screenshots', `staff-${name}.${size}.png`),
+      path: path.join(OUTPUT_DIRECTORY, `staff-${name}.${size}.png`),
       fullPage: true,
       clip: { x: 0, y: 0, width: viewport.width, height: MAX_HEIGHT_PX },
     });
@@ -129,4 +130,10 @@ test('staff reviews and support', async ({ openStaffTool, golfer, course }) => {
   await clickButton(page, 'Send reply');
   await expect(page.locator('.message')).toHaveCount(2);
   await capturePage(page, 'support-conversation');
+});
+
+test('staff pin history', async ({ openStaffTool, course }) => {
+  const page = await openStaffTool(`/courses/${course.id}/pins`, { isPhone: true });
+  await page.getByRole('heading', { name: 'Scheduled' }).evaluate((item) => item.scrollIntoView());
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'staff-pin-history.phone.png') });
 });

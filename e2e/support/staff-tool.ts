@@ -53,7 +53,7 @@ export const test = base.extend<
   getUploadPath: [
     async ({}, provide, { project }) => {
       const directory = path.join(project.outputDir, 'staff-uploads');
-      runPythonOnServerData([path.join(__dirname, 'create_staff_files.py'), directory]);
+      await runPythonOnServerData([path.join(__dirname, 'create_staff_files.py'), directory]);
       await provide((name) => path.join(directory, name));
     },
     { scope: 'worker' },

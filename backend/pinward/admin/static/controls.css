@@ -89,6 +89,11 @@ textarea {
   font: inherit;
   font-size: 16px;
 }
+select {
+  padding-right: 32px;
+  background: url('chevron.svg') right 10px center / 14px no-repeat var(--card);
+  appearance: none;
+}
 textarea {
   resize: vertical;
 }

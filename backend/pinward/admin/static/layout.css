@@ -70,7 +70,7 @@ main {
   gap: 16px;
   min-width: 0;
 }
-.stack > .label:not(:first-child) {
+.stack > .label:not(:first-child, [type='hidden'] + *) {
   margin-top: 8px;
 }
 .stack > div:empty,

@@ -4,7 +4,7 @@
 {% block title %}{{ course.name }}{% endblock %}
 {% block main %}
 <div class="course-heading">
-  <div class="row between nowrap" id="course-heading" data-live>
+  <div class="row between" id="course-heading" data-live>
     <div>
       {% if staff.course_ids|length > 1 and not staff.is_administrator %}<a href="/admin/courses">All my courses</a>{% endif %}
       <h1>{{ course.name }}</h1>

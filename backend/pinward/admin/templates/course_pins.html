@@ -10,7 +10,7 @@
   {{ ui.layout_chips(course, layout) }}
   {{ ui.segments("unit", "Pin sheet unit", {"m": "m", "yd": "yd"}, "m") }}
 </div>
-<p class="muted">Tap a green where the hole is cut, or type the pin sheet.</p>
+<p class="muted">Tap a green, or type the pin sheet.</p>
 <div class="pin-grid">
   {% for hole in layout.holes %}
   {% if hole.number in views %}{% include "pin_card.html" %}

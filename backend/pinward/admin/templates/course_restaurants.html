@@ -7,7 +7,7 @@
     <ul class="card list">
       {% for restaurant in restaurants %}
       <li>
-        <span class="grow"><strong>{{ restaurant.name }}</strong><small>{{ [restaurant.category, restaurant.phone]|select|join(" · ") }}</small></span>
+        <span class="grow"><strong>{{ restaurant.name }}</strong><small>{{ restaurant.category }}</small><small>{{ restaurant.phone }}</small></span>
         <span class="numeral">{{ "%.1f"|format(restaurant.distance_m / 1000) }} km</span>
         <a class="button" href="?edit={{ restaurant.id }}#restaurant-form" aria-label="Edit {{ restaurant.name }}">Edit</a>
       </li>

@@ -43,7 +43,7 @@
 <form method="post" action="{{ action }}" class="stack" data-reset novalidate>
   <div class="field">
     <label><span>{{ label }}</span><input type="file" name="file" accept="{{ accept }}" data-max-bytes="{{ max_bytes }}"></label>
-    <small>{{ hint }} Up to {{ max_bytes // MEGABYTE }} MB.</small>
+    <small>{{ hint }} Up to {{ max_bytes // MEGABYTE }}&nbsp;MB.</small>
   </div>
   {{ caller() if caller is defined }}
   <div class="upload-progress" hidden><progress max="1" aria-label="Upload progress"></progress><small role="status"></small></div>
