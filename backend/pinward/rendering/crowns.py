@@ -66,7 +66,7 @@ def _draw_crown(variant: int) -> Image.Image:
 def _build_heights(rng: np.random.Generator) -> FloatArray:
     """Return the top surface of spherical boughs on a dome of radius 1; 0 outside the crown."""
     y, x = np.mgrid[-1 : 1 : SPRITE_SIZE * 1j, -1 : 1 : SPRITE_SIZE * 1j]
-    heights = np.zeros_like(x)
+    heights: FloatArray = np.zeros_like(x)
     bough_count = int(rng.integers(20, 36))
     for index in range(bough_count):
         # A golden-angle spiral spreads the boughs without gaps.

@@ -63,10 +63,11 @@ def frame_positions(positions: Sequence[Position], bearing_deg: float, margin_m:
 
 
 def frame_showcase(hole: HoleGeometry, width_m: float, height_m: float) -> Frame:
-    """Return a view of a green, a little above the middle, with its approach below."""
+    """Return a view of the greens, a little above the middle, with their approach below."""
     green = hole.greens[0]
     bounds = np.array([-0.5 * width_m, -0.56 * height_m, 0.5 * width_m, 0.44 * height_m])
-    return build_frame(green.centre, measure_bearing_deg(green.front, green.back), bounds)
+    bearing_deg = measure_bearing_deg(green.front, green.back)
+    return build_frame(_locate_green_midpoint(hole), bearing_deg, bounds)
 
 
 def rate_green_scenery(hole: HoleGeometry) -> int:
@@ -79,9 +80,12 @@ def rate_green_scenery(hole: HoleGeometry) -> int:
 
 
 def measure_hole_bearing_deg(hole: HoleGeometry) -> float:
-    projection = LocalProjection(hole.tees[0])
-    x, y = projection.project_positions(green.centre for green in hole.greens).mean(axis=0)
-    return measure_bearing_deg(hole.tees[0], projection.unproject_position(x, y))
+    return measure_bearing_deg(hole.tees[0], _locate_green_midpoint(hole))
+
+
+def _locate_green_midpoint(hole: HoleGeometry) -> Position:
+    lat, lng = np.mean([[green.centre.lat, green.centre.lng] for green in hole.greens], axis=0)
+    return Position(lat=lat, lng=lng)
 
 
 def _measure_bounds(

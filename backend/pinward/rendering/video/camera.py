@@ -17,6 +17,7 @@ FindImage = Callable[[str], Path]
 # The part of the picture between the overlays, which is centred.
 CLEAR_SIZE = np.array([400, 700])
 MIN_PIXEL_SIZE_M = 0.115
+SIDE_MARGIN_M = 100
 DETAIL_SCALE = 2
 # Below this fraction of a fairway image pixel per video pixel, the green image is used.
 DETAIL_THRESHOLD = 0.7
@@ -43,8 +44,13 @@ class Camera:
     def __init__(self, hole: TrackedHole, find_image: FindImage) -> None:
         frame = hole.fairway_image.frame
         self.projection = create_projection(frame)
-        self._size_m = np.array([frame.width_m, frame.height_m])
-        self._image = Image.open(find_image(hole.fairway_image.url)).convert("RGB")
+        with Image.open(find_image(hole.fairway_image.url)) as image:
+            # The image is much wider than the video; cropping it nearly halves the memory.
+            margin = int(image.width * (1 - self._measure_width_m(hole) / frame.width_m) / 2)
+            self._image = image.crop((margin, 0, image.width - margin, image.height))
+            self._size_m = np.array(
+                [frame.width_m * self._image.width / image.width, frame.height_m]
+            )
         self._detail_image = self._build_detail_image(hole, find_image)
 
     def frame_points(self, xy: FloatArray) -> View:
@@ -59,8 +65,17 @@ class Camera:
         is_close = view.pixel_size_m < DETAIL_THRESHOLD * self._size_m[0] / self._image.width
         image = self._detail_image if is_close else self._image
         size_m = np.multiply(FRAME_SIZE, view.pixel_size_m)
-        left, top, right, bottom = self._locate_box(image, view.centre, size_m)
+        box = self._locate_box(image, view.centre, size_m)
+        left, top, right, bottom = np.clip(box, 0, image.size * 2)
         return image.resize(FRAME_SIZE, Image.Resampling.BILINEAR, (left, top, right, bottom))
+
+    def _measure_width_m(self, hole: TrackedHole) -> float:
+        """Return the width around the image's middle that any view of the hole's shots needs."""
+        frame = hole.fairway_image.frame
+        positions = [position for shot in hole.shots for position in (shot.start, shot.end)]
+        reach_m = float(np.abs(self.projection.project_positions(positions)[:, 0]).max())
+        full_view_width_m = frame.height_m * FRAME_WIDTH / FRAME_HEIGHT
+        return min(frame.width_m, max(full_view_width_m, 2 * (reach_m + SIDE_MARGIN_M)))
 
     def _build_detail_image(self, hole: TrackedHole, find_image: FindImage) -> Image.Image:
         size = (self._image.width * DETAIL_SCALE, self._image.height * DETAIL_SCALE)
@@ -77,5 +92,5 @@ class Camera:
         self, image: Image.Image, centre: FloatArray, size_m: FloatArray
     ) -> list[float]:
         corners = (centre * [1, -1] + np.outer([-0.5, 0.5], size_m)) / self._size_m + 0.5
-        box: list[float] = (np.clip(corners, 0, 1) * image.size).ravel().tolist()
+        box: list[float] = (corners * image.size).ravel().tolist()
         return box

@@ -29,6 +29,7 @@ FLAG_RED = (229, 57, 53)
 
 ALIGNMENT_FRACTIONS = {"left": 0, "centre": 0.5, "right": 1}
 LABEL_TRACKING_RATIO = 0.1
+MIN_KOREAN_LABEL_SIZE = 21
 MIN_FIT_RATIO = 0.6
 ELLIPSIS = "…"
 
@@ -106,7 +107,12 @@ def ease(progress: float) -> float:
 
 def _lay_out_text(fonts: Fonts, text: str, style: TextStyle) -> list[tuple[TextRun, float]]:
     """Return each run with its advance. Latin labels have tracked letters."""
-    runs = fonts.split_runs(text, style.face, style.size * SCALE)
+    size = (
+        style.size
+        if style.face != "label" or text.isascii()
+        else max(style.size, MIN_KOREAN_LABEL_SIZE)
+    )
+    runs = fonts.split_runs(text, style.face, size * SCALE)
     if style.face != "label" or not text.isascii():
         return [((run, font), font.getlength(run)) for run, font in runs]
     tracking = style.size * SCALE * LABEL_TRACKING_RATIO

@@ -36,6 +36,7 @@ FLIGHT_SPEED_M_PER_S = 320
 CAMERA_DELAY = 0.35
 HEADER_CORNER = (GUTTER, 52)
 CAPTION_CORNER = ((FRAME_WIDTH - CAPTION_SIZE[0]) / 2, 1100)
+MIN_LABELLED_DISTANCE_M = 2
 LABEL_GAP = 22
 LABEL_FADE_DISTANCE = 30
 LABEL_RANGE_Y = (164, 1050)
@@ -148,7 +149,8 @@ class HoleScene:
             _paste_centred(frame, self._ball, pixels[-1])
         for shot in self._shots[: landed_count + 1]:
             _paste_centred(frame, self._marker, view.locate_pixels(shot.flight.start))
-        _draw_labels(frame, view, landed)
+        labelled = [shot for shot in landed if shot.distance_m >= MIN_LABELLED_DISTANCE_M]
+        _draw_labels(frame, view, labelled)
         paste_overlay(frame, header, HEADER_CORNER)
         paste_overlay(frame, self._overlays.footer, (0, FRAME_HEIGHT - FOOTER_HEIGHT))
         return frame

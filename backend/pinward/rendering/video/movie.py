@@ -23,8 +23,11 @@ ENCODER_OPTIONS = {
     "crf": "23",
     "maxrate": "3M",
     "bufsize": "6M",
-    "threads": "3",
-    "x264-params": "colorprim=bt709:transfer=bt709:colormatrix=bt709",
+    # Each thread and each frame of look-ahead holds several frames in memory.
+    "threads": "2",
+    "rc-lookahead": "3",
+    "bf": "2",
+    "x264-params": "sync-lookahead=0:colorprim=bt709:transfer=bt709:colormatrix=bt709",
 }
 
 
