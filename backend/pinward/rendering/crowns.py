@@ -27,12 +27,13 @@ SHADOW_OPACITY = 0.5
 SHADOW_SCALE = 1.5
 
 
-@lru_cache(maxsize=2048)
+# Trees are drawn in order of size, so the caches need only the variants of the current size.
+@lru_cache(maxsize=2 * VARIANT_COUNT)
 def get_crown(variant: int, size: int) -> Image.Image:
     return _draw_crown(variant).resize((max(1, size),) * 2, Image.Resampling.LANCZOS)
 
 
-@lru_cache(maxsize=2048)
+@lru_cache(maxsize=2 * VARIANT_COUNT)
 def get_crown_shadow(variant: int, size: int) -> Image.Image:
     """Return a mask, `SHADOW_SCALE` times as wide as the crown of `size`."""
     return _draw_shadow(variant).resize((max(1, round(size * SHADOW_SCALE)),) * 2)
