@@ -37,7 +37,7 @@ export class CourseDownloader {
     private readonly userId: string,
   ) {
     this.files = new CourseFiles(services.fileStore, userId);
-    this.queries = new CourseQueries(services, this.files, () => this.isSignedIn());
+    this.queries = new CourseQueries(services, this.files);
   }
 
   /** Stores the course's latest package and its missing assets, or joins a running download. */
@@ -89,8 +89,8 @@ export class CourseDownloader {
     priorityHoles: readonly HoleReference[],
     signal: AbortSignal,
   ): Promise<void> {
-    const { queryClient } = getConnection(this.services);
-    const isStopped = () => signal.aborted || !this.isSignedIn();
+    const { queryClient, session } = getConnection(this.services);
+    const isStopped = () => signal.aborted || selectUserId(session.getState()) !== this.userId;
 
     const coursePackage = await queryClient.fetchQuery(
       this.queries.describeLatestPackage(courseId),
@@ -134,10 +134,6 @@ export class CourseDownloader {
       if (isExcess) excessCourseIds.push(courseId);
     }
     await this.removeCourses(excessCourseIds);
-  }
-
-  private isSignedIn(): boolean {
-    return selectUserId(getConnection(this.services).session.getState()) === this.userId;
   }
 
   private setProgress(courseId: string, fraction: number | undefined): void {

@@ -13,7 +13,6 @@ export class CourseQueries {
   constructor(
     private readonly services: Services,
     private readonly files: CourseFiles,
-    private readonly isSignedIn: () => boolean,
   ) {}
 
   /** The package to show. A stored one is used without waiting for the network. */
@@ -80,8 +79,6 @@ export class CourseQueries {
     } finally {
       clearTimeout(timeout);
     }
-    // The account may have been deleted, and its files cleared, while this one was arriving.
-    if (!this.isSignedIn()) return fileStore.delete(path);
     for (const { queryKey } of [this.describeAssetUri(url), this.describeGrid(url)]) {
       void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
     }
