@@ -1,0 +1,1 @@
+export { ShotEditorScreen as default } from '@/features/shots';

@@ -1,0 +1,3 @@
+import type { CoursePackage } from '@/features/downloads';
+import type { Schemas } from '@/lib/api';
+

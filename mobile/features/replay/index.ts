@@ -1,0 +1,1 @@
+export { RoundReplay } from './RoundReplay';
