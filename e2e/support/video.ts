@@ -7,6 +7,8 @@ import type { DevCourse, DevHole } from '../../dev/mobile/courses';
 import { createStamp, startRound } from './rounds';
 import type { Account } from './server';
 
+const MARK_INTERVAL_MS = 1000;
+
 /** Metres right of the line from the tee to the green, and the fraction of the way along it. */
 type MarkOffset = readonly [sideM: number, fraction: number];
 
@@ -41,7 +43,7 @@ export async function finishTrackedRound(
       ...position,
       id: randomUUID(),
       hole: marked.hole.number,
-      recordedAt: new Date(now.getTime() + index).toISOString(),
+      recordedAt: new Date(now.getTime() + index * MARK_INTERVAL_MS).toISOString(),
       source: 'phone' as const,
       club: null,
       isDeleted: false,

@@ -83,3 +83,11 @@ def test_the_shots_of_a_deleted_round_are_not_counted(client, golfer, mark_shots
 
 def test_clubs_need_a_session(client):
     assert client.get("/me/clubs").status_code == 401
+
+
+def test_removing_a_club_keeps_another_golfers(client, golfer, other_golfer):
+    save_club(client, golfer)
+
+    client.delete("/me/clubs/7i", headers=other_golfer.headers)
+
+    assert len(list_clubs(client, golfer)) == 1

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.factories import create_course, get_course_position, sign_in
+from tests.support.rounds import Device
 from tests.support.sockets import open_socket, receive_pending_events
 
 
@@ -103,3 +104,24 @@ def test_pin_in_effect_cannot_be_cancelled(client, course, administrator, publis
     )
 
     assert response.json()["code"] == "pin_in_effect"
+
+
+def test_a_round_has_the_pins_of_its_own_time_only(client, clock, golfer, course, publish_pin):
+    publish_pin(290)
+    clock.advance(minutes=1)
+    [before_start] = publish_pin(295).json()
+    clock.advance(minutes=1)
+    device = Device(client, golfer)
+    round_id = device.start_round(course)
+    clock.advance(hours=2)
+    [during_round] = publish_pin(300).json()
+    clock.advance(days=1)
+    publish_pin(305)
+
+    assert device.get(f"/rounds/{round_id}/pins").json() == [before_start, during_round]
+
+
+def test_the_pins_of_a_strangers_round_are_not_found(client, golfer, other_golfer, course):
+    round_id = Device(client, golfer).start_round(course)
+
+    assert Device(client, other_golfer).get(f"/rounds/{round_id}/pins").status_code == 404

@@ -1,6 +1,14 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { createStyles, radii, sizes, spacing, useTheme, type ForegroundColor } from '@/lib/theme';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type ForegroundColor,
+} from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -22,6 +30,8 @@ interface ButtonProps {
   variant?: ButtonVariant;
   /** 48 points high with a smaller label, for several buttons in a row. */
   compact?: boolean;
+  /** 48 points high with the icon above the label, for four buttons in a row. */
+  stacked?: boolean;
   icon?: IconName;
   trailingIcon?: IconName;
   loading?: boolean;
@@ -37,6 +47,7 @@ export function Button({
   onPress,
   variant = 'primary',
   compact,
+  stacked,
   icon,
   trailingIcon,
   loading,
@@ -48,18 +59,27 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = LABEL_COLORS[variant];
+  const rowVariant = compact ? 'captionStrong' : 'subheading';
   return (
     <Touchable
       label={accessibilityLabel}
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={onPress}
-      style={[styles.base, styles[variant], compact && styles.compact, fill && styles.fill, style]}
+      style={[
+        styles.base,
+        styles[variant],
+        compact && styles.compact,
+        stacked && styles.stacked,
+        fill && styles.fill,
+        style,
+      ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !loading && <Icon name={icon} color={color} />}
       <Text
-        variant={compact ? 'captionStrong' : 'subheading'}
+        variant={stacked ? 'smallStrong' : rowVariant}
+        {...(stacked && { maxFontSizeMultiplier: COMPACT_FONT_SCALE })}
         color={color}
         align="center"
         style={styles.label}
@@ -84,6 +104,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: sizes.border,
   },
   compact: { minHeight: sizes.control, gap: spacing.xs, paddingHorizontal: spacing.md },
+  stacked: {
+    minHeight: sizes.control,
+    flexDirection: 'column',
+    gap: 0,
+    paddingHorizontal: spacing.xxs,
+  },
   fill: { flex: 1 },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent, borderColor: colors.accent },

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { Children, useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '@/lib/theme';
 
@@ -17,9 +17,10 @@ interface ChipProps {
   disabled?: boolean;
   /** Takes an equal share of a row. */
   fill?: boolean;
+  accessibilityLabel?: string;
 }
 
-export function Chip({ selected, icon, fill, ...props }: ChipProps) {
+export function Chip({ selected, icon, fill, accessibilityLabel, ...props }: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'accent' : 'textSecondary';
   return (
@@ -28,6 +29,7 @@ export function Chip({ selected, icon, fill, ...props }: ChipProps) {
       aria-checked={selected}
       style={[styles.chip, selected && styles.selected, fill && styles.fill]}
       {...props}
+      label={accessibilityLabel ?? props.label}
     >
       {icon && <Icon name={icon} size="iconSmall" color={color} />}
       <Text variant="captionStrong" color={color} align="center" style={styles.label}>
@@ -37,11 +39,29 @@ export function Chip({ selected, icon, fill, ...props }: ChipProps) {
   );
 }
 
+interface ChipGroupProps {
+  label: string;
+  /** Keeps this chip in view, for a selection that also changes without a press. */
+  selectedIndex?: number;
+  children: ReactNode;
+}
+
 /** A horizontally scrolling line of chips that extends through the page gutter. */
-export function ChipGroup({ label, children }: { label: string; children: ReactNode }) {
+export function ChipGroup({ label, selectedIndex, children }: ChipGroupProps) {
   const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const windowWidth = useWindowDimensions().width;
+  const chipCount = Children.count(children);
+  useEffect(() => {
+    if (selectedIndex === undefined) return;
+    const chipCentre = (contentWidth * (selectedIndex + 0.5)) / chipCount;
+    scrollView.current?.scrollTo({ x: Math.max(0, chipCentre - windowWidth / 2) });
+  }, [chipCount, contentWidth, selectedIndex, windowWidth]);
   return (
     <ScrollView
+      ref={scrollView}
+      onContentSizeChange={setContentWidth}
       horizontal
       role="radiogroup"
       aria-label={label}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import { ListRow, Screen, ScreenScroll, TabHeader, Text } from '@/components/ui';
 import { SignOutDialog } from '@/features/auth';
+import { ClubsRow } from '@/features/clubs';
 import { PassesRow } from '@/features/passes';
 import { useSettings } from '@/features/settings';
 import { SupportRow } from '@/features/support';
@@ -26,6 +27,7 @@ export function MyPageScreen() {
         <Shortcuts />
 
         <Section title={t('menu.golfSection')}>
+          <ClubsRow />
           <WatchRow />
           <PassesRow />
           <ListRow

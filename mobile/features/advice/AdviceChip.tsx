@@ -26,7 +26,10 @@ export function AdviceChip(shot: PlannedShot) {
 
   return (
     <>
-      <Touchable label={description.filter(Boolean).join(', ')} onPress={() => setIsSheetVisible(true)}>
+      <Touchable
+        label={description.filter(Boolean).join(', ')}
+        onPress={() => setIsSheetVisible(true)}
+      >
         <ThemeProvider mode="dark">
           <MapPanel style={styles.chip}>
             <Row gap="xs" justify="space-between">
@@ -36,11 +39,19 @@ export function AdviceChip(shot: PlannedShot) {
               <Icon name="chevron-forward" size="iconSmall" color="textSecondary" />
             </Row>
             <Row gap="sm" justify="space-between" align="baseline">
-              <Text testID="plays-like" variant="numeralSmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              <Text
+                testID="plays-like"
+                variant="numeralSmall"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {breakdown.total}
               </Text>
               {suggestedClub && (
-                <Text variant="subheading" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                <Text
+                  variant="subheading"
+                  color="accent"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
                   {getShortClubName(suggestedClub.id)}
                 </Text>
               )}

@@ -30,14 +30,27 @@ function ClubOptions({ clubs, suggestedClub }: { clubs: Club[]; suggestedClub: C
       {options.map(
         ({ kind, club }) =>
           club && (
-            <Card key={kind} testID={`club-${kind}`} emphasised={kind === 'suggested'} style={styles.option}>
-              <Text variant="smallStrong" color={kind === 'suggested' ? 'accent' : 'textSecondary'} {...textProps}>
+            <Card
+              key={kind}
+              testID={`club-${kind}`}
+              emphasised={kind === 'suggested'}
+              style={styles.option}
+            >
+              <Text
+                variant="smallStrong"
+                color={kind === 'suggested' ? 'accent' : 'textSecondary'}
+                {...textProps}
+              >
                 {t(`club.${kind}`)}
               </Text>
               <Text variant="subheading" {...textProps}>
                 {getClubName(club.id)}
               </Text>
-              <Text variant="numeralSmall" color={kind === 'suggested' ? 'accent' : 'text'} {...textProps}>
+              <Text
+                variant="numeralSmall"
+                color={kind === 'suggested' ? 'accent' : 'text'}
+                {...textProps}
+              >
                 {formatDistance(club.distanceM)}
               </Text>
             </Card>

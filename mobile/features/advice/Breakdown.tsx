@@ -19,7 +19,12 @@ interface BreakdownRowProps {
 
 function BreakdownRow({ icon, title, detail, value }: BreakdownRowProps) {
   return (
-    <Row accessible role="group" aria-label={[title, value, detail].filter(Boolean).join(', ')} gap="md">
+    <Row
+      accessible
+      role="group"
+      aria-label={[title, value, detail].filter(Boolean).join(', ')}
+      gap="md"
+    >
       <Icon name={icon} color="textSecondary" />
       <Column fill>
         <Text variant="bodyStrong">{title}</Text>
@@ -34,7 +39,11 @@ function BreakdownRow({ icon, title, detail, value }: BreakdownRowProps) {
   );
 }
 
-export function Breakdown({ advice: { breakdown, elevationChangeM, conditions } }: { advice: Advice }) {
+export function Breakdown({
+  advice: { breakdown, elevationChangeM, conditions },
+}: {
+  advice: Advice;
+}) {
   const { t } = useTranslation('advice');
   const { unitLabel, formatDistance } = useDistanceFormat();
 

@@ -39,7 +39,10 @@ export function useAdvice({ courseId, reading, bearingDeg, isOnTee }: PlannedSho
   const slot = weather && findSlotAt(weather, nowMs);
   const conditions = slot
     ? {
-        headwindMs: measureHeadwindMs(slot.windMs, measureRelativeWindDeg(slot.windDirDeg, bearingDeg)),
+        headwindMs: measureHeadwindMs(
+          slot.windMs,
+          measureRelativeWindDeg(slot.windDirDeg, bearingDeg),
+        ),
         tempC: slot.tempC,
       }
     : null;

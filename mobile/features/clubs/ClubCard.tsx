@@ -22,7 +22,9 @@ export function ClubCard({ club, minShotCount, longestDistanceM, onPress }: Club
   const name = useClubNames().getClubName(club.id);
   const distance = useDistanceFormat().formatDistance(club.distanceM);
   const { isMeasured, shotCount } = club;
-  const source = isMeasured ? t('measured', { shotCount }) : t('typed', { shotCount, minShotCount });
+  const source = isMeasured
+    ? t('measured', { shotCount })
+    : t('typed', { shotCount, minShotCount });
   const width = `${(100 * club.distanceM) / longestDistanceM}%` as const;
   return (
     <Card label={[name, distance, source].join(', ')} onPress={onPress} style={styles.card}>

@@ -13,7 +13,12 @@ interface ClubGridProps<Id> {
   onChange: (id: Id) => void;
 }
 
-export function ClubGrid<Id extends ShotClubId>({ label, clubIds, value, onChange }: ClubGridProps<Id>) {
+export function ClubGrid<Id extends ShotClubId>({
+  label,
+  clubIds,
+  value,
+  onChange,
+}: ClubGridProps<Id>) {
   const { getClubName, getShortClubName } = useClubNames();
   return (
     <Row wrap role="radiogroup" aria-label={label} align="stretch" style={styles.grid}>

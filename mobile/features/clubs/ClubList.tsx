@@ -42,7 +42,12 @@ export function ClubList({ bag: { clubs, minShotCount } }: { bag: Schemas['Bag']
         />
       ))}
       {missingIds.length > 0 && (
-        <Button variant="secondary" icon="add" label={t('add')} onPress={() => setOpenSheet('add')} />
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('add')}
+          onPress={() => setOpenSheet('add')}
+        />
       )}
       <Sheet visible={openSheet === 'add'} title={t('add')} onClose={closeSheet}>
         <ClubGrid label={t('picker.all')} clubIds={missingIds} onChange={setOpenSheet} />

@@ -16,7 +16,9 @@ interface ClubPickerProps {
 export function ClubPicker({ title, value, onChange, onClose }: ClubPickerProps) {
   const { t } = useTranslation('clubs');
   const clubs = useBag().data?.clubs ?? [];
-  const ownIds = SHOT_CLUB_IDS.filter((id) => id === 'putter' || clubs.some((club) => club.id === id));
+  const ownIds = SHOT_CLUB_IDS.filter(
+    (id) => id === 'putter' || clubs.some((club) => club.id === id),
+  );
   const otherIds = SHOT_CLUB_IDS.filter((id) => !ownIds.includes(id));
   const groups =
     clubs.length === 0

@@ -1,7 +1,12 @@
 import { Banner, Button, showToast } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
 import { getErrorMessage, type Schemas } from '@/lib/api';
-import { estimateStandardSet, MAX_CLUB_DISTANCE_M, MIN_CLUB_DISTANCE_M, type ClubId } from '@/lib/golf/clubs';
+import {
+  estimateStandardSet,
+  MAX_CLUB_DISTANCE_M,
+  MIN_CLUB_DISTANCE_M,
+  type ClubId,
+} from '@/lib/golf/clubs';
 import { useTranslation } from '@/lib/i18n';
 
 import { DistanceSheet } from './DistanceSheet';
@@ -11,7 +16,13 @@ import { useClubNames } from './use-club-names';
 const CLUB_LIMITS_M = { min: MIN_CLUB_DISTANCE_M, max: MAX_CLUB_DISTANCE_M };
 const SEVEN_IRON_LIMITS_M = { min: 40, max: 220 };
 
-function RemoveClubButton({ club, onRemoved }: { club: Schemas['ClubInput']; onRemoved: () => void }) {
+function RemoveClubButton({
+  club,
+  onRemoved,
+}: {
+  club: Schemas['ClubInput'];
+  onRemoved: () => void;
+}) {
   const { t } = useTranslation('clubs');
   const { getClubName } = useClubNames();
   const removeClub = useRemoveClub();

@@ -35,10 +35,14 @@ function useBagMutation<Variables>(mutationFn: (variables: Variables) => Promise
 
 export function useSaveClubs() {
   const api = useApi();
-  return useBagMutation((clubs: Schemas['ClubInput'][]) => api.post('/me/clubs', { body: { clubs } }));
+  return useBagMutation((clubs: Schemas['ClubInput'][]) =>
+    api.post('/me/clubs', { body: { clubs } }),
+  );
 }
 
 export function useRemoveClub() {
   const api = useApi();
-  return useBagMutation((id: ClubId) => api.delete('/me/clubs/{club_id}', { path: { club_id: id } }));
+  return useBagMutation((id: ClubId) =>
+    api.delete('/me/clubs/{club_id}', { path: { club_id: id } }),
+  );
 }

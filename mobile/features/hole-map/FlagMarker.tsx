@@ -1,7 +1,9 @@
 import Svg, { Ellipse, Line, Path } from 'react-native-svg';
 
+import type { Rectangle } from '@/lib/golf/label-layout';
+import type { Point } from '@/lib/golf/plane';
 import type { Position } from '@/lib/golf/types';
-import { durations, imageryColors, mapSizes } from '@/lib/theme';
+import { durations, imageryColors, mapSizes, spacing } from '@/lib/theme';
 
 import { MapMarker } from './MapMarker';
 
@@ -12,6 +14,16 @@ const FLAG_SIZE = { width: 2 * (flagWidth + line), height: 2 * (flagHeight + lin
 
 const VIEW_BOX = [-FLAG_SIZE.width / 2, -FLAG_SIZE.height / 2, FLAG_SIZE.width, FLAG_SIZE.height];
 const PENNANT = `M0 ${-flagHeight} l${flagWidth} ${flagWidth * 0.35} l${-flagWidth} ${flagWidth * 0.4} z`;
+
+/** Returns the screen area that labels must leave free around a flag at `point`. */
+export function measureFlagRectangle(point: Point): Rectangle {
+  return {
+    x: point.x - flagWidth,
+    y: point.y - flagHeight,
+    width: 2 * flagWidth,
+    height: flagHeight + spacing.md,
+  };
+}
 
 interface FlagMarkerProps {
   position: Position;

@@ -2,17 +2,18 @@ import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { IconButton, Text } from '@/components/ui';
+import { IconButton } from '@/components/ui';
 import type { Schemas } from '@/lib/api';
 import type { Size } from '@/lib/golf/label-layout';
 import type { Position } from '@/lib/golf/types';
-import { joinDetails, useTranslation } from '@/lib/i18n';
-import { imageryColors, mapSizes, radii, spacing, ThemeProvider } from '@/lib/theme';
+import { useTranslation } from '@/lib/i18n';
+import { imageryColors, ThemeProvider } from '@/lib/theme';
 
 import { createMapPlane } from './camera';
 import { listCornerRectangles, type Corner, type CornerSizes } from './framing';
 import { ImageStatus, type ImageState } from './ImageStatus';
 import { MapContext } from './map-context';
+import { MapAttribution } from './MapAttribution';
 import { MapBackdrop, MapImage } from './MapImage';
 import { MapOverlays } from './MapOverlays';
 import { useMapCamera } from './use-map-camera';
@@ -113,15 +114,7 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
           {props.children}
         </View>
       </GestureDetector>
-      <Text
-        variant="small"
-        allowFontScaling={false}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        style={styles.attribution}
-      >
-        {joinDetails(t(`kinds.${kind}`), attribution)}
-      </Text>
+      <MapAttribution kind={kind} attribution={attribution} />
       <MapOverlays
         content={{ ...overlays, bottomLeft, bottomRight }}
         onCornerResize={(corner, size) => setCornerSizes((sizes) => ({ ...sizes, [corner]: size }))}
@@ -133,14 +126,4 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', backgroundColor: imageryColors.turf },
   canvas: { flex: 1, overflow: 'hidden' },
-  attribution: {
-    position: 'absolute',
-    bottom: 0,
-    maxWidth: '100%',
-    lineHeight: mapSizes.attributionHeight,
-    paddingHorizontal: spacing.md,
-    backgroundColor: imageryColors.scrim,
-    borderTopRightRadius: radii.sm,
-    pointerEvents: 'none',
-  },
 });

@@ -4,7 +4,11 @@ import { imageryColors } from '@/lib/theme';
 import { MapPolygon, MapShapes } from './MapShapes';
 
 /** The hole in flat colours, in place of an image that has not loaded. */
-export function HoleOutlines({ geometry: { fairways, hazards, greens } }: { geometry: HoleGeometry }) {
+export function HoleOutlines({
+  geometry: { fairways, hazards, greens },
+}: {
+  geometry: HoleGeometry;
+}) {
   const areas = [
     ...fairways.map((outline) => ({ outline, fill: imageryColors.turfLight })),
     ...hazards.map(({ outline, type }) => ({
@@ -15,7 +19,10 @@ export function HoleOutlines({ geometry: { fairways, hazards, greens } }: { geom
   ];
   return (
     <MapShapes>
-      {areas.map(({ outline, fill }, index) => outline && <MapPolygon key={index} outline={outline} fill={fill} />)}
+      {areas.map(
+        ({ outline, fill }, index) =>
+          outline && <MapPolygon key={index} outline={outline} fill={fill} />,
+      )}
     </MapShapes>
   );
 }

@@ -13,7 +13,13 @@ interface MapAttributionProps {
 export function MapAttribution({ kind, attribution }: MapAttributionProps) {
   const { t } = useTranslation('holeMap');
   return (
-    <Text variant="small" allowFontScaling={false} numberOfLines={1} adjustsFontSizeToFit style={styles.attribution}>
+    <Text
+      variant="small"
+      allowFontScaling={false}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.attribution}
+    >
       {joinDetails(t(`kinds.${kind}`), attribution)}
     </Text>
   );

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   top: { top: OVERLAY_MARGIN, alignItems: 'flex-start' },
   bottom: { bottom: OVERLAY_BOTTOM_MARGIN, alignItems: 'flex-end' },
   corner: { gap: spacing.xs, pointerEvents: 'box-none' },
-  topLeft: { alignItems: 'flex-start' },
+  topLeft: { alignItems: 'stretch' },
   topRight: { alignItems: 'flex-end', flexShrink: 1 },
   bottomLeft: { alignItems: 'flex-start', flexShrink: 1 },
   bottomRight: { alignItems: 'flex-end', gap: spacing.sm },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
-import Svg, { Circle, Line, type CircleProps, type LineProps } from 'react-native-svg';
+import Svg, { Circle, Line, Path, type CircleProps, type LineProps } from 'react-native-svg';
 
 import type { Position } from '@/lib/golf/types';
 
@@ -11,6 +11,7 @@ import { useAnimatedPoint } from './MapMarker';
 
 const AnimatedLine = Animated.createAnimatedComponent(Line);
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 type Stroke = Pick<LineProps, 'stroke' | 'strokeWidth' | 'strokeDasharray'>;
 
@@ -49,6 +50,16 @@ export function MapCircle({ centre, radiusM, fill = 'none', ...stroke }: MapCirc
     return { cx: x, cy: y, r: radiusM * camera.scale };
   });
   return <AnimatedCircle animatedProps={animatedProps} fill={fill} {...stroke} />;
+}
+
+export function MapPolygon({ outline, fill }: { outline: readonly Position[]; fill: string }) {
+  const { plane, liveCamera } = useMap();
+  const points = outline.map(plane.convertToPoint);
+  const animatedProps = useAnimatedProps(() => {
+    const screenPoints = points.map((point) => projectToScreen(liveCamera.get(), point));
+    return { d: `M${screenPoints.map(({ x, y }) => `${x} ${y}`).join('L')}Z` };
+  });
+  return <AnimatedPath animatedProps={animatedProps} fill={fill} />;
 }
 
 const styles = StyleSheet.create({ layer: { position: 'absolute', pointerEvents: 'none' } });

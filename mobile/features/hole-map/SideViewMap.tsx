@@ -44,7 +44,9 @@ export function SideViewMap(props: SideViewMapProps) {
         // A screen that another one covers can be laid out with no size.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
-        {width > 0 && <MeasuredMap viewport={{ width, height: mapSizes.sideViewHeight }} {...props} />}
+        {width > 0 && (
+          <MeasuredMap viewport={{ width, height: mapSizes.sideViewHeight }} {...props} />
+        )}
       </View>
     </ThemeProvider>
   );
@@ -74,7 +76,10 @@ function MeasuredMap(props: SideViewMapProps & { viewport: Size }) {
   const camera = useMemo(() => ({ x, y, scale }), [x, y, scale]);
   const liveCamera = useSharedValue(camera);
   const isGestureActive = useSharedValue(false);
-  useEffect(() => liveCamera.set(withTiming(camera, { duration: durations.slow })), [camera, liveCamera]);
+  useEffect(
+    () => liveCamera.set(withTiming(camera, { duration: durations.slow })),
+    [camera, liveCamera],
+  );
   const obstacles = listCornerRectangles(cornerSizes, viewport);
 
   return (
@@ -89,12 +94,18 @@ function MeasuredMap(props: SideViewMapProps & { viewport: Size }) {
             onLoad={() => setIsImageLoaded(true)}
           />
           {isImageLoaded && (
-            <MapImage testID="green-image" image={holeMap.assets.greenImage} mapBearingDeg={orientation.bearingDeg} />
+            <MapImage
+              testID="green-image"
+              image={holeMap.assets.greenImage}
+              mapBearingDeg={orientation.bearingDeg}
+            />
           )}
         </>
       )}
       {children}
-      {holeMap && <MapAttribution kind={holeMap.assets.fairwayImage.kind} attribution={attribution} />}
+      {holeMap && (
+        <MapAttribution kind={holeMap.assets.fairwayImage.kind} attribution={attribution} />
+      )}
       <MapOverlays
         content={{ topLeft: caption }}
         onCornerResize={(corner, size) => setCornerSizes((sizes) => ({ ...sizes, [corner]: size }))}

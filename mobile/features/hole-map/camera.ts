@@ -16,7 +16,10 @@ export interface MapPlane {
 // Reanimated animates an object only if its type has an index signature, which an interface lacks.
 export type Camera = { x: number; y: number; scale: number };
 
-export function createMapPlane({ centre, bearingDeg }: Frame): MapPlane {
+export function createMapPlane({
+  centre,
+  bearingDeg,
+}: Pick<Frame, 'centre' | 'bearingDeg'>): MapPlane {
   const { project, unproject } = createProjection(centre, bearingDeg);
   return {
     convertToPoint: (position) => {
@@ -41,9 +44,13 @@ export function unprojectFromScreen(camera: Camera, screenPoint: Point): Point {
 }
 
 /** Centres `points` in `area`, as large as they fit. */
-export function fitCamera(points: readonly Point[], area: Rectangle): Camera {
+export function fitCamera(
+  points: readonly Point[],
+  area: Rectangle,
+  maxScale = MAX_FITTED_SCALE,
+): Camera {
   const { minX, maxX, minY, maxY } = measureBounds(points);
-  const scale = Math.min(area.width / (maxX - minX), area.height / (maxY - minY), MAX_FITTED_SCALE);
+  const scale = Math.min(area.width / (maxX - minX), area.height / (maxY - minY), maxScale);
   return {
     x: area.x + area.width / 2 - ((minX + maxX) / 2) * scale,
     y: area.y + area.height / 2 - ((minY + maxY) / 2) * scale,

@@ -1,5 +1,6 @@
 export { projectToScreen } from './camera';
-export { FlagMarker } from './FlagMarker';
+export { findHoleMap, type LayoutHole } from './find-hole-map';
+export { FlagMarker, measureFlagRectangle } from './FlagMarker';
 export { HoleMap } from './HoleMap';
 export {
   listCandidatesAlong,
@@ -12,4 +13,5 @@ export { MapLabels, type MapLabel } from './MapLabels';
 export { MapMarker } from './MapMarker';
 export { MapPanel } from './MapOverlays';
 export { MapCircle, MapLine, MapShapes } from './MapShapes';
+export { SideViewMap } from './SideViewMap';
 export { classifySwipe, type SwipeStep } from './swipe';

@@ -20,6 +20,7 @@ export interface MapInteractions {
   /** A drag that starts on this position calls `onDrag` instead of moving the map. */
   draggablePosition?: Position | null;
   onDrag?: (position: Position) => void;
+  onDragEnd?: (position: Position) => void;
 }
 
 interface GestureOptions extends MapInteractions {
@@ -32,8 +33,8 @@ interface GestureOptions extends MapInteractions {
 type DragMode = 'handle' | 'swipe' | 'pan';
 
 export function useMapGestures(options: GestureOptions): ComposedGesture {
-  const { map, frame, isFitted, draggablePosition, onTap, onSwipe, onDrag, onCameraChange } =
-    options;
+  const { map, frame, isFitted, draggablePosition, onCameraChange } = options;
+  const { onTap, onSwipe, onDrag, onDragEnd } = options;
   const { plane, viewport, camera, liveCamera, isGestureActive } = map;
   const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
   const handleOffset = useSharedValue<Point>({ x: 0, y: 0 });
@@ -45,7 +46,14 @@ export function useMapGestures(options: GestureOptions): ComposedGesture {
   const minScale = Math.max(viewport.height / frame.heightM, viewport.width / frame.widthM);
   const reportTap = (point: Point) => onTap?.(plane.convertToPosition(point));
   const reportDrag = (point: Point) => onDrag?.(plane.convertToPosition(point));
+  const reportDragEnd = (point: Point) => onDragEnd?.(plane.convertToPosition(point));
   const reportSwipe = (step: SwipeStep) => onSwipe?.(step);
+
+  const findDraggedPoint = ({ x, y }: Point): Point => {
+    'worklet';
+    const offset = handleOffset.get();
+    return unprojectFromScreen(liveCamera.get(), { x: x + offset.x, y: y + offset.y });
+  };
 
   const settleCamera = () => {
     'worklet';
@@ -74,8 +82,7 @@ export function useMapGestures(options: GestureOptions): ComposedGesture {
     .onChange(({ x, y, changeX, changeY }) => {
       const current = liveCamera.get();
       if (dragMode.get() === 'handle') {
-        const screenPoint = { x: x + handleOffset.get().x, y: y + handleOffset.get().y };
-        scheduleOnRN(reportDrag, unprojectFromScreen(current, screenPoint));
+        scheduleOnRN(reportDrag, findDraggedPoint({ x, y }));
       } else if (dragMode.get() === 'swipe') {
         liveCamera.set({ ...current, x: current.x + changeX * SWIPE_RESISTANCE });
       } else {
@@ -85,6 +92,7 @@ export function useMapGestures(options: GestureOptions): ComposedGesture {
       }
     })
     .onEnd((event, isSuccess) => {
+      if (dragMode.get() === 'handle') scheduleOnRN(reportDragEnd, findDraggedPoint(event));
       if (dragMode.get() === 'pan') settleCamera();
       if (dragMode.get() !== 'swipe') return;
       isGestureActive.set(false);

@@ -6,6 +6,7 @@ import { useCoursePins } from '@/features/pins';
 import { getScore, type Round } from '@/features/rounds';
 import { ScoreEntrySheet } from '@/features/scoring';
 import { useDistanceFormat } from '@/features/settings';
+import { ShotControls } from '@/features/shots';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 
 import { findTeeLength } from './hole-lookup';
@@ -42,12 +43,18 @@ export function ActiveRound({ round }: { round: Round }) {
 
   const footer = (
     <>
-      {holeMap && (
-        <Row gap="sm" align="stretch">
-          <GreenButton courseId={round.courseId} holeMap={holeMap} roundHole={hole.number} />
-          <NumbersButton />
-        </Row>
-      )}
+      <Row gap="sm" align="stretch">
+        {holeMap && (
+          <GreenButton
+            stacked
+            courseId={round.courseId}
+            holeMap={holeMap}
+            roundHole={hole.number}
+          />
+        )}
+        <ShotControls round={round} hole={hole.number} geometry={holeMap?.geometry ?? null} />
+        {holeMap && <NumbersButton />}
+      </Row>
       <HoleStepper
         hasPrevious={hasPrevious}
         hasNext={hasNext}

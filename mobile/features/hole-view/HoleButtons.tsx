@@ -11,9 +11,10 @@ interface GreenButtonProps {
   holeMap: Schemas['HoleMap'];
   /** The hole's number on the scorecard of a round. */
   roundHole?: number;
+  stacked?: boolean;
 }
 
-export function GreenButton({ courseId, holeMap, roundHole }: GreenButtonProps) {
+export function GreenButton({ courseId, holeMap, roundHole, stacked }: GreenButtonProps) {
   const { t } = useTranslation('holeView');
   const { layoutId, holeNumber } = holeMap;
   const params = { id: courseId, layoutId, holeNumber, roundHole };
@@ -21,6 +22,7 @@ export function GreenButton({ courseId, holeMap, roundHole }: GreenButtonProps) 
     <Button
       fill
       compact
+      stacked={stacked}
       variant="secondary"
       icon="layers-outline"
       label={t('green')}

@@ -4,6 +4,7 @@ import {
   listCandidatesNear,
   listCandidatesOnArc,
   MapLabels,
+  measureFlagRectangle,
   projectToScreen,
   useMap,
   type MapLabel,
@@ -30,6 +31,7 @@ import { useReadingFormat } from './use-reading-format';
 interface HoleLabelsProps {
   origin: ElevatedPosition | null;
   measuredPosition: Position | null;
+  shotPositions: readonly Position[];
 }
 
 function useScreenProjection(): (position: Position) => Point {
@@ -126,19 +128,19 @@ function useArcLabels(origin: Position | null): MapLabel[] {
   }));
 }
 
-function useMarkerRectangles({ origin, measuredPosition }: HoleLabelsProps): Rectangle[] {
+function useMarkerRectangles({
+  origin,
+  measuredPosition,
+  shotPositions,
+}: HoleLabelsProps): Rectangle[] {
   const project = useScreenProjection();
   const cup = project(useHole().target);
-  const { flagWidth, flagHeight, player, target } = mapSizes;
+  const { player, shot, target } = mapSizes;
   const createSquare = (position: Position | null, side: number): Rectangle[] =>
     position ? [createCentredRectangle(project(position), { width: side, height: side })] : [];
   return [
-    {
-      x: cup.x - flagWidth,
-      y: cup.y - flagHeight,
-      width: 2 * flagWidth,
-      height: flagHeight + spacing.md,
-    },
+    measureFlagRectangle(cup),
+    ...shotPositions.flatMap((position) => createSquare(position, shot)),
     ...createSquare(origin, player),
     ...createSquare(measuredPosition, target),
   ];

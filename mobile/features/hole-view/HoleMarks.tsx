@@ -2,7 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { FlagMarker, MapCircle, MapLine, MapMarker, MapShapes } from '@/features/hole-map';
 import { selectAccuracyM, useLocation } from '@/features/location';
+import type { Shot } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
+import { ShotMarks } from '@/features/shots';
 import { listArcs } from '@/lib/golf/arcs';
 import type { Position } from '@/lib/golf/types';
 import { useTranslation } from '@/lib/i18n';
@@ -35,8 +37,14 @@ function OriginMarker({ position, kind }: { position: Position; kind: 'player' |
   );
 }
 
-/** Everything that is drawn on the hole. `measuredPosition` is the point that the golfer tapped. */
-export function HoleMarks({ measuredPosition }: { measuredPosition: Position | null }) {
+interface HoleMarksProps {
+  shots: readonly Shot[];
+  /** The point that the golfer tapped. */
+  measuredPosition: Position | null;
+}
+
+/** Everything that is drawn on the hole. */
+export function HoleMarks({ shots, measuredPosition }: HoleMarksProps) {
   const { t } = useTranslation('holeView');
   const { pin, target, tee } = useHole();
   const unit = useSettings((settings) => settings.unit);
@@ -54,6 +62,7 @@ export function HoleMarks({ measuredPosition }: { measuredPosition: Position | n
         {origin && <MapLine start={origin} end={measuredPosition ?? target} {...SOLID_LINE} />}
         {measuredPosition && <MapLine start={measuredPosition} end={target} {...DASHED_LINE} />}
       </MapShapes>
+      <ShotMarks shots={shots} />
       <FlagMarker
         position={target}
         isPin={!!pin}
@@ -71,7 +80,7 @@ export function HoleMarks({ measuredPosition }: { measuredPosition: Position | n
         </MapMarker>
       )}
       {origin && <OriginMarker position={origin} kind={kind} />}
-      <HoleLabels origin={origin} measuredPosition={measuredPosition} />
+      <HoleLabels shotPositions={shots} origin={origin} measuredPosition={measuredPosition} />
     </>
   );
 }

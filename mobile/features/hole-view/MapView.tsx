@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { IconButton } from '@/components/ui';
 import { DownloadProgress } from '@/features/downloads';
 import { HoleMap, MapPanel, type SwipeStep } from '@/features/hole-map';
-import { SyncStatus } from '@/features/rounds';
+import { SyncStatus, type Shot } from '@/features/rounds';
 import { listGreenPositions } from '@/lib/golf/green-distances';
 import { buildRemainingRoute } from '@/lib/golf/hazards';
 import type { Position } from '@/lib/golf/types';
@@ -13,13 +13,19 @@ import { CompetitionBadge } from './CompetitionBadge';
 import { DistancePanel } from './DistancePanel';
 import { GreenSwitch } from './GreenSwitch';
 import { useHole } from './hole-context';
+import { HoleAdvice } from './HoleAdvice';
 import { HoleMarks } from './HoleMarks';
 import { HoleStatus } from './HoleStatus';
 import { useIsCompact } from './use-numeral-sizes';
 import { useFramedOrigin } from './use-origin';
 import { HoleWeatherChip } from './WeatherChip';
 
-export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
+interface MapViewProps {
+  shots?: readonly Shot[];
+  onSwipe: (step: SwipeStep) => void;
+}
+
+export function MapView({ shots = [], onSwipe }: MapViewProps) {
   const { t } = useTranslation('holeView');
   const { course, holeMap, green, usesGps } = useHole();
   const { greens, lineOfPlay } = holeMap.geometry;
@@ -29,6 +35,12 @@ export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
   // A short screen has no room for it below the distance panel.
   const isCompact = useIsCompact();
   const syncStatus = usesGps && <SyncStatus />;
+  const topLeft = (
+    <>
+      <DistancePanel />
+      <HoleAdvice />
+    </>
+  );
   const topRight = (
     <>
       <HoleWeatherChip />
@@ -59,13 +71,13 @@ export function MapView({ onSwipe }: { onSwipe: (step: SwipeStep) => void }) {
         ...greens.flatMap(listGreenPositions),
       ]}
       greenPositions={listGreenPositions(green)}
-      overlays={{ topLeft: <DistancePanel />, topRight, bottomLeft, bottomRight }}
+      overlays={{ topLeft, topRight, bottomLeft, bottomRight }}
       draggablePosition={measuredPosition}
       onDrag={setMeasuredPosition}
       onTap={setMeasuredPosition}
       onSwipe={onSwipe}
     >
-      <HoleMarks measuredPosition={measuredPosition} />
+      <HoleMarks shots={shots} measuredPosition={measuredPosition} />
     </HoleMap>
   );
 }

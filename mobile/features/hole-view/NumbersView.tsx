@@ -9,6 +9,7 @@ import { COMPACT_FONT_SCALE, spacing } from '@/lib/theme';
 
 import { CompetitionBadge } from './CompetitionBadge';
 import { GreenSwitch } from './GreenSwitch';
+import { HoleAdvice } from './HoleAdvice';
 import { HoleStatus } from './HoleStatus';
 import { SwipeArea } from './SwipeArea';
 import { TargetDistance } from './TargetDistance';
@@ -102,6 +103,7 @@ export function NumbersView({ onSwipe }: { onSwipe: (step: SwipeStep) => void })
         <HoleWeatherChip />
       </Row>
       <GreenDistances />
+      <HoleAdvice />
       <GreenSwitch />
       <HazardList />
     </SwipeArea>

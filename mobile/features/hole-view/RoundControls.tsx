@@ -38,7 +38,7 @@ export function NumbersButton() {
   return (
     <Button
       fill
-      compact
+      stacked
       variant="secondary"
       icon={numbersOnly ? 'map-outline' : 'text-outline'}
       label={t(numbersOnly ? 'map' : 'numbers')}

@@ -3,6 +3,7 @@ import { isLocationBlocked, selectLocationStatus, useLocation } from '@/features
 import type { CoursePins } from '@/features/pins';
 import type { Round, RoundHole } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
+import { listHoleShots } from '@/features/shots';
 import type { Schemas } from '@/lib/api';
 
 import { HoleProvider } from './HoleProvider';
@@ -41,7 +42,11 @@ export function RoundHoleView({ course, holeMap, coursePins, ...props }: RoundHo
       usesGps
       isCompetition={round.isCompetition}
     >
-      {numbersOnly ? <NumbersView onSwipe={onSwipe} /> : <MapView onSwipe={onSwipe} />}
+      {numbersOnly ? (
+        <NumbersView onSwipe={onSwipe} />
+      ) : (
+        <MapView shots={listHoleShots(round, hole.number)} onSwipe={onSwipe} />
+      )}
     </HoleProvider>
   );
 }

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { BackButton, Chip, EmptyState } from '@/components/ui';
 import type { CoursePackage } from '@/features/downloads';
-import type { SwipeStep } from '@/features/hole-map';
+import { findHoleMap, type SwipeStep } from '@/features/hole-map';
 import { useCoursePins } from '@/features/pins';
 import { useActiveRound } from '@/features/rounds';
 import { useDistanceFormat } from '@/features/settings';
@@ -11,7 +11,7 @@ import type { Schemas } from '@/lib/api';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
 
-import { findHoleMap, findTeeLength } from './hole-lookup';
+import { findTeeLength } from './hole-lookup';
 import { GreenButton, HoleStepper } from './HoleButtons';
 import { HolePicker } from './HolePicker';
 import { HoleProvider } from './HoleProvider';

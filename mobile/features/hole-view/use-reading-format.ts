@@ -1,5 +1,6 @@
 import { useDistanceFormat } from '@/features/settings';
 import { convertReading, type Reading } from '@/lib/golf/reading';
+import { formatSigned } from '@/lib/golf/units';
 import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
 
 export interface FormattedReading {
@@ -13,11 +14,6 @@ export interface FormattedReading {
   slopeChange: string | null;
   /** "Pin 195 m, 201 with slope" */
   description: string;
-}
-
-function formatSigned(value: number): string {
-  if (value === 0) return '±0';
-  return value > 0 ? `+${value}` : `−${-value}`;
 }
 
 /** Returns a formatter for a reading. `name` says what was measured, for screen readers. */

@@ -1,6 +1,6 @@
 import { showToast } from '@/components/ui';
 import type { CoursePackage } from '@/features/downloads';
-import type { SwipeStep } from '@/features/hole-map';
+import { findHoleMap, type SwipeStep } from '@/features/hole-map';
 import type { CoursePins } from '@/features/pins';
 import { getScore, setCurrentHole, useCurrentHole, type Round } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
@@ -9,7 +9,6 @@ import type { AdvanceCourse } from '@/lib/golf/hole-advance';
 import { selectGreen, selectPin } from '@/lib/golf/pins';
 import { useTranslation } from '@/lib/i18n';
 
-import { findHoleMap } from './hole-lookup';
 import { useAutoAdvance } from './use-auto-advance';
 
 interface RoundHolesOptions {

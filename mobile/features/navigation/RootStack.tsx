@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 
 import { FirstRunGuard, PrivacyNoticeButton } from '@/features/account';
 import { AuthGuard } from '@/features/auth';
+import { ClubsSync } from '@/features/clubs';
 import { AutomaticDownloads } from '@/features/downloads';
 import { RoundRestoration } from '@/features/hole-view';
 import { PurchaseRecovery } from '@/features/passes';
@@ -16,6 +17,7 @@ export function RootStack() {
       <PurchaseRecovery />
       <RoundSync />
       <HistorySync />
+      <ClubsSync />
       <SupportSync />
       <FirstRunGuard>
         <Stack screenOptions={{ headerShown: false }}>

@@ -34,7 +34,15 @@ interface HoleReplayProps {
   onPlayRound?: () => void;
 }
 
-export function HoleReplay({ round, hole, coursePackage, pins, autoPlay, onEnd, onPlayRound }: HoleReplayProps) {
+export function HoleReplay({
+  round,
+  hole,
+  coursePackage,
+  pins,
+  autoPlay,
+  onEnd,
+  onPlayRound,
+}: HoleReplayProps) {
   const { t } = useTranslation('replay');
   const shots = listHoleShots(round, hole.number);
   const holeMap = findHoleMap(coursePackage, hole);
@@ -65,7 +73,9 @@ export function HoleReplay({ round, hole, coursePackage, pins, autoPlay, onEnd, 
           onPress={isPlaying ? playback.pause : playback.play}
         />
         <Scrubber timeline={timeline} playback={playback} />
-        {onPlayRound && <Button compact variant="neutral" label={t('playRound')} onPress={onPlayRound} />}
+        {onPlayRound && (
+          <Button compact variant="neutral" label={t('playRound')} onPress={onPlayRound} />
+        )}
       </Row>
     </>
   );

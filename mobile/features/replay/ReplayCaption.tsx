@@ -33,7 +33,11 @@ export function ReplayCaption({ round, hole, showsScore }: ReplayCaptionProps) {
             </Text>
           </>
         )}
-        <Text variant="smallStrong" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text
+          variant="smallStrong"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {joinDetails(par, isScoreVisible && putts !== null ? t('putts', { count: putts }) : null)}
         </Text>
       </Row>

@@ -38,7 +38,9 @@ export function ReplayMarks({ shots, flights, target, timeMs, step }: ReplayMark
       {shots.slice(0, step + 1).map((shot) => (
         <ShotMarker key={shot.id} position={shot} number={shot.seq} />
       ))}
-      {target && <FlagMarker {...target} label={t(target.isPin ? 'markers.pin' : 'markers.centre')} />}
+      {target && (
+        <FlagMarker {...target} label={t(target.isPin ? 'markers.pin' : 'markers.centre')} />
+      )}
       <MapLabels {...labelProps} />
     </>
   );

@@ -1,7 +1,18 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Chip, ChipGroup, Column, Icon, SectionTitle, Skeleton, SkeletonGroup, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipGroup,
+  Column,
+  Icon,
+  SectionTitle,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+} from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
 import type { Round, RoundHole } from '@/features/rounds';
 import { openShotEditor, useRoundPins } from '@/features/shots';
@@ -23,7 +34,13 @@ function NoShotsCard({ roundId, hole }: { roundId: string; hole: RoundHole }) {
         {t(canAdd ? 'empty.message' : 'empty.unmappedMessage')}
       </Text>
       {canAdd && (
-        <Button compact variant="secondary" icon="add" label={t('empty.action')} onPress={() => openShotEditor(roundId, hole.number)} />
+        <Button
+          compact
+          variant="secondary"
+          icon="add"
+          label={t('empty.action')}
+          onPress={() => openShotEditor(roundId, hole.number)}
+        />
       )}
     </Card>
   );
@@ -42,10 +59,16 @@ export function RoundReplay({ round }: { round: Round }) {
   const { t } = useTranslation(['replay', 'shots']);
   const { coursePackage, isLoading } = useCoursePackage(round.courseId);
   const pins = useRoundPins(round);
-  const trackedHoles = round.playOrder.filter((number) => round.shots.some((shot) => shot.hole === number));
+  const trackedHoles = round.playOrder.filter((number) =>
+    round.shots.some((shot) => shot.hole === number),
+  );
   const firstHole = trackedHoles[0] ?? round.startHole;
   const [selection, setSelection] = useState<Selection | null>(null);
-  const { holeNumber, scope, revision } = selection ?? { holeNumber: firstHole, scope: 'none', revision: 0 };
+  const { holeNumber, scope, revision } = selection ?? {
+    holeNumber: firstHole,
+    scope: 'none',
+    revision: 0,
+  };
   const hole = round.holes.find(({ number }) => number === holeNumber);
   const hasShots = trackedHoles.includes(holeNumber);
 

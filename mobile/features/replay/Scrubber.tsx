@@ -52,11 +52,16 @@ export function Scrubber({ timeline, playback }: { timeline: Timeline; playback:
         aria-valuemax={flights.length + 1}
         aria-valuenow={step}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => goToStep(step + (nativeEvent.actionName === 'increment' ? 1 : -1))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          goToStep(step + (nativeEvent.actionName === 'increment' ? 1 : -1))
+        }
         collapsable={false}
         style={styles.scrubber}
       >
-        <View style={styles.track} onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}>
+        <View
+          style={styles.track}
+          onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+        >
           <Animated.View style={[styles.fill, fillStyle]} />
           {flights.map(({ endMs }) => (
             <View key={endMs} style={[styles.tick, { left: (endMs / durationMs) * trackWidth }]} />
@@ -78,7 +83,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.full,
   },
   fill: { flex: 1, backgroundColor: colors.accent, transformOrigin: 'left' },
-  tick: { position: 'absolute', width: spacing.xxs, height: '100%', backgroundColor: colors.background },
+  tick: {
+    position: 'absolute',
+    width: spacing.xxs,
+    height: '100%',
+    backgroundColor: colors.background,
+  },
   thumb: {
     position: 'absolute',
     width: THUMB_SIZE,

@@ -55,10 +55,30 @@ export function Tracer({ flight, timeMs }: TracerProps) {
   const color = isPutt ? imageryColors.line : imageryColors.target;
   return (
     <G {...STROKE}>
-      <AnimatedPath animatedProps={shadowProps} stroke={imageryColors.shadow} strokeWidth={mapSizes.line} />
-      {!isPutt && <AnimatedPath animatedProps={glowProps} stroke={imageryColors.glow} strokeWidth={mapSizes.ball} />}
-      <AnimatedPath testID="replay-trail" animatedProps={trailProps} stroke={color} strokeWidth={mapSizes.trail} />
-      <AnimatedCircle testID="replay-ball" animatedProps={ballProps} fill={imageryColors.line} stroke={imageryColors.shadow} />
+      <AnimatedPath
+        animatedProps={shadowProps}
+        stroke={imageryColors.shadow}
+        strokeWidth={mapSizes.line}
+      />
+      {!isPutt && (
+        <AnimatedPath
+          animatedProps={glowProps}
+          stroke={imageryColors.glow}
+          strokeWidth={mapSizes.ball}
+        />
+      )}
+      <AnimatedPath
+        testID="replay-trail"
+        animatedProps={trailProps}
+        stroke={color}
+        strokeWidth={mapSizes.trail}
+      />
+      <AnimatedCircle
+        testID="replay-ball"
+        animatedProps={ballProps}
+        fill={imageryColors.line}
+        stroke={imageryColors.shadow}
+      />
     </G>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Chip, ChipGroup } from '@/components/ui';
+import { RoundReplay } from '@/features/replay';
 import {
   getCard,
   listScoredPlayers,
@@ -45,6 +46,7 @@ export function RoundReview({ round }: { round: Round }) {
       <ScoreHeadline round={round} summary={summary} />
       <SummaryTiles summary={summary} />
       <ScorecardGrid round={round} />
+      <RoundReplay round={round} />
       <ExportVideoButton round={round} />
       <RoundStatistics card={card} />
       <RoundActions round={round} />

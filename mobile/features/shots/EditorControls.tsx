@@ -57,7 +57,12 @@ export function EditorControls({ round, editor, onAdd }: EditorControlsProps) {
             onPress={onAdd}
           />
         )}
-        <Button {...buttonProps} icon="golf-outline" label={t('club')} onPress={() => setOpenSheet('club')} />
+        <Button
+          {...buttonProps}
+          icon="golf-outline"
+          label={t('club')}
+          onPress={() => setOpenSheet('club')}
+        />
         <Button
           {...buttonProps}
           icon="swap-horizontal"
@@ -65,13 +70,26 @@ export function EditorControls({ round, editor, onAdd }: EditorControlsProps) {
           accessibilityLabel={t('editor.reassign')}
           onPress={() => setOpenSheet('hole')}
         />
-        <Button {...buttonProps} variant="danger" icon="trash-outline" label={t('common:delete')} onPress={editor.removeShot} />
+        <Button
+          {...buttonProps}
+          variant="danger"
+          icon="trash-outline"
+          label={t('common:delete')}
+          onPress={editor.removeShot}
+        />
       </Row>
-      {openSheet === 'club' && <ShotClubPicker roundId={round.id} shot={selectedShot} onClose={closeSheet} />}
+      {openSheet === 'club' && (
+        <ShotClubPicker roundId={round.id} shot={selectedShot} onClose={closeSheet} />
+      )}
       <Sheet visible={openSheet === 'hole'} title={t('editor.reassign')} onClose={closeSheet}>
         <Row wrap gap="sm">
           {round.playOrder.map((hole) => (
-            <Chip key={hole} label={t('hole', { hole })} disabled={hole === selectedShot.hole} onPress={() => reassignShot(hole)} />
+            <Chip
+              key={hole}
+              label={t('hole', { hole })}
+              disabled={hole === selectedShot.hole}
+              onPress={() => reassignShot(hole)}
+            />
           ))}
         </Row>
       </Sheet>

@@ -26,11 +26,14 @@ function EditorMarks({ shots, selectedId, target }: EditorMarksProps) {
   const { t } = useTranslation('holeView');
   const lastShot = shots.at(-1);
   const labelProps = useShotLabels({
-    shots: shots.map((shot, index) => ({ start: shot, end: shots[index + 1] ?? target.position, club: shot.club })),
+    shots: shots.map((shot, index) => ({
+      start: shot,
+      end: shots[index + 1] ?? target.position,
+      club: shot.club,
+    })),
     markPositions: shots,
     flagPosition: target.position,
-    findAnchor: (start, end) => interpolatePoint(start, end, 0.5),
-    listPreferredCandidates: (anchor) => [anchor],
+    findLabelCentre: (start, end) => interpolatePoint(start, end, 0.5),
   });
   return (
     <>
@@ -64,7 +67,9 @@ export function EditorMap({ editor, holeMap, target, attribution }: EditorMapPro
   const { shots, selectedShot } = editor;
   const { geometry, assets } = holeMap;
   const [draggedPosition, setDraggedPosition] = useState<Position | null>(null);
-  const shownShots = shots.map((shot) => (shot === selectedShot ? { ...shot, ...draggedPosition } : shot));
+  const shownShots = shots.map((shot) =>
+    shot === selectedShot ? { ...shot, ...draggedPosition } : shot,
+  );
   const greenPositions = geometry.greens.flatMap(listGreenPositions);
 
   const topRight = (
@@ -75,7 +80,13 @@ export function EditorMap({ editor, holeMap, target, attribution }: EditorMapPro
     </MapPanel>
   );
   const bottomLeft = isTeeShotMissing(shots[0], geometry) && (
-    <Button compact variant="neutral" icon="add" label={t('addTeeShot')} onPress={() => editor.addTeeShot(geometry)} />
+    <Button
+      compact
+      variant="neutral"
+      icon="add"
+      label={t('addTeeShot')}
+      onPress={() => editor.addTeeShot(geometry)}
+    />
   );
 
   return (

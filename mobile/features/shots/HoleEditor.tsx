@@ -1,4 +1,15 @@
-import { Column, EmptyState, ErrorState, Header, IconButton, Row, Screen, ScreenScroll, Skeleton, SkeletonGroup } from '@/components/ui';
+import {
+  Column,
+  EmptyState,
+  ErrorState,
+  Header,
+  IconButton,
+  Row,
+  Screen,
+  ScreenScroll,
+  Skeleton,
+  SkeletonGroup,
+} from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
 import { findHoleMap } from '@/features/hole-map';
 import type { Round, RoundHole } from '@/features/rounds';
@@ -34,8 +45,18 @@ function EditorHeader({ round, hole, onChangeHole }: HoleEditorProps) {
   const [previous, next] = [round.playOrder[index - 1], round.playOrder[index + 1]];
   const actions = (
     <Row gap="xs">
-      <IconButton icon="caret-back" label={t('holeView:previousHole')} disabled={!previous} onPress={() => previous && onChangeHole(previous)} />
-      <IconButton icon="caret-forward" label={t('holeView:nextHole')} disabled={!next} onPress={() => next && onChangeHole(next)} />
+      <IconButton
+        icon="caret-back"
+        label={t('holeView:previousHole')}
+        disabled={!previous}
+        onPress={() => previous && onChangeHole(previous)}
+      />
+      <IconButton
+        icon="caret-forward"
+        label={t('holeView:nextHole')}
+        disabled={!next}
+        onPress={() => next && onChangeHole(next)}
+      />
     </Row>
   );
   return (
@@ -59,12 +80,23 @@ export function HoleEditor(props: HoleEditorProps) {
 
   function renderContent() {
     if (coursePackage && holeMap && target) {
-      return <EditorMap editor={editor} holeMap={holeMap} target={target} attribution={coursePackage.course.attribution} />;
+      return (
+        <EditorMap
+          editor={editor}
+          holeMap={holeMap}
+          target={target}
+          attribution={coursePackage.course.attribution}
+        />
+      );
     }
     if (coursePackage) {
       return (
         <ScreenScroll>
-          <EmptyState icon="map-outline" title={t('editor.unmappedTitle')} message={t('editor.unmappedMessage')} />
+          <EmptyState
+            icon="map-outline"
+            title={t('editor.unmappedTitle')}
+            message={t('editor.unmappedMessage')}
+          />
         </ScreenScroll>
       );
     }
@@ -72,8 +104,11 @@ export function HoleEditor(props: HoleEditorProps) {
     return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
   }
 
-  const addShot = holeMap && target && (() => editor.addNextShot(holeMap.geometry, target.position));
-  const footer = (addShot || editor.selectedShot) && <EditorControls round={round} editor={editor} onAdd={addShot} />;
+  const addShot =
+    holeMap && target && (() => editor.addNextShot(holeMap.geometry, target.position));
+  const footer = (addShot || editor.selectedShot) && (
+    <EditorControls round={round} editor={editor} onAdd={addShot} />
+  );
   return (
     <Screen header={<EditorHeader {...props} />} footer={footer}>
       <Column fill>{renderContent()}</Column>

@@ -26,7 +26,9 @@ export function LastShotButton({ shot, onPress }: { shot: Shot; onPress: () => v
         {distance}
       </Text>
       <Text variant="smallStrong" color="textSecondary" {...TEXT_PROPS}>
-        {shot.club ? joinDetails(String(number), getShortClubName(shot.club)) : t('shot', { number })}
+        {shot.club
+          ? joinDetails(String(number), getShortClubName(shot.club))
+          : t('shot', { number })}
       </Text>
     </Touchable>
   );

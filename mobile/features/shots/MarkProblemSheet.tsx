@@ -26,7 +26,13 @@ interface MarkProblemSheetProps {
 }
 
 /** Explains why the shot was not marked, and marks it once the fix is good enough. */
-export function MarkProblemSheet({ hole, geometry, onMark, onPlaceOnMap, onClose }: MarkProblemSheetProps) {
+export function MarkProblemSheet({
+  hole,
+  geometry,
+  onMark,
+  onPlaceOnMap,
+  onClose,
+}: MarkProblemSheetProps) {
   const { t } = useTranslation('shots');
   const { formatDistance } = useDistanceFormat();
   const fix = useLocation(selectUsableFix);
@@ -40,8 +46,17 @@ export function MarkProblemSheet({ hole, geometry, onMark, onPlaceOnMap, onClose
 
   const footer = (
     <>
-      {fix && problem !== 'noFix' && <Button label={t('mark.anyway')} onPress={() => onMark(fix)} />}
-      {geometry && <Button variant="secondary" icon="map-outline" label={t('mark.place')} onPress={onPlaceOnMap} />}
+      {fix && problem !== 'noFix' && (
+        <Button label={t('mark.anyway')} onPress={() => onMark(fix)} />
+      )}
+      {geometry && (
+        <Button
+          variant="secondary"
+          icon="map-outline"
+          label={t('mark.place')}
+          onPress={onPlaceOnMap}
+        />
+      )}
     </>
   );
   return (

@@ -56,11 +56,25 @@ export function ShotControls({ round, hole, geometry }: ShotControlsProps) {
 
   return (
     <>
-      <Button fill stacked variant="secondary" icon="locate" label={t('mark.action')} onPress={requestMark} />
+      <Button
+        fill
+        stacked
+        variant="secondary"
+        icon="locate"
+        label={t('mark.action')}
+        onPress={requestMark}
+      />
       {lastShot ? (
         <LastShotButton shot={lastShot} onPress={openEditor} />
       ) : (
-        <Button fill stacked variant="neutral" icon="analytics-outline" label={t('title')} onPress={openEditor} />
+        <Button
+          fill
+          stacked
+          variant="neutral"
+          icon="analytics-outline"
+          label={t('title')}
+          onPress={openEditor}
+        />
       )}
       {waitingHole === hole && (
         <MarkProblemSheet
@@ -71,7 +85,9 @@ export function ShotControls({ round, hole, geometry }: ShotControlsProps) {
           onClose={() => setWaitingHole(null)}
         />
       )}
-      {clubShot && <ShotClubPicker roundId={round.id} shot={clubShot} onClose={() => setClubShotId(null)} />}
+      {clubShot && (
+        <ShotClubPicker roundId={round.id} shot={clubShot} onClose={() => setClubShotId(null)} />
+      )}
     </>
   );
 }

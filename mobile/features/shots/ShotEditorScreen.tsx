@@ -14,10 +14,15 @@ export function ShotEditorScreen() {
   const { round, error, refetch } = useRound(params.id);
   const [holeNumber, setHoleNumber] = useState(Number(params.hole));
   const hole = round?.holes.find(({ number }) => number === holeNumber) ?? round?.holes[0];
-  if (round && hole) return <HoleEditor key={hole.number} round={round} hole={hole} onChangeHole={setHoleNumber} />;
+  if (round && hole)
+    return <HoleEditor key={hole.number} round={round} hole={hole} onChangeHole={setHoleNumber} />;
   return (
     <Screen header={<Header title={t('title')} />}>
-      {error ? <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} /> : <EditorSkeleton />}
+      {error ? (
+        <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+      ) : (
+        <EditorSkeleton />
+      )}
     </Screen>
   );
 }

@@ -36,11 +36,22 @@ export function ShotMarks({ shots, selectedId }: { shots: readonly Shot[]; selec
     <>
       <MapShapes>
         {listConsecutivePairs(shots).map(([start, end]) => (
-          <MapLine key={start.id} start={start} end={end} stroke={imageryColors.target} strokeWidth={mapSizes.trail} />
+          <MapLine
+            key={start.id}
+            start={start}
+            end={end}
+            stroke={imageryColors.target}
+            strokeWidth={mapSizes.trail}
+          />
         ))}
       </MapShapes>
       {shots.map((shot) => (
-        <ShotMarker key={shot.id} position={shot} number={shot.seq} isSelected={shot.id === selectedId} />
+        <ShotMarker
+          key={shot.id}
+          position={shot}
+          number={shot.seq}
+          isSelected={shot.id === selectedId}
+        />
       ))}
     </>
   );

@@ -27,10 +27,19 @@ function estimateHoleTime(round: Round, hole: number): string {
 }
 
 /** Adds a shot that was not marked on the spot, at `index` among the hole's shots. */
-export function insertShot(round: Round, hole: number, index: number, { lat, lng }: Position): Promise<string> {
+export function insertShot(
+  round: Round,
+  hole: number,
+  index: number,
+  { lat, lng }: Position,
+): Promise<string> {
   const shots = listHoleShots(round, hole);
-  const recordedAt = chooseTimeBetween(shots[index - 1], shots[index], estimateHoleTime(round, hole));
-  return addShot(round.id, { hole, lat, lng, recordedAt, source: 'manual' });
+  const recordedAt = chooseTimeBetween(
+    shots[index - 1],
+    shots[index],
+    estimateHoleTime(round, hole),
+  );
+  return addShot(round.id, { hole, lat, lng, recordedAt, source: 'phone' });
 }
 
 export function insertTeeShot(round: Round, hole: number, geometry: HoleGeometry): Promise<string> {

@@ -16,7 +16,8 @@ export function findShotTarget(
   lastMark: Mark | undefined,
   pins: readonly Pin[],
 ): ShotTarget {
-  if (!lastMark) return { position: selectGreen(holeMap.geometry, null, null).centre, isPin: false };
+  if (!lastMark)
+    return { position: selectGreen(holeMap.geometry, null, null).centre, isPin: false };
   const pin = selectPin(pins, holeMap, Date.parse(lastMark.recordedAt));
   if (pin) return { position: pin, isPin: true };
   const position = holeMap.geometry.greens

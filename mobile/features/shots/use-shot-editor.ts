@@ -19,7 +19,11 @@ export function useShotEditor(round: Round, hole: number) {
   const shots = listHoleShots(round, hole);
   const selectedShot = shots.find(({ id }) => id === selectedId) ?? shots.at(-1);
 
-  function runWithUndo(message: string, edit: () => Promise<unknown>, undo: () => Promise<unknown>): void {
+  function runWithUndo(
+    message: string,
+    edit: () => Promise<unknown>,
+    undo: () => Promise<unknown>,
+  ): void {
     runAction(async () => {
       await edit();
       showToast({ message, onUndo: () => runAction(undo) });
@@ -74,5 +78,15 @@ export function useShotEditor(round: Round, hole: number) {
     );
   }
 
-  return { shots, selectedShot, selectShot, addShotAt, addTeeShot, addNextShot, moveShot, reassignShot, removeShot };
+  return {
+    shots,
+    selectedShot,
+    selectShot,
+    addShotAt,
+    addTeeShot,
+    addNextShot,
+    moveShot,
+    reassignShot,
+    removeShot,
+  };
 }

@@ -1,4 +1,6 @@
-import type { Schemas } from '@/lib/api/types';
+import type { components } from '@/lib/api/schema';
+
+type Schemas = components['schemas'];
 
 export type ClubId = Schemas['ClubInput']['id'];
 export type Club = Pick<Schemas['ClubDetail'], 'id' | 'distanceM'>;
@@ -34,7 +36,19 @@ const DISTANCE_RATIOS: Record<ClubId, number> = {
 export const CLUB_IDS = Object.keys(DISTANCE_RATIOS) as ClubId[];
 export const SHOT_CLUB_IDS: ShotClubId[] = [...CLUB_IDS, 'putter'];
 
-const STANDARD_SET: ClubId[] = ['driver', '3w', '4h', '5i', '6i', '7i', '8i', '9i', 'pw', 'gw', 'sw'];
+const STANDARD_SET: ClubId[] = [
+  'driver',
+  '3w',
+  '4h',
+  '5i',
+  '6i',
+  '7i',
+  '8i',
+  '9i',
+  'pw',
+  'gw',
+  'sw',
+];
 
 /** Below this share of the shortest club's distance, the shot is a chip with any club. */
 const MIN_SWING_RATIO = 0.6;
@@ -48,7 +62,11 @@ export function sortLongestFirst<Item extends Club>(clubs: readonly Item[]): Ite
 }
 
 /** Returns the club nearest to `playsLikeM`, the longer of two equally near, or null for a chip. */
-export function suggestClub(clubs: readonly Club[], playsLikeM: number, isOnTee: boolean): Club | null {
+export function suggestClub(
+  clubs: readonly Club[],
+  playsLikeM: number,
+  isOnTee: boolean,
+): Club | null {
   const candidates = sortLongestFirst(clubs.filter(({ id }) => isOnTee || id !== 'driver'));
   const shortest = candidates.at(-1);
   if (!shortest || playsLikeM < MIN_SWING_RATIO * shortest.distanceM) return null;

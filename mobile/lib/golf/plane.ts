@@ -18,10 +18,12 @@ export function listRingSegments(ring: readonly Point[]): Segment[] {
 }
 
 export function measureLength(start: Point, end: Point): number {
+  'worklet';
   return Math.hypot(end.x - start.x, end.y - start.y);
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  'worklet';
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 

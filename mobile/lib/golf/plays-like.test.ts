@@ -11,20 +11,32 @@ test.each([
   [-4.5, 8],
   [8.9, -39],
   [-8.9, 23],
-])('in a headwind of %d m/s, a 6-iron reaches a target %d yd from its carry', (headwindMs, changeYd) => {
-  const distanceM = convertToMetres(SIX_IRON_YD + changeYd, 'yards');
+])(
+  'in a headwind of %d m/s, a 6-iron reaches a target %d yd from its carry',
+  (headwindMs, changeYd) => {
+    const distanceM = convertToMetres(SIX_IRON_YD + changeYd, 'yards');
 
-  const playsLike = calculatePlaysLike({ distanceM, elevationChangeM: 0 }, { headwindMs, tempC: 21 });
+    const playsLike = calculatePlaysLike(
+      { distanceM, elevationChangeM: 0 },
+      { headwindMs, tempC: 21 },
+    );
 
-  expect(convertPlaysLike(playsLike, 'yards')).toMatchObject({ wind: -changeYd, total: SIX_IRON_YD });
-});
+    expect(convertPlaysLike(playsLike, 'yards')).toMatchObject({
+      wind: -changeYd,
+      total: SIX_IRON_YD,
+    });
+  },
+);
 
 test.each([
   [1, 97.3],
   [21, 100],
   [31, 101.35],
 ])('at %d °C, a 100 m shot carries %d m', (tempC, distanceM) => {
-  const { totalM } = calculatePlaysLike({ distanceM, elevationChangeM: 0 }, { headwindMs: 0, tempC });
+  const { totalM } = calculatePlaysLike(
+    { distanceM, elevationChangeM: 0 },
+    { headwindMs: 0, tempC },
+  );
 
   expect(totalM).toBeCloseTo(100);
 });
@@ -50,7 +62,10 @@ test('without a forecast, the total is the slope-adjusted distance', () => {
 
 test('the displayed rows add up to the displayed total', () => {
   const createNumber = (min: number, max: number) => fc.double({ min, max, noNaN: true });
-  const readings = fc.record({ distanceM: createNumber(0, 600), elevationChangeM: createNumber(-40, 40) });
+  const readings = fc.record({
+    distanceM: createNumber(0, 600),
+    elevationChangeM: createNumber(-40, 40),
+  });
   const forecasts = fc.record({ headwindMs: createNumber(-20, 20), tempC: createNumber(-10, 42) });
   fc.assert(
     fc.property(readings, forecasts, (reading, conditions) => {

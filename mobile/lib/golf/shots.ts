@@ -56,5 +56,7 @@ export function chooseTimeBetween(
 /** Returns now, unless `last` is later: it can come from the editor or another device's clock. */
 export function chooseTimeAfter(last: Mark | undefined, nowMs: number): string {
   const now = new Date(nowMs).toISOString();
-  return last && Date.parse(last.recordedAt) >= nowMs ? chooseTimeBetween(last, undefined, now) : now;
+  return last && Date.parse(last.recordedAt) >= nowMs
+    ? chooseTimeBetween(last, undefined, now)
+    : now;
 }

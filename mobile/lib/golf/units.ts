@@ -11,3 +11,9 @@ export function convertMetres(distanceM: number, unit: DistanceUnit): number {
 export function convertToMetres(distance: number, unit: DistanceUnit): number {
   return distance / UNITS_PER_METRE[unit];
 }
+
+/** "+6", "−6" or "±0" */
+export function formatSigned(value: number): string {
+  if (value === 0) return '±0';
+  return value > 0 ? `+${value}` : `−${-value}`;
+}

@@ -110,6 +110,10 @@ export const imageryColors = {
   playerHalo: '#4a9eff40',
   flag: '#e5483f',
   target: '#f0c95a',
+  glow: '#f0c95a45',
+  shadow: '#00000059',
+  green: '#5fa34e',
+  pond: '#1d4a63',
   sand: '#ecdcb0',
   water: '#9fd0f5',
 } as const;

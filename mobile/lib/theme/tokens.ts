@@ -36,7 +36,7 @@ export const sizes = {
 
 export const opacities = { pressed: 0.7, disabled: 0.4 } as const;
 
-export const durations = { fast: 150, normal: 250, pulse: 900 } as const;
+export const durations = { fast: 150, normal: 250, slow: 500, pulse: 900 } as const;
 
 export const fontFamilies = {
   regular: 'Inter_400Regular',
