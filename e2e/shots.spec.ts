@@ -132,8 +132,9 @@ test.describe('the shot editor after a round', () => {
   }) => {
     const [teeShot] = await fetchShots(golfer, roundId);
     const { page } = await launchApp({ path });
-    await getShotChips(page).nth(1).click();
     const start = await getCentre(page.getByRole('img', { name: 'Shot 2', exact: true }));
+    await page.touchscreen.tap(start.x, start.y);
+    await expect(getShotChips(page).nth(1)).toBeChecked();
     await dragFingers(page, [start, { x: start.x, y: start.y - 60 }]);
 
     await expect

@@ -11,8 +11,6 @@ export function useBag() {
     ...PERSISTED_QUERY,
     queryKey: BAG_QUERY_KEY,
     queryFn: ({ signal }) => api.get('/me/clubs', { signal }),
-    // Any marked or edited shot can change a measured distance.
-    refetchOnMount: 'always',
   });
 }
 

@@ -14,7 +14,8 @@ const SWIPE_RESISTANCE = 0.25;
 const HANDLE_RADIUS = sizes.control * 0.75;
 
 export interface MapInteractions {
-  onTap?: (position: Position) => void;
+  /** `touchRadiusM` is how far from `position` the finger reached at the current zoom. */
+  onTap?: (position: Position, touchRadiusM: number) => void;
   /** A horizontal drag is a swipe until the user zooms or pans; after that it pans. */
   onSwipe?: (step: SwipeStep) => void;
   /** A drag that starts on this position calls `onDrag` instead of moving the map. */
@@ -44,7 +45,8 @@ export function useMapGestures(options: GestureOptions): ComposedGesture {
   const handle = draggablePosition ? plane.convertToPoint(draggablePosition) : null;
   const canSwipe = isFitted && !!onSwipe;
   const minScale = Math.max(viewport.height / frame.heightM, viewport.width / frame.widthM);
-  const reportTap = (point: Point) => onTap?.(plane.convertToPosition(point));
+  const reportTap = (point: Point) =>
+    onTap?.(plane.convertToPosition(point), sizes.touchTarget / 2 / camera.scale);
   const reportDrag = (point: Point) => onDrag?.(plane.convertToPosition(point));
   const reportDragEnd = (point: Point) => onDragEnd?.(plane.convertToPosition(point));
   const reportSwipe = (step: SwipeStep) => onSwipe?.(step);

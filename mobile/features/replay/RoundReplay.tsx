@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
 import type { Round, RoundHole } from '@/features/rounds';
-import { openShotEditor, useRoundPins } from '@/features/shots';
+import { listHoleShots, openShotEditor, useRoundPins } from '@/features/shots';
 import { useTranslation } from '@/lib/i18n';
 import { mapSizes, spacing } from '@/lib/theme';
 
@@ -70,7 +70,8 @@ export function RoundReplay({ round }: { round: Round }) {
     revision: 0,
   };
   const hole = round.holes.find(({ number }) => number === holeNumber);
-  const hasShots = trackedHoles.includes(holeNumber);
+  const shotCount = listHoleShots(round, holeNumber).length;
+  const hasShots = shotCount > 0;
 
   function selectHole(number: number, newScope: Selection['scope']): void {
     setSelection({ holeNumber: number, scope: newScope, revision: revision + 1 });
@@ -93,7 +94,7 @@ export function RoundReplay({ round }: { round: Round }) {
     }
     return (
       <HoleReplay
-        key={`${holeNumber}:${revision}`}
+        key={`${holeNumber}:${revision}:${shotCount}`}
         round={round}
         hole={hole}
         coursePackage={coursePackage}

@@ -4,6 +4,7 @@ import { Button, Text } from '@/components/ui';
 import { FlagMarker, HoleMap, MapLabels, MapLine, MapPanel, MapShapes } from '@/features/hole-map';
 import type { Shot } from '@/features/rounds';
 import type { Schemas } from '@/lib/api';
+import { measureDistanceM } from '@/lib/golf/distance';
 import { listGreenPositions } from '@/lib/golf/green-distances';
 import { interpolatePoint } from '@/lib/golf/plane';
 import type { Position } from '@/lib/golf/types';
@@ -72,6 +73,17 @@ export function EditorMap({ editor, holeMap, target, attribution }: EditorMapPro
   );
   const greenPositions = geometry.greens.flatMap(listGreenPositions);
 
+  function handleTap(position: Position, touchRadiusM: number): void {
+    const [tappedShot] = shots
+      .filter((shot) => measureDistanceM(shot, position) <= touchRadiusM)
+      .sort(
+        (first, second) => measureDistanceM(first, position) - measureDistanceM(second, position),
+      );
+    if (tappedShot) editor.selectShot(tappedShot.id);
+    else if (selectedShot) editor.moveShot(position);
+    else editor.addShotAt(position);
+  }
+
   const topRight = (
     <MapPanel>
       <Text variant="smallStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
@@ -99,7 +111,7 @@ export function EditorMap({ editor, holeMap, target, attribution }: EditorMapPro
       draggablePosition={selectedShot}
       onDrag={setDraggedPosition}
       onDragEnd={(position) => editor.moveShot(position, () => setDraggedPosition(null))}
-      onTap={(position) => (selectedShot ? editor.moveShot(position) : editor.addShotAt(position))}
+      onTap={handleTap}
     >
       <EditorMarks shots={shownShots} selectedId={selectedShot?.id} target={target} />
     </HoleMap>
