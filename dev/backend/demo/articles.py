@@ -52,7 +52,7 @@ def create_articles(transaction: Transaction, courses: Mapping[str, Course]) -> 
         image = _draw_image(spec, courses[spec.course.source_key])
         for language in get_args(Locale):
             text = (TEXT_DIRECTORY / language / f"{spec.slug}.md").read_text(encoding="utf-8")
-            heading, summary, body = text.split("\n", 2)
+            heading, summary, body = text.split("\n\n", 2)
             draft = ArticleDraft(
                 language=language,
                 title=heading.removeprefix("# "),
