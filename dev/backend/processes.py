@@ -59,7 +59,9 @@ class ManagedProcess:
         return self._process.pid
 
     def start(self) -> None:
-        """Return once `is_ready` is true."""
+        """Return once `is_ready` is true. Does nothing if the process was already started."""
+        if self._process is not None:
+            return
         with self.log_path.open("ab") as log:
             process = self._process = subprocess.Popen(  # noqa: S603
                 self.command,

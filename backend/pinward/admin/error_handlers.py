@@ -11,6 +11,7 @@ from starlette.exceptions import HTTPException
 from pinward.admin.forms import EditConflictError, FieldError, FormFailure
 from pinward.admin.messages import describe_validation_error, reword_message
 from pinward.admin.pages import ADMIN_PATH, render_page
+from pinward.error_handlers import register_database_error_handler
 from pinward.errors import InvalidRequestError, PinwardError, UnavailableError
 
 MAX_REPORTED_FIELD_COUNT = 50
@@ -25,6 +26,7 @@ MESSAGES_BY_STATUS: dict[int, str] = {
     HTTPStatus.FORBIDDEN: "Your account has no access to this. An administrator can grant it.",
     HTTPStatus.NOT_FOUND: "This does not exist, or someone has removed it.",
     HTTPStatus.TOO_MANY_REQUESTS: "Too many attempts. Try again later.",
+    HTTPStatus.SERVICE_UNAVAILABLE: "The server is unavailable. Try again in a minute.",
     HTTPStatus.INTERNAL_SERVER_ERROR: "The server could not finish this. Try again in a minute.",
 }
 
@@ -52,6 +54,8 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(PinwardError)
     async def handle_expected_error(request: Request, error: PinwardError) -> Response:
         return _build_response(request, error.status, _describe_error(error))
+
+    register_database_error_handler(app, handle_expected_error)
 
     @app.exception_handler(RequestValidationError)
     async def handle_invalid_request(request: Request, error: RequestValidationError) -> Response:

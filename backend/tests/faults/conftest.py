@@ -10,6 +10,7 @@ from pinward.weather.feed import WeatherFeed
 from tests.support.google_play import FakeGooglePlay
 from tests.support.operations import list_operations
 from tests.support.scenario import create_scenario
+from tests.support.staff_scenario import STAFF_OPERATIONS, StaffScenario
 
 
 @pytest.fixture
@@ -38,3 +39,16 @@ def scenario(client, course, app_store):
 def operations(client):
     """Every route of the API. The staff tool is a separate application."""
     return list_operations(client.app.routes)
+
+
+@pytest.fixture
+def staff_scenario(client, mailer, scenario):
+    return StaffScenario(client, mailer, scenario)
+
+
+@pytest.fixture(params=["api", "staff tool"])
+def application(request, scenario, operations):
+    """A scenario and the routes that it can call."""
+    if request.param == "api":
+        return scenario, operations
+    return request.getfixturevalue("staff_scenario"), STAFF_OPERATIONS

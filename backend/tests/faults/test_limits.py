@@ -7,6 +7,8 @@ import pytest
 from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 from pydantic import MySQLDsn
+from sqlalchemy import event
+from sqlalchemy.exc import OperationalError
 
 from pinward import storage as storage_module
 from pinward.app import MAX_BODY_BYTES, create_app
@@ -16,10 +18,12 @@ from tests.support.factories import create_course
 from tests.support.sockets import open_socket, request_subscription
 
 
-def test_every_oversized_body_is_refused(client, scenario, operations):
+def test_every_oversized_body_is_refused(application):
+    scenario, operations = application
+
     def send_oversized_body(operation):
         request = scenario.build_request(operation) | {"body": "a" * MAX_BODY_BYTES}
-        return operation.send_request(client, request, scenario.owner.headers).status_code
+        return scenario.send_request(operation, request).status_code
 
     operations = [item for item in operations if "body" in item.schema["properties"]]
 
@@ -43,11 +47,11 @@ def test_malformed_json_is_refused(client, content):
     assert client.post("/auth/code", content=content, headers=headers).status_code in (400, 422)
 
 
-def test_every_oversized_page_is_refused(client, scenario, operations):
+def test_every_oversized_page_is_refused(scenario, operations):
     def request_oversized_page(operation):
         request = scenario.build_request(operation)
         request["query"]["limit"] = MAX_PAGE_SIZE + 1
-        return operation.send_request(client, request, scenario.owner.headers).status_code
+        return scenario.send_request(operation, request).status_code
 
     operations = [item for item in operations if "cursor" in scenario.build_request(item)["query"]]
 
@@ -85,3 +89,18 @@ def test_request_that_gets_no_transaction_slot_gives_503(client, monkeypatch):
     client.app.state.transaction_slots = asyncio.Semaphore(0)
 
     assert client.get("/health").status_code == 503
+
+
+def test_database_outage_gives_503_and_never_500(storage, application):
+    def refuse_connection(*_):
+        raise OperationalError(None, None, ConnectionRefusedError())
+
+    scenario, operations = application
+    operations = [item for item in operations if "{upload_id}" not in item.template]
+    event.listen(storage.engine, "engine_connect", refuse_connection)
+
+    statuses = {
+        scenario.send_request(item, scenario.build_request(item)).status_code for item in operations
+    }
+
+    assert {status for status in statuses if status >= 500} == {503}

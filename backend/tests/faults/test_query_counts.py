@@ -60,19 +60,20 @@ def add_records(client, runtime, clock, course, scenario):
 
 
 @pytest.fixture
-def fetch_results(client, storage, scenario, operations):
+def fetch_results(storage, application):
     """Return the response and the query count of each GET route."""
+    scenario, operations = application
     statements = []
     event.listen(storage.engine, "before_cursor_execute", lambda *call: statements.append(call[2]))
 
     def fetch_result(operation):
         request = scenario.build_request(operation)
-        if operation.name == "GET /courses":
+        if "text" in request["query"]:
             request["query"]["text"] = ""
         # The first request fills the caches of search, weather and images.
-        operation.send_request(client, request, scenario.owner.headers)
+        scenario.send_request(operation, request)
         statements.clear()
-        return operation.send_request(client, request, scenario.owner.headers), len(statements)
+        return scenario.send_request(operation, request), len(statements)
 
     return lambda: {item.name: fetch_result(item) for item in operations if item.method == "GET"}
 
@@ -86,6 +87,7 @@ def test_query_count_does_not_grow_with_the_result(add_records, fetch_results):
     assert {route: count for route, (_, count) in fetch_results().items()} == expected_counts
 
 
+@pytest.mark.parametrize("application", ["api"], indirect=True)
 def test_added_records_reach_every_paginated_list(add_records, fetch_results):
     add_records(2)
 
@@ -98,9 +100,7 @@ def test_added_records_reach_every_paginated_list(add_records, fetch_results):
     assert min(item_counts.values()) >= 2, item_counts
 
 
-def test_query_count_of_a_course_does_not_grow_with_its_layouts(
-    storage, scenario, course, fetch_results
-):
+def test_query_count_of_a_course_does_not_grow_with_its_layouts(storage, course, fetch_results):
     layouts = [build_layout_plan(f"Nine {index}", index) for index in range(4)]
     expected_counts = {route: count for route, (_, count) in fetch_results().items()}
 

@@ -22,7 +22,7 @@ class Operation:
     def name(self):
         return f"{self.method} {self.template}"
 
-    def send_request(self, client, values, headers):
+    def send_request(self, client, values, headers, content=None):
         def format_segment(match):
             return _quote_value(values["path"].get(match[1])).replace(".", "%2E")
 
@@ -33,7 +33,7 @@ class Operation:
             if value is not None
         )
         # Unlike httpx, json.dumps writes NaN, Infinity and unpaired surrogates.
-        content = json.dumps(values["body"]) if "body" in values else None
+        content = json.dumps(values["body"]) if "body" in values else content
         return client.request(
             self.method,
             f"{path}?{query}",

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from datetime import timedelta
 
+from fastapi.testclient import TestClient
+
 from pinward.articles.editing import save_article
 from pinward.articles.schemas import ArticleDraft
 from pinward.database import generate_id
@@ -26,6 +28,7 @@ GREEN_CENTRE = get_course_position(0, 300).model_dump()
 class Scenario:
     """The owner started the round and has every other private record. They are also staff."""
 
+    client: TestClient
     owner: SignedInUser
     invitee: SignedInUser
     other_user: SignedInUser
@@ -38,6 +41,9 @@ class Scenario:
     def build_request(self, operation):
         overrides = self.overrides_by_route.get(operation.name, {})
         return build_example(operation.schema, self.values_by_name | overrides)
+
+    def send_request(self, operation, request):
+        return operation.send_request(self.client, request, self.owner.headers)
 
 
 def store_article(storage, title="Wind"):
@@ -102,6 +108,7 @@ def _store_records(client, course, owner, invitee):
         "restaurant_id": store_restaurant(storage, course),
         "review_id": send_json(client, invitee, "PUT", review_path, rating=4, text="Good")["id"],
         "user_id": owner.id,
+        "invitee_id": invitee.id,
         "video_id": _store_video(client, owner, ids["round_id"]),
     }
 
@@ -154,6 +161,7 @@ def create_scenario(client, course, app_store):
     invitee = sign_in(runtime, "invitee@example.com")
     ids = _store_records(client, course, owner, invitee)
     return Scenario(
+        client=client,
         owner=owner,
         invitee=invitee,
         other_user=sign_in(runtime, "other@example.com"),
