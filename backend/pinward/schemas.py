@@ -33,8 +33,9 @@ class Page(Schema, Generic[ItemT]):
 
 
 def _convert_to_utc(value: datetime) -> datetime:
-    if not MIN_YEAR <= value.year <= MAX_YEAR:
-        raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}, got {value.year}")
+    # The bounds are in UTC, so that the converted value passes this check too.
+    if not datetime(MIN_YEAR, 1, 1, tzinfo=UTC) <= value < datetime(MAX_YEAR + 1, 1, 1, tzinfo=UTC):
+        raise ValueError(f"year in UTC must be between {MIN_YEAR} and {MAX_YEAR}, got {value}")
     return value.astimezone(UTC)
 
 

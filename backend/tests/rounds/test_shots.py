@@ -27,6 +27,11 @@ def test_distance_is_to_the_next_mark_whatever_the_arrival_order(phone, round_id
     assert list_measurements(phone, round_id) == [(1, 1, 200), (1, 2, 90), (1, 3, None)]
 
 
+@pytest.mark.parametrize("time", ["2000-01-01T00:00:00+09:00", "2999-12-31T23:00:00-09:00"])
+def test_time_that_is_out_of_range_only_in_utc_is_refused(phone, round_id, time):
+    assert phone.save_shot(round_id, phone.build_shot(0, recordedAt=time)).status_code == 422
+
+
 def test_moving_a_shot_changes_both_distances(phone, round_id, shots):
     phone.save_shot(round_id, shots[1] | {"lat": phone.build_shot(150)["lat"]})
 

@@ -17,7 +17,7 @@ EXTREME_NUMBERS = [
 ]
 UNUSUAL_TEXTS = [
     *["", " ", "\0", "\r\n", "\ud800", "\udfff\ud800", "\uffff", "\u202e", "\u0301", "\u3164"],
-    *["İ", "ß", "ﷺ", "ㄱ", "🏌️", "%", "\\", "'", '"', "..", "{0}", "<b>", "[", "a" * 70_000],
+    *["İ", "ß", "ﷺ", "ㄱ", "🏌️", "%", "\\", "'", '"', "..", "{0}", "<b>", "["],
 ]
 EXTREME_TIMES = [
     *["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59", "1970-01-01T00:00:00Z"],
@@ -54,6 +54,7 @@ def _generate_texts(value, schema):
         unusual.map(lambda text: f"{text}{value}"),
         unusual.map(lambda text: f"{value}{text}"),
         unusual.map(lambda text: (text[:length] * length)[:length]),
+        st.sampled_from([length + 1, 70_000]).map(lambda count: "a" * count),
         st.text(),
         st.from_regex(schema.get("pattern", ID_PATTERN), fullmatch=True),
     )

@@ -38,7 +38,12 @@ test('a network failure rejects with kind "network" and keeps the session', asyn
 
 test('a 401 ends the session and keeps the stored data of the user', async () => {
   const { api, server, session } = await createTestApp({ user });
-  const queue = createStoredValue({ name: 'queue', version: 1, userId: user.id });
+  const queue = createStoredValue({
+    name: 'queue',
+    version: 1,
+    userId: user.id,
+    isValid: Array.isArray,
+  });
   await queue.write(['score']);
   server.fail('get', '/me', 401, 'unauthenticated');
 
