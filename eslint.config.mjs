@@ -80,7 +80,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['backend/pinward/admin/static/*.js'],
+    files: ['backend/static/*.js'],
     rules: { 'no-undef': 'error', 'no-unused-vars': 'error' },
   },
   {

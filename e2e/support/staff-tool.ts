@@ -51,6 +51,7 @@ export const test = base.extend<
   },
 
   getUploadPath: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide, { project }) => {
       const directory = path.join(project.outputDir, 'staff-uploads');
       await runPythonOnServerData([path.join(__dirname, 'create_staff_files.py'), directory]);

@@ -30,6 +30,7 @@ from pinward.admin.routes import (
 from pinward.admin.security import SecurityHeadersMiddleware, verify_csrf_token
 from pinward.settings import Settings
 
+STATIC_DIRECTORY = Path(__file__).parents[2] / "static"
 COOKIE_NAME = "pinward_staff"
 COOKIE_LIFETIME = timedelta(days=14)
 
@@ -58,7 +59,7 @@ def mount_admin_app(parent: FastAPI, settings: Settings) -> None:
     app.state = parent.state
     for router in ROUTERS:
         app.include_router(router)
-    app.mount("/static", StaticFiles(directory=Path(__file__).with_name("static")))
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     register_error_handlers(app)
     app.add_middleware(
         SessionMiddleware,

@@ -76,3 +76,7 @@ def test_unknown_course_shows_the_error_page(admin):
 
 def test_openapi_file_has_no_route_of_the_tool(client):
     assert [path for path in client.app.openapi()["paths"] if "admin" in path] == []
+
+
+def test_scripts_are_served(visitor):
+    assert visitor.get("/static/forms.js").status_code == 200
