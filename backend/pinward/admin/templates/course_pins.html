@@ -29,7 +29,7 @@
   <section class="stack" aria-label="Scheduled">
     <h2 class="label">Scheduled</h2>
     <ul class="card list">
-      {% for pin in scheduled_pins %}
+      {% for pin in scheduled_pins|sort(attribute="effective_from,hole_number") %}
       {% call parts.pin_row(pin, views, course.time_zone, authors.get(pin.published_by), point_green_radius_m) %}
       {{ ui.action("%s/pins/%s/cancel" % (course_path, pin.id), "Cancel", "danger", name="Cancel the pin of hole %d" % pin.hole_number) }}
       {% endcall %}
@@ -41,7 +41,7 @@
   <section class="stack" aria-label="History">
     <h2 class="label">History</h2>
     <ul class="card list">
-      {% for pin in history.items %}
+      {% for pin in history.items|sort(attribute="hole_number")|sort(attribute="published_at", reverse=true) %}
       {% call parts.pin_row(pin, views, course.time_zone, authors.get(pin.published_by), point_green_radius_m) %}
       {% if pin.cancelled_at %}<span class="badge danger">Cancelled</span>
       {% elif pin is sameas current_pins.get(pin.hole_number) %}<span class="badge success">In play</span>{% endif %}
