@@ -1,4 +1,4 @@
-"""Publishes the articles in `article_texts`, whose first two lines are title and summary."""
+"""Publishes the articles in `article_texts`, whose first two paragraphs are title and summary."""
 
 import io
 from collections.abc import Mapping
