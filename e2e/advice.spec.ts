@@ -30,6 +30,7 @@ test('the suggested club follows the golfer after an offline restart', async ({
   await startRound(golfer, course);
   const phone = await launchApp({ path: '/round' });
   await expect(getButton(phone.page, /^Plays like \d+ m, Driver/)).toBeVisible();
+  await phone.open(`/course/${course.id}`);
   await waitUntilDownloaded(phone.page);
   await phone.setOnline(false);
   await phone.open('/round');
