@@ -75,8 +75,6 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_PERMISSION_TEXT.en,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        // The watch needs fixes while the phone's screen is off.
-        isAndroidForegroundServiceEnabled: true,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],

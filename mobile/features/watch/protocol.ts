@@ -16,6 +16,9 @@ export interface OfferedCourse {
 
 export interface WatchRound {
   id: string;
+  startedAtMs: number;
+  /** The course's IANA time zone. */
+  timeZone: string;
   tee: string | null;
   unit: DistanceUnit;
   isCompetition: boolean;

@@ -45,6 +45,8 @@ export async function publishRound(
   const { unit, autoAdvance } = useSettings.getState();
   await publish('round', {
     id: round.id,
+    startedAtMs: Date.parse(round.startedAt),
+    timeZone: round.timeZone,
     tee: round.tee,
     unit,
     isCompetition: round.isCompetition,

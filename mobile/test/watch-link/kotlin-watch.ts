@@ -19,7 +19,7 @@ const TICK_INTERVAL_MS = 200;
 interface Screen {
   name: string;
   reason?: string;
-  warning?: string | null;
+  warnings?: string[];
   queuedShotCount?: number;
   distances?: { target: number; adjustedTarget: number | null } | null;
 }

@@ -191,7 +191,7 @@ test('five shots marked while disconnected survive a restart and arrive exactly 
   );
   watch.setConnected(false);
   positions.forEach((position) => watch.markShotAt(position));
-  const queuedScreen = { warning: 'NOT_CONNECTED', queuedShotCount: 5 };
+  const queuedScreen = { warnings: ['NOT_CONNECTED'], queuedShotCount: 5 };
   await waitUntil(() => expect(watch.screen).toMatchObject(queuedScreen));
   await watch.kill();
   await watch.launch();
@@ -203,7 +203,7 @@ test('five shots marked while disconnected survive a restart and arrive exactly 
   await waitUntil(() => expect(getActiveRound()?.shots).toHaveLength(5));
   expect(services.watchTransport.watchInbox.getState().shotReceipt).toBeUndefined();
   watch.setConnected(true);
-  await waitUntil(() => expect(watch.screen).toMatchObject({ warning: null, queuedShotCount: 0 }));
+  await waitUntil(() => expect(watch.screen).toMatchObject({ warnings: [], queuedShotCount: 0 }));
 
   await flushRoundWrites();
   const { shots } = await api.get('/rounds/{round_id}', { path: { round_id: id } });

@@ -45,6 +45,8 @@
     <string name="low_accuracy">정확도 낮음</string>
     <string name="pin">핀</string>
     <string name="centre">중앙</string>
+    <string name="left_green">좌그린</string>
+    <string name="right_green">우그린</string>
     <string name="from_tee">티 기준</string>
     <string name="slope">보정</string>
     <string name="competition">대회</string>

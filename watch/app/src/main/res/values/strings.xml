@@ -45,6 +45,8 @@
     <string name="low_accuracy">Low accuracy</string>
     <string name="pin">Pin</string>
     <string name="centre">Centre</string>
+    <string name="left_green">Left</string>
+    <string name="right_green">Right</string>
     <string name="from_tee">From tee</string>
     <string name="slope">Slope</string>
     <string name="competition">Comp</string>

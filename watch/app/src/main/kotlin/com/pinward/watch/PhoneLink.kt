@@ -17,6 +17,8 @@ import com.pinward.watch.core.protocol.PhoneTransport
 import kotlinx.coroutines.CoroutineScope
 import kotlinx.coroutines.Dispatchers
 import kotlinx.coroutines.launch
+import kotlinx.coroutines.sync.Mutex
+import kotlinx.coroutines.sync.withLock
 import kotlinx.coroutines.tasks.await
 import kotlinx.coroutines.withContext
 import java.io.ByteArrayOutputStream
@@ -37,6 +39,9 @@ class PhoneLink(
     private val dataClient = Wearable.getDataClient(context)
     private val capabilityClient = Wearable.getCapabilityClient(context)
 
+    // An event that arrives during a read is applied after it, or the read's older value would replace the event's.
+    private val deliveryLock = Mutex()
+
     fun addListeners() {
         dataClient.addListener(::receiveEvents, PHONE_ITEMS_URI, DataClient.FILTER_PREFIX)
         capabilityClient.addListener(::receiveCapability, PHONE_CAPABILITY)
@@ -46,10 +51,7 @@ class PhoneLink(
     fun refresh() {
         scope.launch {
             try {
-                val items = dataClient.getDataItems(PHONE_ITEMS_URI, DataClient.FILTER_PREFIX).await()
-                val messages = withContext(Dispatchers.Default) { items.mapNotNull(::decodeItem) }
-                items.release()
-                messages.forEach(::receiveMessage)
+                deliveryLock.withLock { readMessages().forEach(::receiveMessage) }
                 receiveCapability(capabilityClient.getCapability(PHONE_CAPABILITY, CapabilityClient.FILTER_REACHABLE).await())
             } catch (error: ApiException) {
                 Log.w(LOG_TAG, "Reading the Data Layer failed", error)
@@ -69,8 +71,19 @@ class PhoneLink(
             .addOnFailureListener { Log.w(LOG_TAG, "putDataItem failed for topic $topic", it) }
     }
 
+    private suspend fun readMessages(): List<Pair<String, String>> {
+        val items = dataClient.getDataItems(PHONE_ITEMS_URI, DataClient.FILTER_PREFIX).await()
+        try {
+            return withContext(Dispatchers.Default) { items.mapNotNull(::decodeItem) }
+        } finally {
+            items.release()
+        }
+    }
+
     private fun receiveEvents(events: DataEventBuffer) {
-        events.filter { it.type == DataEvent.TYPE_CHANGED }.mapNotNull { decodeItem(it.dataItem) }.forEach(::receiveMessage)
+        // Play services releases `events` when this callback returns.
+        val messages = events.filter { it.type == DataEvent.TYPE_CHANGED }.mapNotNull { decodeItem(it.dataItem) }
+        scope.launch { deliveryLock.withLock { messages.forEach(::receiveMessage) } }
     }
 
     private fun receiveMessage(message: Pair<String, String>) = getSession().receiveMessage(message.first, message.second)

@@ -1,5 +1,6 @@
 package com.pinward.watch.ui
 
+import android.text.format.DateFormat
 import androidx.compose.foundation.layout.Arrangement
 import androidx.compose.foundation.layout.BoxWithConstraints
 import androidx.compose.foundation.layout.Column
@@ -21,6 +22,7 @@ import androidx.compose.ui.Alignment
 import androidx.compose.ui.Modifier
 import androidx.compose.ui.graphics.Color
 import androidx.compose.ui.hapticfeedback.HapticFeedbackType
+import androidx.compose.ui.platform.LocalConfiguration
 import androidx.compose.ui.platform.LocalDensity
 import androidx.compose.ui.platform.LocalHapticFeedback
 import androidx.compose.ui.res.stringResource
@@ -32,13 +34,14 @@ import androidx.wear.compose.material3.Button
 import androidx.wear.compose.material3.ButtonDefaults
 import androidx.wear.compose.material3.Text
 import com.pinward.watch.R
-import com.pinward.watch.core.Distances
 import com.pinward.watch.core.MarkResult
 import com.pinward.watch.core.Screen
 import com.pinward.watch.core.Warning
 import com.pinward.watch.core.golf.DistanceUnit
 import kotlinx.coroutines.delay
+import java.time.LocalDate
 import java.time.LocalTime
+import java.time.format.DateTimeFormatter
 
 private const val MISSING_VALUE = "—"
 private const val MARK_FEEDBACK_DURATION_MS = 1500L
@@ -49,7 +52,7 @@ fun DistanceScreen(
     onMarkShot: () -> MarkResult,
     onSelectHole: (number: Int) -> Unit,
 ) {
-    val isConnected = screen.warning != Warning.NOT_CONNECTED
+    val isConnected = Warning.NOT_CONNECTED !in screen.warnings
     val undoHole = screen.undoHole
     val haptics = LocalHapticFeedback.current
     LaunchedEffect(undoHole) { if (undoHole != null) haptics.performHapticFeedback(HapticFeedbackType.LongPress) }
@@ -84,7 +87,7 @@ private fun Figures(
             Column(Modifier.fillMaxSize(), Arrangement.Center, Alignment.CenterHorizontally) {
                 Heading(screen)
                 EdgeFigure(R.string.back_distance, distances?.back)
-                TargetRow(distances, screen.isCompetition, targetColor)
+                TargetRow(screen, targetColor)
                 EdgeFigure(R.string.front_distance, distances?.front)
                 Spacer(Modifier.height(Sizes.gap))
                 footer()
@@ -95,38 +98,45 @@ private fun Figures(
 
 @Composable
 private fun Heading(screen: Screen.Playing) {
-    val warning = screen.warning
-    if (warning == null) {
+    if (screen.warnings.isEmpty()) {
         Label(stringResource(R.string.hole_and_par, screen.hole.number, screen.hole.par))
     } else {
         Label(stringResource(R.string.hole_number, screen.hole.number))
-        Label(stringResource(getLabelId(warning)), Colors.danger)
+        screen.warnings.forEach { Label(stringResource(getLabelId(it)), Colors.danger) }
     }
 }
 
 @Composable
 private fun TargetRow(
-    distances: Distances?,
-    isCompetition: Boolean,
+    screen: Screen.Playing,
     color: Color,
 ) {
+    val distances = screen.distances
     Row(verticalAlignment = Alignment.CenterVertically) {
         Annotation {
             if (distances != null) {
+                screen.switchableGreen?.let { Label(stringResource(getLabelId(it)), Colors.text) }
                 Label(stringResource(if (distances.isPin) R.string.pin else R.string.centre))
+                distances.earlierPinDate?.let { Label(formatMonthAndDay(it), Colors.text) }
                 Label(stringResource(if (distances.unit == DistanceUnit.YARDS) R.string.yards else R.string.metres))
                 if (distances.isFromTee) Label(stringResource(R.string.from_tee), Colors.text)
             }
         }
         Numeral(distances?.target?.toString() ?: MISSING_VALUE, TextStyles.target, color)
         Annotation {
-            if (isCompetition) Label(stringResource(R.string.competition))
+            if (screen.isCompetition) Label(stringResource(R.string.competition))
             distances?.adjustedTarget?.let {
                 Label(stringResource(R.string.slope))
                 Numeral(it.toString(), TextStyles.annotation, Colors.text)
             }
         }
     }
+}
+
+@Composable
+private fun formatMonthAndDay(date: LocalDate): String {
+    val locale = LocalConfiguration.current.locales[0]
+    return date.format(DateTimeFormatter.ofPattern(DateFormat.getBestDateTimePattern(locale, "MMMd"), locale))
 }
 
 @Composable
@@ -175,9 +185,7 @@ private fun MarkShotButton(
         result = null
     }
     val idleLabel =
-        if (queuedShotCount >
-            0
-        ) {
+        if (queuedShotCount > 0) {
             stringResource(R.string.mark_shot_queued, queuedShotCount)
         } else {
             stringResource(R.string.mark_shot)

@@ -42,7 +42,7 @@ fun HoleListScreen(
             item { ListHeader { Text(stringResource(R.string.holes)) } }
             items(screen.holes) { hole ->
                 val isCurrent = hole == screen.hole
-                val switchesGreen = isCurrent && screen.canSwitchGreen
+                val switchesGreen = isCurrent && screen.switchableGreen != null
                 HoleButton(hole, isCurrent, switchesGreen) {
                     if (switchesGreen) session.switchGreen() else session.selectHole(hole.number)
                     onShowDistances()

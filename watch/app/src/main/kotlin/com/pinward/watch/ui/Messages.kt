@@ -3,6 +3,7 @@ package com.pinward.watch.ui
 import com.pinward.watch.R
 import com.pinward.watch.core.BlockReason
 import com.pinward.watch.core.ChoiceStep
+import com.pinward.watch.core.GreenSide
 import com.pinward.watch.core.MarkResult
 import com.pinward.watch.core.Warning
 import com.pinward.watch.core.protocol.StartFailure
@@ -63,6 +64,12 @@ fun getLabelId(warning: Warning): Int =
         Warning.NO_HOLE_MAP -> R.string.no_hole_map
         Warning.NO_FIX -> R.string.no_fix
         Warning.LOW_ACCURACY -> R.string.low_accuracy
+    }
+
+fun getLabelId(side: GreenSide): Int =
+    when (side) {
+        GreenSide.LEFT -> R.string.left_green
+        GreenSide.RIGHT -> R.string.right_green
     }
 
 fun getLabelId(result: MarkResult): Int =

@@ -15,4 +15,7 @@ internal data class Conditions(
 ) {
     val fixQuality: FixQuality get() = classifyFix(latestFix, nowMs)
     val usableFix: Fix? get() = latestFix.takeIf { fixQuality.isUsable }
+
+    /** Pins take effect by the server's clock. */
+    val serverTimeMs: Long get() = nowMs + (phone.pinList?.clockOffsetMs ?: 0)
 }

@@ -5,6 +5,7 @@ import com.pinward.watch.core.golf.Fix
 import com.pinward.watch.core.golf.FixQuality
 import com.pinward.watch.core.golf.HoleAdvanceDetector
 import com.pinward.watch.core.golf.Pin
+import com.pinward.watch.core.golf.findEarlierDate
 import com.pinward.watch.core.golf.isNear
 import com.pinward.watch.core.golf.measureGreenDistances
 import com.pinward.watch.core.golf.selectGreen
@@ -12,6 +13,7 @@ import com.pinward.watch.core.golf.selectPin
 import com.pinward.watch.core.golf.selectTee
 import com.pinward.watch.core.protocol.WatchHole
 import com.pinward.watch.core.protocol.WatchRound
+import java.time.ZoneId
 
 private const val UNDO_DURATION_MS = 10_000
 
@@ -59,18 +61,17 @@ internal class RoundController(
     }
 
     fun buildScreen(conditions: Conditions): Screen.Playing {
-        val pinList = conditions.phone.pinList
-        val pin = pinList?.let { selectPin(it.pins, hole.layoutId, hole.layoutHoleNumber, conditions.nowMs + it.clockOffsetMs) }
-        // Without the phone, the last distances stay under the "not connected" label even when the fix is lost.
+        val pin = conditions.phone.pinList?.let { selectPin(it.pins, hole.layoutId, hole.layoutHoleNumber, conditions.serverTimeMs) }
+        // Without the phone, the last distances stay when the fix is lost. The second warning tells them from live ones.
         lastDistances = measureDistances(pin, conditions) ?: lastDistances.takeUnless { conditions.isConnected }
         return Screen.Playing(
             hole = HoleLabel(hole.number, hole.par),
             holes = round.holes.map { HoleLabel(it.number, it.par) },
             distances = lastDistances,
-            warning = findWarning(conditions),
+            warnings = listOfNotNull(Warning.NOT_CONNECTED.takeUnless { conditions.isConnected }, findDistanceWarning(conditions)),
             isCompetition = round.isCompetition,
             queuedShotCount = store.state.queuedShots.count { it.roundId == round.id },
-            canSwitchGreen = pin == null && hole.geometry?.greens?.size == 2,
+            switchableGreen = if (pin == null) findGreenSide() else null,
             undoHole = lastAdvance?.takeIf { conditions.nowMs - it.atMs < UNDO_DURATION_MS }?.previousHole,
         )
     }
@@ -106,12 +107,17 @@ internal class RoundController(
             unit = round.unit,
             isPin = pin != null,
             isFromTee = isFromTee,
+            earlierPinDate = pin?.findEarlierDate(ZoneId.of(round.timeZone), conditions.serverTimeMs),
         )
     }
 
-    private fun findWarning(conditions: Conditions): Warning? =
+    private fun findGreenSide(): GreenSide? {
+        val geometry = hole.geometry?.takeIf { it.greens.size == GreenSide.entries.size } ?: return null
+        return GreenSide.entries[geometry.greens.indexOf(geometry.selectGreen(null, progress.greenKey))]
+    }
+
+    private fun findDistanceWarning(conditions: Conditions): Warning? =
         when {
-            !conditions.isConnected -> Warning.NOT_CONNECTED
             !conditions.isLocationAvailable -> Warning.LOCATION_UNAVAILABLE
             hole.geometry == null -> Warning.NO_HOLE_MAP
             !conditions.fixQuality.isUsable -> Warning.NO_FIX

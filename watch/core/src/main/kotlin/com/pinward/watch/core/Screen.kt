@@ -2,6 +2,7 @@ package com.pinward.watch.core
 
 import com.pinward.watch.core.golf.DistanceUnit
 import com.pinward.watch.core.protocol.StartFailure
+import java.time.LocalDate
 
 /** Everything that the watch app draws. */
 sealed interface Screen {
@@ -30,10 +31,11 @@ sealed interface Screen {
         val hole: HoleLabel,
         val holes: List<HoleLabel>,
         val distances: Distances?,
-        val warning: Warning?,
+        val warnings: List<Warning>,
         val isCompetition: Boolean,
         val queuedShotCount: Int,
-        val canSwitchGreen: Boolean,
+        /** The measured green of a two-green hole without a pin, where the golfer can switch. */
+        val switchableGreen: GreenSide?,
         /** The hole just left by an automatic advance, while it can be undone. */
         val undoHole: Int?,
     ) : Screen
@@ -57,6 +59,9 @@ enum class ChoiceStep { FIRST_LAYOUT, SECOND_LAYOUT, TEE }
 
 enum class Warning { NOT_CONNECTED, LOCATION_UNAVAILABLE, NO_HOLE_MAP, NO_FIX, LOW_ACCURACY }
 
+/** In the order of a hole's greens. */
+enum class GreenSide { LEFT, RIGHT }
+
 enum class MarkResult { MARKED, NO_FIX, REPEATED_PRESS, STORAGE_FAILED }
 
 data class HoleLabel(
@@ -73,4 +78,6 @@ data class Distances(
     val unit: DistanceUnit,
     val isPin: Boolean,
     val isFromTee: Boolean,
+    /** The course-local date on which the pin was set, if that is before today. */
+    val earlierPinDate: LocalDate? = null,
 )

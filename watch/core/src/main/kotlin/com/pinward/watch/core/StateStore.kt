@@ -4,6 +4,7 @@ import com.pinward.watch.core.protocol.Shot
 import com.pinward.watch.core.protocol.decodeEnvelope
 import com.pinward.watch.core.protocol.encodeEnvelope
 import java.io.File
+import java.io.IOException
 import java.nio.file.Files
 import java.nio.file.StandardCopyOption
 
@@ -29,18 +30,33 @@ class StateStore(
     var state: StoredState = readState() ?: StoredState()
         private set
 
-    /** Writes before it changes [state], so an IOException leaves both as they were. */
+    /** Keeps the change in memory even if the write fails, so that a full disk does not stop the distances. */
     fun update(change: StoredState.() -> StoredState) {
         val nextState = state.change()
-        if (nextState == state) return
-        val temporaryFile = File("${file.path}.tmp")
-        temporaryFile.outputStream().use {
-            it.write(encodeEnvelope(STORAGE_VERSION, nextState).toByteArray())
-            it.fd.sync()
-        }
-        Files.move(temporaryFile.toPath(), file.toPath(), StandardCopyOption.ATOMIC_MOVE)
+        if (nextState != state) writeState(nextState)
         state = nextState
     }
+
+    /** Returns false, and leaves [state] as it was, if the write fails. */
+    fun updateDurably(change: StoredState.() -> StoredState): Boolean {
+        val nextState = state.change()
+        val isWritten = writeState(nextState)
+        if (isWritten) state = nextState
+        return isWritten
+    }
+
+    private fun writeState(nextState: StoredState): Boolean =
+        try {
+            val temporaryFile = File("${file.path}.tmp")
+            temporaryFile.outputStream().use {
+                it.write(encodeEnvelope(STORAGE_VERSION, nextState).toByteArray())
+                it.fd.sync()
+            }
+            Files.move(temporaryFile.toPath(), file.toPath(), StandardCopyOption.ATOMIC_MOVE)
+            true
+        } catch (_: IOException) {
+            false
+        }
 
     private fun readState(): StoredState? {
         if (!file.exists()) return null

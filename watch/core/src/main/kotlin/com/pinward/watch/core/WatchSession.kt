@@ -5,12 +5,13 @@ import com.pinward.watch.core.protocol.Heartbeat
 import com.pinward.watch.core.protocol.PhoneTransport
 import com.pinward.watch.core.protocol.Shot
 import com.pinward.watch.core.protocol.ShotQueue
+import com.pinward.watch.core.protocol.WatchRound
 import com.pinward.watch.core.protocol.send
-import java.io.IOException
 import java.util.UUID
 
 private const val HEARTBEAT_INTERVAL_MS = 30_000
 private const val MIN_SHOT_INTERVAL_MS = 2000
+private const val MAX_ROUND_DURATION_MS = 12 * 60 * 60 * 1000
 
 /**
  * All of the watch's behaviour. The app passes in events and draws each [Screen] given to [onScreen].
@@ -87,11 +88,7 @@ class WatchSession(
         val fix = conditions.usableFix ?: return MarkResult.NO_FIX
         if (lastShotAtMs?.let { conditions.nowMs - it in 0..<MIN_SHOT_INTERVAL_MS } == true) return MarkResult.REPEATED_PRESS
         val shot = Shot(UUID.randomUUID().toString(), controller.round.id, controller.hole.number, fix.lat, fix.lng, conditions.nowMs)
-        try {
-            store.update { copy(queuedShots = queuedShots + shot) }
-        } catch (_: IOException) {
-            return MarkResult.STORAGE_FAILED
-        }
+        if (!store.updateDurably { copy(queuedShots = queuedShots + shot) }) return MarkResult.STORAGE_FAILED
         lastShotAtMs = conditions.nowMs
         sendShotQueue()
         return MarkResult.MARKED
@@ -117,8 +114,11 @@ class WatchSession(
         onScreen(roundController?.buildScreen(conditions) ?: startController.buildScreen(conditions))
     }
 
+    /** The Data Layer keeps an unfinished round indefinitely, and only the phone can confirm that an old one is active. */
+    private fun isOutdated(round: WatchRound) = !conditions.isConnected && conditions.nowMs - round.startedAtMs >= MAX_ROUND_DURATION_MS
+
     private fun followPhoneRound() {
-        val round = conditions.phone.round?.takeIf { it.id != store.state.stoppedRoundId }
+        val round = conditions.phone.round?.takeUnless { it.id == store.state.stoppedRoundId || isOutdated(it) }
         if (round?.id == roundController?.round?.id) {
             if (round != null) roundController?.round = round
             return

@@ -14,7 +14,9 @@ import com.pinward.watch.core.protocol.WatchHole
 import com.pinward.watch.core.protocol.WatchRound
 import java.time.Instant
 
+/** 2027-01-15 at 08:00 UTC, which is 17:00 in Seoul. */
 const val START_MS = 1_800_000_000_000
+const val HOUR_SECONDS = 3600
 
 fun createPosition(
     eastM: Int,
@@ -56,6 +58,8 @@ fun createPin(
 val ROUND =
     WatchRound(
         id = "round",
+        startedAtMs = START_MS,
+        timeZone = "Asia/Seoul",
         tee = "White",
         unit = DistanceUnit.METRES,
         isCompetition = false,

@@ -49,6 +49,9 @@ abstract class SessionTestCase {
         session.tick()
     }
 
+    /** A directory at the temporary file's path makes every write fail. */
+    fun blockWrites() = File("${stateFile.path}.tmp").mkdir()
+
     fun enterRound(round: WatchRound = ROUND) {
         receive("round", round)
         moveTo(0)

@@ -4,7 +4,6 @@ import com.pinward.watch.core.protocol.ShotQueue
 import com.pinward.watch.core.protocol.ShotReceipt
 import org.junit.Assert.assertEquals
 import org.junit.Test
-import java.io.File
 
 class ShotQueueTest : SessionTestCase() {
     private val sentShots get() = readSent<ShotQueue>("shots")!!.shots
@@ -72,7 +71,7 @@ class ShotQueueTest : SessionTestCase() {
     @Test
     fun `a failed write is reported and keeps the earlier shots`() {
         markShots(1)
-        File("${stateFile.path}.tmp").mkdir()
+        blockWrites()
         advanceSeconds(3)
         assertEquals(MarkResult.STORAGE_FAILED, session.markShot())
         assertEquals(1, playing.queuedShotCount)

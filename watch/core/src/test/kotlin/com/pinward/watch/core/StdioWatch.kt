@@ -2,9 +2,15 @@ package com.pinward.watch.core
 
 import com.google.gson.JsonObject
 import com.google.gson.JsonParser
+import com.google.gson.JsonPrimitive
+import com.google.gson.JsonSerializer
 import com.pinward.watch.core.golf.Fix
 import com.pinward.watch.core.protocol.gson
 import java.io.File
+import java.time.LocalDate
+
+private val dateSerializer = JsonSerializer<LocalDate> { date, _, _ -> JsonPrimitive(date.toString()) }
+private val eventGson = gson.newBuilder().registerTypeAdapter(LocalDate::class.java, dateSerializer).create()
 
 /**
  * Runs a [WatchSession] for the link test, with one JSON command per input line and one JSON event per output line.
@@ -44,4 +50,4 @@ private fun runCommand(
     }
 }
 
-private fun printEvent(vararg fields: Pair<String, Any>) = println(gson.toJson(fields.toMap()))
+private fun printEvent(vararg fields: Pair<String, Any>) = println(eventGson.toJson(fields.toMap()))

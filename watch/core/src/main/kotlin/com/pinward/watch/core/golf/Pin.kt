@@ -1,6 +1,8 @@
 package com.pinward.watch.core.golf
 
 import java.time.Instant
+import java.time.LocalDate
+import java.time.ZoneId
 
 data class Pin(
     val id: String,
@@ -24,3 +26,12 @@ fun selectPin(
     pins
         .filter { it.layoutId == layoutId && it.holeNumber == holeNumber && it.effectiveFrom.toEpochMilli() <= nowMs }
         .maxWithOrNull(compareBy(Pin::effectiveFrom, Pin::publishedAt))
+
+/** Returns the date of `effectiveFrom` in [timeZone], or null if that is also the date of [nowMs]. */
+fun Pin.findEarlierDate(
+    timeZone: ZoneId,
+    nowMs: Long,
+): LocalDate? {
+    val today = Instant.ofEpochMilli(nowMs).atZone(timeZone).toLocalDate()
+    return effectiveFrom.atZone(timeZone).toLocalDate().takeIf { it < today }
+}

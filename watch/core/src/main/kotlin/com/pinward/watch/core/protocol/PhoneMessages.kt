@@ -71,6 +71,9 @@ data class WatchHole(
 /** Sent only for a round that a pass covers. */
 data class WatchRound(
     val id: String,
+    val startedAtMs: Long,
+    /** The course's IANA time zone. */
+    val timeZone: String,
     val tee: String?,
     val unit: DistanceUnit,
     val isCompetition: Boolean,
