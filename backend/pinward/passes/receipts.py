@@ -40,7 +40,7 @@ def redeem_receipt(
         statement = select(WatchPass.user_id).where(WatchPass.receipt_id == receipt.id)
         if transaction.session.scalar(statement) != user.id:
             raise ReceiptUsedError("receipt has already made a pass for another account")
-    elif purchase.account_id not in (None, user.id):
+    elif _is_for_other_account(transaction, purchase, user):
         raise OtherAccountPurchaseError("the purchase was made for another account")
     else:
         _create_pass(transaction, user, receipt, purchase)
@@ -86,6 +86,13 @@ def _verify_submission(stores: Stores, submission: ReceiptSubmission, now: datet
             f"receipt is for {purchase.product_id!r}, not productId {submission.product_id!r}"
         )
     return purchase
+
+
+def _is_for_other_account(transaction: Transaction, purchase: Purchase, user: User) -> bool:
+    """A deleted account cannot redeem its purchase, so whoever holds the receipt may."""
+    if purchase.account_id in (None, user.id):
+        return False
+    return transaction.session.get(User, purchase.account_id) is not None
 
 
 def _lock_receipt(transaction: Transaction, store: Store, transaction_id: str) -> StoreReceipt:

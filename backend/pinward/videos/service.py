@@ -29,11 +29,10 @@ def request_video(
     load_round(transaction, user, round_id, for_update=True)
     storyboard, _ = build_storyboard(transaction, user, round_id, options)
     digest = compute_storyboard_digest(storyboard)
-    export = transaction.session.scalar(
-        _select_exports(transaction, user)
-        .filter_by(round_id=round_id, storyboard_digest=digest)
-        .where(VideoExport.state != "failed")
+    exports = transaction.session.scalars(
+        _select_exports(transaction, user).filter_by(round_id=round_id, storyboard_digest=digest)
     )
+    export = next((item for item in exports.all() if _is_reusable(transaction, item)), None)
     if export is None:
         enforce_rate_limit(
             transaction, f"video:{user.id}", MAX_EXPORTS_PER_HOUR, timedelta(hours=1)
@@ -60,7 +59,7 @@ def load_export(transaction: Transaction, user: User, video_id: str) -> VideoExp
 
 def get_video_path(transaction: Transaction, user: User, video_id: str) -> Path:
     export = load_export(transaction, user, video_id)
-    if export.state != "ready":
+    if not _has_file(transaction, export):
         raise VideoNotFoundError(f"video {video_id!r} has no file in the state {export.state!r}")
     return transaction.media.get_path(export.path)
 
@@ -68,6 +67,15 @@ def get_video_path(transaction: Transaction, user: User, video_id: str) -> Path:
 def delete_video(transaction: Transaction, user: User, video_id: str) -> None:
     """A worker that is rendering the video stops at its next progress report."""
     transaction.session.delete(load_export(transaction, user, video_id))
+
+
+def _has_file(transaction: Transaction, export: VideoExport) -> bool:
+    """A row outlives its file when the database is restored without the media directory."""
+    return export.state == "ready" and transaction.media.get_path(export.path).exists()
+
+
+def _is_reusable(transaction: Transaction, export: VideoExport) -> bool:
+    return export.state in ("queued", "rendering") or _has_file(transaction, export)
 
 
 def _select_exports(transaction: Transaction, user: User) -> Select[tuple[VideoExport]]:

@@ -52,6 +52,14 @@ def test_a_purchase_for_another_account_stays_redeemable_by_it(buyer, other_buye
     assert buyer.submit_receipt(receipt).json() == ONE_DAY_PASS
 
 
+def test_an_undelivered_purchase_of_a_deleted_account_is_redeemable(buyer, other_buyer, storage):
+    receipt = buyer.sign_receipt()
+    with storage.open_transaction() as transaction:
+        transaction.session.execute(delete(User).filter_by(id=buyer.user.id))
+
+    assert other_buyer.submit_receipt(receipt).json() == ONE_DAY_PASS
+
+
 def test_an_upper_case_account_token_matches(buyer):
     receipt = buyer.sign_receipt(appAccountToken=buyer.user.id.upper())
 

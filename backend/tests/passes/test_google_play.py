@@ -38,13 +38,19 @@ def test_a_token_with_path_characters_is_refused(buyer):
     assert submit_token(buyer, "token/other")["code"] == "invalid_request"
 
 
+def test_another_accounts_purchase_leaves_no_pass(buyer, other_buyer, google_play):
+    purchase_token = google_play.add_purchase(DAY, other_buyer.user.id)
+
+    assert submit_token(buyer, purchase_token)["code"] == "purchase_other_account"
+    assert buyer.get_status() == NO_PASSES
+
+
 @pytest.mark.parametrize(
     ("fields", "expected_code"),
     [
         ({"purchaseState": 1}, "purchase_refunded"),
         ({"purchaseState": 2}, "purchase_pending"),
         ({"purchaseType": 0}, "receipt_invalid"),
-        ({"obfuscatedExternalAccountId": "other"}, "purchase_other_account"),
         ({"purchaseState": None}, "store_unavailable"),
     ],
 )

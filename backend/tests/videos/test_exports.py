@@ -48,6 +48,21 @@ def test_an_unchanged_round_reuses_its_video(request_video, runtime):
     assert request_video().json() == {"id": video_id, "state": "ready", "progress": 1}
 
 
+def test_a_lost_file_is_not_found(phone, runtime, video_url):
+    jobs.render_queued_videos(runtime)
+    list_video_files(runtime)[0].unlink()
+
+    assert phone.get(f"{video_url}/file").json()["code"] == "video_not_found"
+
+
+def test_a_video_whose_file_is_lost_is_rendered_again(request_video, runtime):
+    request_video()
+    jobs.render_queued_videos(runtime)
+    list_video_files(runtime)[0].unlink()
+
+    assert request_video().json()["state"] == "queued"
+
+
 def test_an_edited_score_needs_a_new_video(request_video, phone, round_id):
     video_id = request_video().json()["id"]
 
