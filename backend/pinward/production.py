@@ -9,7 +9,7 @@ from pinward.logs import configure_logging
 from pinward.mail import SmtpMailer
 from pinward.passes.stores import create_stores
 from pinward.realtime.redis_bus import RedisEventBus
-from pinward.runtime import Services
+from pinward.runtime import Runtime, Services
 from pinward.settings import ProductionSettings, load_settings
 from pinward.weather.feed import WeatherFeed
 
@@ -30,4 +30,7 @@ def create_production_services(settings: ProductionSettings) -> Services:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings(ProductionSettings)
-    return create_app(settings, create_production_services(settings))
+    app = create_app(settings, create_production_services(settings))
+    runtime: Runtime = app.state.runtime
+    runtime.course_index_cache.preload_index(runtime.storage)
+    return app

@@ -14,10 +14,10 @@ const COMMANDS = {
   'tsc app': 'tsc --noEmit --project mobile',
   'tsc dev app': 'tsc --noEmit --project dev/mobile',
   'tsc tools': 'tsc --noEmit',
-  mypy: `${python} mypy -p pinward -p dev`,
+  mypy: `${python} mypy -p pinward -p dev -p bench`,
   prettier: 'prettier --check . --log-level warn',
-  ruff: `${python} ruff check . ../dev`,
-  'ruff format': `${python} ruff format --check . ../dev`,
+  ruff: `${python} ruff check . ../dev ../bench`,
+  'ruff format': `${python} ruff format --check . ../dev ../bench`,
   'generated files': 'tsx dev/scripts/generate.ts --check',
 };
 

@@ -7,10 +7,9 @@ density and arrangement.
 import math
 
 import numpy as np
+import scipy
 import shapely
 from numpy.typing import NDArray
-from scipy import ndimage
-from scipy.spatial import KDTree
 
 from pinward.geo.projection import FloatArray
 from pinward.geo.schemas import Frame
@@ -38,7 +37,7 @@ def fit_local_planes(
         sigmas = _choose_smoothing_m(xy) / cell_size_m
         equations = _build_equations(shape, cell_indexes, xy, elevations_m[is_inside], sigmas)
         is_solvable = np.linalg.det(equations[..., :3]) > MIN_PLANE_DETERMINANT
-        is_solvable &= KDTree(xy).query(cells)[0] <= MAX_POINT_DISTANCE_M
+        is_solvable &= scipy.spatial.KDTree(xy).query(cells)[0] <= MAX_POINT_DISTANCE_M
         solvable = equations[is_solvable]
         planes[is_solvable] = np.linalg.solve(solvable[..., :3], solvable[..., 3:])[..., 0]
     # Each plane's constant term is its elevation at the origin, not at its cell.
@@ -62,7 +61,7 @@ def _build_equations(
 
     def sum_nearby(values: FloatArray) -> FloatArray:
         cell_sums = np.bincount(cell_indexes, values, math.prod(shape)).reshape(shape)
-        return np.asarray(ndimage.gaussian_filter(cell_sums, sigmas, mode="constant"))
+        return np.asarray(scipy.ndimage.gaussian_filter(cell_sums, sigmas, mode="constant"))
 
     terms = [np.ones(len(xy)), xy[:, 0], xy[:, 1]]
     sums = [[sum_nearby(term * factor) for factor in [*terms, elevations_m]] for term in terms]

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 import jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import joinedload
 
 from pinward.auth.models import SignInCode, UserSession
@@ -20,6 +20,12 @@ SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"  # noqa: S105
 TOKEN_AUDIENCE = "pinward-app"  # noqa: S105
+
+SELECT_SESSION = (
+    select(UserSession)
+    .options(joinedload(UserSession.user, innerjoin=True))
+    .where(UserSession.id == bindparam("session_id"))
+)
 
 
 def start_session(transaction: Transaction, settings: Settings, user: User) -> SessionGrant:
@@ -44,9 +50,7 @@ def authenticate_token(transaction: Transaction, settings: Settings, token: str)
         )
     except jwt.InvalidTokenError:
         raise UnauthenticatedError("token is not a session token of this server") from None
-    user_session = transaction.session.get(
-        UserSession, claims["sid"], options=[joinedload(UserSession.user, innerjoin=True)]
-    )
+    user_session = transaction.session.scalar(SELECT_SESSION, {"session_id": claims["sid"]})
     if user_session is None or user_session.expires_at <= transaction.now:
         raise UnauthenticatedError("the session has ended")
     renewed_expiry = transaction.now + SESSION_LIFETIME

@@ -1,7 +1,7 @@
 """Reading courses."""
 
-from sqlalchemy import exists, func, select
-from sqlalchemy.orm import selectinload, undefer
+from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy.orm import load_only, selectinload, undefer
 from sqlalchemy.orm.interfaces import ORMOption
 
 from pinward.assets.urls import COVER_NAME, THUMBNAIL_NAME, build_picture_url
@@ -21,6 +21,23 @@ WITH_GEOMETRY = (
     undefer(Course.scenery),
     undefer(Course.orthophoto_coverage),
     selectinload(Course.layouts).selectinload(Layout.holes).undefer(Hole.geometry),
+)
+# What `build_course_summary` reads.
+ONLY_SUMMARY = load_only(
+    *(Course.name, Course.alternate_names, Course.country, Course.region, Course.lat, Course.lng),
+    *(Course.hole_count, Course.has_gps_maps, Course.rating_sum, Course.review_count),
+    *(Course.photo_path, Course.map_digest),
+    raiseload=True,
+)
+SELECT_SCAN_AND_PIN_STATUS = select(
+    exists().where(GreenScan.course_id == bindparam("course_id")),
+    select(func.max(PinPosition.effective_from))
+    .where(
+        PinPosition.course_id == bindparam("course_id"),
+        PinPosition.cancelled_at.is_(None),
+        PinPosition.effective_from <= bindparam("now"),
+    )
+    .scalar_subquery(),
 )
 
 
@@ -58,14 +75,15 @@ def format_attribution(course: Course) -> str:
 
 
 def build_course_summary(course: Course) -> CourseSummary:
+    location = course.location
     return CourseSummary(
         id=course.id,
         name=course.name,
         alternate_names=course.alternate_names,
         country=course.country,
         region=course.region,
-        lat=course.location.lat,
-        lng=course.location.lng,
+        lat=location.lat,
+        lng=location.lng,
         hole_count=course.hole_count,
         has_gps_maps=course.has_gps_maps,
         rating_avg=course.rating_sum / course.review_count if course.review_count else None,
@@ -77,19 +95,10 @@ def build_course_summary(course: Course) -> CourseSummary:
 def build_course_detail(transaction: Transaction, course: Course) -> CourseDetail:
     """`course` must be loaded `WITH_SCORECARDS` or `WITH_GEOMETRY`."""
     has_scan, latest_pin_at = transaction.session.execute(
-        select(
-            exists().where(GreenScan.course_id == course.id),
-            select(func.max(PinPosition.effective_from))
-            .where(
-                PinPosition.course_id == course.id,
-                PinPosition.cancelled_at.is_(None),
-                PinPosition.effective_from <= transaction.now,
-            )
-            .scalar_subquery(),
-        )
+        SELECT_SCAN_AND_PIN_STATUS, {"course_id": course.id, "now": transaction.now}
     ).one()
     return CourseDetail(
-        **dict(build_course_summary(course)),
+        **vars(build_course_summary(course)),
         version=course.version,
         time_zone=course.time_zone,
         boundary=course.boundary,

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, case, select
 
 from pinward.history.schemas import HistoryRound
 from pinward.pagination import build_page, order_newest_first
-from pinward.rounds.models import Round, RoundPlayer
+from pinward.rounds.models import TOTALS_INDEX_NAME, Round, RoundPlayer
 from pinward.schemas import Page
 from pinward.storage import Transaction
 from pinward.users.models import User
@@ -23,6 +23,8 @@ def select_latest_cards(user: User, scored_hole_count: int) -> Select[Any]:
         select(RoundPlayer.round_id, Round.course_name, RoundPlayer.started_at, Round.time_zone)
         .join_from(RoundPlayer, Round)
         .where(is_ended_card(user), RoundPlayer.scored_hole_count == scored_hole_count)
+        # With that index, MySQL would read and sort every matching round before the limit.
+        .with_hint(RoundPlayer, f"IGNORE INDEX ({TOTALS_INDEX_NAME})")
     )
     return statement.order_by(RoundPlayer.started_at.desc(), RoundPlayer.round_id.desc())
 

@@ -3,8 +3,8 @@
 from functools import cache, lru_cache
 
 import numpy as np
+import scipy
 from PIL import Image, ImageFilter
-from scipy import ndimage
 
 from pinward.geo.projection import FloatArray
 
@@ -53,10 +53,10 @@ def _draw_crown(variant: int) -> Image.Image:
     rng = np.random.default_rng(variant)
     heights = _build_heights(rng)
     is_covered = heights > 0
-    leaves = ndimage.gaussian_filter(rng.normal(size=heights.shape), 1.1)
-    dome = ndimage.gaussian_filter(heights, 8)
+    leaves = scipy.ndimage.gaussian_filter(rng.normal(size=heights.shape), 1.1)
+    dome = scipy.ndimage.gaussian_filter(heights, 8)
     light = 0.5 * _measure_light(heights + 0.055 * leaves) + 0.5 * _measure_light(dome * 1.3)
-    occlusion = np.clip(1 + 2.2 * (heights - ndimage.gaussian_filter(heights, 4)), 0.55, 1.12)
+    occlusion = np.clip(1 + 2.2 * (heights - scipy.ndimage.gaussian_filter(heights, 4)), 0.55, 1.12)
     brightness = (0.36 + 0.92 * light) * occlusion
     colour = np.array(CROWN_COLOURS[variant % len(CROWN_COLOURS)])
     highlight = np.clip(light - 0.62, 0, 1)[..., None] * 2.2 * SUNLIGHT_TINT

@@ -3,9 +3,9 @@
 from functools import partial
 
 import numpy as np
+import scipy
 import shapely
 from PIL import Image
-from scipy import ndimage
 
 from pinward.geo.projection import FloatArray
 from pinward.geo.rasters.terrain import Terrain
@@ -68,6 +68,6 @@ def _measure_relief(canvas: Canvas, terrain: Terrain, xy: FloatArray) -> Field:
     row_slopes, column_slopes = np.gradient(elevations_m, RELIEF_CELL_SIZE_M)
     # Smoothing over one terrain cell hides the facets of bilinear interpolation.
     sigma = max(0.6, terrain.cell_size_m / RELIEF_CELL_SIZE_M)
-    slopes = ndimage.gaussian_filter(np.nan_to_num(row_slopes + column_slopes), sigma)
+    slopes = scipy.ndimage.gaussian_filter(np.nan_to_num(row_slopes + column_slopes), sigma)
     relief = MAX_RELIEF_CONTRAST * np.tanh(RELIEF_GAIN * slopes)
     return np.asarray(relief, dtype=np.float32)

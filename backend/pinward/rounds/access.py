@@ -1,7 +1,7 @@
 """Loads a round for one of its players, and records a change to it."""
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import selectinload
+from sqlalchemy import Select, bindparam, select
+from sqlalchemy.orm import joinedload, selectinload
 
 from pinward.realtime.schemas import get_user_topic
 from pinward.rounds.edits import Edit
@@ -15,6 +15,18 @@ from pinward.rounds.models import DeletedRound, Round, RoundPlayer
 from pinward.rounds.schemas import RoundUpdated
 from pinward.storage import Transaction
 from pinward.users.models import User
+
+IS_ROUND_OF_USER = (Round.id == bindparam("round_id")) & Round.players.any(
+    RoundPlayer.user_id == bindparam("user_id")
+)
+# Joining `users` too would lock them after the round, the reverse of the order of `lock_user`.
+LOCK_ROUND_WITH_CARDS = (
+    select(Round)
+    .options(joinedload(Round.players, innerjoin=True))
+    .where(IS_ROUND_OF_USER)
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
 
 
 def select_rounds() -> Select[tuple[Round]]:
@@ -32,12 +44,22 @@ def load_round(
     transaction: Transaction, user: User, round_id: str, *, for_update: bool = False
 ) -> Round:
     """Load a round in which `user` plays. A write must pass `for_update`."""
-    statement = select_rounds().where(
-        Round.id == round_id, Round.players.any(RoundPlayer.user_id == user.id)
+    statement = select_rounds().where(IS_ROUND_OF_USER)
+    return _fetch_round(
+        transaction, statement.with_for_update() if for_update else statement, user, round_id
     )
-    golf_round = transaction.session.scalar(
-        statement.with_for_update() if for_update else statement
-    )
+
+
+def lock_round_with_cards(transaction: Transaction, user: User, round_id: str) -> Round:
+    """`load_round` for a score or shot write: one query, which omits `RoundPlayer.user`."""
+    return _fetch_round(transaction, LOCK_ROUND_WITH_CARDS, user, round_id)
+
+
+def _fetch_round(
+    transaction: Transaction, statement: Select[tuple[Round]], user: User, round_id: str
+) -> Round:
+    parameters = {"round_id": round_id, "user_id": user.id}
+    golf_round = transaction.session.scalars(statement, parameters).unique().one_or_none()
     if golf_round is None:
         check_not_deleted(transaction, round_id)
         raise RoundNotFoundError(f"the user plays in no round with the id {round_id!r}")

@@ -18,6 +18,8 @@ from pinward.rounds.requests import (
 from pinward.rounds.schemas import Nine, RoundState
 from pinward.users.models import User
 
+TOTALS_INDEX_NAME = "ix_round_players_totals"
+
 
 class Round(Base):
     """Every write to a round, its players, scores or shots first locks this row."""
@@ -70,7 +72,17 @@ class RoundPlayer(Base):
     """A user or a guest in a round, with the summary of their card."""
 
     __tablename__ = "round_players"
-    __table_args__ = (Index(None, "user_id", "started_at", "round_id"),)
+    __table_args__ = (
+        Index(None, "user_id", "started_at", "round_id"),
+        # Covers the sums of `history.statistics`, which would otherwise read a page per round.
+        Index(
+            TOTALS_INDEX_NAME,
+            *("user_id", "scored_hole_count", "active_user_id", "strokes", "putts"),
+            *("putted_hole_count", "fairway_hit_count", "fairway_attempt_count", "green_hit_count"),
+            *("scramble_count", "scramble_attempt_count", "under_par_count", "par_count"),
+            *("bogey_count", "over_bogey_count"),
+        ),
+    )
 
     round_id: Mapped[str] = mapped_column(
         ForeignKey("rounds.id", ondelete="CASCADE"), primary_key=True

@@ -3,10 +3,10 @@
 from collections.abc import Collection, Iterable
 from dataclasses import asdict
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from pinward.realtime.schemas import get_user_topic
-from pinward.rounds.access import check_hole, load_round, record_activity
+from pinward.rounds.access import check_hole, lock_round_with_cards, record_activity
 from pinward.rounds.edits import resolve_edit
 from pinward.rounds.errors import NotRoundOwnerError, PlayerNotFoundError
 from pinward.rounds.models import HoleScore, Round
@@ -16,6 +16,13 @@ from pinward.rounds.statistics import is_green_in_regulation, summarize_card
 from pinward.storage import Transaction
 from pinward.users.models import User
 
+SELECT_SCORES = (
+    select(HoleScore)
+    .where(HoleScore.round_id == bindparam("round_id"))
+    .where(HoleScore.player_id.in_(bindparam("player_ids")))
+    .order_by(HoleScore.player_id, HoleScore.hole)
+)
+
 
 def may_access_card(golf_round: Round, user_id: str, player_id: str) -> bool:
     return user_id in (golf_round.owner_id, player_id)
@@ -24,10 +31,8 @@ def may_access_card(golf_round: Round, user_id: str, player_id: str) -> bool:
 def load_scores(
     transaction: Transaction, golf_round: Round, player_ids: Collection[str]
 ) -> list[HoleScore]:
-    statement = select(HoleScore).where(
-        HoleScore.round_id == golf_round.id, HoleScore.player_id.in_(player_ids)
-    )
-    return list(transaction.session.scalars(statement.order_by("player_id", "hole")))
+    parameters = {"round_id": golf_round.id, "player_ids": list(player_ids)}
+    return list(transaction.session.scalars(SELECT_SCORES, parameters))
 
 
 def build_score_details(golf_round: Round, scores: Iterable[HoleScore]) -> list[ScoreDetail]:
@@ -72,7 +77,7 @@ def save_scores(
     transaction: Transaction, user: User, round_id: str, write: ScoresWrite
 ) -> ScoreUpdate:
     """Return the stored scores, which differ from `write` where a later edit arrived first."""
-    golf_round = load_round(transaction, user, round_id, for_update=True)
+    golf_round = lock_round_with_cards(transaction, user, round_id)
     for values in write.scores:
         _check_score(golf_round, user, values)
     edit = resolve_edit(write.stamp, transaction.now)

@@ -3,11 +3,11 @@
 from collections.abc import Iterable
 from itertools import groupby, zip_longest
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import bindparam, func, select
 
 from pinward.geo.projection import measure_distance_m
 from pinward.realtime.schemas import get_user_topic
-from pinward.rounds.access import check_hole, load_round, record_activity
+from pinward.rounds.access import check_hole, lock_round_with_cards, record_activity
 from pinward.rounds.edits import resolve_edit
 from pinward.rounds.errors import TooManyShotsError
 from pinward.rounds.models import Shot
@@ -19,9 +19,10 @@ from pinward.users.models import User
 # Includes deleted shots.
 MAX_SHOTS_PER_PLAYER = 1000
 
-
-def _is_shot_of(round_id: str, player_id: str) -> ColumnElement[bool]:
-    return (Shot.round_id == round_id) & (Shot.player_id == player_id)
+IS_ON_CARD = (Shot.round_id == bindparam("round_id")) & (Shot.player_id == bindparam("player_id"))
+SELECT_SHOTS = select(Shot).where(IS_ON_CARD)
+SELECT_SHOTS_BY_ID = SELECT_SHOTS.where(Shot.id.in_(bindparam("shot_ids")))
+COUNT_SHOTS = select(func.count()).where(IS_ON_CARD)
 
 
 def measure_shots(shots: Iterable[Shot]) -> list[ShotDetail]:
@@ -39,9 +40,8 @@ def measure_shots(shots: Iterable[Shot]) -> list[ShotDetail]:
 
 def list_shots(transaction: Transaction, round_id: str, player_id: str) -> list[ShotDetail]:
     """The caller must have checked that the user is `player_id`."""
-    return measure_shots(
-        transaction.session.scalars(select(Shot).where(_is_shot_of(round_id, player_id)))
-    )
+    parameters = {"round_id": round_id, "player_id": player_id}
+    return measure_shots(transaction.session.scalars(SELECT_SHOTS, parameters))
 
 
 def list_shots_by_round(
@@ -58,8 +58,8 @@ def list_shots_by_round(
 
 
 def _check_capacity(transaction: Transaction, round_id: str, user: User, new_count: int) -> None:
-    statement = select(func.count()).where(_is_shot_of(round_id, user.id))
-    if transaction.session.execute(statement).scalar_one() + new_count > MAX_SHOTS_PER_PLAYER:
+    result = transaction.session.execute(COUNT_SHOTS, {"round_id": round_id, "player_id": user.id})
+    if result.scalar_one() + new_count > MAX_SHOTS_PER_PLAYER:
         raise TooManyShotsError(f"a player has at most {MAX_SHOTS_PER_PLAYER} shots in a round")
 
 
@@ -67,14 +67,15 @@ def save_shots(
     transaction: Transaction, user: User, round_id: str, write: ShotsWrite
 ) -> ShotUpdate:
     """Return the stored shots, which differ from `write` where a later edit arrived first."""
-    golf_round = load_round(transaction, user, round_id, for_update=True)
+    golf_round = lock_round_with_cards(transaction, user, round_id)
     for values in write.shots:
         check_hole(golf_round, values.hole)
     edit = resolve_edit(write.stamp, transaction.now)
-    statement = select(Shot).where(
-        _is_shot_of(round_id, user.id), Shot.id.in_(values.id for values in write.shots)
+    shot_ids = [values.id for values in write.shots]
+    stored = transaction.session.scalars(
+        SELECT_SHOTS_BY_ID, {"round_id": round_id, "player_id": user.id, "shot_ids": shot_ids}
     )
-    shots_by_id = {shot.id: shot for shot in transaction.session.scalars(statement)}
+    shots_by_id = {shot.id: shot for shot in stored}
     if new_count := len(write.shots) - len(shots_by_id):
         _check_capacity(transaction, round_id, user, new_count)
 

@@ -1,6 +1,7 @@
 """An immutable in-memory index of every course's names, region, country and location."""
 
-from collections.abc import Sequence
+from array import array
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import NamedTuple
 
@@ -48,20 +49,27 @@ class SearchHit(NamedTuple):
 class CourseIndex:
     """Orders by match quality, then by distance, then by the order of `courses`."""
 
-    def __init__(self, courses: Sequence[IndexedCourse]) -> None:
-        self._ids = [course.id for course in courses]
-        self._countries = np.array([course.country for course in courses], dtype="U2")
-        self._unit_vectors = _convert_to_unit_vectors(
-            np.array([[course.lat, course.lng] for course in courses]).reshape(-1, 2)
-        )
-        entries = [
-            (text, index, penalty)
-            for index, course in enumerate(courses)
-            for text, penalty in _list_search_texts(course)
-        ]
-        self._substrings = SubstringIndex([text for text, _, _ in entries])
-        self._course_indexes = np.array([index for _, index, _ in entries], dtype=np.int32)
-        self._penalties = np.array([penalty for _, _, penalty in entries], dtype=np.int32)
+    def __init__(self, courses: Iterable[IndexedCourse]) -> None:
+        # One pass into flat arrays: an object for each course and text raises the peak memory.
+        self._ids: list[str] = []
+        countries, texts = [], []
+        coordinates, course_indexes, penalties = array("d"), array("i"), array("i")
+        for index, course in enumerate(courses):
+            self._ids.append(course.id)
+            countries.append(course.country)
+            coordinates.extend((course.lat, course.lng))
+            for text, penalty in _list_search_texts(course):
+                texts.append(text)
+                course_indexes.append(index)
+                penalties.append(penalty)
+        self._countries = np.array(countries, dtype="U2")
+        self._unit_vectors = _convert_to_unit_vectors(np.array(coordinates).reshape(-1, 2))
+        self._substrings = SubstringIndex(texts)
+        self._course_indexes = np.array(course_indexes)
+        self._penalties = np.array(penalties)
+
+    def __len__(self) -> int:
+        return len(self._ids)
 
     def find_hits(self, search: SearchFilter, after_key: int, limit: int) -> list[SearchHit]:
         """Return the first `limit` hits whose `sort_key` is greater than `after_key`."""

@@ -3,10 +3,10 @@
 from typing import Annotated
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from pinward.courses.models import Course
-from pinward.courses.service import build_course_summary
+from pinward.courses.service import ONLY_SUMMARY, build_course_summary
 from pinward.geo.projection import measure_distance_m
 from pinward.geo.schemas import Position
 from pinward.pagination import build_page, decode_cursor
@@ -17,6 +17,11 @@ from pinward.search.schemas import CourseSearchResult
 from pinward.storage import Transaction
 
 SORT_KEY: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**63)])
+SELECT_COURSES = (
+    select(Course)
+    .options(ONLY_SUMMARY)
+    .where(Course.id.in_(bindparam("course_ids")), Course.is_published)
+)
 
 
 def find_courses(
@@ -27,11 +32,9 @@ def find_courses(
     limit: int,
 ) -> Page[CourseSearchResult]:
     after_key = decode_cursor(cursor, SORT_KEY) if cursor else -1
-    hits = index_cache.get_index(transaction.session).find_hits(search, after_key, limit + 1)
-    statement = select(Course).where(
-        Course.id.in_([hit.course_id for hit in hits]), Course.is_published
-    )
-    courses = {course.id: course for course in transaction.session.scalars(statement)}
+    hits = index_cache.get_index(transaction).find_hits(search, after_key, limit + 1)
+    parameters = {"course_ids": [hit.course_id for hit in hits]}
+    courses = {row.id: row for row in transaction.session.scalars(SELECT_COURSES, parameters)}
     return build_page(
         [hit for hit in hits if hit.course_id in courses],
         limit,
@@ -41,6 +44,5 @@ def find_courses(
 
 
 def _build_result(course: Course, near: Position | None) -> CourseSearchResult:
-    location = course.location
-    distance_m = None if near is None else round(measure_distance_m(near, location))
+    distance_m = None if near is None else round(measure_distance_m(near, course.location))
     return CourseSearchResult(**vars(build_course_summary(course)), distance_m=distance_m)

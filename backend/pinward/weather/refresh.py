@@ -1,5 +1,6 @@
 """When forecasts are fetched from the feed, and how they are stored."""
 
+import threading
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
@@ -23,6 +24,8 @@ RECENT_VIEW_PERIOD = timedelta(days=3)
 VIEW_RECORDING_INTERVAL = timedelta(hours=1)
 PAST_SLOT_RETENTION = timedelta(days=2)
 MAX_COURSES_PER_RUN = 200
+# A request that waits for a slow feed holds one of its process's 16 transaction slots.
+FIRST_VIEW_FETCHES = threading.BoundedSemaphore(4)
 
 logger = structlog.get_logger()
 
@@ -38,8 +41,13 @@ def record_view(transaction: Transaction, feed: WeatherFeed | None, course: Cour
     forecast = _lock_forecast(transaction, course.id)
     is_first_view = _is_older(forecast.viewed_at, now, RECENT_VIEW_PERIOD)
     forecast.viewed_at = now
-    if feed and is_first_view and _is_older(forecast.fetched_at, now, WATCHED_MAX_AGE):
-        _refresh_forecast(transaction, feed, forecast)
+    is_due = is_first_view and _is_older(forecast.fetched_at, now, WATCHED_MAX_AGE)
+    # Without a free fetch, the worker's next run refreshes the course, as it is now viewed.
+    if feed and is_due and FIRST_VIEW_FETCHES.acquire(blocking=False):
+        try:
+            _refresh_forecast(transaction, feed, forecast)
+        finally:
+            FIRST_VIEW_FETCHES.release()
 
 
 def refresh_due_forecasts(runtime: Runtime) -> None:

@@ -1,6 +1,9 @@
 import pytest
 from sqlalchemy import event
 
+from pinward.history.schemas import CardTotals
+from pinward.rounds.models import TOTALS_INDEX_NAME, RoundPlayer
+
 
 def get_statistics(phone):
     return phone.get("/me/statistics").raise_for_status().json()
@@ -11,6 +14,12 @@ def count_queries(storage, phone, path):
     event.listen(storage.engine, "before_cursor_execute", lambda *call: statements.append(call[2]))
     phone.get(path).raise_for_status()
     return len(statements)
+
+
+def test_totals_index_covers_every_summed_column():
+    (index,) = (item for item in RoundPlayer.__table__.indexes if item.name == TOTALS_INDEX_NAME)
+
+    assert set(CardTotals.model_fields) <= set(index.columns.keys())
 
 
 def test_user_without_rounds_has_no_averages(phone):

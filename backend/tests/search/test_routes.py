@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import update
 
+from dev.backend.processes import wait_until
 from pinward.courses.models import Course
 from pinward.geo.schemas import Position
 from pinward.search.revisions import invalidate_search_index
@@ -70,6 +71,17 @@ def test_course_renamed_after_a_search_is_found_by_its_new_name(storage, course,
         transaction.session.get(Course, course.id).name = "Oak"
 
     assert find_names(text="oak") == ["Oak"]
+
+
+def test_large_index_answers_as_before_until_rebuilt(storage, course, find_names, monkeypatch):
+    monkeypatch.setattr("pinward.search.cache.MAX_AWAITED_COURSE_COUNT", 0)
+    find_names()
+
+    with storage.open_transaction() as transaction:
+        transaction.session.get(Course, course.id).name = "Oak"
+
+    assert find_names(text="oak") == []
+    wait_until(lambda: find_names(text="oak") == ["Oak"], "the new name was found")
 
 
 def test_bulk_change_is_found_after_invalidation(storage, course, find_names):

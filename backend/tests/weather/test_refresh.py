@@ -1,3 +1,4 @@
+import threading
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import UTC, datetime
@@ -46,6 +47,15 @@ def test_concurrent_first_views_share_one_request(get_weather, feed_server):
         slot_counts = set(executor.map(lambda _: len(get_weather()["slots"]), range(4)))
 
     assert (slot_counts, len(feed_server.requests)) == ({168}, 1)
+
+
+def test_first_view_beyond_the_fetch_limit_is_left_to_the_worker(
+    get_weather, count_fetches_after, monkeypatch
+):
+    monkeypatch.setattr("pinward.weather.refresh.FIRST_VIEW_FETCHES", threading.Semaphore(0))
+
+    assert get_weather()["slots"] == []
+    assert count_fetches_after(minutes=1) == 1
 
 
 def test_forecast_is_empty_without_a_feed(runtime, get_weather):

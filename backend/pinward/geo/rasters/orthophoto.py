@@ -4,9 +4,9 @@ import math
 from pathlib import Path
 
 import numpy as np
+import scipy
 import shapely
 from PIL import Image
-from scipy import ndimage
 
 from pinward.geo.frames import create_projection
 from pinward.geo.rasters.errors import RasterError
@@ -48,7 +48,7 @@ class Orthophoto(GeoTiff):
         """Return the area that has pixels, decoding the whole image."""
         factor = math.ceil(max(self.width, self.height) / COVERAGE_CELLS_PER_SIDE)
         image = self._read_reduced_image(Window(0, 0, self.width, self.height), factor)
-        rows, columns = np.nonzero(ndimage.binary_fill_holes(np.array(image)[..., 3] > 127))
+        rows, columns = np.nonzero(scipy.ndimage.binary_fill_holes(np.array(image)[..., 3] > 127))
         cells = shapely.coverage_union_all(shapely.box(columns, rows, columns + 1, rows + 1))
         area = shapely.transform(
             cells.simplify(1),

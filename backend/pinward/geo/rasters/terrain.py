@@ -4,7 +4,7 @@ import math
 from pathlib import Path
 
 import numpy as np
-from scipy import ndimage
+import scipy
 
 from pinward.geo.projection import FloatArray
 from pinward.geo.rasters.errors import RasterError
@@ -37,7 +37,7 @@ class Terrain(GeoTiff):
         if window is None:
             return np.full(lng_lat.shape[:-1], np.nan)
         indexes = [pixels[..., 1] - window.top - 0.5, pixels[..., 0] - window.left - 0.5]
-        elevations_m = ndimage.map_coordinates(
+        elevations_m = scipy.ndimage.map_coordinates(
             self.read_elevations_m(window), indexes, order=1, mode="nearest"
         )
         is_inside = ((pixels >= 0) & (pixels <= [self.width, self.height])).all(axis=-1)

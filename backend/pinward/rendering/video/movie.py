@@ -1,6 +1,7 @@
 """Joins the scenes of a storyboard and encodes them as an MP4 that phones and messengers play."""
 
 from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 import av
@@ -31,6 +32,18 @@ ENCODER_OPTIONS = {
 }
 
 
+@contextmanager
+def open_video_encoder(path: Path) -> Iterator[Callable[[av.VideoFrame], None]]:
+    """Yield a function that appends a frame. Leaving the block flushes the encoder."""
+    with av.open(str(path), "w", "mp4", options={"movflags": "+faststart"}) as container:
+        stream = container.add_stream("libx264", FRAME_RATE, ENCODER_OPTIONS)
+        stream.width, stream.height, stream.pix_fmt = FRAME_WIDTH, FRAME_HEIGHT, "yuv420p"
+        # Frame threads encode while the next frame is drawn; the default slice threads block.
+        stream.thread_type = "FRAME"
+        yield lambda frame: container.mux(stream.encode(frame))
+        container.mux(stream.encode(None))
+
+
 def render_video(
     storyboard: Storyboard,
     fonts: Fonts,
@@ -42,11 +55,7 @@ def render_video(
     hole_frame_count = sum(count_hole_frames(hole) for hole in storyboard.holes)
     frame_count = cards.TITLE_FRAME_COUNT + hole_frame_count + cards.SCORECARD_FRAME_COUNT
     reformatter = VideoReformatter()
-    with av.open(str(path), "w", "mp4", options={"movflags": "+faststart"}) as container:
-        stream = container.add_stream("libx264", FRAME_RATE, ENCODER_OPTIONS)
-        stream.width, stream.height, stream.pix_fmt = FRAME_WIDTH, FRAME_HEIGHT, "yuv420p"
-        # Frame threads encode while the next frame is drawn; the default slice threads block.
-        stream.thread_type = "FRAME"
+    with open_video_encoder(path) as encode_frame:
         for index, image in enumerate(draw_frames(storyboard, fonts, find_image)):
             if index % FRAME_RATE == 0:
                 report_progress(index / frame_count)
@@ -58,8 +67,7 @@ def render_video(
                 dst_color_range=ColorRange.MPEG,
             )
             frame.pts = index
-            container.mux(stream.encode(frame))
-        container.mux(stream.encode(None))
+            encode_frame(frame)
 
 
 def draw_frames(
