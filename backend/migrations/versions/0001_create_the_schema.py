@@ -614,6 +614,28 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
+        "ix_round_players_totals",
+        "round_players",
+        [
+            "user_id",
+            "scored_hole_count",
+            "active_user_id",
+            "strokes",
+            "putts",
+            "putted_hole_count",
+            "fairway_hit_count",
+            "fairway_attempt_count",
+            "green_hit_count",
+            "scramble_count",
+            "scramble_attempt_count",
+            "under_par_count",
+            "par_count",
+            "bogey_count",
+            "over_bogey_count",
+        ],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_round_players_user_id_started_at_round_id"),
         "round_players",
         ["user_id", "started_at", "round_id"],

@@ -11,7 +11,8 @@ class PinPosition(Base):
     __tablename__ = "pin_positions"
     __table_args__ = (
         Index(
-            "ix_pin_positions_hole", "layout_id", "hole_number", "effective_from", "published_at"
+            "ix_pin_positions_hole",
+            *("layout_id", "hole_number", "effective_from", "published_at", "cancelled_at"),
         ),
         Index("ix_pin_positions_course", "course_id", "cancelled_at", "effective_from"),
     )

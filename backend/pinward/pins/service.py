@@ -61,6 +61,8 @@ def list_pins_in_effect(
             PinPosition.effective_from <= time,
             PinPosition.cancelled_at.is_(None),
         )
+        # Without the two constant columns, MySQL sorts all of a hole's past pins.
+        .order_by(PinPosition.layout_id.desc(), PinPosition.hole_number.desc())
         .order_by(PinPosition.effective_from.desc(), PinPosition.published_at.desc())
         .limit(1)
         .scalar_subquery()
