@@ -52,6 +52,7 @@ class Camera:
                 [frame.width_m * self._image.width / image.width, frame.height_m]
             )
         self._detail_image = self._build_detail_image(hole, find_image)
+        self._latest_capture: tuple[list[float], Image.Image] | None = None
 
     def frame_points(self, xy: FloatArray) -> View:
         """Return the closest view with `xy` between the overlays, as far as the image allows."""
@@ -66,8 +67,13 @@ class Camera:
         image = self._detail_image if is_close else self._image
         size_m = np.multiply(FRAME_SIZE, view.pixel_size_m)
         box = self._locate_box(image, view.centre, size_m)
-        left, top, right, bottom = np.clip(box, 0, image.size * 2)
-        return image.resize(FRAME_SIZE, Image.Resampling.BILINEAR, (left, top, right, bottom))
+        # Resampling is the costliest step of a frame, and the camera often stands still.
+        capture = self._latest_capture
+        if capture is None or capture[0] != box:
+            left, top, right, bottom = np.clip(box, 0, image.size * 2)
+            frame = image.resize(FRAME_SIZE, Image.Resampling.BILINEAR, (left, top, right, bottom))
+            capture = self._latest_capture = box, frame
+        return capture[1].copy()
 
     def _measure_width_m(self, hole: TrackedHole) -> float:
         """Return the width around the image's middle that any view of the hole's shots needs."""

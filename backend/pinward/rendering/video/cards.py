@@ -1,6 +1,7 @@
 """The title card and the closing scorecard, each over a darkened view of a green."""
 
 from collections.abc import Iterator
+from functools import partial
 
 import numpy as np
 from PIL import Image
@@ -19,6 +20,7 @@ from pinward.rendering.video.graphic import (
     PANEL,
     SECONDARY_TEXT,
     TEXT,
+    DrawFrame,
     Graphic,
     TextStyle,
     measure_text,
@@ -41,28 +43,29 @@ TITLE_VEIL = (0.8, 0.25, 0, 0.05, 0.6, 0.9, 0.96, 0.98)
 SCORECARD_VEIL = (0.92, 0.8, 0.8, 0.95)
 
 
-def draw_title_frames(
+def plan_title_frames(
     storyboard: Storyboard, fonts: Fonts, find_image: FindImage
-) -> Iterator[Image.Image]:
+) -> Iterator[DrawFrame]:
     hole = storyboard.holes[0]
     camera = Camera(hole, find_image)
     pin = np.array(camera.projection.project_position(hole.shots[-1].end))
     start, end = (camera.frame_points(pin + np.array([[0, 24], [0, -y]])) for y in (92, 72))
     overlay = Image.alpha_composite(_draw_veil(TITLE_VEIL), _draw_title(storyboard, fonts))
     for index in range(TITLE_FRAME_COUNT):
-        yield _draw_card(camera, start.move_toward(end, index / TITLE_FRAME_COUNT), overlay)
+        view = start.move_toward(end, index / TITLE_FRAME_COUNT)
+        yield partial(_draw_card, camera, view, overlay)
 
 
-def draw_scorecard_frames(
+def plan_scorecard_frames(
     storyboard: Storyboard, fonts: Fonts, find_image: FindImage
-) -> Iterator[Image.Image]:
+) -> Iterator[DrawFrame]:
     hole = storyboard.holes[-1]
     camera = Camera(hole, find_image)
     view = camera.frame_points(camera.projection.project_positions([hole.shots[-1].end]))
     overlay = Image.alpha_composite(_draw_veil(SCORECARD_VEIL), _draw_scorecard(storyboard, fonts))
     frame = _draw_card(camera, view, overlay)
     for _ in range(SCORECARD_FRAME_COUNT):
-        yield frame
+        yield lambda: frame
 
 
 def _draw_card(camera: Camera, view: View, overlay: Image.Image) -> Image.Image:

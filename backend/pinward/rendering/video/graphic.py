@@ -1,6 +1,6 @@
 """Transparent overlays in the app's palette, drawn at double size for smooth edges."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 from typing import Literal
 
@@ -11,6 +11,8 @@ from pinward.rendering.video.fonts import Face, Fonts, TextRun
 Colour = tuple[int, ...]
 Point = tuple[float, float]
 Bounds = tuple[float, float, float, float]
+# Scenes yield one for each frame, so that several threads can draw at once.
+DrawFrame = Callable[[], Image.Image]
 
 FRAME_SIZE = FRAME_WIDTH, FRAME_HEIGHT = 720, 1280
 FRAME_RATE = 30

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
+from functools import partial
 
 import numpy as np
 from PIL import Image
@@ -17,6 +18,7 @@ from pinward.rendering.video.graphic import (
     FRAME_WIDTH,
     GUTTER,
     WHITE,
+    DrawFrame,
     ease,
     paste_overlay,
 )
@@ -72,17 +74,17 @@ class HoleScene:
         self._marker = emblems.draw_ball(overlays.fonts, 7.5, BLACK)
         self._ball = emblems.draw_ball(overlays.fonts, 10, BRIGHT_GOLD)
 
-    def draw_frames(self) -> Iterator[Image.Image]:
+    def plan_frames(self) -> Iterator[DrawFrame]:
         paths = [shot.flight.list_points() for shot in self._shots]
         overview = self._camera.frame_points(np.vstack(paths))
         views = [self._camera.frame_points(path) for path in paths]
         views.append(self._camera.frame_points(paths[-1][-1:]))
         for index in range(INTRO_FRAME_COUNT):
             view = overview.move_toward(views[0], ease(index / INTRO_FRAME_COUNT))
-            yield self._draw_frame(view, landed_count=0, header=self._header)
+            yield partial(self._draw_frame, view, landed_count=0, header=self._header)
         for index in range(len(self._shots)):
-            yield from self._draw_shot_frames(index, views[index], views[index + 1])
-        yield from self._draw_score_frames(views[-1], overview)
+            yield from self._plan_shot_frames(index, views[index], views[index + 1])
+        yield from self._plan_score_frames(views[-1], overview)
 
     def _prepare_shot(self, index: int, shot: TrackedShot) -> ShotGraphics:
         start, end = self._camera.projection.project_positions([shot.start, shot.end])
@@ -95,41 +97,51 @@ class HoleScene:
             label=self._overlays.draw_distance_label(distance_m),
         )
 
-    def _draw_shot_frames(self, shot_index: int, start: View, end: View) -> Iterator[Image.Image]:
+    def _plan_shot_frames(self, shot_index: int, start: View, end: View) -> Iterator[DrawFrame]:
         shot = self._shots[shot_index]
         frame_count = shot.flight_frame_count + REST_FRAME_COUNT
-        for index in range(frame_count):
+
+        def draw_shot_frame(index: int, progress: float, counter: Image.Image) -> Image.Image:
             view = start.move_toward(
                 end, ease((index / frame_count - CAMERA_DELAY) / (1 - CAMERA_DELAY))
             )
-            progress = 1 - max(0, 1 - index / shot.flight_frame_count) ** 1.7
             if progress < 1:
                 frame = self._draw_frame(view, shot_index, self._header, progress)
             else:
                 frame = self._draw_frame(view, shot_index + 1, self._header)
-            if index <= shot.flight_frame_count:
-                counter = self._overlays.draw_distance_counter(shot.distance_m * progress)
             opacity = 1 if shot_index else index / FADE_FRAME_COUNT
             paste_overlay(frame, shot.caption, CAPTION_CORNER, opacity)
             paste_overlay(frame, counter, CAPTION_CORNER, opacity)
-            yield frame
+            return frame
 
-    def _draw_score_frames(self, start: View, end: View) -> Iterator[Image.Image]:
+        for index in range(frame_count):
+            progress = 1 - max(0, 1 - index / shot.flight_frame_count) ** 1.7
+            # Text is drawn while planning, because a font must stay on one thread.
+            if index <= shot.flight_frame_count:
+                counter = self._overlays.draw_distance_counter(shot.distance_m * progress)
+            yield partial(draw_shot_frame, index, progress, counter)
+
+    def _plan_score_frames(self, start: View, end: View) -> Iterator[DrawFrame]:
         hole, header, caption = self._hole, self._header, None
         if hole.strokes is not None:
             to_par = (hole.previous_to_par or 0) + hole.strokes - hole.par
             header = self._overlays.draw_header(hole, to_par)
             caption = self._overlays.draw_score_caption(hole, hole.strokes)
-        for index in range(PULL_BACK_FRAME_COUNT + 1):
+
+        def draw_score_frame(index: int) -> Image.Image:
             view = start.move_toward(end, ease(index / PULL_BACK_FRAME_COUNT))
             frame = self._draw_frame(view, len(self._shots), header)
             if caption is not None:
                 entry = ease(index / FADE_FRAME_COUNT)
                 x, y = CAPTION_CORNER
                 paste_overlay(frame, caption, (x, y + 24 * (1 - entry)), entry)
-            yield frame
-        for _ in range(SCORE_FRAME_COUNT - 1):
-            yield frame
+            return frame
+
+        for index in range(PULL_BACK_FRAME_COUNT):
+            yield partial(draw_score_frame, index)
+        last_frame = draw_score_frame(PULL_BACK_FRAME_COUNT)
+        for _ in range(SCORE_FRAME_COUNT):
+            yield lambda: last_frame
 
     def _draw_frame(
         self, view: View, landed_count: int, header: Image.Image, progress: float = 0

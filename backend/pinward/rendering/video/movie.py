@@ -1,23 +1,29 @@
 """Joins the scenes of a storyboard and encodes them as an MP4 that phones and messengers play."""
 
+from collections import deque
 from collections.abc import Callable, Iterable, Iterator
+from concurrent.futures import Future, ThreadPoolExecutor
 from contextlib import contextmanager
+from functools import partial
 from pathlib import Path
 
 import av
 import numpy as np
-from av.video.reformatter import ColorRange, Colorspace, VideoReformatter
+from av.video.reformatter import ColorRange, Colorspace
 from PIL import Image
 
 from pinward.rendering.video import cards
 from pinward.rendering.video.camera import FindImage
 from pinward.rendering.video.fonts import Fonts
-from pinward.rendering.video.graphic import FRAME_HEIGHT, FRAME_RATE, FRAME_WIDTH, ease
+from pinward.rendering.video.graphic import FRAME_HEIGHT, FRAME_RATE, FRAME_WIDTH, DrawFrame, ease
 from pinward.rendering.video.hole_scene import HoleScene, count_hole_frames
 from pinward.rendering.video.overlays import Overlays
 from pinward.rendering.video.storyboard import Storyboard
 
 DISSOLVE_FRAME_COUNT = 8
+DRAWING_THREAD_COUNT = 3
+# Keeps the encoder busy while the next hole's images load. A frame takes 1.4 MB.
+MAX_PENDING_FRAME_COUNT = 36
 # The bit rate limit keeps 18 holes under the 100 MB that messengers accept.
 ENCODER_OPTIONS = {
     "preset": "veryfast",
@@ -54,41 +60,57 @@ def render_video(
     """Write the video to `path`. An exception from `report_progress` stops the rendering."""
     hole_frame_count = sum(count_hole_frames(hole) for hole in storyboard.holes)
     frame_count = cards.TITLE_FRAME_COUNT + hole_frame_count + cards.SCORECARD_FRAME_COUNT
-    reformatter = VideoReformatter()
-    with open_video_encoder(path) as encode_frame:
-        for index, image in enumerate(draw_frames(storyboard, fonts, find_image)):
+    encodings: deque[Future[None]] = deque()
+    with (
+        open_video_encoder(path) as encode_frame,
+        ThreadPoolExecutor(DRAWING_THREAD_COUNT) as drawing_pool,
+        ThreadPoolExecutor(1) as encoding_pool,
+    ):
+        for index, draw_frame in enumerate(plan_frames(storyboard, fonts, find_image)):
             if index % FRAME_RATE == 0:
                 report_progress(index / frame_count)
-            rgb = av.VideoFrame.from_numpy_buffer(np.asarray(image), "rgb24")
-            frame = reformatter.reformat(
-                rgb,
-                format="yuv420p",
-                dst_colorspace=Colorspace.ITU709,
-                dst_color_range=ColorRange.MPEG,
+            drawing = drawing_pool.submit(_build_video_frame, draw_frame, index)
+            encodings.append(
+                encoding_pool.submit(lambda item: encode_frame(item.result()), drawing)
             )
-            frame.pts = index
-            encode_frame(frame)
+            if len(encodings) > MAX_PENDING_FRAME_COUNT:
+                encodings.popleft().result()
+        for encoding in encodings:
+            encoding.result()
 
 
-def draw_frames(
-    storyboard: Storyboard, fonts: Fonts, find_image: FindImage
-) -> Iterator[Image.Image]:
-    """Yield each frame. A scene dissolves in from the last frame of the one before."""
-    last_frame = None
+def plan_frames(storyboard: Storyboard, fonts: Fonts, find_image: FindImage) -> Iterator[DrawFrame]:
+    """A scene dissolves in from the last frame of the one before."""
+    previous = None
     for scene in _iterate_scenes(storyboard, fonts, find_image):
-        previous = last_frame
-        for index, last_frame in enumerate(scene, start=1):
+        for index, draw_frame in enumerate(scene, start=1):
             if previous is not None and index < DISSOLVE_FRAME_COUNT:
-                yield Image.blend(previous, last_frame, ease(index / DISSOLVE_FRAME_COUNT))
+                yield partial(_blend_frames, previous, draw_frame, index / DISSOLVE_FRAME_COUNT)
             else:
-                yield last_frame
+                yield draw_frame
+        previous = draw_frame()
+
+
+def _blend_frames(previous: Image.Image, draw_frame: DrawFrame, progress: float) -> Image.Image:
+    return Image.blend(previous, draw_frame(), ease(progress))
+
+
+def _build_video_frame(draw_frame: DrawFrame, index: int) -> av.VideoFrame:
+    frame = av.VideoFrame.from_numpy_buffer(np.asarray(draw_frame()), "rgb24").reformat(
+        format="yuv420p",
+        dst_colorspace=Colorspace.ITU709,
+        dst_color_range=ColorRange.MPEG,
+        threads=1,
+    )
+    frame.pts = index
+    return frame
 
 
 def _iterate_scenes(
     storyboard: Storyboard, fonts: Fonts, find_image: FindImage
-) -> Iterator[Iterable[Image.Image]]:
+) -> Iterator[Iterable[DrawFrame]]:
     overlays = Overlays(storyboard, fonts)
-    yield cards.draw_title_frames(storyboard, fonts, find_image)
+    yield cards.plan_title_frames(storyboard, fonts, find_image)
     for hole in storyboard.holes:
-        yield HoleScene(hole, overlays, find_image).draw_frames()
-    yield cards.draw_scorecard_frames(storyboard, fonts, find_image)
+        yield HoleScene(hole, overlays, find_image).plan_frames()
+    yield cards.plan_scorecard_frames(storyboard, fonts, find_image)
