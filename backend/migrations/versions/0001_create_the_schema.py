@@ -543,7 +543,7 @@ def upgrade() -> None:
     op.create_index(
         "ix_pin_positions_hole",
         "pin_positions",
-        ["layout_id", "hole_number", "effective_from", "published_at"],
+        ["layout_id", "hole_number", "effective_from", "published_at", "cancelled_at"],
         unique=False,
     )
     op.create_index(
