@@ -1,5 +1,6 @@
 """Transactions over the database, with the side effects that follow their outcome."""
 
+import json
 from collections.abc import Callable, Collection, Iterator
 from contextlib import contextmanager
 
@@ -40,6 +41,8 @@ def create_database_engine(
         max_overflow=2 * POOL_SIZE,
         pool_pre_ping=True,
         hide_parameters=True,
+        # MariaDB stores JSON as text, in which a search would not match escaped characters.
+        json_serializer=lambda value: json.dumps(value, ensure_ascii=False),
     )
 
 
