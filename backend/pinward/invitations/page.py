@@ -9,11 +9,12 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from pinward.invitations.app_links import list_store_links
 from pinward.invitations.schemas import Invitation
 from pinward.invitations.service import InvitationNotFoundError, get_public_invitation
-from pinward.invitations.texts import TEXTS, Language
+from pinward.invitations.texts import TEXTS
 from pinward.rate_limits.service import RateLimitedError
 from pinward.rounds.requests import INVITE_CODE_PATTERN
 from pinward.settings import Settings
 from pinward.storage import Transaction
+from pinward.users.schemas import Locale
 
 PREVIEW_IMAGE_URL = "/invitation-preview.jpg"
 PAGE_HEADERS = {
@@ -27,7 +28,7 @@ templates = Environment(
 )
 
 
-def choose_language(requested_language: str, accept_language: str) -> Language:
+def choose_language(requested_language: str, accept_language: str) -> Locale:
     """Take the first supported language of the link, or else of the browser."""
     for tag in (requested_language, *accept_language.split(",")):
         for language in TEXTS:
@@ -46,7 +47,7 @@ def _find_invitation(transaction: Transaction, client_address: str, code: str) -
 
 
 def render_page(
-    transaction: Transaction, settings: Settings, client_address: str, code: str, language: Language
+    transaction: Transaction, settings: Settings, client_address: str, code: str, language: Locale
 ) -> HTMLResponse:
     is_valid = re.fullmatch(INVITE_CODE_PATTERN, code) is not None
     html = templates.get_template("invitation.html").render(

@@ -1,9 +1,8 @@
 """The text of the invitation page."""
 
 from dataclasses import dataclass
-from typing import Literal
 
-Language = Literal["en", "ko"]
+from pinward.users.schemas import Locale
 
 
 @dataclass(frozen=True)
@@ -23,7 +22,7 @@ class PageTexts:
     install_prompt: str
 
 
-TEXTS: dict[Language, PageTexts] = {
+TEXTS: dict[Locale, PageTexts] = {
     "en": PageTexts(
         language_name="English",
         title="You’re invited to a round of golf",
@@ -41,7 +40,7 @@ TEXTS: dict[Language, PageTexts] = {
     "ko": PageTexts(
         language_name="한국어",
         title="라운드에 초대받았어요",
-        named_title="{name} 님이 라운드에 초대했어요",
+        named_title="{name}님이 라운드에 초대했어요",
         description="Pinward에서 오늘의 핀까지 거리를 보고 스코어를 함께 기록해요.",
         invalid_title="올바르지 않은 링크예요",
         invalid_message="동반자에게 초대를 다시 보내 달라고 요청해 주세요.",

@@ -37,7 +37,7 @@ export function CoursePickerScreen({ title, onSelect }: CoursePickerScreenProps)
           <EmptyState
             icon="search"
             title={t('search.emptyTitle')}
-            message={t('search.noMatch', { text })}
+            message={text ? t('search.noMatch', { text }) : t('search.noCourses')}
           />
         }
       />

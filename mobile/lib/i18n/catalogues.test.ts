@@ -18,3 +18,26 @@ test('every Korean text has the placeholders of its English text', () => {
 
   expect(mapPlaceholders(resources.ko)).toEqual(mapPlaceholders(resources.en));
 });
+
+function listKoreanKeysMatching(pattern: RegExp) {
+  return listTexts(resources.ko)
+    .filter(([, text]) => pattern.test(text))
+    .map(([key]) => key);
+}
+
+test.each([
+  ['후기', /리뷰/],
+  ['지도', /맵/],
+  ['파 기준', /파 대비|오버파/],
+  ['파4', /파 \{\{par/],
+  ['이어 하기', /이어가기|이어서 하기/],
+  ['1일 이용권', /1일권/],
+  ['전송', /동기화/],
+  ['이름님', / 님/],
+])('Korean texts write "%s" in one way', (_term, variantPattern) => {
+  expect(listKoreanKeysMatching(variantPattern)).toEqual([]);
+});
+
+test('no Korean particle depends on the last sound of a placeholder', () => {
+  expect(listKoreanKeysMatching(/\}\}(을|를|이|가|은|는|와|과|으로|로) /)).toEqual([]);
+});

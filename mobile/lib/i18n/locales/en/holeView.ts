@@ -81,7 +81,7 @@ export const holeView = {
     title: 'Go to hole',
     open: '{{title}}. Choose a hole',
     scored: 'Score {{strokes, number}}',
-    autoAdvance: 'Change holes automatically',
+    autoAdvance: 'Advance holes automatically',
     keepAwake: 'Keep the screen on',
   },
   advance: { notice: 'On to hole {{number, number}}', score: 'Score hole {{number, number}}' },

@@ -42,6 +42,8 @@ export const scoring = {
     out: 'Out',
     in: 'In',
     total: 'Total',
+    edit: 'Edit scores',
+    stopEditing: 'Finish editing',
     scoredCell: '{{name}}, hole {{hole, number}}: {{strokes, number}}, {{result}}',
     unscoredCell: '{{name}}, hole {{hole, number}}: no score',
     subtotal: '{{name}}, {{nine}}: {{strokes}}',

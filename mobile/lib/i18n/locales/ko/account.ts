@@ -5,7 +5,7 @@ export const account: Translation<typeof english> = {
   menu: {
     favourites: '즐겨찾기',
     reviews: '내 후기',
-    downloads: '저장한 코스',
+    downloads: '다운로드',
     golfSection: '라운드',
     helpSection: '도움말 및 안내',
     accountSection: '계정',
@@ -40,11 +40,11 @@ export const account: Translation<typeof english> = {
     title: '설정',
     roundSection: '라운드 중',
     unit: { title: '거리 단위', metres: '미터', yards: '야드' },
-    scoreDisplay: { title: '스코어 표시', strokes: '타수', toPar: '오버파' },
+    scoreDisplay: { title: '스코어 표시', strokes: '타수', toPar: '파 기준' },
     theme: { title: '화면 테마', dark: '다크', light: '라이트', system: '자동' },
     language: { title: '언어', en: 'English', ko: '한국어', system: '자동' },
     autoAdvance: {
-      title: '홀 자동 넘김',
+      title: '홀 자동 이동',
       subtitle: '다음 티로 이동하면 넘어가요.',
     },
     keepAwake: { title: '화면 켜짐 유지', subtitle: '홀 화면에만 적용돼요. 배터리를 더 써요.' },
@@ -54,7 +54,7 @@ export const account: Translation<typeof english> = {
     subtitle: '엑셀에서 열 수 있는 CSV 파일이에요.',
     rounds: { title: '라운드', subtitle: '모든 홀의 스코어' },
     shots: { title: '샷', subtitle: '클럽, 비거리, 위치' },
-    unsent: '아직 동기화되지 않은 기록은 포함되지 않아요.',
+    unsent: '아직 전송되지 않은 기록은 포함되지 않아요.',
     failed: '내보내지 못했어요. 연결 상태를 확인하고 다시 시도해 주세요.',
   },
   deletion: {
@@ -71,7 +71,7 @@ export const account: Translation<typeof english> = {
     reviews: { title: '후기와 별점', message: '골프장 화면에서 바로 사라져요.' },
     other: {
       title: '프로필과 저장한 항목',
-      message: '즐겨찾기, 클럽, 문의 내역, 이 휴대폰에 저장한 코스가 포함돼요.',
+      message: '즐겨찾기, 클럽, 문의 내역, 이 휴대폰에 다운로드한 골프장이 포함돼요.',
     },
     submit: '탈퇴하기',
     confirmTitle: '정말 탈퇴할까요?',

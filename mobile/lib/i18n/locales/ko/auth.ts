@@ -6,7 +6,7 @@ export const auth: Translation<typeof english> = {
   expired: '로그아웃됐어요. 스코어는 그대로 있으니 다시 로그인해 주세요.',
   email: {
     title: '로그인 또는 회원가입',
-    message: '비밀번호 없이 메일 인증번호로 시작해요.',
+    message: '비밀번호 없이 이메일 인증번호로 시작해요.',
     label: '이메일',
     placeholder: 'you@example.com',
     invalid: 'you@example.com 형식으로 입력해 주세요.',
@@ -18,7 +18,7 @@ export const auth: Translation<typeof english> = {
     label: '인증번호',
     submit: '로그인',
     resend: '다시 받기',
-    resendIn: '{{seconds, number}}초 후 재전송',
+    resendIn: '{{seconds, number}}초 후 다시 받기',
     resent: '새 인증번호를 보냈어요.',
     changeEmail: '이메일 변경',
   },

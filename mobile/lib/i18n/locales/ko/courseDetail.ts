@@ -11,7 +11,7 @@ export const courseDetail: Translation<typeof english> = {
   forecast: '7일 예보',
   attribution: '코스 데이터: {{attribution}}',
   scoreOnly:
-    '아직 GPS 코스맵이 없는 골프장이에요. 스코어 기록, 홀별 파 설정, 샷 거리 측정은 할 수 있어요.',
+    '아직 GPS 지도가 없는 골프장이에요. 스코어 기록, 홀별 파 설정, 샷 거리 측정은 할 수 있어요.',
   features: {
     unavailable: '{{feature}}: 제공되지 않음',
     livePins: '실시간 핀',

@@ -17,9 +17,9 @@ export const courses: Translation<typeof english> = {
   holeCount_other: '{{count}}홀',
   rating_one: '평점 {{rating}}, 후기 {{count}}개',
   rating_other: '평점 {{rating}}, 후기 {{count}}개',
-  gpsMaps: 'GPS 코스맵',
+  gpsMaps: 'GPS 지도',
   scoreOnly: '스코어 전용',
-  here: '현위치',
+  here: '현재 위치',
   nearYou: '내 주변',
   findCourse: '골프장 찾기',
   search: {

@@ -4,9 +4,9 @@ import type { downloads as english } from '../en/downloads';
 export const downloads: Translation<typeof english> = {
   title: '다운로드한 골프장',
   download: '오프라인용으로 다운로드',
-  downloadHint: '신호가 없어도 홀 맵, 고저차, 그린 경사를 볼 수 있어요.',
-  downloading: '코스 다운로드 중',
-  progress: '코스 저장 중 {{percent, number}}%',
+  downloadHint: '신호가 없어도 홀 지도, 고저차, 그린 경사를 볼 수 있어요.',
+  downloading: '골프장 다운로드 중',
+  progress: '다운로드 중 {{percent, number}}%',
   resume: '이어서 다운로드',
   interrupted: '다운로드가 멈췄어요. 신호가 잡히면 이어서 받아요.',
   paused: '다운로드 일시 중지',

@@ -4,7 +4,7 @@ import type { green as english } from '../en/green';
 export const green: Translation<typeof english> = {
   title: '{{number}}번 홀 그린',
   size: '세로 {{depth}} · 가로 {{width}}',
-  view: '보기',
+  view: '보기 방식',
   top: '평면',
   threeD: '3D',
   leftGreen: '좌그린',

@@ -23,7 +23,7 @@ export const history: Translation<typeof english> = {
     fairways: '파4·파5 페어웨이 안착률',
     greens: '그린 적중률',
     putts: '홀당 퍼트 수',
-    scrambling: '그린을 놓친 뒤 파 세이브율',
+    scrambling: '그린을 놓친 홀의 파 세이브율',
   },
   trend: {
     label: '추이',

@@ -3,7 +3,7 @@ import type { holeView as english } from '../en/holeView';
 
 export const holeView: Translation<typeof english> = {
   hole: '{{number, number}}번 홀',
-  par: '파 {{par, number}}',
+  par: '파{{par, number}}',
   front: '앞',
   back: '뒤',
   pin: '핀',
@@ -20,7 +20,7 @@ export const holeView: Translation<typeof english> = {
   finish: '확인하고 종료',
   minimise: '라운드 화면 내리기',
   scorecard: '스코어카드',
-  toPar: '파 대비 {{score}}',
+  toPar: '파 기준 {{score}}',
   pinMoved: '핀 위치가 바뀌어 거리를 새로 계산했어요.',
   reading: {
     missing: '{{name}}: 거리 없음',
@@ -48,7 +48,7 @@ export const holeView: Translation<typeof english> = {
     clear: '목표 지점 지우기',
   },
   hazards: {
-    title: '장애물',
+    title: '벙커·해저드',
     columns: '도달 · 캐리',
     bunker: '벙커',
     water: '해저드',
@@ -78,8 +78,8 @@ export const holeView: Translation<typeof english> = {
     title: '홀 이동',
     open: '{{title}}. 홀 선택',
     scored: '{{strokes, number}}타',
-    autoAdvance: '자동 홀 이동',
-    keepAwake: '화면 켜 두기',
+    autoAdvance: '홀 자동 이동',
+    keepAwake: '화면 켜짐 유지',
   },
   advance: {
     notice: '{{number, number}}번 홀로 이동했어요',
@@ -91,7 +91,7 @@ export const holeView: Translation<typeof english> = {
     yardage: '아직 지도가 없는 홀이에요. 옆으로 밀어 다음 홀을 보세요.',
     thisHole: '이 홀',
     total: '합계',
-    toPar: '파 대비',
+    toPar: '파 기준',
     par: '이 홀의 파',
     parNotSaved: '파를 저장하지 못했어요. 다시 시도해 주세요.',
   },
@@ -105,6 +105,6 @@ export const holeView: Translation<typeof english> = {
     tee: '티',
     open: '야디지북 보기',
     emptyTitle: '아직 GPS 지도가 없어요',
-    emptyMessage: '홀 지도가 없는 골프장이에요. 라운드를 시작해 스코어는 기록할 수 있어요.',
+    emptyMessage: '홀 지도가 없는 골프장이에요. 스코어는 기록할 수 있어요.',
   },
 };

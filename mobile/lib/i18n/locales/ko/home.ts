@@ -29,7 +29,7 @@ export const home: Translation<typeof english> = {
   weather: {
     title: '주간 날씨',
     change: '변경',
-    changeLabel: '날씨 골프장 변경',
+    changeLabel: '날씨를 볼 골프장 변경',
     pickerTitle: '날씨를 볼 골프장',
   },
 };

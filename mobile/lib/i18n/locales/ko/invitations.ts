@@ -22,7 +22,7 @@ export const invitations: Translation<typeof english> = {
     invalid: '초대 코드는 ABCDE-12345처럼 영문과 숫자 10자리예요.',
     submit: '계속',
   },
-  invitedBy: '{{name}} 님의 초대',
+  invitedBy: '{{name}}님의 초대',
   invited: '라운드에 초대받았어요',
   playerCount: '{{maxCount, number}}명 중 {{playerCount, number}}명 참여',
   competition: '대회 모드',
@@ -43,7 +43,8 @@ export const invitations: Translation<typeof english> = {
   full: { title: '인원이 다 찼어요', message: '게스트를 포함해 4명까지 참여할 수 있어요.' },
   unknown: {
     title: '아직 이 코드의 라운드가 없어요',
-    message: '코드 {{code}}를 확인해 주세요. 아직 시작 전이라면 동반자가 시작하는 대로 표시돼요.',
+    message:
+      '입력한 코드({{code}})를 확인해 주세요. 아직 시작 전이라면 동반자가 시작하는 대로 표시돼요.',
     action: '다른 코드 입력',
   },
   invalid: { title: '올바르지 않은 링크예요', message: '초대 메시지의 코드를 직접 입력해 주세요.' },

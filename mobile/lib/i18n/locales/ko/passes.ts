@@ -14,8 +14,8 @@ export const passes: Translation<typeof english> = {
   endedAt: '지난 이용권은 {{time}}에 끝났어요.',
   noPass: '사용 중인 이용권 없음',
   noPassHint: '휴대폰 기능은 이용권 없이 모두 쓸 수 있어요.',
-  unusedCount_one: '미사용 1일권 {{count}}장',
-  unusedCount_other: '미사용 1일권 {{count}}장',
+  unusedCount_one: '미사용 1일 이용권 {{count}}장',
+  unusedCount_other: '미사용 1일 이용권 {{count}}장',
   unusedHint: '워치로 다음 라운드를 시작하면 사용돼요. 쓰기 전에는 만료되지 않아요.',
   unusedKeptHint: '지금 이용권이 끝날 때까지 보관돼요.',
   choosePlan: '이용권 선택',
@@ -43,7 +43,7 @@ export const passes: Translation<typeof english> = {
       detail: '골프장이 핀을 옮기면 워치에 바로 반영돼요.',
     },
     shots: {
-      title: '한 번에 샷 기록',
+      title: '탭 한 번으로 샷 기록',
       detail: '샷마다 기록하고 휴대폰에서 라운드를 다시 보세요.',
     },
   },
@@ -58,7 +58,7 @@ export const passes: Translation<typeof english> = {
       message: '이용권은 휴대폰에 연결된 갤럭시 워치에서만 쓸 수 있어요.',
     },
     unsupported: {
-      title: '갤럭시 워치는 안드로이드 폰이 필요해요',
+      title: '갤럭시 워치에는 안드로이드 폰이 필요해요',
       message:
         '이 iPhone이나 Apple Watch에서는 이용권을 쓸 수 없어요. 갤럭시 워치가 연결된 안드로이드 폰에서 로그인하면 쓸 수 있어요.',
     },

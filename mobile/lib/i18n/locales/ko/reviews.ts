@@ -59,7 +59,7 @@ export const reviews: Translation<typeof english> = {
       other: '기타',
     },
     send: '신고하기',
-    done: '신고가 접수되었어요.',
+    done: '신고가 접수됐어요.',
   },
   mine: {
     title: '내 후기',

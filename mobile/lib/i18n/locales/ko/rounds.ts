@@ -38,7 +38,7 @@ export const rounds: Translation<typeof english> = {
     noStrokes: '{{hole, number}}번 홀: 타수 없음',
     shot: '{{hole, number}}번 홀: 샷 기록',
     shotDeleted: '{{hole, number}}번 홀: 샷 삭제',
-    par: '{{hole, number}}번 홀: 파 {{par, number}}',
+    par: '{{hole, number}}번 홀: 파{{par, number}}',
     nine: '후반 코스 변경',
     guest: '게스트: {{name}}',
     removeGuest: '게스트 삭제',

@@ -14,7 +14,7 @@ export const scoring: Translation<typeof english> = {
     worse: '쿼드 이상',
   },
   entry: {
-    title: '{{hole, number}}번 홀 · 파 {{par, number}}',
+    title: '{{hole, number}}번 홀 · 파{{par, number}}',
     total: '{{holeCount, number}}홀 합계 {{strokes, number}}타 ({{toPar}})',
     noTotal: '아직 입력한 홀이 없어요',
     players: '플레이어',
@@ -45,6 +45,8 @@ export const scoring: Translation<typeof english> = {
     out: '전반',
     in: '후반',
     total: '합계',
+    edit: '스코어 수정',
+    stopEditing: '수정 완료',
     scoredCell: '{{name}}, {{hole, number}}번 홀: {{strokes, number}}타, {{result}}',
     unscoredCell: '{{name}}, {{hole, number}}번 홀: 스코어 없음',
     subtotal: '{{name}}, {{nine}}: {{strokes}}',
@@ -72,7 +74,7 @@ export const scoring: Translation<typeof english> = {
     nameRequired: '이름을 입력해 주세요.',
     remove: '삭제',
     removeLabel: '{{name}} 삭제',
-    removeTitle: '{{name}} 님을 삭제할까요?',
+    removeTitle: '{{name}}님을 삭제할까요?',
     removeMessage: '이 라운드의 스코어도 함께 삭제돼요.',
   },
   secondNine: {
@@ -99,11 +101,11 @@ export const scoring: Translation<typeof english> = {
     confirm: '나가기',
   },
   remove: {
-    discard: '라운드 취소',
-    discardTitle: '라운드를 취소할까요?',
+    discard: '라운드 삭제',
+    discardTitle: '진행 중인 라운드를 삭제할까요?',
     delete: '라운드 삭제',
     deleteTitle: '라운드를 삭제할까요?',
     message: '스코어와 샷이 모두 삭제되고 복구할 수 없어요.',
-    partners: '{{names}} 님의 기록에서도 삭제돼요.',
+    partners: '{{names}}님의 기록에서도 삭제돼요.',
   },
 };

@@ -8,7 +8,7 @@ export const startRound: Translation<typeof english> = {
   noSecondNine: '없음',
   holes: '홀 수',
   holeCount: '{{holeCount, number}}홀',
-  par: '파 {{par, number}}',
+  par: '파{{par, number}}',
   tee: '티',
   startHole: '시작 홀',
   competition: '대회 모드',
@@ -25,9 +25,9 @@ export const startRound: Translation<typeof english> = {
   active: {
     title: '진행 중인 라운드가 있어요',
     message: '{{courseName}}에서 라운드 중이에요.',
-    resume: '라운드 이어가기',
+    resume: '라운드 이어 하기',
     confirmTitle: '새 라운드를 시작할까요?',
-    confirmMessage: '{{courseName}} 라운드는 스코어와 함께 미완료 상태로 기록에 남아요.',
+    confirmMessage: '{{courseName}} 라운드는 중단되고, 스코어는 기록에 남아요.',
     confirm: '새 라운드 시작',
   },
 };

@@ -7,7 +7,7 @@ export const support: Translation<typeof english> = {
   unreadReplies_one: '새 답변 {{count}}개',
   unreadReplies_other: '새 답변 {{count}}개',
   staffName: 'Pinward 고객센터',
-  email: '메일 문의 {{email}}',
+  email: '이메일 문의 {{email}}',
   call: '전화 문의 {{phone}}',
   empty: {
     title: '무엇을 도와드릴까요?',

@@ -22,5 +22,5 @@ export const video: Translation<typeof english> = {
   offlineTitle: '영상을 만들려면 인터넷이 필요해요',
   offline: '샷은 저장되어 있어요. 다시 연결되면 바로 이어서 만들어요.',
   noShotsTitle: '보여 줄 샷이 없어요',
-  noShots: '홀 맵이 있는 홀에서 기록한 샷으로 영상을 만들어요. 샷을 추가한 뒤 다시 만들어 보세요.',
+  noShots: '지도가 있는 홀에서 기록한 샷으로 영상을 만들어요. 샷을 추가한 뒤 다시 만들어 보세요.',
 };
