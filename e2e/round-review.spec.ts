@@ -46,6 +46,7 @@ test('a score edited in Round Review changes the total', async ({ launchApp, gol
   const roundId = await playRound(golfer, course, 1);
   const { page } = await launchApp({ path: `/rounds/${roundId}` });
 
+  await getButton(page, 'Edit scores').click();
   await enterScore(page, 1, 6);
 
   await expect(page.getByRole('group', { name: /^Score 6,/ })).toBeVisible();

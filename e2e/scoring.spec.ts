@@ -148,3 +148,14 @@ test('a score for a round deleted elsewhere is shown as refused until discarded'
   await getButton(page, 'Discard').click();
   await expect(page.getByText('Everything is synced')).toBeVisible();
 });
+
+test('a scorecard cell is at least 48 points square on a small phone', async ({ launchApp }) => {
+  const { page } = await launchApp({ path: SCORECARD_PATH });
+
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  for (const hole of [1, 9]) {
+    const { width, height } = (await getCell(page, 'You', hole).boundingBox())!;
+    expect(Math.min(width, height)).toBeGreaterThanOrEqual(48);
+  }
+});

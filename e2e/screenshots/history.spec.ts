@@ -71,6 +71,8 @@ test('round review', async ({ launchApp }) => {
   await getHistoryRows(page).first().click();
   await expect(getTile(page, 'Greens')).toBeVisible();
   await phone.screenshot('review');
+  await getButton(page, 'Edit scores').click();
+  await phone.screenshot('review-editing', { variants: false });
 
   await scrollToTop(page.getByRole('heading', { name: 'Scoring' }));
   await phone.screenshot('review-statistics');

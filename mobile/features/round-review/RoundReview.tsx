@@ -23,8 +23,10 @@ import { SummaryTiles } from './SummaryTiles';
 export function RoundReview({ round }: { round: Round }) {
   const { t } = useTranslation('roundReview');
   const getPlayerName = usePlayerName();
-  const [playerId, setPlayerId] = useState(round.playerId);
+  const [selectedId, setSelectedId] = useState(round.playerId);
   const players = listScoredPlayers(round);
+  // Another device can remove the selected guest.
+  const playerId = players.find(({ id }) => id === selectedId)?.id ?? round.playerId;
   const card = getCard(round, playerId);
   const summary = summarizeCard(card);
   return (
@@ -38,14 +40,14 @@ export function RoundReview({ round }: { round: Round }) {
               key={player.id}
               label={getPlayerName(round, player)}
               selected={player.id === playerId}
-              onPress={() => setPlayerId(player.id)}
+              onPress={() => setSelectedId(player.id)}
             />
           ))}
         </ChipGroup>
       )}
       <ScoreHeadline round={round} summary={summary} />
       <SummaryTiles summary={summary} />
-      <ScorecardGrid round={round} />
+      <ScorecardGrid round={round} hasOverview />
       <RoundReplay round={round} />
       <ExportVideoButton round={round} />
       <RoundStatistics card={card} />

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Column, Row, Text, Touchable } from '@/components/ui';
 import {
   getCard,
@@ -5,9 +7,10 @@ import {
   usePlayerName,
   type Player,
   type Round,
+  type RoundHole,
 } from '@/features/rounds';
 import { classifyScore, HOLES_PER_NINE } from '@/lib/golf/scoring';
-import { summarizeCard } from '@/lib/golf/statistics';
+import { summarizeCard, type CardHole } from '@/lib/golf/statistics';
 import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, createStyles, radii, sizes, spacing } from '@/lib/theme';
 
@@ -22,11 +25,22 @@ const CELL_TEXT = {
   maxFontSizeMultiplier: COMPACT_FONT_SCALE,
 } as const;
 
+/** Nine cells in a row are too narrow to tap, so an editable nine takes two rows. */
+const EDITABLE_HOLES_PER_ROW = 5;
+const LABEL_WIDTH = 28;
+
 interface NineGridProps {
   round: Round;
   nineIndex: number;
   currentHole?: number;
-  onSelect: (selection: ScoreSelection) => void;
+  /** Without it the nine is one read-only row. */
+  onSelect?: (selection: ScoreSelection) => void;
+}
+
+interface BlockProps extends NineGridProps {
+  holes: RoundHole[];
+  /** The heading of the subtotal column, in the block that has it. */
+  subtotalLabel?: string;
 }
 
 function sliceNine<Item>(holes: Item[], nineIndex: number): Item[] {
@@ -36,15 +50,15 @@ function sliceNine<Item>(holes: Item[], nineIndex: number): Item[] {
 interface HeadingRowProps {
   label: string;
   values: number[];
-  total: string | number;
+  subtotal?: string | number;
   highlightedValue?: number;
 }
 
-function HeadingRow({ label, values, total, highlightedValue }: HeadingRowProps) {
+function HeadingRow({ label, values, subtotal, highlightedValue }: HeadingRowProps) {
   const styles = useStyles();
   return (
     <Row style={styles.headingRow}>
-      <Text {...CELL_TEXT} style={styles.edgeCell}>
+      <Text {...CELL_TEXT} style={styles.labelCell}>
         {label}
       </Text>
       {values.map((value, index) => (
@@ -58,15 +72,54 @@ function HeadingRow({ label, values, total, highlightedValue }: HeadingRowProps)
           {value}
         </Text>
       ))}
-      <Text {...CELL_TEXT} align="right" style={styles.edgeCell}>
-        {total}
-      </Text>
+      {subtotal ? (
+        <Text {...CELL_TEXT} align="center" style={styles.subtotalCell}>
+          {subtotal}
+        </Text>
+      ) : null}
     </Row>
   );
 }
 
-function PlayerRow(props: NineGridProps & { player: Player; nineLabel: string }) {
-  const { round, nineIndex, currentHole, onSelect, player, nineLabel } = props;
+interface ScoreCellProps {
+  name: string;
+  hole: CardHole & RoundHole;
+  isCurrent: boolean;
+  onPress?: () => void;
+}
+
+function ScoreCell({ name, hole: { number: hole, par, strokes }, ...props }: ScoreCellProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('scoring');
+  const result = strokes !== null && t(`results.${classifyScore(strokes, par)}`);
+  const label = result
+    ? t('grid.scoredCell', { name, hole, strokes, result })
+    : t('grid.unscoredCell', { name, hole });
+  const content =
+    strokes === null ? (
+      <Text {...CELL_TEXT} color="textTertiary">
+        ·
+      </Text>
+    ) : (
+      <ScoreSymbol strokes={strokes} par={par} />
+    );
+  return props.onPress ? (
+    <Touchable
+      label={label}
+      onPress={props.onPress}
+      style={[styles.scoreCell, styles.editableCell, props.isCurrent && styles.currentCell]}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} style={styles.scoreCell}>
+      {content}
+    </View>
+  );
+}
+
+function PlayerRow(props: BlockProps & { player: Player }) {
+  const { round, nineIndex, holes, subtotalLabel, currentHole, onSelect, player } = props;
   const styles = useStyles();
   const { t } = useTranslation('scoring');
   const name = usePlayerName()(round, player);
@@ -81,85 +134,99 @@ function PlayerRow(props: NineGridProps & { player: Player; nineLabel: string })
         </Text>
       )}
       <Row>
-        <Text {...CELL_TEXT} variant="smallStrong" color="text" style={styles.edgeCell}>
+        <Text {...CELL_TEXT} variant="smallStrong" color="text" style={styles.labelCell}>
           {isOnlyCard ? name : ''}
         </Text>
-        {card.map(({ number: hole, par, strokes }) => (
-          <Touchable
-            key={hole}
-            label={
-              strokes === null
-                ? t('grid.unscoredCell', { name, hole })
-                : t('grid.scoredCell', {
-                    name,
-                    hole,
-                    strokes,
-                    result: t(`results.${classifyScore(strokes, par)}`),
-                  })
-            }
-            onPress={() => onSelect({ playerId: player.id, hole })}
-            style={[styles.scoreCell, hole === currentHole && styles.currentCell]}
+        {card
+          .filter((hole) => holes.some(({ number }) => number === hole.number))
+          .map((hole) => (
+            <ScoreCell
+              key={hole.number}
+              name={name}
+              hole={hole}
+              isCurrent={hole.number === currentHole}
+              onPress={onSelect && (() => onSelect({ playerId: player.id, hole: hole.number }))}
+            />
+          ))}
+        {subtotalLabel ? (
+          <Text
+            {...CELL_TEXT}
+            aria-label={t('grid.subtotal', { name, nine: subtotalLabel, strokes: subtotal })}
+            variant="numeralSmall"
+            color="accent"
+            align="center"
+            style={styles.subtotalCell}
           >
-            {strokes === null ? (
-              <Text {...CELL_TEXT} color="textTertiary">
-                ·
-              </Text>
-            ) : (
-              <ScoreSymbol strokes={strokes} par={par} />
-            )}
-          </Touchable>
-        ))}
-        <Text
-          {...CELL_TEXT}
-          aria-label={t('grid.subtotal', { name, nine: nineLabel, strokes: subtotal })}
-          variant="numeralSmall"
-          color="accent"
-          align="right"
-          style={styles.edgeCell}
-        >
-          {subtotal}
-        </Text>
+            {subtotal}
+          </Text>
+        ) : null}
       </Row>
     </Column>
   );
 }
 
-export function NineGrid(props: NineGridProps) {
-  const { round, nineIndex, currentHole } = props;
+function HoleBlock(props: BlockProps) {
+  const { round, nineIndex, holes, subtotalLabel, currentHole } = props;
+  const styles = useStyles();
   const { t } = useTranslation('scoring');
-  const holes = sliceNine(round.holes, nineIndex);
-  const nineLabel = t(nineIndex === 0 ? 'grid.out' : 'grid.in');
-  const layoutName = round.nines[nineIndex]?.name;
+  const ninePar = sliceNine(round.holes, nineIndex).reduce((sum, hole) => sum + hole.par, 0);
   return (
-    <Column>
-      {layoutName ? (
-        <Text variant="label" color="accent" numberOfLines={1}>
-          {layoutName}
-        </Text>
-      ) : null}
+    <Column style={styles.block}>
       <HeadingRow
         label={t('grid.hole')}
         values={holes.map((hole) => hole.number)}
-        total={nineLabel}
+        subtotal={subtotalLabel}
         highlightedValue={currentHole}
       />
       <HeadingRow
         label={t('grid.par')}
         values={holes.map((hole) => hole.par)}
-        total={holes.reduce((sum, hole) => sum + hole.par, 0)}
+        subtotal={subtotalLabel && ninePar}
       />
       {listScoredPlayers(round).map((player) => (
-        <PlayerRow key={player.id} {...props} player={player} nineLabel={nineLabel} />
+        <PlayerRow key={player.id} {...props} player={player} />
       ))}
     </Column>
   );
 }
 
+export function NineGrid(props: NineGridProps) {
+  const { round, nineIndex, onSelect } = props;
+  const { t } = useTranslation('scoring');
+  const holes = sliceNine(round.holes, nineIndex);
+  const layoutName = round.nines[nineIndex]?.name;
+  return (
+    <Column gap="sm">
+      {layoutName ? (
+        <Text variant="label" color="accent" numberOfLines={1}>
+          {layoutName}
+        </Text>
+      ) : null}
+      {onSelect && <HoleBlock {...props} holes={holes.slice(0, EDITABLE_HOLES_PER_ROW)} />}
+      <HoleBlock
+        {...props}
+        holes={onSelect ? holes.slice(EDITABLE_HOLES_PER_ROW) : holes}
+        subtotalLabel={t(nineIndex === 0 ? 'grid.out' : 'grid.in')}
+      />
+    </Column>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
-  headingRow: { minHeight: spacing.xl },
-  name: { marginTop: spacing.xs, marginBottom: -spacing.xs, zIndex: 1 },
-  edgeCell: { width: spacing.xxl },
+  // On a 320-point screen this extends into the card's padding.
+  block: { minWidth: LABEL_WIDTH + EDITABLE_HOLES_PER_ROW * sizes.control },
+  headingRow: { minHeight: spacing.gutter },
+  name: { marginTop: spacing.xs },
+  labelCell: { width: LABEL_WIDTH },
   headingCell: { flex: 1 },
-  scoreCell: { flex: 1, height: sizes.control, alignItems: 'center', justifyContent: 'center' },
-  currentCell: { backgroundColor: colors.accentFill, borderRadius: radii.sm },
+  subtotalCell: { flex: 1, minWidth: spacing.xxl },
+  scoreCell: { flex: 1, height: spacing.xxl, alignItems: 'center', justifyContent: 'center' },
+  editableCell: {
+    height: sizes.control,
+    backgroundColor: colors.raised,
+    borderColor: colors.card,
+    borderRadius: radii.sm,
+    borderWidth: sizes.borderStrong,
+  },
+  currentCell: { backgroundColor: colors.accentFill, borderColor: colors.accent },
 }));

@@ -46,12 +46,17 @@ interface ScorecardGridProps {
   round: Round;
   /** Highlighted during play. */
   currentHole?: number;
+  /** Starts as a read-only overview, with a button that makes it editable. */
+  hasOverview?: boolean;
 }
 
 /** Every card that the user can see. A tap on a cell edits it, also after the round. */
-export function ScorecardGrid({ round, currentHole }: ScorecardGridProps) {
+export function ScorecardGrid({ round, currentHole, hasOverview }: ScorecardGridProps) {
   const { t } = useTranslation(['scoring', 'common']);
   const [selection, setSelection] = useState<ScoreSelection | null>(null);
+  const [isEditing, setIsEditing] = useState(!hasOverview);
+  // The editable cards of a group are longer than the screen.
+  const hasTotalsFirst = isEditing && listScoredPlayers(round).length > 1;
   const closeSheet = () => setSelection(null);
 
   function renderSheetFooter({ playerId, hole }: ScoreSelection) {
@@ -76,18 +81,28 @@ export function ScorecardGrid({ round, currentHole }: ScorecardGridProps) {
 
   return (
     <Card style={styles.card}>
+      {hasTotalsFirst && <Totals round={round} />}
       {round.nines.map((_, index) => (
         <Fragment key={index}>
+          {hasTotalsFirst && <Divider />}
           <NineGrid
             round={round}
             nineIndex={index}
             currentHole={currentHole}
-            onSelect={setSelection}
+            onSelect={isEditing ? setSelection : undefined}
           />
-          <Divider />
+          {!hasTotalsFirst && <Divider />}
         </Fragment>
       ))}
-      <Totals round={round} />
+      {!hasTotalsFirst && <Totals round={round} />}
+      {hasOverview && (
+        <Button
+          compact
+          variant="neutral"
+          label={t(isEditing ? 'grid.stopEditing' : 'grid.edit')}
+          onPress={() => setIsEditing(!isEditing)}
+        />
+      )}
       {selection && (
         <ScoreSheet
           round={round}
