@@ -8,6 +8,7 @@ import { App } from '@/App';
 import { DevDrawer } from './drawer/DevDrawer';
 import { launchDevTools } from './launch';
 import { createDevServices } from './services';
+import { SwitchThumbStyle } from './SwitchThumbStyle';
 
 const services = createDevServices();
 const launch = launchDevTools(services);
@@ -20,6 +21,7 @@ function DevApp() {
     <>
       <App services={services} />
       <DevDrawer services={services} />
+      <SwitchThumbStyle />
     </>
   );
 }
