@@ -88,3 +88,14 @@ test('the next user sees none of the cached queries', async () => {
 
   expect(connection.queryClient.getQueryData(['a'])).toBeUndefined();
 });
+
+test('a response that arrives after sign-out is not shown to the next user', async () => {
+  const { services } = await createTestApp({ user });
+  const { session, queryClient } = await launchApp(services);
+  await session.end();
+  queryClient.setQueryData(['support'], 'Private message');
+
+  await session.start({ token: 'next-token', user: createUser({ id: 'next-user' }) });
+
+  expect(queryClient.getQueryData(['support'])).toBeUndefined();
+});

@@ -29,10 +29,10 @@ function bindQueryCacheToSession(services: Services): () => void {
     userId ? persistQueries(queryClient, services.fileStore, userId) : undefined;
   let stopPersisting = startPersisting(selectUserId(session.getState()));
   const unsubscribe = session.subscribe((state, previousState) => {
-    const previousUserId = selectUserId(previousState);
-    if (selectUserId(state) === previousUserId) return;
+    if (selectUserId(state) === selectUserId(previousState)) return;
     stopPersisting?.();
-    if (previousUserId) queryClient.clear();
+    // Also at sign-in: a mutation of the previous user can have completed since they signed out.
+    if (previousState.status !== 'restoring') queryClient.clear();
     stopPersisting = startPersisting(selectUserId(state));
   });
   return () => {
