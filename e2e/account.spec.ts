@@ -127,7 +127,7 @@ test('an export without a network says so', async ({ launchApp }) => {
   await expect(phone.page.getByText('The export didn’t finish')).toBeVisible();
 });
 
-test('deleting the account signs out every phone and clears this one', async ({
+test('deleting the account signs out and clears every phone', async ({
   launchApp,
   golfer,
   course,
@@ -144,6 +144,7 @@ test('deleting the account signs out every phone and clears this one', async ({
   await expect(page.getByText('Your account has been deleted.')).toBeHidden();
   await expect(page.getByLabel('E-mail', { exact: true })).toHaveValue('');
   expect(await listUserData(page)).toEqual([]);
+  await expect.poll(() => listUserData(otherPhone.page)).toEqual([]);
 });
 
 test('a deletion without a network fails and keeps the account', async ({ launchApp, golfer }) => {

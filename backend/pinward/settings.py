@@ -13,6 +13,8 @@ from pydantic import (
     RedisDsn,
     SecretStr,
     ValidationError,
+    ValidationInfo,
+    field_validator,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -42,7 +44,9 @@ class Settings(StorageSettings):
 
     kakao_client_id: str | None = None
     kakao_client_secret: SecretStr = SecretStr("")
+    kakao_admin_key: SecretStr = SecretStr("")
     kakao_issuer: AnyHttpUrl = AnyHttpUrl("https://kauth.kakao.com")
+    kakao_api_url: AnyHttpUrl = AnyHttpUrl("https://kapi.kakao.com")
 
     support_email: EmailStr | None = None
     support_phone: str | None = Field(default=None, pattern=r"^\+?[0-9][0-9 -]+$")
@@ -58,6 +62,13 @@ class Settings(StorageSettings):
 
     sign_in_codes_per_address_per_hour: int = Field(default=6, ge=1)
     sign_in_codes_per_client_per_hour: int = Field(default=60, ge=1)
+
+    @field_validator("kakao_admin_key")
+    @classmethod
+    def check_kakao_admin_key(cls, key: SecretStr, info: ValidationInfo) -> SecretStr:
+        if info.data.get("kakao_client_id") and not key:
+            raise ValueError("required with KAKAO_CLIENT_ID, to unlink deleted accounts")
+        return key
 
     def build_public_url(self, path: str) -> str:
         return str(self.public_url).rstrip("/") + path

@@ -9,6 +9,7 @@ from pinward.accounts.deletion import purge_deleted_accounts
 from pinward.admin.uploads import delete_stale_uploads
 from pinward.assets.jobs import delete_unreferenced_assets, render_pending_assets
 from pinward.auth.sessions import delete_expired_credentials
+from pinward.kakao.identities import send_pending_unlinks
 from pinward.kakao.service import delete_expired_logins
 from pinward.passes.jobs import consume_play_purchases, revoke_voided_play_purchases
 from pinward.rate_limits.service import delete_expired_counters
@@ -31,6 +32,7 @@ JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
     render_queued_videos: timedelta(seconds=1),
     refresh_due_forecasts: timedelta(minutes=1),
     revoke_voided_play_purchases: timedelta(hours=1),
+    send_pending_unlinks: timedelta(minutes=5),
 }
 
 

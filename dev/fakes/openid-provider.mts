@@ -1,5 +1,6 @@
 /**
  * A real OpenID provider, configured like Kakao, that signs in whatever name is typed.
+ * It also stands in for Kakao's unlink API; `GET /linked-accounts` lists the accounts still linked.
  * Usage: `openid-provider.mts REDIRECT_URI`. Prints its settings as one line of JSON, and
  * exits when its standard input closes.
  */
@@ -30,6 +31,8 @@ await once(server, 'listening');
 
 const issuer = `http://${host}:${(server.address() as AddressInfo).port}`;
 const client = { client_id: 'pinward', client_secret: randomUUID() };
+const adminKey = randomUUID();
+const linkedAccounts = new Set<string>();
 const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 // The library warns that it keeps its state in memory, which is intended here.
@@ -67,21 +70,45 @@ async function handleLogin(request: IncomingMessage, response: ServerResponse): 
   if (form.get('action') !== 'agree' || !accountId) {
     return provider.interactionFinished(request, response, { error: 'access_denied' });
   }
+  linkedAccounts.add(accountId);
   const grant = new provider.Grant({ accountId, clientId: client.client_id });
   grant.addOIDCScope('openid');
   const result = { login: { accountId }, consent: { grantId: await grant.save() } };
   return provider.interactionFinished(request, response, result);
 }
 
+function sendJson(response: ServerResponse, status: number, body: object): void {
+  response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body));
+}
+
+async function handleUnlink(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  const form = new URLSearchParams(await text(request));
+  const id = form.get('target_id') ?? '';
+  if (request.headers.authorization !== `KakaoAK ${adminKey}`) {
+    sendJson(response, 401, { code: -401 });
+  } else if (form.get('target_id_type') !== 'user_id') sendJson(response, 400, { code: -2 });
+  else if (linkedAccounts.delete(id)) sendJson(response, 200, { id });
+  else sendJson(response, 400, { code: -101 });
+}
+
 const handleProtocol = provider.callback();
+
+async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+  if (request.url === '/v1/user/unlink') return handleUnlink(request, response);
+  if (request.url === '/linked-accounts') return sendJson(response, 200, [...linkedAccounts]);
+  if (request.url?.startsWith('/interaction/')) return handleLogin(request, response);
+  return handleProtocol(request, response);
+}
+
 server.on('request', (request, response) => {
-  const handleRequest = request.url?.startsWith('/interaction/') ? handleLogin : handleProtocol;
   handleRequest(request, response).catch((error) => response.writeHead(400).end(String(error)));
 });
 
 console.log(
   JSON.stringify({
     kakao_issuer: issuer,
+    kakao_api_url: issuer,
+    kakao_admin_key: adminKey,
     kakao_client_id: client.client_id,
     kakao_client_secret: client.client_secret,
   }),

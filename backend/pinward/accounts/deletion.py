@@ -3,12 +3,13 @@
 from sqlalchemy import delete, select
 
 from pinward.auth.models import SignInCode
-from pinward.auth.sessions import end_all_sessions
-from pinward.kakao.models import ExternalIdentity
+from pinward.auth.sessions import decode_token, end_all_sessions
+from pinward.kakao.identities import remove_identities
 from pinward.reviews.service import delete_user_reviews
 from pinward.rounds.access import lock_user
 from pinward.rounds.lifecycle import remove_user_from_rounds
 from pinward.runtime import Runtime
+from pinward.settings import Settings
 from pinward.staff.models import StaffGrant
 from pinward.storage import Transaction
 from pinward.users.models import User
@@ -20,12 +21,21 @@ def request_deletion(transaction: Transaction, user: User) -> None:
     lock_user(transaction, user)
     end_all_sessions(transaction, user)
     delete_user_reviews(transaction, user.id)
+    remove_identities(transaction, user)
     session.execute(delete(SignInCode).where(SignInCode.email == user.email))
-    session.execute(delete(ExternalIdentity).where(ExternalIdentity.user_id == user.id))
     session.execute(delete(StaffGrant).where(StaffGrant.user_id == user.id))
     user.email = None
     user.display_name = None
     user.deletion_requested_at = transaction.now
+
+
+def is_account_deleted(transaction: Transaction, settings: Settings, token: str) -> bool:
+    """`token` can be that of an ended session. One that this server did not sign gives False."""
+    claims = decode_token(settings, token)
+    if claims is None:
+        return False
+    user = transaction.session.get(User, claims["sub"])
+    return user is None or user.deletion_requested_at is not None
 
 
 def purge_deleted_accounts(runtime: Runtime) -> None:

@@ -39,17 +39,24 @@ def start_session(transaction: Transaction, settings: Settings, user: User) -> S
     return SessionGrant(token=token, user=Profile.model_validate(user))
 
 
-def authenticate_token(transaction: Transaction, settings: Settings, token: str) -> UserSession:
-    """Return the token's session and extend it, so that only an unused session expires."""
+def decode_token(settings: Settings, token: str) -> dict[str, str] | None:
+    """Return the claims of `token`, or None if it is not a session token of this server."""
     try:
-        claims = jwt.decode(
+        return jwt.decode(
             token,
             settings.session_secret.get_secret_value(),
             algorithms=[TOKEN_ALGORITHM],
             audience=TOKEN_AUDIENCE,
         )
     except jwt.InvalidTokenError:
-        raise UnauthenticatedError("token is not a session token of this server") from None
+        return None
+
+
+def authenticate_token(transaction: Transaction, settings: Settings, token: str) -> UserSession:
+    """Return the token's session and extend it, so that only an unused session expires."""
+    claims = decode_token(settings, token)
+    if claims is None:
+        raise UnauthenticatedError("token is not a session token of this server")
     user_session = transaction.session.scalar(SELECT_SESSION, {"session_id": claims["sid"]})
     if user_session is None or user_session.expires_at <= transaction.now:
         raise UnauthenticatedError("the session has ended")

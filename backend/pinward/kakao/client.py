@@ -1,4 +1,4 @@
-"""OpenID Connect with Kakao. Call these methods from a request's worker thread."""
+"""Kakao's OpenID Connect and unlink APIs. Call the login methods from a request's worker thread."""
 
 import warnings
 from collections.abc import Iterator
@@ -20,6 +20,9 @@ with warnings.catch_warnings(action="ignore", category=AuthlibDeprecationWarning
     from authlib.integrations.starlette_client import OAuth
 
 CALLBACK_PATH = "/auth/kakao/callback"
+UNLINK_PATH = "/v1/user/unlink"
+# Kakao's error codes for an account that is not linked, and for a dormant or deleted one.
+NOTHING_TO_UNLINK_CODES = (-101, -103)
 TIMEOUT_SECONDS = 10
 
 logger = structlog.get_logger()
@@ -44,13 +47,15 @@ def _convert_provider_errors() -> Iterator[None]:
     # A malformed response raises KeyError or ValueError.
     except (AuthlibBaseError, JoseError, httpx.HTTPError, KeyError, ValueError) as error:
         logger.error("kakao_failed", error_type=type(error).__name__)
-        raise KakaoUnavailableError("the OpenID provider gave no valid response") from error
+        raise KakaoUnavailableError("Kakao gave no valid response") from error
 
 
 class KakaoClient:
     def __init__(self, settings: Settings) -> None:
         issuer = str(settings.kakao_issuer).rstrip("/")
         self._redirect_uri = settings.build_public_url(CALLBACK_PATH)
+        self._unlink_url = str(settings.kakao_api_url).rstrip("/") + UNLINK_PATH
+        self._admin_key = settings.kakao_admin_key
         self._client = OAuth().register(
             "kakao",
             client_id=settings.kakao_client_id,
@@ -79,3 +84,15 @@ class KakaoClient:
                 )
             )
             return str(from_thread.run(self._client.parse_id_token, token, nonce)["sub"])
+
+    def unlink_subject(self, subject: str) -> None:
+        """Remove the app from the connected services of the Kakao account `subject`."""
+        with _convert_provider_errors():
+            response = httpx.post(
+                self._unlink_url,
+                headers={"Authorization": f"KakaoAK {self._admin_key.get_secret_value()}"},
+                data={"target_id_type": "user_id", "target_id": subject},
+                timeout=TIMEOUT_SECONDS,
+            )
+            if not response.is_success and response.json()["code"] not in NOTHING_TO_UNLINK_CODES:
+                response.raise_for_status()

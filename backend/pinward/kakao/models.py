@@ -35,3 +35,12 @@ class KakaoLogin(Base):
     # Set once Kakao has identified the user.
     subject: Mapped[str | None] = mapped_column(String(MAX_SUBJECT_LENGTH))
     app_code_hash: Mapped[str | None] = mapped_column(String(64), unique=True)
+
+
+class PendingUnlink(Base):
+    """The subject of a deleted account, kept until Kakao has unlinked it."""
+
+    __tablename__ = "pending_unlinks"
+
+    subject: Mapped[str] = mapped_column(String(MAX_SUBJECT_LENGTH), primary_key=True)
+    expires_at: Mapped[datetime] = mapped_column(index=True)

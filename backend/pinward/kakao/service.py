@@ -15,15 +15,14 @@ from sqlalchemy import delete, select
 from pinward.auth.codes import RATE_LIMIT_WINDOW
 from pinward.errors import NotFoundError, PinwardError
 from pinward.kakao.client import KakaoClient, KakaoUnavailableError
-from pinward.kakao.models import ExternalIdentity, KakaoLogin
+from pinward.kakao.identities import get_or_create_kakao_user
+from pinward.kakao.models import KakaoLogin
 from pinward.kakao.schemas import KakaoAuthorization, KakaoExchange, KakaoStart
 from pinward.rate_limits.service import enforce_rate_limit
 from pinward.runtime import Runtime
 from pinward.storage import Transaction
 from pinward.users.models import User
-from pinward.users.schemas import Locale
 
-PROVIDER = "kakao"
 APP_RETURN_URI = "pinward://sign-in"
 CANCELLED_URL = f"{APP_RETURN_URI}?error=cancelled"
 FAILED_URL = f"{APP_RETURN_URI}?error=failed"
@@ -84,7 +83,7 @@ def redeem_code(transaction: Transaction, exchange: KakaoExchange) -> User:
     if not hmac.compare_digest(code_challenge, login.app_code_challenge):
         raise KakaoLoginError("codeVerifier does not match the login's codeChallenge")
     transaction.session.delete(login)
-    return _get_or_create_user(transaction, login.subject, login.locale)
+    return get_or_create_kakao_user(transaction, login.subject, login.locale)
 
 
 def delete_expired_logins(runtime: Runtime) -> None:
@@ -101,14 +100,3 @@ def _get_client(runtime: Runtime) -> KakaoClient:
 
 def _hash_code(code: str) -> str:
     return hashlib.sha256(code.encode()).hexdigest()
-
-
-def _get_or_create_user(transaction: Transaction, subject: str, locale: Locale) -> User:
-    session = transaction.session
-    if identity := session.get(ExternalIdentity, (PROVIDER, subject)):
-        return session.get_one(User, identity.user_id)
-    user = User(locale=locale, created_at=transaction.now)
-    session.add(user)
-    session.flush()
-    session.add(ExternalIdentity(provider=PROVIDER, subject=subject, user_id=user.id))
-    return user

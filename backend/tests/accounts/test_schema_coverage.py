@@ -5,6 +5,7 @@ from pinward.database import Base
 # Tables whose rows do not go by cascade with the user, and what removes the user from them.
 TABLES_CLEARED_BY_CODE = {
     "kakao_logins": "delete_expired_logins",
+    "pending_unlinks": "send_pending_unlinks",
     "rate_limit_counters": "delete_expired_counters",
     "reviews": "delete_user_reviews",
     "rounds": "remove_user_from_rounds",

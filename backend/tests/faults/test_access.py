@@ -48,6 +48,7 @@ STATUSES_BY_ROUTE = {
     "GET /articles": allow_users(200),
     "GET /articles/{article_id}": allow_users(200),
     "GET /assets/{renderer_version}/{map_digest}/{name}": allow_anyone(200),
+    "POST /auth/account-status": allow_anyone(200),
     "POST /auth/code": allow_anyone(202),
     "GET /auth/kakao/callback": allow_anyone(307),
     "POST /auth/kakao/exchange": allow_anyone(400),

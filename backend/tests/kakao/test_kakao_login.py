@@ -5,11 +5,13 @@ from dataclasses import replace
 import httpx
 import pytest
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from sqlalchemy import update
+from pydantic import ValidationError
+from sqlalchemy import select, update
 
 from dev.fakes.openid import OpenIdProvider
 from pinward.kakao.client import KakaoClient
-from pinward.kakao.models import KakaoLogin
+from pinward.kakao.identities import send_pending_unlinks
+from pinward.kakao.models import KakaoLogin, PendingUnlink
 from pinward.settings import Settings
 from tests.support.factories import sign_in
 
@@ -64,6 +66,19 @@ def exchange_code(client, code, code_verifier=CODE_VERIFIER):
 
 def log_in(client, account="golfer"):
     return exchange_code(client, obtain_code(client, account))
+
+
+def delete_account(client, grant):
+    client.delete("/me", headers={"Authorization": f"Bearer {grant['token']}"}).raise_for_status()
+
+
+def is_linked(provider, account):
+    return account in httpx.get(provider.settings["kakao_api_url"] + "/linked-accounts").json()
+
+
+def list_pending_subjects(storage):
+    with storage.open_transaction() as transaction:
+        return transaction.session.scalars(select(PendingUnlink.subject)).all()
 
 
 def test_kakao_is_not_offered_without_settings(client):
@@ -140,6 +155,54 @@ def test_a_provider_outage_is_reported_before_the_browser_opens(client, runtime,
 
 def test_a_login_after_account_deletion_creates_a_new_account(client, kakao):
     grant = log_in(client)
-    client.delete("/me", headers={"Authorization": f"Bearer {grant['token']}"})
+    delete_account(client, grant)
 
     assert log_in(client)["user"]["id"] != grant["user"]["id"]
+
+
+def test_a_deleted_account_is_unlinked_at_kakao(client, runtime, provider, kakao):
+    delete_account(client, log_in(client))
+    assert is_linked(provider, "golfer")
+
+    send_pending_unlinks(runtime)
+
+    assert not is_linked(provider, "golfer")
+    assert list_pending_subjects(runtime.storage) == []
+
+
+def test_an_account_that_is_already_unlinked_is_not_retried(client, runtime, kakao):
+    delete_account(client, log_in(client))
+    runtime.services.kakao_client.unlink_subject("golfer")
+
+    send_pending_unlinks(runtime)
+
+    assert list_pending_subjects(runtime.storage) == []
+
+
+@pytest.mark.parametrize(("day_count", "expected_subjects"), [(13, ["golfer"]), (14, [])])
+def test_a_refused_unlink_stays_pending_for_14_days(
+    client, runtime, clock, provider, kakao, day_count, expected_subjects
+):
+    delete_account(client, log_in(client))
+    configure_kakao(runtime, provider.settings | {"kakao_admin_key": "wrong"})
+    clock.advance(days=day_count)
+
+    send_pending_unlinks(runtime)
+
+    assert list_pending_subjects(runtime.storage) == expected_subjects
+
+
+def test_a_login_before_the_unlink_keeps_the_link(client, runtime, provider, kakao):
+    delete_account(client, log_in(client))
+    log_in(client)
+
+    send_pending_unlinks(runtime)
+
+    assert is_linked(provider, "golfer")
+
+
+def test_a_client_id_requires_an_admin_key(settings):
+    values = settings.model_dump(exclude={"kakao_admin_key"}) | {"kakao_client_id": "id"}
+
+    with pytest.raises(ValidationError, match="required with KAKAO_CLIENT_ID"):
+        Settings(_env_file=None, **values)

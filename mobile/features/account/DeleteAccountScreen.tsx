@@ -4,9 +4,9 @@ import { Button, Dialog, Header, Screen, ScreenScroll, Text } from '@/components
 import { getErrorMessage } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
+import { useDeleteAccount } from './deletion';
 import { ExportRow } from './ExportRow';
 import { FeatureList } from './FeatureList';
-import { useDeleteAccount } from './queries';
 
 const DELETED_DATA = [
   { key: 'rounds', icon: 'golf-outline' },

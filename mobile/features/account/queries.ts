@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { showToast } from '@/components/ui';
 import { useConnection, useCurrentUser, type Schemas } from '@/lib/api';
 import { useTranslation, type Language } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
-import { clearUserData, getUserDirectory } from '@/lib/storage';
+import { getUserDirectory } from '@/lib/storage';
 
 export type ExportName = 'rounds' | 'shots';
 
@@ -40,22 +39,6 @@ export function useExportData() {
       const uri = await fileStore.getUri(path);
       if (!uri) throw new Error(`The export ${name}.csv is missing after its download`);
       await shareSheet.shareFile({ uri, mimeType: 'text/csv', title: t(`export.${name}.title`) });
-    },
-  });
-}
-
-export function useDeleteAccount() {
-  const { t } = useTranslation('account');
-  const { fileStore } = useServices();
-  const { api, session } = useConnection();
-  const user = useCurrentUser();
-  return useMutation({
-    mutationFn: () => api.delete('/me'),
-    async onSuccess() {
-      // Ending the session first stops the features that write this user's data.
-      await session.end();
-      await clearUserData(user.id, fileStore);
-      showToast({ message: t('deletion.done') });
     },
   });
 }

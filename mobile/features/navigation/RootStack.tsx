@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { FirstRunGuard, PrivacyNoticeButton } from '@/features/account';
+import { FirstRunGuard, PrivacyNoticeButton, useDeletedAccountCleanup } from '@/features/account';
 import { AuthGuard } from '@/features/auth';
 import { ClubsSync } from '@/features/clubs';
 import { AutomaticDownloads } from '@/features/downloads';
@@ -11,6 +11,7 @@ import { RoundSync } from '@/features/rounds';
 import { SupportSync } from '@/features/support';
 
 export function RootStack() {
+  useDeletedAccountCleanup();
   return (
     <AuthGuard signInFooter={<PrivacyNoticeButton />}>
       <AutomaticDownloads />
