@@ -99,6 +99,17 @@ def upgrade() -> None:
         op.f("ix_kakao_logins_expires_at"), "kakao_logins", ["expires_at"], unique=False
     )
     op.create_table(
+        "pending_unlinks",
+        sa.Column("subject", sa.String(length=255), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("subject"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_pending_unlinks_expires_at"), "pending_unlinks", ["expires_at"], unique=False
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.String(length=64), nullable=False),
         sa.Column("hit_count", sa.Integer(), nullable=False),
