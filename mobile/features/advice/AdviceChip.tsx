@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, Row, Text, Touchable } from '@/components/ui';
+import { Card, Icon, Row, Text, Touchable } from '@/components/ui';
 import { useClubNames } from '@/features/clubs';
 import { MapPanel } from '@/features/hole-map';
 import { useDistanceFormat } from '@/features/settings';
@@ -11,8 +11,13 @@ import { COMPACT_FONT_SCALE, sizes, spacing, ThemeProvider } from '@/lib/theme';
 import { AdviceSheet } from './AdviceSheet';
 import { useAdvice, type PlannedShot } from './use-advice';
 
+interface AdviceChipProps extends PlannedShot {
+  /** A panel is drawn over the map; a card is part of a page. */
+  variant: 'panel' | 'card';
+}
+
 /** The plays-like distance and the suggested club. It must not be mounted in competition mode. */
-export function AdviceChip(shot: PlannedShot) {
+export function AdviceChip({ variant, ...shot }: AdviceChipProps) {
   const { t } = useTranslation('advice');
   const { unitLabel } = useDistanceFormat();
   const { getClubName, getShortClubName } = useClubNames();
@@ -24,40 +29,53 @@ export function AdviceChip(shot: PlannedShot) {
     suggestedClub && getClubName(suggestedClub.id),
   ];
 
+  const renderPanel = () => (
+    <ThemeProvider mode="dark">
+      <MapPanel style={styles.chip}>
+        <Row gap="xs" justify="space-between">
+          <Text variant="label" color="textSecondary" allowFontScaling={false}>
+            {t('playsLike')}
+          </Text>
+          <Icon name="chevron-forward" size="iconSmall" color="textSecondary" />
+        </Row>
+        <Row gap="sm" justify="space-between" align="baseline">
+          <Text variant="numeralSmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {breakdown.total}
+          </Text>
+          {suggestedClub && (
+            <Text variant="subheading" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {getShortClubName(suggestedClub.id)}
+            </Text>
+          )}
+        </Row>
+      </MapPanel>
+    </ThemeProvider>
+  );
+
+  const renderCard = () => (
+    <Card style={styles.card}>
+      <Row gap="md" wrap>
+        <Text variant="label" color="textSecondary">
+          {t('playsLike')}
+        </Text>
+        <Text variant="numeralLarge" allowFontScaling={false}>
+          {breakdown.total}
+        </Text>
+        <Text variant="heading" color="accent" align="right" style={styles.club}>
+          {suggestedClub && getShortClubName(suggestedClub.id)}
+        </Text>
+        <Icon name="chevron-forward" color="textSecondary" />
+      </Row>
+    </Card>
+  );
+
   return (
     <>
       <Touchable
         label={description.filter(Boolean).join(', ')}
         onPress={() => setIsSheetVisible(true)}
       >
-        <ThemeProvider mode="dark">
-          <MapPanel style={styles.chip}>
-            <Row gap="xs" justify="space-between">
-              <Text variant="label" color="textSecondary" allowFontScaling={false}>
-                {t('playsLike')}
-              </Text>
-              <Icon name="chevron-forward" size="iconSmall" color="textSecondary" />
-            </Row>
-            <Row gap="sm" justify="space-between" align="baseline">
-              <Text
-                testID="plays-like"
-                variant="numeralSmall"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {breakdown.total}
-              </Text>
-              {suggestedClub && (
-                <Text
-                  variant="subheading"
-                  color="accent"
-                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                >
-                  {getShortClubName(suggestedClub.id)}
-                </Text>
-              )}
-            </Row>
-          </MapPanel>
-        </ThemeProvider>
+        {variant === 'panel' ? renderPanel() : renderCard()}
       </Touchable>
       {isSheetVisible && <AdviceSheet advice={advice} onClose={() => setIsSheetVisible(false)} />}
     </>
@@ -65,6 +83,8 @@ export function AdviceChip(shot: PlannedShot) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.sm },
+  club: { flexGrow: 1 },
   chip: {
     minHeight: sizes.control,
     justifyContent: 'center',

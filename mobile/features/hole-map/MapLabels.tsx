@@ -26,7 +26,7 @@ import { MapMarker } from './MapMarker';
 /** Upper limits, in em, of the character widths in our fonts. */
 const NARROW_CHARACTER_WIDTH = 0.3;
 const CHARACTER_WIDTH = 0.66;
-const HANGUL_WIDTH = 1;
+const WIDE_CHARACTER_WIDTH = 1;
 
 export interface MapLabel extends Pick<LabelRequest, 'key' | 'listCandidates'> {
   lines: { text: string; variant: TextVariant; color: string }[];
@@ -35,7 +35,7 @@ export interface MapLabel extends Pick<LabelRequest, 'key' | 'listCandidates'> {
 
 function measureCharacterWidth(character: string): number {
   if (/[ ·]/.test(character)) return NARROW_CHARACTER_WIDTH;
-  return /[가-힣]/.test(character) ? HANGUL_WIDTH : CHARACTER_WIDTH;
+  return /[가-힣mW]/.test(character) ? WIDE_CHARACTER_WIDTH : CHARACTER_WIDTH;
 }
 
 /** Sizes are calculated, not measured, so that a label never appears before it has a free area. */

@@ -32,19 +32,20 @@ export function MapView({ shots = [], onSwipe }: MapViewProps) {
   const framedOrigin = useFramedOrigin();
   const [measuredPosition, setMeasuredPosition] = useState<Position | null>(null);
 
-  // A short screen has no room for it below the distance panel.
+  // A short screen has no room for the green switch and the sync status below the distance panel.
   const isCompact = useIsCompact();
   const syncStatus = usesGps && <SyncStatus />;
   const topLeft = (
     <>
       <DistancePanel />
-      <HoleAdvice />
+      <HoleAdvice variant="panel" />
     </>
   );
   const topRight = (
     <>
       <HoleWeatherChip />
       <CompetitionBadge />
+      {isCompact && <GreenSwitch />}
       {isCompact && syncStatus}
     </>
   );
@@ -52,7 +53,7 @@ export function MapView({ shots = [], onSwipe }: MapViewProps) {
     <>
       <DownloadProgress courseId={course.id} />
       {!isCompact && syncStatus}
-      <GreenSwitch />
+      {!isCompact && <GreenSwitch />}
       <MapPanel>
         <HoleStatus />
       </MapPanel>

@@ -103,7 +103,7 @@ export function NumbersView({ onSwipe }: { onSwipe: (step: SwipeStep) => void })
         <HoleWeatherChip />
       </Row>
       <GreenDistances />
-      <HoleAdvice />
+      <HoleAdvice variant="card" />
       <GreenSwitch />
       <HazardList />
     </SwipeArea>

@@ -35,12 +35,12 @@ export function ReplayMarks({ shots, flights, target, timeMs, step }: ReplayMark
           <Tracer key={index} flight={flight} timeMs={timeMs} />
         ))}
       </MapShapes>
-      {shots.slice(0, step + 1).map((shot) => (
-        <ShotMarker key={shot.id} position={shot} number={shot.seq} />
-      ))}
       {target && (
         <FlagMarker {...target} label={t(target.isPin ? 'markers.pin' : 'markers.centre')} />
       )}
+      {shots.slice(0, step + 1).map((shot) => (
+        <ShotMarker key={shot.id} position={shot} number={shot.seq} />
+      ))}
       <MapLabels {...labelProps} />
     </>
   );

@@ -16,6 +16,8 @@ import { mapSizes, sizes, useTheme } from '@/lib/theme';
 
 /** A label any farther from its shot would seem to belong to another. */
 const MAX_LABEL_OFFSET = sizes.emblem;
+/** Shots that are shorter on the screen get a small label, so that those around a green all fit. */
+const MIN_FULL_LABEL_LENGTH = sizes.control;
 
 interface LabelledShot {
   start: Position;
@@ -43,12 +45,14 @@ export function useShotLabels<Item extends LabelledShot>(options: ShotLabelOptio
   const project = (position: Position) => projectToScreen(camera, plane.convertToPoint(position));
 
   const labels = shots.map((shot, index): MapLabel => {
-    const distance = formatDistance(measureDistanceM(shot.start, shot.end));
-    const lines: MapLabel['lines'] = [
-      { text: distance, variant: 'numeralSmall', color: colors.accent },
-    ];
-    if (shot.club)
+    const distanceM = measureDistanceM(shot.start, shot.end);
+    const distance = formatDistance(distanceM);
+    const isShortOnScreen = distanceM * camera.scale < MIN_FULL_LABEL_LENGTH;
+    const variant = isShortOnScreen ? 'numeralTiny' : 'numeralSmall';
+    const lines: MapLabel['lines'] = [{ text: distance, variant, color: colors.accent }];
+    if (shot.club && !isShortOnScreen) {
       lines.push({ text: getShortClubName(shot.club), variant: 'small', color: colors.text });
+    }
     return {
       key: `shot-${index + 1}`,
       lines,
