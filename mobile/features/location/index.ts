@@ -1,9 +1,4 @@
-export {
-  useApproximatePosition,
-  useLocation,
-  useLocationPermission,
-  useLocationTracker,
-} from './hooks';
+export { useApproximatePosition, useLocation, useLocationTracker } from './hooks';
 export { LocationPrompt } from './LocationPrompt';
 export {
   isLocationBlocked,
@@ -12,6 +7,4 @@ export {
   selectUsableFix,
   selectUsablePosition,
   type LocationState,
-  type LocationStatus,
 } from './location-state';
-export { getLocationTracker } from './location-tracker';

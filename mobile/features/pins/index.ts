@@ -1,3 +1,3 @@
-export { chooseGreen, selectChosenGreenKey, useGreenChoices } from './green-choices';
+export { chooseGreen, useGreenChoices } from './green-choices';
 export { useCoursePins, useHoleTarget, usePinTimeFormat, type HoleTarget } from './hooks';
 export { refreshCoursePins, watchCoursePins, type CoursePins } from './course-pins';

@@ -7,7 +7,7 @@ import { useServices } from '@/lib/services';
 import type { ApiClient } from './client';
 import { getConnection, type Connection } from './connection';
 import type { SessionState } from './session';
-import type { SocketStatus, Topic, TopicListener } from './socket';
+import type { Topic, TopicListener } from './socket';
 import type { SocketEvent, User } from './types';
 
 export function useConnection(): Connection {
@@ -31,10 +31,6 @@ export function useCurrentUser(): User {
 
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-}
-
-export function useSocketStatus(): SocketStatus {
-  return useStore(useConnection().socket.status);
 }
 
 /** Subscribes to `topic` while mounted; null subscribes to nothing. `listener` may be inline. */

@@ -9,7 +9,6 @@ export {
   useCurrentUser,
   useIsOnline,
   useSessionStatus,
-  useSocketStatus,
   useTopic,
 } from './hooks';
 export { PERSISTED_QUERY } from './query-client';
