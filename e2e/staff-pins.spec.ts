@@ -55,6 +55,33 @@ test('typed pin-sheet figures are the ones that the published pin shows', async 
   await expect(card).toContainText('12 m from front · 5 m from right');
 });
 
+test('pin-sheet figures of a green with two lobes lead back to the same pin', async ({
+  openStaffTool,
+  course,
+}) => {
+  const page = await openStaffTool(`/courses/${course.id}/pins`);
+  const outline = [
+    [0, 0],
+    [10, 0],
+    [10, 10],
+    [20, 10],
+    [20, 0],
+    [30, 0],
+    [30, 20],
+    [0, 20],
+  ];
+
+  const pin = await page.evaluate(
+    async ({ url, outline }) => {
+      const { locatePinSheet, measurePinSheet } = await import(url);
+      return locatePinSheet(outline, measurePinSheet(outline, { x: 8, y: 5 }));
+    },
+    { url: '/admin/static/pin-sheet.js', outline },
+  );
+
+  expect(pin).toEqual({ x: 8, y: 5 });
+});
+
 test('a tap off the green is refused', async ({ openStaffTool, course }) => {
   const page = await openStaffTool(`/courses/${course.id}/pins`, { isPhone: true });
 

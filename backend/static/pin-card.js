@@ -80,8 +80,9 @@ export class PinCard {
   }
 
   setPendingPin(point) {
-    const { greenKey } = this.green.dataset;
-    this.pendingPin = point && { holeNumber: this.holeNumber, greenKey, x: point.x, y: point.y };
+    const { holeNumber } = this;
+    const { greenKey, greenRevision } = this.green.dataset;
+    this.pendingPin = point && { holeNumber, greenKey, greenRevision, x: point.x, y: point.y };
     const flag = this.green.querySelector('.flag.pending');
     if (point) flag.setAttribute('transform', `translate(${point.x} ${point.y})`);
     this.element.classList.toggle('has-pending-pin', Boolean(point));

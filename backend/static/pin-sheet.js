@@ -1,6 +1,7 @@
 /**
  * A pin sheet gives the depth from the green's frontmost point and the distance from the nearer
- * side edge. Outlines are [x, y] in metres, with y growing toward the golfer.
+ * side edge, which is the outermost one where the green has two lobes at that depth. Outlines are
+ * [x, y] in metres, with y growing toward the golfer.
  */
 
 function findFrontY(outline) {
@@ -21,9 +22,9 @@ function listCrossings(outline, y) {
 /** Returns null for a point that has no edge on both sides. */
 export function measurePinSheet(outline, { x, y }) {
   const crossings = listCrossings(outline, y);
-  const leftM = x - crossings.findLast((crossing) => crossing <= x);
-  const rightM = crossings.find((crossing) => crossing > x) - x;
-  if (Number.isNaN(leftM + rightM)) return null;
+  const leftM = x - crossings[0];
+  const rightM = crossings.at(-1) - x;
+  if (!(leftM >= 0 && rightM >= 0)) return null;
   const side = leftM <= rightM ? 'left' : 'right';
   return { depthM: findFrontY(outline) - y, side, offsetM: Math.min(leftM, rightM) };
 }

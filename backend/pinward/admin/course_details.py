@@ -13,7 +13,7 @@ from pinward.courses.plans import MAX_NAME_LENGTH
 from pinward.courses.saving import record_course_change
 from pinward.database import generate_id
 from pinward.geo.schemas import Position
-from pinward.importers.catalogue.rows import MAX_HOLE_COUNT
+from pinward.importers.catalogue.rows import MAX_HOLES_PER_COURSE
 from pinward.importers.identity import are_near
 from pinward.importers.locations import derive_time_zone, parse_country, parse_time_zone
 from pinward.schemas import Latitude, Longitude
@@ -31,7 +31,7 @@ class CourseDetailsForm(Form):
     time_zone: str | None = Field(default=None, max_length=64)
     lat: Latitude | None = None
     lng: Longitude | None = None
-    hole_count: int | None = Field(default=None, ge=1, le=MAX_HOLE_COUNT)
+    hole_count: int | None = Field(default=None, ge=1, le=MAX_HOLES_PER_COURSE)
     booking_url: str | None = Field(default=None, max_length=500, pattern=r"^https?://\S+$")
     booking_phone: str | None = Field(default=None, pattern=r"^\+?[0-9(][0-9 ().-]{4,37}$")
     trip_notes: str | None = Field(default=None, max_length=5000)

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from pinward.assets.schemas import HoleImage
+from pinward.assets.urls import compute_digest
 from pinward.courses.geometry import Green, HoleGeometry
 from pinward.courses.schemas import HoleMap
 from pinward.geo.projection import LocalProjection, measure_bearing_deg
@@ -19,6 +20,7 @@ class GreenView:
     """Points are SVG coordinates: x to the golfer's right and y toward the golfer."""
 
     key: str
+    revision: str
     label: str
     projection: LocalProjection
     # Empty for a green that is mapped as a point.
@@ -42,6 +44,12 @@ def measure_approach_bearing_deg(geometry: HoleGeometry, green: Green) -> float:
     return measure_bearing_deg(green.front, green.back)
 
 
+def compute_view_revision(geometry: HoleGeometry, green: Green) -> str:
+    """Hash the origin and the rotation that give a view's coordinates their meaning."""
+    bearing_deg = measure_approach_bearing_deg(geometry, green)
+    return compute_digest([green.centre.lat, green.centre.lng, bearing_deg])
+
+
 def build_green_views(hole_map: HoleMap) -> list[GreenView]:
     greens = hole_map.geometry.greens
     labels = ["Left green", "Right green"] if len(greens) == 2 else ["Green"]
@@ -59,6 +67,7 @@ def _build_view(hole_map: HoleMap, green: Green, label: str) -> GreenView:
     image = hole_map.assets.green_image
     return GreenView(
         key=green.key,
+        revision=compute_view_revision(hole_map.geometry, green),
         label=label,
         projection=projection,
         outline=outline,

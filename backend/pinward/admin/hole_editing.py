@@ -1,7 +1,5 @@
 """Storing an edited hole, and keeping what depends on its shapes consistent."""
 
-from sqlalchemy import select
-
 from pinward.assets.elevations import fill_hole_elevations
 from pinward.assets.sources import open_terrain
 from pinward.courses.geometry import HoleGeometry
@@ -9,10 +7,7 @@ from pinward.courses.models import Course, Hole
 from pinward.courses.saving import record_course_change
 from pinward.courses.shapes import build_green
 from pinward.geo.schemas import Position
-from pinward.pins.models import PinPosition
-from pinward.pins.schemas import PinCancelled
-from pinward.pins.service import is_on_green
-from pinward.realtime.schemas import get_course_topic
+from pinward.pins.cancellation import cancel_pins_off_green
 from pinward.storage import Transaction
 
 
@@ -26,7 +21,7 @@ def save_hole_geometry(
         if changed_geometry and terrain:
             changed_geometry = fill_hole_elevations(changed_geometry, terrain)
         changed_hole.geometry = changed_geometry
-        _cancel_pins_off_green(transaction, changed_hole)
+        cancel_pins_off_green(transaction, changed_hole)
     record_course_change(transaction, course)
 
 
@@ -68,23 +63,3 @@ def _reshape_shared_greens(
         if greens != other.geometry.greens:
             changes.append((other, other.geometry.model_copy(update={"greens": greens})))
     return changes
-
-
-def _cancel_pins_off_green(transaction: Transaction, hole: Hole) -> None:
-    greens = {green.key: green for green in (hole.geometry.greens if hole.geometry else [])}
-    statement = (
-        select(PinPosition)
-        .filter_by(layout_id=hole.layout_id, hole_number=hole.number, cancelled_at=None)
-        .order_by(PinPosition.effective_from, PinPosition.published_at)
-    )
-    pins = transaction.session.scalars(statement).all()
-    past_pins = [pin for pin in pins if pin.effective_from <= transaction.now]
-    for pin in [*past_pins[-1:], *pins[len(past_pins) :]]:
-        green = greens.get(pin.green_key)
-        if green and is_on_green(green, Position.model_validate(pin)):
-            continue
-        # Cancelling only the pin in effect would bring an earlier day's pin back.
-        for cancelled_pin in past_pins if pin in past_pins else [pin]:
-            cancelled_pin.cancelled_at = transaction.now
-        topic = get_course_topic(pin.course_id)
-        transaction.publish_event(PinCancelled(topic=topic, id=pin.id, course_id=pin.course_id))

@@ -9,6 +9,7 @@ from pinward.schemas import Schema
 HOLES_PER_LAYOUT = 9
 MIN_PAR = 3
 MAX_PAR = 6
+DEFAULT_PAR = 4
 MAX_NAME_LENGTH = 200
 MAX_LAYOUT_NAME_LENGTH = 80
 

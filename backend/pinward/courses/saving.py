@@ -5,8 +5,9 @@ import uuid
 from sqlalchemy import select
 
 from pinward.assets.urls import compute_map_digest
-from pinward.courses.geometry import Scenery
+from pinward.courses.geometry import Green, HoleGeometry, Scenery
 from pinward.courses.lengths import measure_tee_lengths
+from pinward.courses.matching import choose_green_key, is_same_hole, match_layouts
 from pinward.courses.models import Course, Hole, Layout
 from pinward.courses.plans import CoursePlan, HolePlan, LayoutPlan
 from pinward.courses.service import WITH_GEOMETRY
@@ -90,21 +91,22 @@ def _apply_course_plan(course: Course, plan: CoursePlan) -> None:
 
 
 def _apply_layout_plans(course: Course, plans: list[LayoutPlan]) -> None:
-    imported = {layout.source_name: layout for layout in course.layouts if layout.source_name}
-    planned_names = {plan.name for plan in plans}
-    renamed = [layout for name, layout in imported.items() if name not in planned_names]
-    layouts = []
-    for plan in plans:
-        layout = imported.get(plan.name) or (renamed.pop(0) if renamed else None)
-        layout = layout or _create_layout(course, plan)
-        if layout.source_name != plan.name:
+    """A layout that `plans` omit stays, because deleting it would delete its pins."""
+    matches = match_layouts(course.layouts, plans)
+    omitted = [layout for layout in course.layouts if layout not in matches.values()]
+    geometries = [hole.geometry for layout in course.layouts for hole in layout.holes]
+    stored_greens = [green for geometry in geometries if geometry for green in geometry.greens]
+    layouts = [matches.get(plan.name) or _create_layout(course, plan) for plan in plans]
+    for layout, plan in zip(layouts, plans, strict=True):
+        is_named_by_staff = layout.name != layout.source_name
+        if not is_named_by_staff and all(other.name != plan.name for other in omitted):
             layout.name = layout.source_name = plan.name
         layout.tee_ratings = plan.tee_ratings or layout.tee_ratings
-        hole_plans = sorted(plan.holes, key=lambda hole_plan: hole_plan.number)
-        for hole, hole_plan in zip(layout.holes, hole_plans, strict=True):
-            _apply_hole_plan(hole, hole_plan)
-        layouts.append(layout)
-    course.layouts = layouts + [layout for layout in course.layouts if not layout.source_name]
+        hole_plans = {hole_plan.number: hole_plan for hole_plan in plan.holes}
+        for hole in layout.holes:
+            _apply_hole_plan(hole, hole_plans[hole.number], stored_greens)
+    # Only a plan with every layout can give their order.
+    course.layouts = list(dict.fromkeys(course.layouts + layouts)) if omitted else layouts
     for sort_index, layout in enumerate(course.layouts):
         layout.sort_index = sort_index
 
@@ -112,12 +114,35 @@ def _apply_layout_plans(course: Course, plans: list[LayoutPlan]) -> None:
 def _create_layout(course: Course, plan: LayoutPlan) -> Layout:
     return Layout(
         id=derive_id(f"{course.id}/{course.version}/{plan.name}"),
+        name=plan.name,
+        source_name=plan.name,
         tee_ratings=[],
-        holes=[Hole(number=number) for number in sorted(hole.number for hole in plan.holes)],
+        holes=[
+            Hole(number=hole.number, par=hole.par, geometry=None)
+            for hole in sorted(plan.holes, key=lambda hole: hole.number)
+        ],
     )
 
 
-def _apply_hole_plan(hole: Hole, plan: HolePlan) -> None:
-    hole.par = plan.par
+def _apply_hole_plan(hole: Hole, plan: HolePlan, stored_greens: list[Green]) -> None:
+    """What `plan` leaves unmapped may have been completed by staff, so it stays as stored."""
     hole.stroke_index = plan.stroke_index or hole.stroke_index
-    hole.geometry = plan.geometry
+    if plan.geometry is None:
+        return
+    greens = [
+        green.model_copy(update={"key": choose_green_key(green, stored_greens)})
+        for green in plan.geometry.greens
+    ]
+    if hole.geometry and _is_outline_lost(hole.geometry, plan.geometry):
+        greens = hole.geometry.greens
+    hole.par = plan.par
+    hole.geometry = plan.geometry.model_copy(update={"greens": greens})
+
+
+def _is_outline_lost(stored: HoleGeometry, planned: HoleGeometry) -> bool:
+    """Return whether `planned` has only a point where `stored` has a green's outline."""
+    return (
+        any(green.outline for green in stored.greens)
+        and not any(green.outline for green in planned.greens)
+        and is_same_hole(stored, planned)
+    )

@@ -4,7 +4,7 @@ from pinward.geo.projection import measure_distance_m
 from tests.support.factories import build_layout_plan, build_rectangle, create_course
 from tests.support.factories import get_course_position as locate
 from tests.support.rasters import compute_north_rise, write_geotiff
-from tests.support.staff import reload_course
+from tests.support.staff import build_pin_fields, reload_course
 
 
 def build_shape(kind, points, **values):
@@ -64,13 +64,23 @@ def test_moved_green_takes_its_elevation_from_the_terrain(operator, storage, cou
 
 def test_moving_a_green_withdraws_the_pins_that_it_leaves_behind(operator, client, golfer, course):
     path = f"/courses/{course.id}/pins"
-    pin = {"hole_number": 1, "green_key": "green-0", "x": 0, "y": 0}
+    pin = build_pin_fields()
     for _ in range(2):
         operator.post(path, layout_id=course.layouts[0].id, pins=[pin]).raise_for_status()
 
     save_first_hole(operator, course, [TEE, GREEN])
 
     assert client.get(path, headers=golfer.headers).json()["pins"] == []
+
+
+def test_pin_placed_before_its_green_moved_is_refused(operator, course):
+    save_first_hole(operator, course, [TEE, GREEN])
+
+    response = operator.post(
+        f"/courses/{course.id}/pins", layout_id=course.layouts[0].id, pins=[build_pin_fields()]
+    )
+
+    assert response.json()["message"] == "The map of hole 1 has changed. Reload the page."
 
 
 def test_reshaping_a_shared_green_changes_it_on_both_holes(admin, storage):

@@ -6,10 +6,11 @@ from pinward.admin.forms import FieldError, convert_local_time
 from pinward.geo.projection import measure_distance_m
 from pinward.geo.schemas import Position
 from tests.support.factories import get_course_position
+from tests.support.staff import build_pin_fields
 
 
 def publish_pin(browser, course, x=0, y=0, **options):
-    pin = {"hole_number": 1, "green_key": "green-0", "x": x, "y": y}
+    pin = build_pin_fields(x, y)
     layout_id = course.layouts[0].id
     return browser.post(f"/courses/{course.id}/pins", layout_id=layout_id, pins=[pin], **options)
 

@@ -50,6 +50,7 @@ def test_file_with_coordinates_outside_the_country_is_refused(text):
     ("row", "reason"),
     [
         (",18,,37,127", "no name"),
+        ("=====,,,,", "no name"),
         ("솔밭,18,폐업,37,127", "not operating"),
         ("솔밭 골프연습장,,,37,127", "driving range"),
         ("Cedar,many,,37,127", "hole count 'many'"),

@@ -6,6 +6,7 @@ from tests.support.maps import (
     build_area,
     build_hole,
     build_holes,
+    build_line,
     build_outline,
     get_first_hole,
     has_warning,
@@ -82,6 +83,33 @@ def test_repeated_refs_are_told_apart_by_the_walk_to_the_next_tee():
     tee_rows = [{y for _, y in list_tee_positions(item)} for item in result.plans[0].layouts]
     assert sorted(tee_rows, key=min) == [{0, 350}, {400, 750}]
     assert has_warning(result, "shortest walks")
+
+
+def test_long_walk_to_an_unrepeated_number_does_not_break_the_nine():
+    neighbour = build_holes([1, 2], north_m=-600)
+    course = [*build_holes([1, 2]), *build_holes(range(3, 10), north_m=300)]
+
+    assert list_layout_names(import_features(course + neighbour)) == [("Alder Park", ["Out"])]
+
+
+def test_lettered_lines_from_one_tee_are_one_hole_with_two_greens():
+    alternative = [
+        build_line([(0, 0), (-100, 300)], golf="hole", ref="1b"),
+        build_area((-100, 300), 24, golf="green"),
+    ]
+
+    result = import_features([*build_hole(1, ref="1a"), *alternative, *build_holes(range(2, 10))])
+
+    assert len(get_first_hole(result).geometry.greens) == 2
+
+
+def test_partial_neighbour_of_an_outlined_course_is_skipped_with_the_reason():
+    neighbour = build_holes(range(1, 8), north_m=500)
+
+    result = import_features([build_outline(), *build_holes(), *neighbour])
+
+    assert list_layout_names(result) == [("Alder Golf Club", ["Out"])]
+    assert has_warning(result, "outside every outline")
 
 
 def test_holes_outside_the_outline_that_complete_the_numbering_extend_the_boundary():

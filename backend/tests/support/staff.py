@@ -3,10 +3,21 @@
 import re
 from html import unescape
 
+from pinward.admin.green_views import compute_view_revision
 from pinward.admin.security import CSRF_HEADER
 from pinward.courses.service import WITH_GEOMETRY, load_course
+from tests.support.factories import build_hole_geometry
 
 ADMIN_URL = "https://pinward.example/admin"
+
+FIRST_HOLE = build_hole_geometry()
+FIRST_GREEN_REVISION = compute_view_revision(FIRST_HOLE, FIRST_HOLE.greens[0])
+
+
+def build_pin_fields(x=0, y=0):
+    """Return a pin on the first hole of the factory's course, as the pin page posts it."""
+    green = {"green_key": "green-0", "green_revision": FIRST_GREEN_REVISION}
+    return {"hole_number": 1, "x": x, "y": y} | green
 
 
 class StaffBrowser:

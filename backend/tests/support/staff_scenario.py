@@ -16,7 +16,7 @@ from tests.support.factories import build_rectangle, get_course_position
 from tests.support.operations import build_example, list_operations
 from tests.support.scenario import OWNER_EMAIL
 from tests.support.snapshots import DatabaseSnapshot
-from tests.support.staff import StaffBrowser
+from tests.support.staff import FIRST_GREEN_REVISION, StaffBrowser
 
 STAFF_OPERATIONS = list_operations(
     [route for router in ROUTERS for route in router.routes], ADMIN_PATH
@@ -41,6 +41,7 @@ FORM_VALUES = {
     "fileName": "courses.csv",
     "green_key": "green-0",
     "greenKey": "green-0",
+    "greenRevision": FIRST_GREEN_REVISION,
     "isScheduled": True,
     "localTime": "2027-06-01T09:00",
     "phone": "02-000-0000",

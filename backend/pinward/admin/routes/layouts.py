@@ -10,6 +10,7 @@ from pinward.admin.pages import ADMIN_PATH, render_page
 from pinward.assets.urls import compute_digest
 from pinward.courses.models import Course, Hole, Layout
 from pinward.courses.plans import (
+    DEFAULT_PAR,
     HOLES_PER_LAYOUT,
     MAX_LAYOUT_NAME_LENGTH,
     MAX_PAR,
@@ -22,8 +23,6 @@ from pinward.errors import NotFoundError
 from pinward.importers.course.hole_tags import MAX_STROKE_INDEX
 from pinward.importers.course.tees import MAX_TEE_NAME_LENGTH
 from pinward.staff.audit import record_audit_entry
-
-DEFAULT_PAR = 4
 
 router = APIRouter(prefix="/courses/{course_id}/layouts", dependencies=[REQUIRE_COURSE_STAFF])
 

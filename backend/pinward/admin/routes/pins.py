@@ -36,6 +36,7 @@ class PinFields(Form):
 
     hole_number: int
     green_key: str
+    green_revision: str
     x: OffsetM
     y: OffsetM
 
@@ -117,7 +118,7 @@ def publish_pins(
     placements = []
     for pin in form.pins:
         view = views.get(pin.hole_number, {}).get(pin.green_key)
-        if view is None:
+        if view is None or view.revision != pin.green_revision:
             raise ConflictError(f"The map of hole {pin.hole_number} has changed. Reload the page.")
         position = view.projection.unproject_position(pin.x, -pin.y)
         placements.append(

@@ -63,7 +63,7 @@
     </tbody>
   </table></div>
   {% endif %}
-  <p class="notice">For a course that is already mapped, this replaces its imported holes and pars, including edits made here. Layouts that the file still has keep their pins. Reviews and rounds stay.</p>
+  <p class="notice">For a course that is already mapped, this replaces the boundary, and the shapes and par of each hole in the file, including edits made here. Other holes, reviews and rounds stay. So do pins, unless their green moves away from them.</p>
   <div class="row">
     <button class="button secondary">Update preview</button>
     <button class="button primary" formaction="/admin/imports/{{ upload_id }}">Save import</button>

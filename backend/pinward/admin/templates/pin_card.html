@@ -20,7 +20,7 @@
   <div class="green-frame">
     {% for key, view in greens.items() %}
     {% set frame = view.image.frame %}
-    <svg class="green" viewBox="{{ view.view_box|join(' ') }}" data-green-key="{{ key }}" data-outline='{{ view.outline|tojson }}' role="img" aria-label="{{ view.label }} of hole {{ hole.number }}" {{ "hidden" if key != selected_key }}>
+    <svg class="green" viewBox="{{ view.view_box|join(' ') }}" data-green-key="{{ key }}" data-green-revision="{{ view.revision }}" data-outline='{{ view.outline|tojson }}' role="img" aria-label="{{ view.label }} of hole {{ hole.number }}" {{ "hidden" if key != selected_key }}>
       <image href="{{ view.image.url }}" x="{{ -frame.width_m / 2 }}" y="{{ -frame.height_m / 2 }}" width="{{ frame.width_m }}" height="{{ frame.height_m }}" preserveAspectRatio="none" transform="translate({{ view.locate(frame.centre)|join(' ') }}) rotate({{ view.image_rotation_deg }})"/>
       {{ parts.green_shape(view, point_green_radius_m) }}
       <g id="current-pin-{{ hole.number }}-{{ loop.index }}" data-live>{{ parts.flag("current", view, view.locate(pin)) if view is sameas pin_view }}</g>

@@ -16,7 +16,7 @@ from pinward.importers.csv_tables import TableRow, parse_number
 from pinward.importers.maps.course_tags import read_alternate_names, read_name, read_region
 from pinward.importers.maps.features import MapFeature, Tags
 
-MAX_HOLE_COUNT = 250
+MAX_HOLES_PER_COURSE = 250
 
 _OSM_ID = re.compile(r"(?:osm\W)?(node|way|relation)\W(\d{1,18})")
 _HOLE_COUNT = re.compile(r"(\d{1,3})(?:[.,]0+)?[\s_-]*(?:holes?|h|홀|ホール)?", re.IGNORECASE)
@@ -74,7 +74,7 @@ def convert_feature(feature: MapFeature, number: int, country: str) -> Catalogue
 
 
 def _check_name(name: str, tags: Tags, status: str = "", licence: str = "") -> None:
-    if not name:
+    if not any(character.isalnum() for character in name):
         raise RowError("no name")
     if len(name) > MAX_NAME_LENGTH:
         raise RowError(f"the name has more than {MAX_NAME_LENGTH} characters")
@@ -86,13 +86,15 @@ def _check_name(name: str, tags: Tags, status: str = "", licence: str = "") -> N
 
 def _parse_hole_count(text: str) -> int | None:
     match = _HOLE_COUNT.fullmatch(unicodedata.normalize("NFKC", text).lstrip("'+"))
-    return int(match[1]) if match and int(match[1]) <= MAX_HOLE_COUNT else None
+    return int(match[1]) if match and int(match[1]) <= MAX_HOLES_PER_COURSE else None
 
 
 def _read_hole_count(text: str) -> int | None:
     hole_count = _parse_hole_count(text)
     if text and hole_count is None:
-        raise RowError(f"the hole count '{text}' is not a whole number up to {MAX_HOLE_COUNT}")
+        raise RowError(
+            f"the hole count '{text}' is not a whole number up to {MAX_HOLES_PER_COURSE}"
+        )
     return hole_count or None
 
 

@@ -9,8 +9,8 @@ from typing import Any
 from sqlalchemy import insert, select
 
 from pinward.courses.models import Course
-from pinward.courses.plans import MAX_NAME_LENGTH
 from pinward.courses.saving import derive_id
+from pinward.importers.attribution import merge_attributions
 from pinward.importers.catalogue.entries import Catalogue, CatalogueEntry
 from pinward.importers.identity import (
     are_near,
@@ -152,10 +152,9 @@ def _complete_course(course: Course, entry: CatalogueEntry, options: CatalogueOp
     names = dict.fromkeys([entry.name, *entry.alternate_names])
     if new_names := [name for name in names if name not in known_names]:
         changes["alternate_names"] = course.alternate_names + new_names
-    attribution = _get_attribution(entry, options)
-    if changes and attribution not in course.attribution:
-        credits = filter(None, [course.attribution, attribution])
-        changes["attribution"] = "; ".join(credits)[:MAX_NAME_LENGTH]
+    if changes:
+        attribution = _get_attribution(entry, options)
+        changes["attribution"] = merge_attributions(course.attribution, attribution)
     # A draft with holes is staff's work in progress.
     can_publish = (course.has_location or entry.location) and not course.has_gps_maps
     if options.should_publish and can_publish and not course.is_published:

@@ -44,7 +44,7 @@ class Nine:
     is_inferred: bool
 
 
-def find_nines(site: Site) -> tuple[list[Nine], dict[str, str]]:
+def find_nines(site: Site, is_beside_outlined_course: bool) -> tuple[list[Nine], dict[str, str]]:
     """Return the site's nines in playing order, and the reason for each hole id left out."""
     holes = [hole for hole in site.holes if hole.line.length >= MIN_HOLE_LENGTH_M]
     skip_reasons = {hole.id: f"shorter than {MIN_HOLE_LENGTH_M} m" for hole in site.holes}
@@ -62,6 +62,12 @@ def find_nines(site: Site) -> tuple[list[Nine], dict[str, str]]:
                 complete_nines[index] = nine
         if complete_nines:
             accepted.append((routing, complete_nines))
+
+    # An export of one course's bounding box includes the nearest holes of its neighbours.
+    has_first_nine = any(len(nines.get(0, {})) == HOLES_PER_LAYOUT for _, nines in accepted)
+    if accepted and is_beside_outlined_course and not has_first_nine:
+        reason = "outside every outline, and holes 1 to 9 of its course are incomplete"
+        return [], dict.fromkeys(skip_reasons, reason)
 
     nines = _name_nines(accepted, has_outline=bool(site.outlines))
     placed_ids = {hole.id for nine in nines for hole in nine.holes.values()}

@@ -11,7 +11,7 @@ from shapely.geometry.base import BaseGeometry
 from pinward.importers.course.clustering import cluster_items
 from pinward.importers.course.course_map import CourseMap
 from pinward.importers.course.hole_areas import trace_line_of_play
-from pinward.importers.course.hole_tags import HoleLabel, read_label
+from pinward.importers.course.hole_tags import HoleLabel, build_group_keys, read_label
 from pinward.importers.maps.features import MapFeature, Tags, list_parts
 
 MIN_HOLE_LENGTH_M = 20
@@ -48,10 +48,12 @@ class HoleCandidate:
 
 
 def build_candidates(course_map: CourseMap) -> list[HoleCandidate]:
+    lines = [_build_candidate(feature, course_map) for feature in course_map.layers["hole"]]
+    group_keys = build_group_keys([line.label for line in lines])
+    # `14a` and `14b` are lines of one hole, unless `a` and `b` name layouts.
     by_label: defaultdict[HoleLabel, list[HoleCandidate]] = defaultdict(list)
-    for feature in course_map.layers["hole"]:
-        candidate = _build_candidate(feature, course_map)
-        by_label[candidate.label].append(candidate)
+    for line in lines:
+        by_label[HoleLabel(group_keys[line.label], line.label.number)].append(line)
 
     candidates = by_label.pop(HoleLabel(), [])
     for namesakes in by_label.values():

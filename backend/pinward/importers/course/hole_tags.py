@@ -2,12 +2,15 @@
 
 import re
 import unicodedata
+from collections import Counter
 from dataclasses import dataclass
 
 from pinward.courses.plans import MAX_PAR, MIN_PAR
 from pinward.importers.maps.features import Tags
 
 MAX_STROKE_INDEX = 18
+# A label on fewer holes is a hole's own name, or a course name that most of its holes lack.
+MIN_GROUP_SIZE = 5
 # The longest hole of each par for men, in metres: 250, 470 and 690 yards.
 _MAX_LENGTH_M_BY_PAR = {3: 229, 4: 430, 5: 631}
 
@@ -44,6 +47,13 @@ def read_label(tags: Tags) -> HoleLabel:
     name_group = name.group if name.number == number else ""
     course_name = next((tags[key] for key in _COURSE_NAME_KEYS if key in tags), "")
     return HoleLabel(course_name or ref.group or name_group, number)
+
+
+def build_group_keys(labels: list[HoleLabel]) -> dict[HoleLabel, str]:
+    """Return each label's group in lower case, or "" if it is too rare to name a layout."""
+    keys = {label: label.group.casefold() for label in labels}
+    sizes = Counter(keys[label] for label in labels)
+    return {label: key if sizes[key] >= MIN_GROUP_SIZE else "" for label, key in keys.items()}
 
 
 def read_par(tags: Tags, length_m: float) -> tuple[int, str | None]:

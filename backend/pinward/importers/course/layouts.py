@@ -3,7 +3,7 @@
 from collections import defaultdict
 
 from pinward.courses.geometry import HoleGeometry
-from pinward.courses.plans import HOLES_PER_LAYOUT, HolePlan, LayoutPlan
+from pinward.courses.plans import DEFAULT_PAR, HOLES_PER_LAYOUT, HolePlan, LayoutPlan
 from pinward.importers.course.assignments import HoleAssignment
 from pinward.importers.course.candidates import HoleCandidate
 from pinward.importers.course.course_map import CourseMap, Layer
@@ -23,8 +23,6 @@ from pinward.importers.course.tees import (
     match_tees,
 )
 from pinward.importers.maps.features import MapFeature
-
-DEFAULT_PAR = 4
 
 
 class HoleMatches:

@@ -1,7 +1,7 @@
 """Sorts the holes of a site into routings: sequences in which each number occurs once."""
 
 import math
-from collections import Counter, defaultdict
+from collections import defaultdict
 from dataclasses import dataclass
 
 import numpy as np
@@ -9,12 +9,11 @@ import shapely
 
 from pinward.courses.plans import HOLES_PER_LAYOUT
 from pinward.importers.course.candidates import HoleCandidate
+from pinward.importers.course.hole_tags import MIN_GROUP_SIZE, build_group_keys
 
-# A label on fewer holes is a hole's own name, or a course name that most of its holes lack.
-MIN_GROUP_SIZE = 5
 MAX_WALK_M = 250
-# The way from one nine to the next passes the clubhouse.
-MAX_TURN_WALK_M = 500
+# Applies between nines, past the clubhouse, and to a hole whose number is not repeated.
+MAX_LONG_WALK_M = 500
 MAX_GAP_WALK_M = 150
 
 
@@ -29,11 +28,10 @@ class Routing:
 def find_routings(holes: list[HoleCandidate]) -> list[Routing]:
     """Return the routings of the holes that have a number. `holes` run from tee to green."""
     numbered = [hole for hole in holes if hole.label.number]
-    group_sizes = Counter(hole.label.group.casefold() for hole in numbered)
+    group_keys = build_group_keys([hole.label for hole in numbered])
     groups: defaultdict[str, list[HoleCandidate]] = defaultdict(list)
     for hole in numbered:
-        key = hole.label.group.casefold()
-        groups[key if group_sizes[key] >= MIN_GROUP_SIZE else ""].append(hole)
+        groups[group_keys[hole.label]].append(hole)
 
     routings = []
     for key, members in groups.items():
@@ -58,7 +56,8 @@ def _chain_holes(by_number: dict[int, list[HoleCandidate]]) -> list[dict[int, Ho
         open_chains = [chain for chain in chains if number - 1 in chain]
         ends = np.array([chain[number - 1].end for chain in open_chains], dtype=object)
         walks_m = shapely.distance(ends[:, np.newaxis], [hole.start for hole in holes])
-        max_walk_m = MAX_TURN_WALK_M if number % HOLES_PER_LAYOUT == 1 else MAX_WALK_M
+        can_be_long = number % HOLES_PER_LAYOUT == 1 or len(holes) == 1
+        max_walk_m = MAX_LONG_WALK_M if can_be_long else MAX_WALK_M
         unlinked = dict(enumerate(holes))
         for row, column in zip(*linear_sum_assignment(walks_m.clip(max=max_walk_m)), strict=True):
             if walks_m[row, column] < max_walk_m or walks_m.size == 1:

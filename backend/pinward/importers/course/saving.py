@@ -7,7 +7,7 @@ from pathlib import Path
 import shapely
 from sqlalchemy import select
 
-from pinward.assets.elevations import fill_hole_elevations, fill_plan_elevations
+from pinward.assets.elevations import fill_hole_elevations
 from pinward.assets.service import attach_orthophoto, attach_terrain
 from pinward.assets.sources import open_terrain
 from pinward.courses.models import Course
@@ -20,9 +20,10 @@ from pinward.courses.saving import (
 )
 from pinward.courses.service import WITH_GEOMETRY, load_course
 from pinward.geo.projection import METRES_PER_DEGREE, measure_distance_m
-from pinward.geo.rasters.terrain import Terrain
+from pinward.importers.attribution import merge_attributions
 from pinward.importers.course.plans import CourseOptions
 from pinward.importers.identity import MAX_SAME_COURSE_DISTANCE_M, are_near, build_name_key
+from pinward.pins.cancellation import cancel_pins_off_green
 from pinward.storage import Transaction
 
 # Editing a map moves the centre of a course less than this.
@@ -47,12 +48,7 @@ def save_imported_plans(
     for plan in plans:
         reserved_keys = {other.source_key for other in plans} | {c.source_key for c in courses}
         course = _find_stored_course(transaction, plan, reserved_keys)
-        if attachments.terrain_path:
-            plan = fill_plan_elevations(plan, Terrain(attachments.terrain_path))
-            course = save_course_plan(
-                transaction, _keep_edited_values(plan, course, options), course
-            )
-        elif course:
+        if course:
             course = save_plan_in_course(transaction, plan, options, course)
         else:
             course = save_course_plan(transaction, plan)
@@ -76,7 +72,12 @@ def save_plan_in_course(
 ) -> Course:
     """Replace the holes of `course`, which must be loaded `WITH_GEOMETRY`."""
     plan = _fill_stored_elevations(transaction, plan, course)
-    return save_course_plan(transaction, _keep_edited_values(plan, course, options), course)
+    previous = {hole: hole.geometry for layout in course.layouts for hole in layout.holes}
+    save_course_plan(transaction, _keep_edited_values(plan, course, options), course)
+    for hole, geometry in previous.items():
+        if hole.geometry != geometry:
+            cancel_pins_off_green(transaction, hole)
+    return course
 
 
 def _fill_stored_elevations(
@@ -92,12 +93,8 @@ def _fill_stored_elevations(
     return plan.model_copy(update={"layouts": layouts})
 
 
-def _keep_edited_values(
-    plan: CoursePlan, course: Course | None, options: CourseOptions
-) -> CoursePlan:
+def _keep_edited_values(plan: CoursePlan, course: Course, options: CourseOptions) -> CoursePlan:
     """A stored name, region or time zone may be staff's correction; only an option replaces it."""
-    if course is None:
-        return plan
     name = plan.name if plan.name == (options.name or "").strip() else course.name
     alternate_names = [course.name, plan.name, *plan.alternate_names]
     is_time_zone_kept = not options.time_zone and course.country == plan.country
@@ -105,6 +102,7 @@ def _keep_edited_values(
         update={
             "name": name,
             "alternate_names": [other for other in alternate_names if other != name],
+            "attribution": merge_attributions(course.attribution, plan.attribution),
             "region": course.region or plan.region,
             "time_zone": course.time_zone if is_time_zone_kept else plan.time_zone,
         }

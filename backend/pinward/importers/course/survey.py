@@ -62,7 +62,7 @@ def survey_course_file(content: bytes, file_name: str) -> Survey:
     builder = _SurveyBuilder(course_map, drawn_holes, reversed_ids, default_name or "Golf course")
     sites = find_sites(holes, course_map)
     for site in sites:
-        builder.add_site(site, is_only_site=len(sites) == 1)
+        builder.add_site(site, [other for other in sites if other is not site])
     return builder.survey
 
 
@@ -79,8 +79,9 @@ class _SurveyBuilder:
         self._reversed_ids = reversed_ids
         self._default_name = default_name
 
-    def add_site(self, site: Site, is_only_site: bool) -> None:
-        nines, skip_reasons = find_nines(site)
+    def add_site(self, site: Site, other_sites: list[Site]) -> None:
+        has_outlined_course = any(other.outlines and other.holes for other in other_sites)
+        nines, skip_reasons = find_nines(site, has_outlined_course and not site.outlines)
         courses = {
             name: self._add_course(site, name)
             for name in dict.fromkeys(nine.course_name for nine in nines)
@@ -91,7 +92,7 @@ class _SurveyBuilder:
             self._add_hole(site, hole_id, [skip_reason], is_skipped=True)
 
         if site.outlines and not nines:
-            if reason := None if is_only_site else self._find_reason_to_skip(site):
+            if reason := self._find_reason_to_skip(site) if other_sites else None:
                 self.survey.warnings.append(f"Skipped outline {site.outlines[0].id}: {reason}.")
             else:
                 self._add_course(site, "")
