@@ -52,7 +52,6 @@ export function RoundStatistics({ card }: { card: CardHole[] }) {
   const holeCaption = t('holeCount', { count: summary.scoredHoleCount });
   return (
     <>
-      {' '}
       <Column>
         <SectionTitle title={t('scoring')} />
         <Column gap="sm">
@@ -75,7 +74,6 @@ export function RoundStatistics({ card }: { card: CardHole[] }) {
         </Column>
       </Column>
       <Column>
-        {' '}
         <SectionTitle title={t('teeShots.title')} />
         <Card>
           <TeeShotBar card={card} hitCount={summary.fairwayHitCount} />
