@@ -1,11 +1,11 @@
 import { loadCoursePackage, loadGrid, type CoursePackage } from '@/features/downloads';
-import { getActiveRound, getCurrentHole, type Round, type RoundHole } from '@/features/rounds';
+import { getCurrentHole, type Round, type RoundHole } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
 import type { Schemas } from '@/lib/api';
 
 import { describeCourse } from './course-offer';
 import type { LinkContext } from './link-context';
-import { hasPass } from './round-start';
+import { findJoinableRound, hasPass } from './round-start';
 
 type MappedHole = RoundHole & { map: Schemas['HoleMap'] | undefined };
 
@@ -30,7 +30,7 @@ async function describeActiveRound({ services }: LinkContext, { id, courseId, ni
 }
 
 export async function publishStatus(context: LinkContext): Promise<void> {
-  const round = getActiveRound();
+  const round = findJoinableRound();
   const activeRound = round && (await describeActiveRound(context, round));
   await context.publish('status', { isSignedIn: true, hasPass: hasPass(context), activeRound });
 }

@@ -1,3 +1,5 @@
+import { hoursToMilliseconds } from 'date-fns';
+
 import { downloadCourse, loadCoursePackage } from '@/features/downloads';
 import { canCoverRound, findValidPass } from '@/features/passes';
 import { getActiveRound, getRound, startRound, type Round } from '@/features/rounds';
@@ -9,11 +11,22 @@ import type { StartFailure, WatchMessages } from './protocol';
 const REMEMBERED_ROUND_COUNT = 20;
 /** A round that this phone first sees later than this was not started with the watch connected. */
 const MAX_NEW_ROUND_AGE_MS = 60_000;
+/** Joining an older, forgotten round would use a day pass whose 24 hours are mostly over. */
+const MAX_JOINABLE_ROUND_AGE_MS = hoursToMilliseconds(12);
 
-/** True if a pass covers the active round, or else a round that starts now. */
+function findActiveRoundWithin(maxAgeMs: number): Round | null {
+  const round = getActiveRound();
+  return round && Date.now() - Date.parse(round.startedAt) <= maxAgeMs ? round : null;
+}
+
+export function findJoinableRound(): Round | null {
+  return findActiveRoundWithin(MAX_JOINABLE_ROUND_AGE_MS);
+}
+
+/** True if a pass covers the joinable round, or else a round that starts now. */
 export function hasPass({ passStore }: LinkContext): boolean {
   const { status } = passStore.state.getState();
-  const round = getActiveRound();
+  const round = findJoinableRound();
   return status !== null && canCoverRound(status, round ? Date.parse(round.startedAt) : Date.now());
 }
 
@@ -41,8 +54,8 @@ async function admitWatch(
 
 /** Brings a connected watch into a round that has just started on the phone. */
 export async function admitWatchToNewRound(context: LinkContext): Promise<void> {
-  const round = getActiveRound();
-  if (!round || Date.now() - Date.parse(round.startedAt) > MAX_NEW_ROUND_AGE_MS) return;
+  const round = findActiveRoundWithin(MAX_NEW_ROUND_AGE_MS);
+  if (!round) return;
   if ((await context.services.watchTransport.getStatus()) !== 'connected') return;
   // A round without GPS maps gives the watch nothing to show, so it uses no pass.
   const { holeMaps } = await loadCoursePackage(context.services, round.courseId);
@@ -52,19 +65,19 @@ export async function admitWatchToNewRound(context: LinkContext): Promise<void> 
   if (isMapped) await admitWatch(context, round);
 }
 
-/** Joins the active round if there is one, so a repeated request never starts a second round. */
+/** Prefers the joinable round, so a repeated request never starts a second round. */
 export async function startWatchRound(
   context: LinkContext,
   { choice, position }: WatchMessages['startRequest'],
 ): Promise<StartFailure | null> {
-  const courseId = getActiveRound()?.courseId ?? choice?.courseId;
+  const courseId = findJoinableRound()?.courseId ?? choice?.courseId;
   if (!courseId) return 'phoneError';
   const { course } = await loadCoursePackage(context.services, courseId);
   if (!isOnCourse(position, course)) return 'offCourse';
   if (!hasPass(context)) return 'noPass';
 
   const round =
-    getActiveRound() ?? (choice && getRound(await startRound({ ...choice, course, position })));
+    findJoinableRound() ?? (choice && getRound(await startRound({ ...choice, course, position })));
   if (!round) return 'phoneError';
   // No screen may be open to start the download. The app resumes an interrupted one.
   downloadCourse(context.services, courseId).catch(() => {});

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addHours, addMinutes } from 'date-fns';
 
 import { downloadCourse } from '@/features/downloads';
 import { getActiveRound, startRound } from '@/features/rounds';
@@ -123,6 +123,32 @@ test('a watch that connects later gets the round only after Join', async () => {
   await app.requestStart({ choice: null });
 
   expect(app.read('round')?.id).toBe(roundId);
+});
+
+async function createAppWithForgottenRound() {
+  const app = await createWatchApp({ watchStatus: 'disconnected' });
+  await startOnPhone();
+  await app.bridge.runSyncTask();
+  jest.useFakeTimers({ now: addHours(Date.now(), 13), advanceTimers: true });
+  app.transport.setStatus('connected');
+  await app.bridge.runSyncTask();
+  return app;
+}
+
+test('a round that started 13 hours ago is not offered for Join', async () => {
+  const app = await createAppWithForgottenRound();
+
+  expect(app.read('status')?.activeRound).toBeNull();
+});
+
+test('Start after a forgotten round counts the day pass from the new round', async () => {
+  const app = await createAppWithForgottenRound();
+  const pressedAtMs = Date.now();
+
+  await app.requestStart();
+
+  const { activatedAt } = app.passStore.state.getState().status!.latestPass!;
+  expect(Date.parse(activatedAt)).toBeGreaterThanOrEqual(pressedAtMs);
 });
 
 test('a pass that expires during the round keeps it on the watch', async () => {

@@ -25,6 +25,7 @@
     <string name="phone_offline_body">신호가 잡히는 곳으로 이동하거나 코스를 미리 내려받으세요.</string>
     <string name="off_course_title">골프장 밖이에요</string>
     <string name="off_course_body">골프장 안으로 이동하면 시작할 수 있어요.</string>
+    <string name="round_elsewhere_body">진행 중인 라운드의 골프장으로 가거나 휴대폰에서 종료하세요.</string>
     <string name="no_course_map_title">GPS 지도가 없어요</string>
     <string name="no_course_map_body">스코어는 휴대폰에서 기록할 수 있어요.</string>
     <string name="starting_title">라운드 시작 중</string>

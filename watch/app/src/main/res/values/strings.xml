@@ -25,6 +25,7 @@
     <string name="phone_offline_body">Move to better signal, or use a downloaded course.</string>
     <string name="off_course_title">Not on the course</string>
     <string name="off_course_body">Move onto the course to start.</string>
+    <string name="round_elsewhere_body">Go to your round’s course, or finish that round on your phone.</string>
     <string name="no_course_map_title">No GPS map here</string>
     <string name="no_course_map_body">You can still keep score on your phone.</string>
     <string name="starting_title">Starting your round</string>

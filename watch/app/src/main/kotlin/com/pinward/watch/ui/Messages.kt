@@ -28,6 +28,7 @@ fun getMessage(reason: BlockReason): Message =
         BlockReason.FINDING_COURSE -> Message(R.drawable.flag, R.string.finding_course_title, R.string.finding_course_body)
         BlockReason.PHONE_OFFLINE -> Message(R.drawable.phone, R.string.phone_offline_title, R.string.phone_offline_body)
         BlockReason.OFF_COURSE -> Message(R.drawable.flag, R.string.off_course_title, R.string.off_course_body)
+        BlockReason.ROUND_ELSEWHERE -> Message(R.drawable.flag, R.string.off_course_title, R.string.round_elsewhere_body)
         BlockReason.NO_COURSE_MAP -> Message(R.drawable.flag, R.string.no_course_map_title, R.string.no_course_map_body)
     }
 

@@ -52,6 +52,7 @@ enum class BlockReason {
     FINDING_COURSE,
     PHONE_OFFLINE,
     OFF_COURSE,
+    ROUND_ELSEWHERE,
     NO_COURSE_MAP,
 }
 

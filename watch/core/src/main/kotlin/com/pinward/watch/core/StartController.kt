@@ -110,7 +110,7 @@ internal class StartController(
         val offer = conditions.phone.offer?.takeIf { it.requestId in locatedRequestIds }
         return when {
             course != null && isOnCourse(position, course.area) -> BlockReason.NO_COURSE_MAP.takeIf { course.layouts.isEmpty() }
-            conditions.phone.status?.activeRound != null -> BlockReason.OFF_COURSE
+            conditions.phone.status?.activeRound != null -> BlockReason.ROUND_ELSEWHERE
             offer == null -> BlockReason.FINDING_COURSE
             offer.isOffline -> BlockReason.PHONE_OFFLINE
             else -> BlockReason.OFF_COURSE

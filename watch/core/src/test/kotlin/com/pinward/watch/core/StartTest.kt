@@ -76,6 +76,13 @@ class StartTest : SessionTestCase() {
     }
 
     @Test
+    fun `away from the course of the phone's round, that round is the reason`() {
+        receive("status", status.copy(activeRound = JoinableRound(ROUND.id, COURSE)))
+        moveTo(5000)
+        assertBlocked(BlockReason.ROUND_ELSEWHERE)
+    }
+
+    @Test
     fun `an offer from an earlier visit does not report the golfer as off the course`() {
         receive("status", status)
         receive("offer", CourseOffer("earlier", COURSE, isOffline = false))
