@@ -21,7 +21,7 @@ from pinward.rendering.video.overlays import Overlays
 from pinward.rendering.video.storyboard import Storyboard
 
 DISSOLVE_FRAME_COUNT = 8
-DRAWING_THREAD_COUNT = 3
+DRAWING_THREAD_COUNT = 2
 # Keeps the encoder busy while the next hole's images load. A frame takes 1.4 MB.
 MAX_PENDING_FRAME_COUNT = 20
 # The bit rate limit keeps 18 holes under the 100 MB that messengers accept.
