@@ -1,5 +1,7 @@
 """The production entry point."""
 
+import gc
+
 from fastapi import FastAPI
 
 from pinward.app import create_app
@@ -33,4 +35,6 @@ def create_production_app() -> FastAPI:
     app = create_app(settings, create_production_services(settings))
     runtime: Runtime = app.state.runtime
     runtime.course_index_cache.preload_index(runtime.storage)
+    # Exempts the imported modules from full collections, which pause every request and socket.
+    gc.freeze()
     return app

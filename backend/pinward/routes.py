@@ -23,25 +23,26 @@ import pinward.users.router
 import pinward.videos.router
 import pinward.weather.router
 
+# Routers are matched in turn, so the five busiest come first.
 ROUTERS = [
+    pinward.rounds.router.router,
+    pinward.search.router.router,
+    pinward.courses.router.router,
+    pinward.history.router.router,
+    pinward.pins.router.router,
     pinward.accounts.router.router,
     pinward.articles.router.router,
     pinward.assets.router.router,
     pinward.auth.router.router,
     pinward.clubs.router.router,
-    pinward.courses.router.router,
     pinward.favourites.router.router,
     pinward.health.router,
-    pinward.history.router.router,
     pinward.invitations.router.router,
     pinward.kakao.router.router,
     pinward.passes.router.router,
-    pinward.pins.router.router,
     pinward.realtime.router.router,
-    pinward.rounds.router.router,
     pinward.restaurants.router.router,
     pinward.reviews.router.router,
-    pinward.search.router.router,
     pinward.support.router.router,
     pinward.users.router.router,
     pinward.videos.router.router,

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from pinward.courses.geometry import HoleGeometry, Scenery
 from pinward.courses.plans import MAX_LAYOUT_NAME_LENGTH, MAX_NAME_LENGTH, TeeRating
-from pinward.courses.schemas import TeeLength
+from pinward.courses.schemas import LayoutSummary, TeeLength
 from pinward.database import Base, PrimaryId, PydanticJson
 from pinward.errors import ConflictError
 from pinward.geo.schemas import MultiPolygon, Position
@@ -65,6 +65,10 @@ class Course(Base):
     )
     scenery: Mapped[Scenery] = mapped_column(
         PydanticJson(Scenery), default=Scenery, deferred=True, deferred_raiseload=True
+    )
+    # Derived from `layouts` by `record_course_change`, so that a course's page reads one row.
+    scorecards: Mapped[list[LayoutSummary]] = mapped_column(
+        PydanticJson(list[LayoutSummary]), default=list, deferred=True, deferred_raiseload=True
     )
 
     layouts: Mapped[list["Layout"]] = relationship(

@@ -10,6 +10,7 @@ from pinward.courses.lengths import measure_tee_lengths
 from pinward.courses.matching import choose_green_key, is_same_hole, match_layouts
 from pinward.courses.models import Course, Hole, Layout
 from pinward.courses.plans import CoursePlan, HolePlan, LayoutPlan
+from pinward.courses.schemas import LayoutSummary
 from pinward.courses.service import WITH_GEOMETRY
 from pinward.storage import Transaction
 
@@ -55,7 +56,9 @@ def record_course_change(transaction: Transaction, course: Course) -> None:
     course.map_digest = compute_map_digest(course)
     course.version += 1
     course.updated_at = transaction.now
+    # A new layout has no id before the flush.
     transaction.session.flush()
+    course.scorecards = [LayoutSummary.model_validate(layout) for layout in course.layouts]
 
 
 def _create_course(transaction: Transaction, plan: CoursePlan) -> Course:
@@ -68,6 +71,7 @@ def _create_course(transaction: Transaction, plan: CoursePlan) -> Course:
         boundary=None,
         orthophoto_coverage=None,
         scenery=Scenery(),
+        scorecards=[],
         layouts=[],
     )
     transaction.session.add(course)

@@ -6,18 +6,19 @@ from sqlalchemy.orm.interfaces import ORMOption
 
 from pinward.assets.urls import COVER_NAME, THUMBNAIL_NAME, build_picture_url
 from pinward.courses.models import Course, GreenScan, Hole, Layout
-from pinward.courses.schemas import CourseDetail, CourseSummary, LayoutSummary
+from pinward.courses.schemas import CourseDetail, CourseSummary
 from pinward.errors import NotFoundError
 from pinward.geo.rasters.terrain import supports_slopes
 from pinward.pins.models import PinPosition
 from pinward.storage import Transaction
 
+WITH_DETAIL = (undefer(Course.boundary), undefer(Course.scorecards))
 WITH_SCORECARDS = (
     undefer(Course.boundary),
     selectinload(Course.layouts).joinedload(Layout.holes),
 )
 WITH_GEOMETRY = (
-    undefer(Course.boundary),
+    *WITH_DETAIL,
     undefer(Course.scenery),
     undefer(Course.orthophoto_coverage),
     selectinload(Course.layouts).selectinload(Layout.holes).undefer(Hole.geometry),
@@ -93,7 +94,7 @@ def build_course_summary(course: Course) -> CourseSummary:
 
 
 def build_course_detail(transaction: Transaction, course: Course) -> CourseDetail:
-    """`course` must be loaded `WITH_SCORECARDS` or `WITH_GEOMETRY`."""
+    """`course` must be loaded `WITH_DETAIL` or `WITH_GEOMETRY`."""
     has_scan, latest_pin_at = transaction.session.execute(
         SELECT_SCAN_AND_PIN_STATUS, {"course_id": course.id, "now": transaction.now}
     ).one()
@@ -111,10 +112,10 @@ def build_course_detail(transaction: Transaction, course: Course) -> CourseDetai
         has_green_slopes=has_scan or supports_slopes(course.terrain_resolution_m),
         has_satellite_images=course.orthophoto_path is not None,
         latest_pin_at=latest_pin_at,
-        layouts=[LayoutSummary.model_validate(layout) for layout in course.layouts],
+        layouts=course.scorecards,
     )
 
 
 def get_course_detail(transaction: Transaction, course_id: str) -> CourseDetail:
-    course = load_published_course(transaction, course_id, *WITH_SCORECARDS)
+    course = load_published_course(transaction, course_id, *WITH_DETAIL)
     return build_course_detail(transaction, course)

@@ -11,6 +11,20 @@ from pinward.schemas import Page
 from pinward.storage import Transaction
 from pinward.users.models import User
 
+SELECT_HISTORY_ROUNDS: Select[Any] = select(
+    Round.id,
+    Round.course_name,
+    Round.time_zone,
+    Round.nines,
+    Round.tee,
+    # A round that the user has left is abandoned for them while the others play on.
+    case((Round.state == "finished", "finished"), else_="abandoned").label("state"),
+    RoundPlayer.started_at,
+    RoundPlayer.scored_hole_count,
+    RoundPlayer.strokes,
+    RoundPlayer.to_par,
+).join_from(RoundPlayer, Round)
+
 
 def is_ended_card(user: User) -> ColumnElement[bool]:
     """Match the user's card in every round except their active one."""
@@ -32,26 +46,9 @@ def select_latest_cards(user: User, scored_hole_count: int) -> Select[Any]:
 def list_rounds(
     transaction: Transaction, user: User, cursor: str | None, limit: int
 ) -> Page[HistoryRound]:
-    statement: Select[Any] = (
-        select(
-            Round.id,
-            Round.course_name,
-            Round.time_zone,
-            Round.nines,
-            Round.tee,
-            # A round that the user has left is abandoned for them while the others play on.
-            case((Round.state == "finished", "finished"), else_="abandoned").label("state"),
-            RoundPlayer.started_at,
-            RoundPlayer.scored_hole_count,
-            RoundPlayer.strokes,
-            RoundPlayer.to_par,
-        )
-        .join_from(RoundPlayer, Round)
-        .where(is_ended_card(user))
-        .limit(limit + 1)
-    )
+    statement = SELECT_HISTORY_ROUNDS.where(is_ended_card(user)).limit(limit + 1)
     statement = order_newest_first(statement, RoundPlayer.started_at, RoundPlayer.round_id, cursor)
     rows = transaction.session.execute(statement).all()
     return build_page(
-        rows, limit, HistoryRound.model_validate, lambda row: (row.started_at, row.id)
+        rows, limit, lambda row: HistoryRound(**row._asdict()), lambda row: (row.started_at, row.id)
     )

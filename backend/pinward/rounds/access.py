@@ -1,7 +1,7 @@
 """Loads a round for one of its players, and records a change to it."""
 
 from sqlalchemy import Select, bindparam, select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import joinedload, load_only, selectinload
 
 from pinward.realtime.schemas import get_user_topic
 from pinward.rounds.edits import Edit
@@ -22,7 +22,10 @@ IS_ROUND_OF_USER = (Round.id == bindparam("round_id")) & Round.players.any(
 # Joining `users` too would lock them after the round, the reverse of the order of `lock_user`.
 LOCK_ROUND_WITH_CARDS = (
     select(Round)
-    .options(joinedload(Round.players, innerjoin=True))
+    .options(
+        load_only(Round.owner_id, Round.nines, Round.revision, Round.last_activity_at),
+        joinedload(Round.players, innerjoin=True).load_only(RoundPlayer.user_id),
+    )
     .where(IS_ROUND_OF_USER)
     .with_for_update()
     .execution_options(populate_existing=True)
@@ -51,7 +54,7 @@ def load_round(
 
 
 def lock_round_with_cards(transaction: Transaction, user: User, round_id: str) -> Round:
-    """`load_round` for a score or shot write: one query, which omits `RoundPlayer.user`."""
+    """`load_round` for a score or shot write: one query, for only the columns that it reads."""
     return _fetch_round(transaction, LOCK_ROUND_WITH_CARDS, user, round_id)
 
 
