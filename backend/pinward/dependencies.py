@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
@@ -51,6 +52,9 @@ async def open_request_transaction(
             await run_in_threadpool(transaction.roll_back)
             raise
         await run_in_threadpool(transaction.commit)
+    if transaction.commit_callbacks:
+        # A slow SMTP or Redis server must hold neither a slot nor one of the shared threads.
+        await to_thread.run_sync(transaction.run_commit_callbacks, limiter=CapacityLimiter(1))
 
 
 # The function scope commits before the response is sent.

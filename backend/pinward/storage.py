@@ -70,6 +70,7 @@ class Storage:
             transaction.roll_back()
             raise
         transaction.commit()
+        transaction.run_commit_callbacks()
 
 
 class Transaction:
@@ -80,11 +81,11 @@ class Transaction:
         self.session = Session(storage.engine, expire_on_commit=False)
         self.media = storage.media
         self.now = storage.clock()
-        self._commit_callbacks: list[Callable[[], object]] = []
+        self.commit_callbacks: list[Callable[[], object]] = []
         self._rollback_callbacks: list[Callable[[], object]] = []
 
     def run_after_commit(self, callback: Callable[[], object]) -> None:
-        self._commit_callbacks.append(callback)
+        self.commit_callbacks.append(callback)
 
     def run_after_rollback(self, callback: Callable[[], object]) -> None:
         self._rollback_callbacks.append(callback)
@@ -106,7 +107,9 @@ class Transaction:
             self.roll_back()
             raise
         self.session.close()
-        for callback in self._commit_callbacks:
+
+    def run_commit_callbacks(self) -> None:
+        for callback in self.commit_callbacks:
             callback()
 
     def roll_back(self) -> None:

@@ -63,6 +63,7 @@ def upgrade() -> None:
         sa.Column("boundary", mysql.LONGTEXT(), nullable=True),
         sa.Column("orthophoto_coverage", mysql.LONGTEXT(), nullable=True),
         sa.Column("scenery", mysql.LONGTEXT(), nullable=False),
+        sa.Column("scorecards", mysql.LONGTEXT(), nullable=False),
         sa.CheckConstraint(
             "NOT is_published OR (lat IS NOT NULL AND lng IS NOT NULL)",
             name=op.f("ck_courses_location"),

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select
 
@@ -128,3 +130,15 @@ def test_malformed_address_is_refused_with_its_field_name(client):
 
     assert response.status_code == 422
     assert "email" in response.json()["message"]
+
+
+def test_slow_mail_server_holds_no_transaction_slot(client, mailer, monkeypatch):
+    client.app.state.transaction_slots = asyncio.Semaphore(1)
+    statuses = []
+    monkeypatch.setattr(
+        mailer, "send_mail", lambda *_: statuses.append(client.get("/health").status_code)
+    )
+
+    request_code(client)
+
+    assert statuses == [200]
