@@ -7,6 +7,16 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/test/**'];
 
 const featureNames = readdirSync(new URL('mobile/features', import.meta.url));
 
+const VIEW_ELEMENT = ':matches(JSXFragment, JSXElement:not([openingElement.name.name=/Text$/]))';
+const rawTextRestriction = {
+  selector: [
+    `${VIEW_ELEMENT} > JSXText[value=/\\S|^ +$/]`,
+    `${VIEW_ELEMENT} > JSXExpressionContainer > :matches(Literal, TemplateLiteral)`,
+    `${VIEW_ELEMENT} > JSXExpressionContainer > CallExpression[callee.name="t"]`,
+  ].join(', '),
+  message: 'A browser shows text outside <Text>, but on a phone it is an error.',
+};
+
 const dependencyZones = [
   { target: 'mobile', from: ['dev', 'e2e'], message: 'Shipped code must not import dev tooling.' },
   {
@@ -68,14 +78,31 @@ export default defineConfig([
         'error',
         { basePath: import.meta.dirname, zones: dependencyZones },
       ],
+      // Metro only warns about a cycle, and the module that is loaded second sees undefined.
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'max-lines-per-function': ['error', 110],
       'no-console': 'error',
       'no-restricted-globals': ['error', 'document', 'localStorage', 'structuredClone', 'window'],
+      'no-restricted-syntax': ['error', rawTextRestriction],
       'no-restricted-properties': [
         'error',
         ...['toSorted', 'toReversed', 'toSpliced', 'RelativeTimeFormat', 'Segmenter'].map(
           (property) => ({ property, message: 'Hermes does not implement it.' }),
         ),
+      ],
+    },
+  },
+  {
+    files: ['mobile/features/**/*.tsx'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        rawTextRestriction,
+        {
+          selector: 'JSXAttribute[name.name="role"][value.value="alert"]',
+          message: 'The role alone is not announced on a phone. Use ErrorText or Banner.',
+        },
       ],
     },
   },

@@ -15,7 +15,7 @@ async function runLinkTest(): Promise<boolean> {
     await backend.ready;
     return runCommand(
       'npx',
-      ['jest', '--runInBand', '--verbose', '--testMatch=**/*.link-test.ts'],
+      ['jest', '--runInBand', '--verbose', '--selectProjects=ios', '--testMatch=**/*.link-test.ts'],
       {
         cwd: path.join(ROOT_DIRECTORY, 'mobile'),
         env: { LINK_TEST_API_URL: `http://127.0.0.1:${port}` },

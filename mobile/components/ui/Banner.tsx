@@ -6,6 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './use-announcement';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   accent: 'flag',
@@ -25,6 +26,7 @@ interface BannerProps {
 
 export function Banner({ message, title, tone = 'info', icon, action }: BannerProps) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <Row
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -79,7 +79,7 @@ export function Button({
       {icon && !loading && <Icon name={icon} color={color} />}
       <Text
         variant={stacked ? 'smallStrong' : rowVariant}
-        {...(stacked && { maxFontSizeMultiplier: COMPACT_FONT_SCALE })}
+        {...((stacked || (compact && fill)) && { maxFontSizeMultiplier: COMPACT_FONT_SCALE })}
         color={color}
         align="center"
         style={styles.label}

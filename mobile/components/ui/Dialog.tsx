@@ -6,6 +6,7 @@ import { radii, sizes, spacing } from '@/lib/theme';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { ErrorText } from './ErrorText';
 import { Overlay } from './Overlay';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -37,11 +38,7 @@ export function Dialog(props: DialogProps) {
           </Text>
           <Text color="textSecondary">{props.message}</Text>
           {props.children}
-          {props.error ? (
-            <Text role="alert" variant="caption" color="danger">
-              {props.error}
-            </Text>
-          ) : null}
+          {props.error ? <ErrorText message={props.error} /> : null}
         </ScrollView>
         <Column gap="sm">
           <Button

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
@@ -35,4 +35,20 @@ test('the back button closes the dialog and leaves the sheet', () => {
 
   expect(screen.queryByText('Discard?')).toBeNull();
   expect(screen.getByText('Draft')).toBeOnTheScreen();
+});
+
+test('a sheet that replaces another is presented after that one is dismissed', () => {
+  jest.useFakeTimers();
+  const createSheet = (title: string) => (
+    <Sheet key={title} visible title={title} onClose={jest.fn()}>
+      {null}
+    </Sheet>
+  );
+  render(createSheet('Add a club'));
+
+  screen.rerender(createSheet('7 iron'));
+
+  expect(screen.queryByText('7 iron')).toBeNull();
+  act(() => jest.runOnlyPendingTimers());
+  expect(screen.getByText('7 iron')).toBeOnTheScreen();
 });

@@ -1,8 +1,10 @@
-import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createStyles } from '@/lib/theme';
+
+const DISMISSAL_DURATION_MS = 400;
 
 interface OverlayProps {
   label: string;
@@ -33,10 +35,32 @@ function NestedOverlay(props: { overlay: OverlayProps; setOverlay: SetNestedOver
   return null;
 }
 
+let mountedModalCount = 0;
+
+/** iOS refuses to present a modal while the one that it replaces is still being dismissed. */
+function useIsPresentable(): boolean {
+  const [isPresentable, setIsPresentable] = useState(() => mountedModalCount === 0);
+
+  useEffect(() => {
+    mountedModalCount += 1;
+    return () => void (mountedModalCount -= 1);
+  }, []);
+
+  useEffect(() => {
+    if (isPresentable) return;
+    const timer = setTimeout(() => setIsPresentable(true), DISMISSAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isPresentable]);
+
+  return isPresentable;
+}
+
 function ModalOverlay({ label, onClose, children }: OverlayProps) {
   const [nestedOverlay, setNestedOverlay] = useState<OverlayProps | null>(null);
+  const isPresentable = useIsPresentable();
   return (
     <Modal
+      visible={isPresentable}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

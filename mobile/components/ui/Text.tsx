@@ -8,7 +8,7 @@ import {
   type TextVariant,
 } from '@/lib/theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

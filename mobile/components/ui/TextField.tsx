@@ -3,9 +3,10 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStyles, radii, sizes, spacing, typography, useTheme } from '@/lib/theme';
 
+import { ErrorText } from './ErrorText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -37,6 +38,7 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.accent}
           keyboardAppearance={mode}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
           onFocus={(event) => {
@@ -50,11 +52,7 @@ export function TextField(props: TextFieldProps) {
         />
         {trailing}
       </Row>
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}

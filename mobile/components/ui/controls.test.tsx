@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button, SegmentedControl, showToast, Stepper, TextField, ToastHost } from '.';
 
@@ -14,6 +15,12 @@ test('a loading button is busy and ignores a press', () => {
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeBusy();
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('the error of a field is announced to the screen reader', () => {
+  render(<TextField label="Name" error="Enter a name." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a name.');
 });
 
 test('a segmented control exposes its selection', () => {

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Column, Row, Text } from '@/components/ui';
+import { Column, ErrorText, Row, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, createStyles, radii, sizes, useTheme } from '@/lib/theme';
 
@@ -53,11 +53,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps) {
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorText message={error} /> : null}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Divider, Row, Text } from '@/components/ui';
+import { Button, Column, Divider, ErrorText, Row, Text } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { KAKAO_YELLOW, ThemeProvider } from '@/lib/theme';
@@ -13,8 +13,6 @@ export function KakaoSignIn() {
   const isAvailable = useIsKakaoAvailable();
   const { mutate, isPending, data: outcome, error } = useKakaoSignIn();
   if (!isAvailable) return null;
-
-  const isCancelled = outcome === 'cancelled';
   return (
     <Column gap="md">
       <Row gap="md">
@@ -38,11 +36,8 @@ export function KakaoSignIn() {
           onPress={() => mutate()}
         />
       </ThemeProvider>
-      {(error || isCancelled || outcome === 'failed') && (
-        <Text role="alert" variant="caption" color={isCancelled ? 'textSecondary' : 'danger'}>
-          {error ? getErrorMessage(error) : t(isCancelled ? 'kakao.cancelled' : 'kakao.failed')}
-        </Text>
-      )}
+      {error && <ErrorText message={getErrorMessage(error)} />}
+      {outcome && outcome !== 'signedIn' && <ErrorText message={t(`kakao.${outcome}`)} />}
     </Column>
   );
 }

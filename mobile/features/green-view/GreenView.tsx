@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -62,6 +63,8 @@ export function GreenView({ title, course, holeMap, isCompetition }: GreenViewPr
   const isTilted = slopeMap !== null && view === 'threeD';
   return (
     <Screen header={<Header title={title} subtitle={subtitle} />}>
+      {/* A drag across the screen turns the green, so only the edge goes back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScreenScroll>
         {isCompetition && <Banner icon="trophy" tone="accent" message={t('competition')} />}
         {!isCompetition && !gridLink && <Banner message={t('noSlopeData')} />}

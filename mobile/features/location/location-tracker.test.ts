@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createFakeServices } from '@/test';
 import { createPosition } from '@/test/factories/geometry';
@@ -24,8 +24,8 @@ async function startTracker(status: 'granted' | 'denied' | 'approximate' = 'gran
   };
 }
 
-async function returnToForeground() {
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+async function changeAppState(state: AppStateStatus) {
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](state);
   await jest.advanceTimersByTimeAsync(0);
 }
 
@@ -67,7 +67,7 @@ describe('the subscription', () => {
 
   it('restarts on returning to the foreground', async () => {
     const { provider } = await startTracker();
-    await returnToForeground();
+    await changeAppState('active');
     expect(provider.watchPosition).toHaveBeenCalledTimes(2);
   });
 
@@ -75,7 +75,7 @@ describe('the subscription', () => {
     const { provider } = await startTracker('denied');
     expect(provider.watchers.size).toBe(0);
     provider.permission = { status: 'granted', canAskAgain: true };
-    await returnToForeground();
+    await changeAppState('active');
     expect(provider.watchers.size).toBe(1);
   });
 });
@@ -106,6 +106,22 @@ describe('the position', () => {
     provider.emitFix(TEE);
     provider.emitFix(fix);
     expect(getPosition()).toEqual(TEE);
+  });
+
+  it('is unusable from locking the phone until the next fix', async () => {
+    const { provider, getPosition } = await startTracker();
+    provider.emitFix(TEE);
+    await changeAppState('background');
+    await changeAppState('active');
+    expect(getPosition()).toBeNull();
+  });
+
+  it('follows new fixes after the device clock is set back', async () => {
+    const { provider, getPosition } = await startTracker();
+    provider.emitFix(TEE);
+    jest.setSystemTime(Date.now() - 3_600_000);
+    provider.emitFix(createPosition(0, 50));
+    expect(getPosition()).toEqual(createPosition(0, 50));
   });
 
   it('keeps its identity while the golfer stands still', async () => {

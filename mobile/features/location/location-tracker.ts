@@ -14,6 +14,12 @@ const NO_FIX = { fix: null, position: null, quality: 'none' } as const;
 
 type Timer = ReturnType<typeof setTimeout>;
 
+/** After the device clock is set back, `previousFix` is in the future and supersedes nothing. */
+function isSuperseded(fix: Fix, previousFix: Fix | null): boolean {
+  if (!previousFix) return false;
+  return fix.timestampMs < previousFix.timestampMs && previousFix.timestampMs <= Date.now();
+}
+
 /** The app's one GPS subscription. It runs while at least one caller has retained it. */
 export class LocationTracker {
   readonly store: StoreApi<LocationState> = createStore<LocationState>(() => ({
@@ -36,9 +42,11 @@ export class LocationTracker {
   retain(): () => void {
     this.referenceCount += 1;
     if (this.referenceCount === 1) {
-      // iOS can end a subscription without an error while the app is inactive.
       this.appStateSubscription = AppState.addEventListener('change', (state) => {
+        // iOS can end a subscription without an error while the app is inactive.
         if (state === 'active') this.restart();
+        // Fixes and timers stop in the background, and the last frame is shown on unlocking.
+        if (state === 'background') this.expireFix();
       });
       this.restart();
     }
@@ -60,7 +68,7 @@ export class LocationTracker {
   /** Replaces the subscription, if one is needed. */
   restart(): void {
     this.stopSubscription();
-    this.updateQuality();
+    this.expireOldFix();
     this.scheduleRestart(WATCHDOG_TIMEOUT_MS);
     void this.refreshPermission();
   }
@@ -117,25 +125,26 @@ export class LocationTracker {
     // A timestamp ahead of the device clock would never become stale.
     const fix: Fix = { ...reading, timestampMs: Math.min(reading.timestampMs, Date.now()) };
     const previous = this.store.getState();
-    if (!isValidFix(fix) || fix.timestampMs < (previous.fix?.timestampMs ?? 0)) return;
+    if (!isValidFix(fix) || isSuperseded(fix, previous.fix)) return;
 
     const quality = classifyFix(fix, Date.now());
     if (quality !== 'stale') this.scheduleRestart(WATCHDOG_TIMEOUT_MS);
     clearTimeout(this.stalenessTimer);
     const timeToStaleMs = fix.timestampMs + MAX_FIX_AGE_MS + 1 - Date.now();
-    this.stalenessTimer = setTimeout(
-      () => this.store.setState({ quality: 'stale' }),
-      timeToStaleMs,
-    );
+    this.stalenessTimer = setTimeout(() => this.expireFix(), timeToStaleMs);
 
     const isStill = previous.position && measureDistanceM(previous.position, fix) < MIN_MOVEMENT_M;
     const position = isStill ? previous.position : { lat: fix.lat, lng: fix.lng };
     this.store.setState({ fix, quality, position });
   }
 
+  private expireFix(): void {
+    if (this.store.getState().fix) this.store.setState({ quality: 'stale' });
+  }
+
   /** Timers do not run while the app is suspended. */
-  private updateQuality(): void {
-    this.store.setState(({ fix }) => ({ quality: classifyFix(fix, Date.now()) }));
+  private expireOldFix(): void {
+    if (classifyFix(this.store.getState().fix, Date.now()) === 'stale') this.expireFix();
   }
 }
 

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { selectPin } from '@/lib/golf/pins';
@@ -85,6 +86,18 @@ describe('watchCoursePins', () => {
     app.setOnline(false);
     await waitFor(() => expect(result.current.status).toBe('offline'));
     expect(result.current.updatedAtMs).toBeGreaterThanOrEqual(disconnectedAtMs);
+  });
+
+  it('does not count the time in the background as time in which pins were current', async () => {
+    const { app, result } = await startWatching([createPin()]);
+    await waitFor(() => expect(app.queryClient.isFetching()).toBe(0));
+    addCleanup(async () => focusManager.setFocused(undefined));
+    focusManager.setFocused(false);
+    const unlockedAtMs = Date.now() + HOUR_MS;
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(unlockedAtMs);
+    app.setOnline(false);
+    clock.mockRestore();
+    expect(result.current.updatedAtMs).toBeLessThan(unlockedAtMs);
   });
 
   it('fetches a pin that was published while offline', async () => {

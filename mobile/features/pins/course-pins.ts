@@ -1,4 +1,4 @@
-import { onlineManager, QueryObserver } from '@tanstack/react-query';
+import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
 import { hoursToMilliseconds } from 'date-fns';
 
 import { getConnection, type Connection } from '@/lib/api';
@@ -77,7 +77,8 @@ export function watchCoursePins(
     if (nextChangeMs !== null) {
       timer = setTimeout(notifyListener, Math.min(nextChangeMs - serverTimeMs, MAX_TIMER_DELAY_MS));
     }
-    wasLive = coursePins.status === 'live';
+    // A suspended app receives no events, although its socket still appears to be connected.
+    wasLive = coursePins.status === 'live' && focusManager.isFocused();
     listener(coursePins);
   }
 
@@ -105,6 +106,9 @@ export function watchCoursePins(
     }),
     socket.status.subscribe(handleLinkChange),
     onlineManager.subscribe(handleLinkChange),
+    focusManager.subscribe((isFocused) => {
+      if (!isFocused) handleLinkChange();
+    }),
   ];
   notifyListener();
   return () => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, ChoiceButton, Column, Row, Sheet, showToast, Text } from '@/components/ui';
+import { Button, ChoiceButton, Column, ErrorText, Row, Sheet, showToast } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 
@@ -50,11 +50,7 @@ export function ReportSheet({ reviewId, onClose }: { reviewId: string; onClose: 
           </Row>
         ))}
       </Column>
-      {report.error && (
-        <Text role="alert" variant="caption" color="danger">
-          {getErrorMessage(report.error)}
-        </Text>
-      )}
+      {report.error && <ErrorText message={getErrorMessage(report.error)} />}
     </Sheet>
   );
 }

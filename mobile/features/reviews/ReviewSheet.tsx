@@ -4,6 +4,7 @@ import {
   Button,
   Column,
   Dialog,
+  ErrorText,
   QueryView,
   Row,
   Sheet,
@@ -11,6 +12,7 @@ import {
   SkeletonList,
   Text,
   TextField,
+  useAnnouncement,
 } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api';
 import { useFormat, useTranslation } from '@/lib/i18n';
@@ -61,11 +63,7 @@ function ReviewEditor({ course, onClose }: Omit<ReviewSheetProps, 'visible'>) {
 
   const footer = query.data !== undefined && (
     <>
-      {save.error && (
-        <Text role="alert" variant="caption" color="danger">
-          {getErrorMessage(save.error)}
-        </Text>
-      )}
+      {save.error && <ErrorText message={getErrorMessage(save.error)} />}
       <Row gap="sm">
         {query.data && (
           <DeleteReviewButton course={course} onDeleted={() => finish(t('delete.done'))} />
@@ -138,6 +136,7 @@ function RatingField({ rating, isMissing, onChange }: RatingFieldProps) {
   const { t } = useTranslation('reviews');
   const ratingName = rating === null ? undefined : RATING_NAMES[rating - 1];
   const prompt = t(isMissing ? 'form.ratingMissing' : 'form.ratingPrompt');
+  useAnnouncement(isMissing ? prompt : null);
   return (
     <Column>
       <StarInput value={rating} onChange={onChange} />

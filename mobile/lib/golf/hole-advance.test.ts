@@ -9,13 +9,13 @@ const NEXT_TEE = createPosition(45, 300);
 
 type Stay = [position: typeof GREEN, seconds: number, accuracyM?: number];
 
-/** Stays are a minute apart, so that no position is averaged with the previous one. */
-function shouldAdvanceAfter(stays: Stay[], isManualChoice = false): boolean {
+/** Stays start `intervalS` apart, so that no position is averaged with the previous one. */
+function shouldAdvanceAfter(stays: Stay[], isManualChoice = false, intervalS = 60): boolean {
   const fixes = stays.flatMap(([position, seconds, accuracyM = 5], stayIndex) =>
     Array.from({ length: seconds + 1 }, (_, second) => ({
       ...position,
       accuracyM,
-      timestampMs: stayIndex * 60_000 + second * 1000,
+      timestampMs: (stayIndex * intervalS + second) * 1000,
     })),
   );
   return fixes.reduce(
@@ -51,6 +51,18 @@ describe('updateAdvanceState', () => {
   it('does not advance when the golfer walks away from the next tee', () => {
     expect(shouldAdvanceAfter([onGreen, [createPosition(-50, 300), 30]])).toBe(false);
   });
+
+  it.each([
+    ['3 min, on the next tee', 180, NEXT_TEE, true],
+    ['under 3 min, on the next tee', 179, NEXT_TEE, false],
+    ['3 min, 16 m from the next tee', 180, createPosition(61, 300), false],
+  ])(
+    'takes a gap in the fixes as the green only if long and ending on the next tee: %s',
+    (_, gapS, position, expected) => {
+      const onFairway: Stay = [createPosition(0, 180), 0];
+      expect(shouldAdvanceAfter([onFairway, [position, 10]], false, gapS)).toBe(expected);
+    },
+  );
 
   it('ignores fixes worse than 40 m', () => {
     expect(shouldAdvanceAfter([onGreen, [NEXT_TEE, 30, 41]])).toBe(false);

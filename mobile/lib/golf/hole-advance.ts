@@ -12,6 +12,11 @@ const DEPARTURE_DISTANCE_M = 25;
 const DEPARTURE_DURATION_MS = 6000;
 const MANUAL_HOLD_DISTANCE_M = 40;
 const SMOOTHING_WINDOW_MS = 5000;
+/** A locked phone gets no fixes. A gap this long can hold an approach shot and the putts. */
+const MIN_GAP_DURATION_MS = 180_000;
+/** The first fixes after a gap are often inexact. */
+const GAP_SETTLING_DURATION_MS = 20_000;
+const TEE_RADIUS_M = 15;
 
 export interface AdvanceCourse {
   greens: readonly Green[];
@@ -26,6 +31,8 @@ export interface AdvanceState {
   recentFixes: readonly Fix[];
   /** Where and when the current stop at the green began. */
   stop: Stop | null;
+  /** When fixes resumed after the latest gap. */
+  gapEndedAtMs: number | null;
   hasReachedGreen: boolean;
   departedAtMs: number | null;
   /** Where the golfer chose this hole by hand; `pending` until the first fix after the choice. */
@@ -37,6 +44,7 @@ export function createAdvanceState(isManualChoice: boolean): AdvanceState {
   return {
     recentFixes: [],
     stop: null,
+    gapEndedAtMs: null,
     hasReachedGreen: false,
     departedAtMs: null,
     manualHold: isManualChoice ? 'pending' : null,
@@ -54,6 +62,12 @@ function averagePositions(positions: readonly Position[]): Position {
 function updateStop({ stop }: AdvanceState, position: Position, nowMs: number): Stop {
   const isSameStop = stop && measureDistanceM(stop, position) <= STOP_RADIUS_M;
   return isSameStop ? stop : { ...position, startedAtMs: nowMs };
+}
+
+function updateGapEnd({ recentFixes, gapEndedAtMs }: AdvanceState, nowMs: number): number | null {
+  const previousFix = recentFixes.at(-1);
+  const isGap = previousFix && nowMs - previousFix.timestampMs >= MIN_GAP_DURATION_MS;
+  return isGap ? nowMs : gapEndedAtMs;
 }
 
 function updateManualHold({ manualHold }: AdvanceState, position: Position): Position | null {
@@ -79,7 +93,14 @@ export function updateAdvanceState(
 
   const stop = edgeM <= ARRIVAL_DISTANCE_M ? updateStop(state, position, fix.timestampMs) : null;
   const stopDurationMs = stop ? fix.timestampMs - stop.startedAtMs : 0;
-  const hasReachedGreen = state.hasReachedGreen || stopDurationMs >= STOP_DURATION_MS;
+  const gapEndedAtMs = updateGapEnd(state, fix.timestampMs);
+  const isOnNextTeeAfterGap =
+    gapEndedAtMs !== null &&
+    fix.timestampMs - gapEndedAtMs <= GAP_SETTLING_DURATION_MS &&
+    nextTeeM <= TEE_RADIUS_M &&
+    edgeM > ARRIVAL_DISTANCE_M;
+  const hasReachedGreen =
+    state.hasReachedGreen || stopDurationMs >= STOP_DURATION_MS || isOnNextTeeAfterGap;
   const hasDeparted =
     hasReachedGreen &&
     edgeM > ARRIVAL_DISTANCE_M &&
@@ -91,5 +112,13 @@ export function updateAdvanceState(
     manualHold === null &&
     departedAtMs !== null &&
     fix.timestampMs - departedAtMs >= DEPARTURE_DURATION_MS;
-  return { recentFixes, stop, hasReachedGreen, departedAtMs, manualHold, shouldAdvance };
+  return {
+    recentFixes,
+    stop,
+    gapEndedAtMs,
+    hasReachedGreen,
+    departedAtMs,
+    manualHold,
+    shouldAdvance,
+  };
 }

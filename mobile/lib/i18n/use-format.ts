@@ -16,6 +16,21 @@ const MINUTE_MS = 60_000;
 
 type DatePattern = keyof typeof common.datePatterns;
 
+// Constructing a formatter is slow on Hermes, and `toLocaleString` does so at every call.
+const numberFormatters = new Map<string, Intl.NumberFormat>();
+
+function getNumberFormatter(language: string, fractionDigits: number): Intl.NumberFormat {
+  const key = `${language}/${fractionDigits}`;
+  const formatter =
+    numberFormatters.get(key) ??
+    new Intl.NumberFormat(language, {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+  numberFormatters.set(key, formatter);
+  return formatter;
+}
+
 /** Joins the present items of a metadata line with middle dots. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
@@ -39,10 +54,7 @@ export function useFormat() {
           ? t('justNow')
           : formatDistanceStrict(instant, now, { locale, addSuffix: true }),
       formatNumber: (value: number, fractionDigits = 0) =>
-        value.toLocaleString(language, {
-          minimumFractionDigits: fractionDigits,
-          maximumFractionDigits: fractionDigits,
-        }),
+        getNumberFormatter(language, fractionDigits).format(value),
     };
   }, [language, t]);
 }

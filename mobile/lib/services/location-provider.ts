@@ -21,6 +21,8 @@ export interface LocationProvider {
   openSettings(): Promise<void>;
 }
 
+const SETTINGS_DIALOG_INTERVAL_MS = 5 * 60_000;
+
 const WATCH_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.BestForNavigation,
   // Without this, Android stops reporting while the golfer stands still and the fix goes stale.
@@ -39,23 +41,43 @@ function convertPermission(response: Location.LocationPermissionResponse): Locat
   return { status: android?.accuracy === 'coarse' ? 'approximate' : 'granted', canAskAgain };
 }
 
+let lastSettingsDialogAtMs = -Infinity;
+
+/**
+ * Android's dialog that turns location on. Declining it fails the subscription, which is then
+ * restarted, so without an interval the dialog would reopen at once.
+ */
+async function shouldShowSettingsDialog(): Promise<boolean> {
+  if (await Location.hasServicesEnabledAsync()) return false;
+  if (Date.now() - lastSettingsDialogAtMs < SETTINGS_DIALOG_INTERVAL_MS) return false;
+  lastSettingsDialogAtMs = Date.now();
+  return true;
+}
+
+async function startWatching(
+  onFix: (fix: Fix) => void,
+  onError: (error: Error) => void,
+): Promise<Location.LocationSubscription> {
+  return Location.watchPositionAsync(
+    { ...WATCH_OPTIONS, mayShowUserSettingsDialog: await shouldShowSettingsDialog() },
+    ({ coords, timestamp }) =>
+      onFix({
+        lat: coords.latitude,
+        lng: coords.longitude,
+        accuracyM: coords.accuracy,
+        timestampMs: timestamp,
+      }),
+    (reason) => onError(new Error(reason)),
+  );
+}
+
 export const deviceLocationProvider: LocationProvider = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(convertPermission),
 
   requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertPermission),
 
   watchPosition(onFix, onError) {
-    const subscription = Location.watchPositionAsync(
-      WATCH_OPTIONS,
-      ({ coords, timestamp }) =>
-        onFix({
-          lat: coords.latitude,
-          lng: coords.longitude,
-          accuracyM: coords.accuracy,
-          timestampMs: timestamp,
-        }),
-      (reason) => onError(new Error(reason)),
-    ).catch(onError);
+    const subscription = startWatching(onFix, onError).catch(onError);
     return () => void subscription.then((started) => started?.remove());
   },
 
