@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 
 import { Dialog, Sheet, Text } from '.';
 
@@ -40,9 +40,11 @@ test('the back button closes the dialog and leaves the sheet', () => {
 test('a sheet that replaces another is presented after that one is dismissed', () => {
   jest.useFakeTimers();
   const createSheet = (title: string) => (
-    <Sheet key={title} visible title={title} onClose={jest.fn()}>
-      {null}
-    </Sheet>
+    <View>
+      <Sheet key={title} visible title={title} onClose={jest.fn()}>
+        {null}
+      </Sheet>
+    </View>
   );
   render(createSheet('Add a club'));
 

@@ -1,4 +1,4 @@
-import { Fragment, useMemo, useState, type ReactNode } from 'react';
+import { Fragment, startTransition, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -117,7 +117,9 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
       <MapAttribution kind={kind} attribution={attribution} />
       <MapOverlays
         content={{ ...overlays, bottomLeft, bottomRight }}
-        onCornerResize={(corner, size) => setCornerSizes((sizes) => ({ ...sizes, [corner]: size }))}
+        onCornerResize={(corner, size) =>
+          startTransition(() => setCornerSizes((sizes) => ({ ...sizes, [corner]: size })))
+        }
       />
     </MapContext>
   );

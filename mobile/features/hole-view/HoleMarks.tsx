@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FlagMarker, MapCircle, MapLine, MapMarker, MapShapes } from '@/features/hole-map';
@@ -6,7 +7,7 @@ import type { Shot } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
 import { ShotMarks } from '@/features/shots';
 import { listArcs } from '@/lib/golf/arcs';
-import type { Position } from '@/lib/golf/types';
+import type { ElevatedPosition, Position } from '@/lib/golf/types';
 import { useTranslation } from '@/lib/i18n';
 import { imageryColors, mapSizes, radii } from '@/lib/theme';
 
@@ -43,12 +44,17 @@ interface HoleMarksProps {
   measuredPosition: Position | null;
 }
 
-/** Everything that is drawn on the hole. */
-export function HoleMarks({ shots, measuredPosition }: HoleMarksProps) {
+/** Everything that is drawn on the hole. It is rendered after the distances have been shown. */
+export function HoleMarks(props: HoleMarksProps) {
+  const origin = useDeferredValue(useOrigin(), null);
+  return <MemoizedMarks origin={origin} {...props} />;
+}
+
+function Marks(props: HoleMarksProps & { origin: ElevatedPosition | null }) {
+  const { shots, measuredPosition, origin } = props;
   const { t } = useTranslation('holeView');
   const { pin, target, tee } = useHole();
   const unit = useSettings((settings) => settings.unit);
-  const origin = useOrigin();
   const kind = origin === tee ? 'tee' : 'player';
 
   return (
@@ -84,6 +90,8 @@ export function HoleMarks({ shots, measuredPosition }: HoleMarksProps) {
     </>
   );
 }
+
+const MemoizedMarks = memo(Marks);
 
 const styles = StyleSheet.create({
   player: {

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, useState } from 'react';
 
 import { IconButton } from '@/components/ui';
 import { DownloadProgress } from '@/features/downloads';
@@ -25,7 +26,7 @@ interface MapViewProps {
   onSwipe: (step: SwipeStep) => void;
 }
 
-export function MapView({ shots = [], onSwipe }: MapViewProps) {
+function HoleMapView({ shots = [], onSwipe }: MapViewProps) {
   const { t } = useTranslation('holeView');
   const { course, holeMap, green, usesGps } = useHole();
   const { greens, lineOfPlay } = holeMap.geometry;
@@ -82,3 +83,9 @@ export function MapView({ shots = [], onSwipe }: MapViewProps) {
     </HoleMap>
   );
 }
+
+/** Every change to the round, such as a score, rebuilds `shots`, so they are compared by value. */
+export const MapView = memo(
+  HoleMapView,
+  (previous, next) => replaceEqualDeep(previous, next) === previous,
+);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import {
   selectUsablePosition,
@@ -54,7 +54,8 @@ export function useFramedOrigin(): ElevatedPosition {
       store.subscribe((state) => {
         const origin = selectOrigin(state, hole);
         if (origin && measureDistanceM(origin, framedOrigin) >= REFRAME_DISTANCE_M) {
-          setFramedOrigin(origin);
+          // Reframing renders the whole map, which must not delay the new distance.
+          startTransition(() => setFramedOrigin(origin));
         }
       }),
     [framedOrigin, hole, store],

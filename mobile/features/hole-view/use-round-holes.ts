@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { showToast } from '@/components/ui';
 import type { CoursePackage } from '@/features/downloads';
 import { findHoleMap, type SwipeStep } from '@/features/hole-map';
@@ -50,10 +52,15 @@ export function useRoundHoles({
   const holeMap = findHoleMap(coursePackage, hole);
   const nextHoleMap = findHoleMap(coursePackage, nextHole);
 
-  function stepHole(step: SwipeStep): void {
-    const destination = findHole(step);
-    if (destination) setCurrentHole(round.id, destination.number);
-  }
+  const [previousNumber, nextNumber] = [findHole(-1)?.number, nextHole?.number];
+  // Stable, so that the map does not render again for each score.
+  const stepHole = useCallback(
+    (step: SwipeStep) => {
+      const number = step === 1 ? nextNumber : previousNumber;
+      if (number) setCurrentHole(round.id, number);
+    },
+    [nextNumber, previousNumber, round.id],
+  );
 
   function advanceHole(): void {
     if (!nextHole) return;
