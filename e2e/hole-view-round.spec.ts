@@ -28,6 +28,16 @@ test('an automatic advance offers the score of the hole just left', async ({
   await expect(getHoleTitle(phone.page, 1)).toBeVisible();
 });
 
+test("the dev drawer's walk ends with an automatic advance", async ({ launchApp }) => {
+  test.slow();
+  const { page } = await launchApp({ path: '/round', simulator: { isDrawerHidden: false } });
+  await page.getByRole('button', { name: 'Developer tools' }).click();
+
+  await page.getByRole('button', { name: 'Walk the hole' }).click();
+
+  await expect(getHoleTitle(page, 2)).toBeVisible({ timeout: 120_000 });
+});
+
 test('an undone advance does not repeat while the golfer stays on the tee', async ({
   launchApp,
   course,

@@ -35,7 +35,7 @@ export function DevDrawer({ services }: { services: Services }) {
         <QueryClientProvider client={queryClient}>
           <Sheet visible={isOpen} title="Developer tools" onClose={() => setIsOpen(false)}>
             <SignInPanel />
-            <PositionPanel />
+            <PositionPanel onWalk={() => setIsOpen(false)} />
             <DevicePanel />
             <WatchPanel />
             <StorePanel />

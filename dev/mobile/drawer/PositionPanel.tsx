@@ -4,8 +4,8 @@ import { create } from 'zustand';
 import { Button, Chip, ChipGroup, Row, SectionTitle, Text } from '@/components/ui';
 import { useServices } from '@/lib/services';
 
-import { fetchCourses, getSpotPosition, getWalkingPath, type Spot } from '../courses';
-import { moveTo, walkAlong } from './movement';
+import { fetchCourses, getSpotPosition, type DevHole, type Spot } from '../courses';
+import { moveTo, walkHole } from './movement';
 
 const SPOT_LABELS: [Spot, string][] = [
   ['tee', 'Tee'],
@@ -17,7 +17,7 @@ const SPOT_LABELS: [Spot, string][] = [
 // A store, because the panel unmounts whenever the drawer closes.
 const useSelection = create(() => ({ courseIndex: 0, holeIndex: 0 }));
 
-export function PositionPanel() {
+export function PositionPanel({ onWalk }: { onWalk: () => void }) {
   const { apiUrl } = useServices();
   const { courseIndex, holeIndex } = useSelection();
   const { data: courses = [], error } = useQuery({
@@ -34,10 +34,12 @@ export function PositionPanel() {
     if (selectedHole) moveTo(getSpotPosition(selectedHole.geometry, 'tee'));
   }
 
-  // The walk ends on the next tee, which triggers automatic hole advance.
-  const nextTee = holes
-    .slice(holeIndex + 1, holeIndex + 2)
-    .map(({ geometry }) => getSpotPosition(geometry, 'tee'));
+  function startWalk(startHole: DevHole): void {
+    const nextHole = holes[holeIndex + 1];
+    walkHole(startHole, nextHole);
+    if (nextHole) useSelection.setState({ holeIndex: holeIndex + 1 });
+    onWalk();
+  }
 
   return (
     <>
@@ -52,7 +54,7 @@ export function PositionPanel() {
           />
         ))}
       </ChipGroup>
-      <ChipGroup label="Hole">
+      <ChipGroup label="Hole" selectedIndex={holeIndex}>
         {holes.map(({ layoutName, number }, index) => (
           <Chip
             key={index}
@@ -77,7 +79,7 @@ export function PositionPanel() {
         variant="secondary"
         icon="walk"
         label="Walk the hole"
-        onPress={() => walkAlong([...getWalkingPath(hole.geometry), ...nextTee])}
+        onPress={() => startWalk(hole)}
       />
     </>
   );
