@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTranslation } from '@/lib/i18n';
-import { createStyles, durations, radii, sizes, spacing } from '@/lib/theme';
+import { createStyles, durations, radii, RootThemeProvider, sizes, spacing } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -34,9 +34,11 @@ interface SheetProps {
 export function Sheet({ visible, ...props }: SheetProps) {
   if (!visible) return null;
   return (
-    <Overlay label={props.title} onClose={props.onClose}>
-      <SheetPanel {...props} />
-    </Overlay>
+    <RootThemeProvider>
+      <Overlay label={props.title} onClose={props.onClose}>
+        <SheetPanel {...props} />
+      </Overlay>
+    </RootThemeProvider>
   );
 }
 

@@ -38,10 +38,12 @@ export function MapOverlays({ content, onCornerResize }: MapOverlaysProps) {
   );
 }
 
-/** The dark panel on which text is shown over imagery. */
+/** The panel on which text is shown over imagery. Off the map, it follows the light theme. */
 export function MapPanel({ style, ...props }: ViewProps) {
-  const borderColor = useTheme().colors.accentBorder;
-  return <View style={[styles.panel, { borderColor }, style]} {...props} />;
+  const { mode, colors } = useTheme();
+  const backgroundColor = mode === 'dark' ? imageryColors.overlay : colors.card;
+  const borderColor = colors.accentBorder;
+  return <View style={[styles.panel, { backgroundColor, borderColor }, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
@@ -65,7 +67,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
-    backgroundColor: imageryColors.overlay,
     borderRadius: radii.md,
     borderWidth: sizes.border,
   },

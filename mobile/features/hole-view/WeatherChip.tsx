@@ -15,7 +15,7 @@ import { useIsOnline, type Schemas } from '@/lib/api';
 import { measureBearingDeg } from '@/lib/golf/projection';
 import { classifyWind, measureRelativeWindDeg } from '@/lib/golf/wind';
 import { joinDetails, MISSING_VALUE, useFormat, useTranslation } from '@/lib/i18n';
-import { COMPACT_FONT_SCALE, sizes, spacing, ThemeProvider } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 import { useNow } from '@/lib/use-now';
 
 import { useHole } from './hole-context';
@@ -59,32 +59,30 @@ export function WeatherChip({ course, lineBearingDeg }: WeatherChipProps) {
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       >
-        <ThemeProvider mode="dark">
-          <MapPanel testID="weather-chip" style={styles.chip}>
-            <Row gap="xs" wrap justify="flex-end">
-              {relativeDeg !== null && <WindArrow fromDeg={relativeDeg} />}
+        <MapPanel testID="weather-chip" style={styles.chip}>
+          <Row gap="xs" wrap justify="flex-end">
+            {relativeDeg !== null && <WindArrow fromDeg={relativeDeg} />}
+            <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {joinDetails(speed, temperature)}
+            </Text>
+            <Row gap="xxs">
+              <Icon name="water" size="iconSmall" color="info" />
               <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                {joinDetails(speed, temperature)}
+                {rain}
               </Text>
-              <Row gap="xxs">
-                <Icon name="water" size="iconSmall" color="info" />
-                <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-                  {rain}
-                </Text>
-              </Row>
             </Row>
-            {!isLive && (
-              <Text
-                variant="small"
-                color="warning"
-                align="right"
-                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              >
-                {t('common:lastUpdated', { time: formatTime(weather.updatedAt, course.timeZone) })}
-              </Text>
-            )}
-          </MapPanel>
-        </ThemeProvider>
+          </Row>
+          {!isLive && (
+            <Text
+              variant="small"
+              color="warning"
+              align="right"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
+              {t('common:lastUpdated', { time: formatTime(weather.updatedAt, course.timeZone) })}
+            </Text>
+          )}
+        </MapPanel>
       </Touchable>
       <Sheet
         visible={isSheetVisible}

@@ -2,6 +2,13 @@ export { imageryColors, KAKAO_YELLOW, skyColors, type ForegroundColor, type Tone
 export { fontSources } from './fonts';
 export { selectHangulFont } from './hangul';
 export { greenColors, slopeColors } from './green-colors';
-export { createStyles, ThemeProvider, useTheme, type Theme, type ThemeMode } from './theme';
+export {
+  createStyles,
+  RootThemeProvider,
+  ThemeProvider,
+  useTheme,
+  type Theme,
+  type ThemeMode,
+} from './theme';
 export * from './tokens';
 export { distancePanelSizes, mapSizes } from './map';

@@ -16,10 +16,20 @@ const themes: Record<ThemeMode, Theme> = {
 };
 
 const ThemeContext = createContext(themes.dark);
+const RootThemeContext = createContext<Theme | null>(null);
 
 /** Sets the theme of its subtree. Content on imagery is wrapped in `mode="dark"` in both themes. */
 export function ThemeProvider({ mode, children }: { mode: ThemeMode; children: ReactNode }) {
-  return <ThemeContext value={themes[mode]}>{children}</ThemeContext>;
+  return (
+    <RootThemeContext value={use(RootThemeContext) ?? themes[mode]}>
+      <ThemeContext value={themes[mode]}>{children}</ThemeContext>
+    </RootThemeContext>
+  );
+}
+
+/** Restores the outermost theme, for a surface that is opened from imagery and covers it. */
+export function RootThemeProvider({ children }: { children: ReactNode }) {
+  return <ThemeContext value={use(RootThemeContext) ?? themes.dark}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {
