@@ -83,3 +83,12 @@ test('the position is sent rounded to about a kilometre', async () => {
     expect(app.server.requests.at(-1)?.query).toMatchObject({ lat: '37.27', lng: '127.21' }),
   );
 });
+
+test('a search without a connection offers the downloaded courses', async () => {
+  const app = await createTestApp();
+  app.setOnline(false);
+
+  app.render(<CourseSearchScreen />);
+
+  expect(await screen.findByRole('button', { name: 'Downloaded courses' })).toBeVisible();
+});

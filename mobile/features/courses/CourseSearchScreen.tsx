@@ -8,6 +8,7 @@ import {
   Column,
   EmptyState,
   IconButton,
+  ListRow,
   PagedList,
   Row,
   Screen,
@@ -23,6 +24,18 @@ import { COURSE_ROW_HEIGHT, CourseRow, openCourse } from './CourseRow';
 import { useCourseSearch, type CourseSummary } from './queries';
 import { useRecentSearches } from './recent-searches';
 import { SearchField, useDebouncedText } from './SearchField';
+
+/** Without the server, the courses on the phone are the ones that can still be played. */
+function DownloadsRow() {
+  const { t } = useTranslation('downloads');
+  return (
+    <ListRow
+      icon="cloud-download-outline"
+      title={t('title')}
+      onPress={() => router.push('/downloads')}
+    />
+  );
+}
 
 export function CourseSearchScreen() {
   const { t } = useTranslation(['courses', 'common']);
@@ -86,7 +99,7 @@ export function CourseSearchScreen() {
         // A new filter starts at the top of its results.
         key={`${country}/${text}`}
         query={query}
-        header={text === '' && recentSearches}
+        header={query.isLoadingError ? <DownloadsRow /> : text === '' && recentSearches}
         skeletonHeight={COURSE_ROW_HEIGHT}
         renderItem={(course) => (
           <CourseRow course={course} position={position} onPress={openResult} />

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { COURSES_QUERY_KEY } from '@/features/courses';
-import { useApi, type Schemas } from '@/lib/api';
+import { PERSISTED_QUERY, useApi, type Schemas } from '@/lib/api';
 import { PAGED_QUERY } from '@/lib/api/pagination';
 
 export type Review = Schemas['CourseReview'];
@@ -18,6 +18,7 @@ export function useCourseReviews(courseId: string) {
   const api = useApi();
   const path = { course_id: courseId };
   return useInfiniteQuery({
+    ...PERSISTED_QUERY,
     ...PAGED_QUERY,
     queryKey: [...REVIEWS_QUERY_KEY, 'course', courseId],
     queryFn: ({ pageParam, signal }) =>
@@ -28,6 +29,7 @@ export function useCourseReviews(courseId: string) {
 export function useMyReviews() {
   const api = useApi();
   return useInfiniteQuery({
+    ...PERSISTED_QUERY,
     ...PAGED_QUERY,
     queryKey: [...REVIEWS_QUERY_KEY, 'user'],
     queryFn: ({ pageParam, signal }) =>
