@@ -1,10 +1,9 @@
 import { expect, getHole, test } from './support';
+import { DOWNLOAD_TIMEOUT_MS } from './support/downloads';
 import { findCourseId, getButton } from './support/guide';
 import { getHoleTitle } from './support/hole-view';
 import { startRound } from './support/rounds';
 import { addGuest, fetchActiveRound, getCell, selectChoice } from './support/scoring';
-
-const DOWNLOAD_TIMEOUT_MS = 50_000;
 
 test('acceptance 1: Start round on the course opens hole 1 with distances', async ({
   launchApp,
@@ -70,6 +69,19 @@ test('the chosen nines, start hole, guest and competition mode reach the server'
       isCompetition: true,
       players: [{ isGuest: false }, { name: 'Jun' }],
     });
+});
+
+test('the tee of the last round is chosen for the next one', async ({ launchApp, course }) => {
+  const path = `/course/${course.id}/start`;
+  const phone = await launchApp({ path });
+  const redTee = phone.page.getByRole('radio', { name: /^Red/ });
+  await redTee.click();
+  await getButton(phone.page, 'Start round').click();
+  await expect(getHoleTitle(phone.page, 1)).toBeVisible();
+
+  await phone.open(path);
+
+  await expect(redTee).toBeChecked();
 });
 
 test('a round started offline on a downloaded course reaches the server later', async ({

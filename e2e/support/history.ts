@@ -1,5 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton } from './guide';
+import type { Phone } from './phone';
 import type { Account } from './server';
 
 export function getHistoryRows(page: Page): Locator {
@@ -19,4 +21,12 @@ export async function fetchInviteCode({ api }: Account, roundId: string): Promis
 
 export async function acceptInvitation({ api }: Account, code: string): Promise<void> {
   await api.post('/invitations/{code}/accept', { path: { code } });
+}
+
+export async function shareInvitation(phone: Phone): Promise<URL> {
+  await getButton(phone.page, 'Invite a partner').click();
+  await getButton(phone.page, 'Share link').click();
+  await expect.poll(async () => (await phone.getLog()).sharedTexts).toHaveLength(1);
+  const [url = ''] = /http[^\s"\\]+/.exec(JSON.stringify((await phone.getLog()).sharedTexts)) ?? [];
+  return new URL(url);
 }

@@ -23,6 +23,7 @@ export function InviteSheet({ code, courseName, notice, onClose }: InviteSheetPr
   const message = t('share.text', { courseName, url, code: formatInviteCode(code) });
   const share = useMutation({
     mutationFn: () => shareSheet.shareText({ message, title: t('share.action') }),
+    onSuccess: onClose,
   });
   return (
     <Sheet

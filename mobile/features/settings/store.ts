@@ -16,6 +16,8 @@ export interface Settings {
   keepAwake: boolean;
   /** Hole View shows the distances without the map. */
   numbersOnly: boolean;
+  /** The tee that the golfer last chose, which a new round starts from if its course has it. */
+  lastTee?: string;
 }
 
 const DEFAULT_SETTINGS: Settings = {

@@ -14,6 +14,7 @@ import { CourseDownloadRow, useCoursePackage } from '@/features/downloads';
 import { takeReservedCode } from '@/features/invitations';
 import { LocationPrompt } from '@/features/location';
 import { startRound, useActiveRound } from '@/features/rounds';
+import { updateSettings, useSettings } from '@/features/settings';
 import { getErrorMessage, useCurrentUser } from '@/lib/api';
 import { sumPar } from '@/lib/golf/layouts';
 import type { Position } from '@/lib/golf/types';
@@ -50,7 +51,7 @@ function Notices({ course }: { course: Course }) {
 function StartRoundForm({ course }: { course: Course }) {
   const { t } = useTranslation('startRound');
   const user = useCurrentUser();
-  const [choices, setChoices] = useState<RoundChoices>({});
+  const [choices, setChoices] = useState<RoundChoices>({ tee: useSettings.getState().lastTee });
   const [isCompetition, setIsCompetition] = useState(false);
   const [guestNames, setGuestNames] = useState<string[]>([]);
   const plan = resolvePlan(course, choices);
@@ -60,6 +61,7 @@ function StartRoundForm({ course }: { course: Course }) {
     const inviteCode = await takeReservedCode(user.id, course.id);
     const options = { layoutIds, tee, startHole, isCompetition, guestNames };
     await startRound({ ...options, course, position, inviteCode });
+    updateSettings({ lastTee: choices.tee });
   }
 
   const par = layouts.reduce((sum, layout) => sum + sumPar(layout), 0);
