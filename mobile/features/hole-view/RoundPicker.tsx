@@ -15,7 +15,7 @@ interface RoundPickerProps {
 
 /** The hole picker of a round, with the settings that a golfer changes while playing. */
 export function RoundPicker({ round, holeNumber, ...sheetProps }: RoundPickerProps) {
-  const { t } = useTranslation('holeView');
+  const { t } = useTranslation('account');
   const { autoAdvance, keepAwake } = useSettings();
   const holes = getCard(round, round.playerId).map((hole) => ({ ...hole, value: hole.number }));
   const groups = round.nines.map(({ name }, index) => ({
@@ -30,12 +30,12 @@ export function RoundPicker({ round, holeNumber, ...sheetProps }: RoundPickerPro
       {...sheetProps}
     >
       <SwitchRow
-        title={t('picker.autoAdvance')}
+        title={t('settings.autoAdvance.title')}
         value={autoAdvance}
         onChange={(value) => updateSettings({ autoAdvance: value })}
       />
       <SwitchRow
-        title={t('picker.keepAwake')}
+        title={t('settings.keepAwake.title')}
         value={keepAwake}
         onChange={(value) => updateSettings({ keepAwake: value })}
       />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { EmptyState, Screen } from '@/components/ui';
+import { EmptyState, Header, Screen } from '@/components/ui';
 import { useActiveRound, useAreRoundsLoaded } from '@/features/rounds';
 import { useTranslation } from '@/lib/i18n';
 
@@ -12,7 +12,7 @@ export function RoundScreen() {
   const isLoaded = useAreRoundsLoaded();
   if (round) return <ActiveRound key={round.id} round={round} />;
   return (
-    <Screen>
+    <Screen header={isLoaded && <Header />}>
       {isLoaded && (
         <EmptyState
           icon="golf-outline"

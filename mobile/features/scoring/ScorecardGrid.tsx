@@ -55,8 +55,11 @@ export function ScorecardGrid({ round, currentHole, hasOverview }: ScorecardGrid
   const { t } = useTranslation(['scoring', 'common']);
   const [selection, setSelection] = useState<ScoreSelection | null>(null);
   const [isEditing, setIsEditing] = useState(!hasOverview);
+  const isGroup = listScoredPlayers(round).length > 1;
   // The editable cards of a group are longer than the screen.
-  const hasTotalsFirst = isEditing && listScoredPlayers(round).length > 1;
+  const hasTotalsFirst = isEditing && isGroup;
+  // An overview stands below a headline with the total of one player.
+  const hasTotalsLast = !hasTotalsFirst && (isGroup || !hasOverview);
   const closeSheet = () => setSelection(null);
 
   function renderSheetFooter({ playerId, hole }: ScoreSelection) {
@@ -84,17 +87,21 @@ export function ScorecardGrid({ round, currentHole, hasOverview }: ScorecardGrid
       {hasTotalsFirst && <Totals round={round} />}
       {round.nines.map((_, index) => (
         <Fragment key={index}>
-          {hasTotalsFirst && <Divider />}
+          {(hasTotalsFirst || index > 0) && <Divider />}
           <NineGrid
             round={round}
             nineIndex={index}
             currentHole={currentHole}
             onSelect={isEditing ? setSelection : undefined}
           />
-          {!hasTotalsFirst && <Divider />}
         </Fragment>
       ))}
-      {!hasTotalsFirst && <Totals round={round} />}
+      {hasTotalsLast && (
+        <>
+          <Divider />
+          <Totals round={round} />
+        </>
+      )}
       {hasOverview && (
         <Button
           compact

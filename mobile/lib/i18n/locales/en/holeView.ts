@@ -81,8 +81,6 @@ export const holeView = {
     title: 'Go to hole',
     open: '{{title}}. Choose a hole',
     scored: 'Score {{strokes, number}}',
-    autoAdvance: 'Advance holes automatically',
-    keepAwake: 'Keep the screen on',
   },
   advance: { notice: 'On to hole {{number, number}}', score: 'Score hole {{number, number}}' },
   unmapped: {

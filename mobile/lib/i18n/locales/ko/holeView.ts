@@ -78,8 +78,6 @@ export const holeView: Translation<typeof english> = {
     title: '홀 이동',
     open: '{{title}}. 홀 선택',
     scored: '{{strokes, number}}타',
-    autoAdvance: '홀 자동 이동',
-    keepAwake: '화면 켜짐 유지',
   },
   advance: {
     notice: '{{number, number}}번 홀로 이동했어요',
