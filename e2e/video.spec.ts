@@ -2,7 +2,12 @@ import { writeFile } from 'node:fs/promises';
 
 import { expect, getHole, test } from './support';
 import { runPythonOnServerData } from './support/python';
-import { finishTrackedRound, locateMarks, type MarkedHole } from './support/video';
+import {
+  EXPORT_TIMEOUT_MS,
+  finishTrackedRound,
+  locateMarks,
+  type MarkedHole,
+} from './support/video';
 
 const FIVE_OFFSETS = [
   [0, 0],
@@ -11,7 +16,6 @@ const FIVE_OFFSETS = [
   [15, 0.7],
   [-5, 0.88],
 ] as const;
-const EXPORT_TIMEOUT_MS = 120_000;
 const MARKER_TOLERANCE_PX = 3;
 
 interface VideoReport {

@@ -1,14 +1,19 @@
 import { expect, getCourse, getHole, getSpotPosition, test } from '../support';
+import { DOWNLOAD_TIMEOUT_MS } from '../support/downloads';
 import { findOnImage, getHoleTitle, waitForHoleImage } from '../support/hole-view';
 import { startRound, startRoundAt } from '../support/rounds';
+import { addStandardSet } from '../support/shots';
 
 test('a hole from the tee to the green', async ({ launchApp, golfer, course }) => {
+  test.slow();
+  await addStandardSet(golfer);
   await startRound(golfer, course);
   const phone = await launchApp({ path: '/round' });
   const { page } = phone;
   const hole = getHole(course, 1);
   await expect(page.getByTestId('distance-target')).toHaveText(/\d/);
   await waitForHoleImage(page);
+  await expect(page.getByText(/^Saving course/)).toBeHidden({ timeout: DOWNLOAD_TIMEOUT_MS });
   await phone.screenshot('hole-view-tee', { variants: false });
 
   const point = await findOnImage(

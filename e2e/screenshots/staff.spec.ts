@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { createGolfer, expect, getCourse } from '../support';
+import { waitForImages } from '../support/screenshots';
 import {
   clickAt,
   clickButton,
@@ -25,6 +26,7 @@ test.describe.configure({ timeout: 180_000 });
 
 async function capturePage(page: Page, name: string): Promise<void> {
   await page.waitForLoadState('networkidle', { timeout: 60_000 });
+  await waitForImages(page);
   for (const [size, viewport] of Object.entries({
     phone: PHONE_VIEWPORT,
     desktop: DESKTOP_VIEWPORT,

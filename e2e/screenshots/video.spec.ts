@@ -1,5 +1,5 @@
 import { expect, getHole, test } from '../support';
-import { finishTrackedRound } from '../support/video';
+import { EXPORT_TIMEOUT_MS, finishTrackedRound } from '../support/video';
 
 const OFFSETS = [
   [0, 0],
@@ -39,6 +39,8 @@ test('Video export', async ({ launchApp, golfer, course }) => {
 
   await page.unroute(statusUrl);
   await page.getByRole('button', { name: 'Try again' }).click();
-  await expect(page.getByRole('button', { name: 'Share video' })).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByRole('button', { name: 'Share video' })).toBeVisible({
+    timeout: EXPORT_TIMEOUT_MS,
+  });
   await phone.screenshot('video-ready');
 });

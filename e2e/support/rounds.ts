@@ -77,14 +77,13 @@ export async function finishRound({ api }: Account, roundId: string): Promise<vo
   });
 }
 
-/** Finishes a round in which the first `holeCount` holes are bogeys with two putts. */
-export async function playRound(
+/** Scores a bogey with two putts on each of the first `holeCount` holes. */
+export async function scoreBogeys(
   account: Account,
   course: DevCourse,
-  holeCount = 2 * HOLES_PER_NINE,
-  options: RoundOptions = {},
-): Promise<string> {
-  const roundId = await startRound(account, course, options);
+  roundId: string,
+  holeCount: number,
+): Promise<void> {
   const scores = course.holes.slice(0, holeCount).map(({ par }, index) => ({
     ...EMPTY_SCORE,
     playerId: account.user.id,
@@ -96,6 +95,17 @@ export async function playRound(
     path: { round_id: roundId },
     body: { scores, stamp: createStamp() },
   });
+}
+
+/** Finishes a round in which the first `holeCount` holes are bogeys with two putts. */
+export async function playRound(
+  account: Account,
+  course: DevCourse,
+  holeCount = 2 * HOLES_PER_NINE,
+  options: RoundOptions = {},
+): Promise<string> {
+  const roundId = await startRound(account, course, options);
+  await scoreBogeys(account, course, roundId, holeCount);
   await finishRound(account, roundId);
   return roundId;
 }

@@ -7,6 +7,8 @@ import type { DevCourse, DevHole } from '../../dev/mobile/courses';
 import { createStamp, startRound } from './rounds';
 import type { Account } from './server';
 
+export const EXPORT_TIMEOUT_MS = 120_000;
+
 const MARK_INTERVAL_MS = 1000;
 
 /** Metres right of the line from the tee to the green, and the fraction of the way along it. */

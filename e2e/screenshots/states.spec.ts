@@ -1,0 +1,150 @@
+/** The states that every screen with server data has. Each feature's own states are in its file. */
+import type { Page, Route } from '@playwright/test';
+
+import type { DevCourse } from '../../dev/mobile/courses';
+import {
+  API_URL,
+  createGolfer,
+  expect,
+  getGreenPath,
+  REGULAR_GOLFER_EMAIL,
+  signIn,
+  test,
+  type Account,
+  type Phone,
+} from '../support';
+import { getButton } from '../support/guide';
+import { fetchInviteCode } from '../support/history';
+import { startRound } from '../support/rounds';
+
+const SINGLE = { variants: false };
+const ALL_REQUESTS = `${API_URL}/**`;
+/** The app stores its query cache at most once a second. */
+const CACHE_WRITE_DELAY_MS = 1100;
+const CACHE_AGE_MS = 2 * 60 * 60 * 1000;
+/** These show the demo season. The other screens get a new account, which they may change. */
+const SEASON_SCREENS = ['history', 'handicap', 'review', 'shots-editor', 'clubs'];
+const LONG_COURSE_NAME = 'Royal Pine Lake Mountain Resort and Country Club, Championship Course';
+
+type PathBuilder = (course: DevCourse, account: Account) => string | Promise<string>;
+
+async function fetchReviewPath(_: DevCourse, { api }: Account): Promise<string> {
+  return `/rounds/${(await api.get('/me/rounds', {})).items[0]?.id}`;
+}
+
+async function createInvitationPath(course: DevCourse): Promise<string> {
+  const owner = await createGolfer('Joon Lee');
+  return `/invite/${await fetchInviteCode(owner, await startRound(owner, course))}`;
+}
+
+async function createFavouritesPath({ id }: DevCourse, { api }: Account): Promise<string> {
+  await api.put('/me/favourites/{course_id}', { path: { course_id: id } });
+  return '/favourites';
+}
+
+async function createMyReviewsPath({ id }: DevCourse, { api }: Account): Promise<string> {
+  await api.put('/courses/{course_id}/reviews/mine', {
+    path: { course_id: id },
+    body: { rating: 4, text: 'Quick greens. Take one more club on Lake 4.' },
+  });
+  return '/my-reviews';
+}
+
+const PATH_BUILDERS: Record<string, PathBuilder> = {
+  home: () => '/',
+  search: () => '/courses',
+  'weather-course': () => '/weather-course',
+  favourites: createFavouritesPath,
+  course: ({ id }) => `/course/${id}`,
+  reviews: ({ id }) => `/course/${id}/reviews`,
+  'my-reviews': createMyReviewsPath,
+  'yardage-book': ({ id }) => `/course/${id}/yardage`,
+  green: (course) => getGreenPath(course, 1),
+  'start-round': ({ id }) => `/course/${id}/start`,
+  invite: createInvitationPath,
+  articles: () => '/articles',
+  article: async (_, { api }) =>
+    `/article/${(await api.get('/articles', { query: { language: 'en' } })).items[0]?.id}`,
+  history: () => '/history',
+  handicap: () => '/handicap',
+  review: fetchReviewPath,
+  'shots-editor': async (course, account) => `${await fetchReviewPath(course, account)}/shots`,
+  clubs: () => '/clubs',
+  passes: () => '/passes',
+  support: () => '/support',
+};
+
+function holdRequest(): void {}
+
+async function lengthenCourseName(route: Route): Promise<void> {
+  if (route.request().resourceType() === 'image') return route.continue();
+  const response = await route.fetch();
+  const body = (await response.text()).replaceAll('"Pine Lake"', `"${LONG_COURSE_NAME}"`);
+  return route.fulfill({ response, body });
+}
+
+function getSkeletons(page: Page) {
+  return page.getByRole('progressbar', { name: 'Loading' });
+}
+
+async function openAndWaitForData(phone: Phone, path: string): Promise<void> {
+  await phone.open(path);
+  await expect(phone.page.getByRole('heading').first()).toBeVisible();
+  await expect(getSkeletons(phone.page)).toHaveCount(0);
+}
+
+for (const [name, buildPath] of Object.entries(PATH_BUILDERS)) {
+  test(`states of ${name}`, async ({ launchApp, golfer, course }) => {
+    const account = SEASON_SCREENS.includes(name) ? await signIn(REGULAR_GOLFER_EMAIL) : golfer;
+    const path = await buildPath(course, account);
+    const phone = await launchApp({ path, account, simulator: { isOnline: false } });
+    const { page } = phone;
+    await expect(getButton(page, 'Try again').first()).toBeVisible();
+    await phone.screenshot(`states/${name}-error`, SINGLE);
+
+    await phone.setOnline(true);
+    await page.route(ALL_REQUESTS, holdRequest);
+    await phone.open(path);
+    await expect(getSkeletons(page).first()).toBeVisible();
+    await phone.screenshot(`states/${name}-loading`, SINGLE);
+
+    await page.route(ALL_REQUESTS, lengthenCourseName);
+    await openAndWaitForData(phone, path);
+    await phone.screenshot(`states/${name}-long-text`, SINGLE);
+
+    await page.waitForTimeout(CACHE_WRITE_DELAY_MS);
+    await phone.setOnline(false);
+    await page.clock.setSystemTime(Date.now() + CACHE_AGE_MS);
+    await openAndWaitForData(phone, path);
+    await phone.screenshot(`states/${name}-offline`, SINGLE);
+  });
+}
+
+test('states of Hole View', async ({ launchApp, golfer, course }) => {
+  const phone = await launchApp({ path: '/settings' });
+  const { page } = phone;
+  const packageUrl = `${API_URL}/courses/*/package`;
+  await page.route(packageUrl, holdRequest);
+  await startRound(golfer, course);
+  await phone.open('/round');
+  await expect(getButton(page, 'Enter score')).toBeVisible();
+  await phone.screenshot('states/hole-view-loading', SINGLE);
+
+  await page.route(packageUrl, (route) => route.abort());
+  await phone.open('/round');
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await phone.screenshot('states/hole-view-error', SINGLE);
+});
+
+for (const [name, path, title] of [
+  ['my-reviews-empty', '/my-reviews', 'No reviews yet'],
+  ['scorecard-empty', '/round/scorecard', 'No round in progress'],
+  ['unsent-changes-empty', '/unsent-changes', 'Everything is synced'],
+  ['unknown-link', '/no-such-screen', 'Out of bounds'],
+] as const) {
+  test(name, async ({ launchApp }) => {
+    const phone = await launchApp({ path });
+    await expect(phone.page.getByRole('heading', { name: title })).toBeVisible();
+    await phone.screenshot(`states/${name}`, SINGLE);
+  });
+}
