@@ -90,3 +90,20 @@ test("another golfer's round is not found", async ({ launchApp, course }) => {
 
   await expect(page.getByText('Round not found')).toBeVisible();
 });
+
+test('a review of the course is posted from Round Review', async ({
+  launchApp,
+  golfer,
+  course,
+}) => {
+  const { page } = await launchApp({ path: `/rounds/${await playRound(golfer, course)}` });
+
+  await page.getByRole('button', { name: /^Review this course/ }).click();
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await getButton(page, 'Post review').click();
+
+  await expect(getButton(page, 'Edit your review')).toBeVisible();
+  const path = { course_id: course.id };
+  const review = await golfer.api.get('/courses/{course_id}/reviews/mine', { path });
+  expect(review?.rating).toBe(4);
+});
