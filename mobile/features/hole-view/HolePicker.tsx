@@ -37,6 +37,7 @@ export function HolePicker({
   children,
 }: HolePickerProps) {
   const { t } = useTranslation('holeView');
+  if (!visible) return null;
   const renderHole = (hole: HoleOption) => {
     const score = typeof hole.strokes === 'number' && t('picker.scored', { strokes: hole.strokes });
     const caption = joinDetails(t('par', { par: hole.par }), score);
@@ -56,7 +57,7 @@ export function HolePicker({
   };
 
   return (
-    <Sheet visible={visible} title={t('picker.title')} onClose={onClose}>
+    <Sheet visible title={t('picker.title')} onClose={onClose}>
       {groups.map(({ name, holes }, groupIndex) => (
         <Column key={groupIndex} role="radiogroup" aria-label={name ?? t('picker.title')} gap="sm">
           {name && (

@@ -31,6 +31,17 @@ function buildAdvanceCourse(
   return { greens, nextTees: nextHoleMap.geometry.tees };
 }
 
+/** The result keeps its identity, so that the map does not render again for each score. */
+function useHoleStep(roundId: string, previousNumber?: number, nextNumber?: number) {
+  return useCallback(
+    (step: SwipeStep) => {
+      const number = step === 1 ? nextNumber : previousNumber;
+      if (number) setCurrentHole(roundId, number);
+    },
+    [nextNumber, previousNumber, roundId],
+  );
+}
+
 /** The round's current hole, and moving through the play order by hand and automatically. */
 export function useRoundHoles({
   round,
@@ -52,15 +63,7 @@ export function useRoundHoles({
   const holeMap = findHoleMap(coursePackage, hole);
   const nextHoleMap = findHoleMap(coursePackage, nextHole);
 
-  const [previousNumber, nextNumber] = [findHole(-1)?.number, nextHole?.number];
-  // Stable, so that the map does not render again for each score.
-  const stepHole = useCallback(
-    (step: SwipeStep) => {
-      const number = step === 1 ? nextNumber : previousNumber;
-      if (number) setCurrentHole(round.id, number);
-    },
-    [nextNumber, previousNumber, round.id],
-  );
+  const stepHole = useHoleStep(round.id, findHole(-1)?.number, nextHole?.number);
 
   function advanceHole(): void {
     if (!nextHole) return;
