@@ -134,6 +134,12 @@ test('states of Hole View', async ({ launchApp, golfer, course }) => {
   await phone.open('/round');
   await expect(getButton(page, 'Try again')).toBeVisible();
   await phone.screenshot('states/hole-view-error', SINGLE);
+
+  await page.unroute(packageUrl);
+  await page.route(/\.webp$/, (route) => route.abort());
+  await getButton(page, 'Try again').click();
+  await expect(page.getByTestId('distance-target')).toHaveText(/\d/);
+  await phone.screenshot('states/hole-view-without-image', SINGLE);
 });
 
 for (const [name, path, title] of [

@@ -11,6 +11,7 @@ import { imageryColors, ThemeProvider } from '@/lib/theme';
 
 import { createMapPlane } from './camera';
 import { listCornerRectangles, type Corner, type CornerSizes } from './framing';
+import { HoleOutlines } from './HoleOutlines';
 import { ImageStatus, type ImageState } from './ImageStatus';
 import { MapContext } from './map-context';
 import { MapAttribution } from './MapAttribution';
@@ -20,7 +21,7 @@ import { useMapCamera } from './use-map-camera';
 import { useMapGestures, type MapInteractions } from './use-map-gestures';
 
 interface HoleMapProps extends MapInteractions {
-  assets: Schemas['HoleAssets'];
+  holeMap: Schemas['HoleMap'];
   attribution: string;
   /** Kept in view, clear of the overlays, until the user moves the camera. */
   framedPositions: readonly Position[];
@@ -50,7 +51,8 @@ export function HoleMap(props: HoleMapProps) {
 }
 
 function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
-  const { viewport, assets, attribution, framedPositions, greenPositions, overlays } = props;
+  const { viewport, holeMap, attribution, framedPositions, greenPositions, overlays } = props;
+  const { assets, geometry } = holeMap;
   const { t } = useTranslation('holeMap');
   const { frame, kind } = assets.fairwayImage;
   const plane = useMemo(() => createMapPlane(frame), [frame]);
@@ -98,6 +100,7 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
         <View testID="hole-map" collapsable={false} style={styles.canvas}>
           <Fragment key={attemptCount}>
             <MapBackdrop url={assets.fairwayImage.url} />
+            {imageState !== 'loaded' && <HoleOutlines geometry={geometry} />}
             <MapImage
               testID="fairway-image"
               image={assets.fairwayImage}

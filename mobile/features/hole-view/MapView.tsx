@@ -66,7 +66,7 @@ function HoleMapView({ shots = [], onSwipe }: MapViewProps) {
 
   return (
     <HoleMap
-      assets={holeMap.assets}
+      holeMap={holeMap}
       attribution={course.attribution}
       framedPositions={[
         ...buildRemainingRoute(framedOrigin, green.centre, lineOfPlay),

@@ -66,7 +66,7 @@ interface EditorMapProps {
 export function EditorMap({ editor, holeMap, target, attribution }: EditorMapProps) {
   const { t } = useTranslation('shots');
   const { shots, selectedShot } = editor;
-  const { geometry, assets } = holeMap;
+  const { geometry } = holeMap;
   const [draggedPosition, setDraggedPosition] = useState<Position | null>(null);
   const shownShots = shots.map((shot) =>
     shot === selectedShot ? { ...shot, ...draggedPosition } : shot,
@@ -103,7 +103,7 @@ export function EditorMap({ editor, holeMap, target, attribution }: EditorMapPro
 
   return (
     <HoleMap
-      assets={assets}
+      holeMap={holeMap}
       attribution={attribution}
       framedPositions={[...geometry.lineOfPlay, ...greenPositions, ...shots]}
       greenPositions={greenPositions}
