@@ -28,6 +28,9 @@ import { buildSlopeMap, type SlopeGrid } from './slope-map';
 import { SlopeLegend } from './SlopeLegend';
 import { UnmappedGreen } from './UnmappedGreen';
 
+/** A constant, because each new object renders the whole navigator again. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 interface GreenViewProps {
   title: string;
   course: Schemas['CourseDetail'];
@@ -64,7 +67,7 @@ export function GreenView({ title, course, holeMap, isCompetition }: GreenViewPr
   return (
     <Screen header={<Header title={title} subtitle={subtitle} />}>
       {/* A drag across the screen turns the green, so only the edge goes back. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <ScreenScroll>
         {isCompetition && <Banner icon="trophy" tone="accent" message={t('competition')} />}
         {!isCompetition && !gridLink && <Banner message={t('noSlopeData')} />}

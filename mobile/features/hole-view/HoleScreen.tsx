@@ -9,6 +9,9 @@ import { COMPACT_FONT_SCALE, createStyles, sizes, spacing } from '@/lib/theme';
 
 import { useIsCompact } from './use-numeral-sizes';
 
+/** A constant, because each new object renders the whole navigator again. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 interface HoleScreenProps {
   holeNumber: number;
   par: number;
@@ -34,7 +37,7 @@ export function HoleScreen(props: HoleScreenProps) {
   return (
     <View style={styles.screen}>
       {/* A swipe across the screen changes the hole, so only the edge goes back. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <Row gap="sm" style={[styles.header, { padding, paddingTop: insets.top + padding }]}>
         {leading}
         <Touchable label={t('picker.open', { title })} onPress={onOpenPicker} style={styles.title}>
