@@ -7,11 +7,13 @@ import { AutomaticDownloads } from '@/features/downloads';
 import { RoundRestoration } from '@/features/hole-view';
 import { PurchaseRecovery } from '@/features/passes';
 import { HistorySync } from '@/features/history';
+import { useGreenChoiceCleanup } from '@/features/pins';
 import { RoundSync } from '@/features/rounds';
 import { SupportSync } from '@/features/support';
 
 export function RootStack() {
   useDeletedAccountCleanup();
+  useGreenChoiceCleanup();
   return (
     <AuthGuard signInFooter={<PrivacyNoticeButton />}>
       <AutomaticDownloads />

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { useSessionStatus } from '@/lib/api';
 import type { HoleReference } from '@/lib/golf/pins';
 import { createPersistOptions } from '@/lib/storage';
 
@@ -33,4 +35,12 @@ export function chooseGreen({ layoutId, holeNumber }: HoleReference, greenKey: s
   useGreenChoices.setState(({ choices }) => ({
     choices: [{ layoutId, holeNumber, greenKey }, ...choices].slice(0, MAX_CHOICE_COUNT),
   }));
+}
+
+/** The choices show where a golfer has played, so they do not outlast the session. */
+export function useGreenChoiceCleanup(): void {
+  const isSignedOut = useSessionStatus() === 'signedOut';
+  useEffect(() => {
+    if (isSignedOut) useGreenChoices.setState({ choices: [] });
+  }, [isSignedOut]);
 }
