@@ -158,7 +158,7 @@ function Plans({ selected, onSelect }: PlansProps) {
         />
       )}
       {data.length > 0 && (
-        <Row gap="md" align="stretch" role="radiogroup" aria-label={t('choosePlan')}>
+        <Row wrap gap="md" align="stretch" role="radiogroup" aria-label={t('choosePlan')}>
           {sortedProducts.map((product) => (
             <PlanCard
               key={product.id}

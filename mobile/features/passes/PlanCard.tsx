@@ -56,7 +56,8 @@ export function PlanCard({ product, isSelected, onPress }: PlanCardProps) {
 
 const useStyles = createStyles(({ colors }) => ({
   card: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: sizes.planCard,
     gap: spacing.xs,
     padding: spacing.md,
     backgroundColor: colors.card,

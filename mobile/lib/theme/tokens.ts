@@ -30,6 +30,7 @@ export const sizes = {
   emblem: 72,
   watchFace: 108,
   textArea: 132,
+  planCard: 150,
   dialog: 420,
   greenCanvas: 260,
 } as const;
