@@ -7,7 +7,7 @@ from typing import Annotated
 import typer
 
 from pinward.importers.commands import import_catalogue, import_course
-from pinward.settings import ProductionSettings, StorageSettings, load_settings
+from pinward.settings import KEEP_ALIVE_SECONDS, ProductionSettings, StorageSettings, load_settings
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.command("import-course")(import_course)
@@ -33,6 +33,7 @@ def serve_api(
         port=port,
         workers=workers,
         access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         log_level="warning",
         ws_max_size=MAX_MESSAGE_BYTES,
         ws_per_message_deflate=False,

@@ -18,6 +18,9 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+# Longer than clients and proxies keep an idle connection, so that none reuses a closing one.
+KEEP_ALIVE_SECONDS = 75
+
 SHA256_FINGERPRINT = r"[0-9A-F]{2}(:[0-9A-F]{2}){31}"
 
 

@@ -17,6 +17,7 @@ from dev.backend.seeding import seed_database
 from dev.backend.server import create_dev_app
 from pinward.logs import configure_logging
 from pinward.migration import migrate_database
+from pinward.settings import KEEP_ALIVE_SECONDS
 from pinward.worker import schedule_jobs
 
 DEFAULT_MEDIA_DIRECTORY = Path(__file__).parent.parent / "data" / "media"
@@ -44,7 +45,14 @@ def run_server(
     # Uvicorn raises the stop signal again after it shuts down; exiting runs the clean-up below.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     try:
-        uvicorn.run(app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2)
+        uvicorn.run(
+            app,
+            host=host,
+            port=port,
+            log_level="warning",
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
+            timeout_graceful_shutdown=2,
+        )
     finally:
         scheduler.shutdown(wait=False)
         if temporary_database:
