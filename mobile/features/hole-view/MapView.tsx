@@ -33,9 +33,10 @@ function HoleMapView({ shots = [], onSwipe }: MapViewProps) {
   const framedOrigin = useFramedOrigin();
   const [measuredPosition, setMeasuredPosition] = useState<Position | null>(null);
 
-  // A short screen has no room for the green switch and the sync status below the distance panel.
+  // A short screen has no room for the green switch and the two statuses below the distance panel.
   const isCompact = useIsCompact();
   const syncStatus = usesGps && <SyncStatus />;
+  const downloadProgress = <DownloadProgress courseId={course.id} />;
   const topLeft = (
     <>
       <DistancePanel />
@@ -48,11 +49,12 @@ function HoleMapView({ shots = [], onSwipe }: MapViewProps) {
       <CompetitionBadge />
       {isCompact && <GreenSwitch />}
       {isCompact && syncStatus}
+      {isCompact && downloadProgress}
     </>
   );
   const bottomLeft = (
     <>
-      <DownloadProgress courseId={course.id} />
+      {!isCompact && downloadProgress}
       {!isCompact && syncStatus}
       {!isCompact && <GreenSwitch />}
       <MapPanel>
