@@ -1,11 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { useCoursePins } from '@/features/pins';
 import { createTestApp, createUser } from '@/test';
 import {
   createCourseDetail,
   createCoursePackage,
   createHoleMap,
 } from '@/test/factories/course-package';
+import { createPin } from '@/test/factories/pin';
 
 import { getDownloader, MAX_STORAGE_BYTES } from './downloader';
 import { useAssetUri, useCoursePackage } from './hooks';
@@ -18,6 +20,10 @@ async function setUp() {
   app.server.route('get', '/courses/{course_id}/package', ({ path }) =>
     createCoursePackage({ course: createCourseDetail({ id: path.course_id }) }),
   );
+  app.server.route('get', '/courses/{course_id}/pins', () => ({
+    pins: [createPin()],
+    serverTime: new Date().toISOString(),
+  }));
   const downloader = getDownloader(app.services, user.id);
   const download = jest.spyOn(app.services.fileStore, 'download');
   const listDownloadedNames = () => download.mock.calls.map(([url]) => url.split('/').at(-1));
@@ -68,6 +74,16 @@ test('a downloaded course opens offline after a restart', async () => {
   await waitFor(() =>
     expect(result.current).toEqual({ name: 'Cedar Hill', uri: expect.stringMatching(/^file:/) }),
   );
+});
+
+test('a download includes the pins, for a round that starts offline', async () => {
+  const { app, downloader } = await setUp();
+  await downloader.downloadCourse(COURSE_ID);
+  app.setOnline(false);
+
+  const { result } = app.renderHook(() => useCoursePins(COURSE_ID));
+
+  expect(result.current.pins).toHaveLength(1);
 });
 
 test('a new version on the server replaces the stored package on screen', async () => {

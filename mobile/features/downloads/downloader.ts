@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 
+import { refreshCoursePins } from '@/features/pins';
 import { getConnection, selectUserId } from '@/lib/api';
 import type { HoleReference } from '@/lib/golf/pins';
 import type { Services } from '@/lib/services';
@@ -103,7 +104,10 @@ export class CourseDownloader {
       lastUsedAtMs: Date.now(),
     };
     await this.files.writeCourse(manifest, coursePackage);
-    await this.storeAssets(manifest, isStopped);
+    await Promise.all([
+      refreshCoursePins(this.services, courseId),
+      this.storeAssets(manifest, isStopped),
+    ]);
     if (!isStopped()) await this.enforceStorageLimit();
   }
 

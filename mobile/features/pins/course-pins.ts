@@ -43,10 +43,10 @@ export function readCoursePins(
   };
 }
 
-/** For a background task, in which the socket may be down and no timer retries. */
+/** Fetches and stores the pins once, for a download or a background task. Never rejects. */
 export async function refreshCoursePins(services: Services, courseId: string): Promise<void> {
   const { api, queryClient } = getConnection(services);
-  await queryClient.refetchQueries({ queryKey: createPinQuery(api, courseId).queryKey });
+  await queryClient.prefetchQuery({ ...createPinQuery(api, courseId), staleTime: 0 });
 }
 
 /**
