@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from datetime import UTC, datetime, timedelta
 
+from apscheduler.executors.pool import ThreadPoolExecutor
 from apscheduler.schedulers.base import BaseScheduler
 
 from pinward.accounts.deletion import purge_deleted_accounts
@@ -18,6 +19,7 @@ from pinward.runtime import Runtime
 from pinward.videos.jobs import delete_obsolete_videos, render_queued_videos
 from pinward.weather.refresh import refresh_due_forecasts
 
+VIDEO_EXECUTOR = "video"
 JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
     abandon_idle_rounds: timedelta(minutes=5),
     consume_play_purchases: timedelta(minutes=10),
@@ -38,11 +40,14 @@ JOB_INTERVALS: dict[Callable[[Runtime], object], timedelta] = {
 
 def schedule_jobs(scheduler: BaseScheduler, runtime: Runtime) -> None:
     """Run each job now and then at its interval. A job never overlaps itself."""
+    # The C allocator keeps freed memory for each thread, so every video uses the same thread.
+    scheduler.add_executor(ThreadPoolExecutor(max_workers=1), VIDEO_EXECUTOR)
     for job, interval in JOB_INTERVALS.items():
         scheduler.add_job(
             job,
             "interval",
             args=[runtime],
+            executor=VIDEO_EXECUTOR if job is render_queued_videos else "default",
             seconds=interval.total_seconds(),
             next_run_time=datetime.now(UTC),
             misfire_grace_time=None,

@@ -42,15 +42,8 @@ class View:
 
 class Camera:
     def __init__(self, hole: TrackedHole, find_image: FindImage) -> None:
-        frame = hole.fairway_image.frame
-        self.projection = create_projection(frame)
-        with Image.open(find_image(hole.fairway_image.url)) as image:
-            # The image is much wider than the video; cropping it nearly halves the memory.
-            margin = int(image.width * (1 - self._measure_width_m(hole) / frame.width_m) / 2)
-            self._image = image.crop((margin, 0, image.width - margin, image.height))
-            self._size_m = np.array(
-                [frame.width_m * self._image.width / image.width, frame.height_m]
-            )
+        self.projection = create_projection(hole.fairway_image.frame)
+        self._image, self._size_m = self._load_fairway_image(hole, find_image)
         self._detail_image = self._build_detail_image(hole, find_image)
         self._latest_capture: tuple[list[float], Image.Image] | None = None
 
@@ -74,6 +67,17 @@ class Camera:
             frame = image.resize(FRAME_SIZE, Image.Resampling.BILINEAR, (left, top, right, bottom))
             capture = self._latest_capture = box, frame
         return capture[1].copy()
+
+    def _load_fairway_image(
+        self, hole: TrackedHole, find_image: FindImage
+    ) -> tuple[Image.Image, FloatArray]:
+        """Return the image and its size in metres. Returning frees the decoder's 36 MB."""
+        frame = hole.fairway_image.frame
+        with Image.open(find_image(hole.fairway_image.url)) as image:
+            # The image is much wider than the video; cropping it nearly halves the memory.
+            margin = int(image.width * (1 - self._measure_width_m(hole) / frame.width_m) / 2)
+            cropped = image.crop((margin, 0, image.width - margin, image.height))
+            return cropped, np.array([frame.width_m * cropped.width / image.width, frame.height_m])
 
     def _measure_width_m(self, hole: TrackedHole) -> float:
         """Return the width around the image's middle that any view of the hole's shots needs."""

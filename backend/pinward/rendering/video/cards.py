@@ -1,13 +1,14 @@
-"""The title card and the closing scorecard, each over a darkened view of a green."""
+"""The title card over the first hole's green, and the closing scorecard over the last one's."""
 
 from collections.abc import Iterator
 from functools import partial
+from itertools import repeat
 
 import numpy as np
 from PIL import Image
 
 from pinward.rendering.video import emblems
-from pinward.rendering.video.camera import Camera, FindImage, View
+from pinward.rendering.video.camera import Camera, View
 from pinward.rendering.video.fonts import Fonts
 from pinward.rendering.video.graphic import (
     BLACK,
@@ -43,11 +44,8 @@ TITLE_VEIL = (0.8, 0.25, 0, 0.05, 0.6, 0.9, 0.96, 0.98)
 SCORECARD_VEIL = (0.92, 0.8, 0.8, 0.95)
 
 
-def plan_title_frames(
-    storyboard: Storyboard, fonts: Fonts, find_image: FindImage
-) -> Iterator[DrawFrame]:
+def plan_title_frames(storyboard: Storyboard, fonts: Fonts, camera: Camera) -> Iterator[DrawFrame]:
     hole = storyboard.holes[0]
-    camera = Camera(hole, find_image)
     pin = np.array(camera.projection.project_position(hole.shots[-1].end))
     start, end = (camera.frame_points(pin + np.array([[0, 24], [0, -y]])) for y in (92, 72))
     overlay = Image.alpha_composite(_draw_veil(TITLE_VEIL), _draw_title(storyboard, fonts))
@@ -57,15 +55,13 @@ def plan_title_frames(
 
 
 def plan_scorecard_frames(
-    storyboard: Storyboard, fonts: Fonts, find_image: FindImage
+    storyboard: Storyboard, fonts: Fonts, camera: Camera
 ) -> Iterator[DrawFrame]:
     hole = storyboard.holes[-1]
-    camera = Camera(hole, find_image)
     view = camera.frame_points(camera.projection.project_positions([hole.shots[-1].end]))
     overlay = Image.alpha_composite(_draw_veil(SCORECARD_VEIL), _draw_scorecard(storyboard, fonts))
     frame = _draw_card(camera, view, overlay)
-    for _ in range(SCORECARD_FRAME_COUNT):
-        yield lambda: frame
+    yield from repeat(lambda: frame, SCORECARD_FRAME_COUNT)
 
 
 def _draw_card(camera: Camera, view: View, overlay: Image.Image) -> Image.Image:

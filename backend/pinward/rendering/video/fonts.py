@@ -50,13 +50,15 @@ class Fonts:
 
 
 @lru_cache(maxsize=128)
-def _load_font(path: Path, size: int) -> ImageFont.FreeTypeFont:
-    return ImageFont.truetype(path, size)
+def _load_font(
+    path: Path, size: int, layout: ImageFont.Layout | None = None
+) -> ImageFont.FreeTypeFont:
+    return ImageFont.truetype(path, size, layout_engine=layout)
 
 
 @lru_cache(maxsize=4096)
 def _has_glyph(path: Path, character: str) -> bool:
     """Pillow does not expose the character map, so compare with the font's missing-glyph box."""
-    font = ImageFont.truetype(path, GLYPH_TEST_SIZE, layout_engine=ImageFont.Layout.BASIC)
+    font = _load_font(path, GLYPH_TEST_SIZE, ImageFont.Layout.BASIC)
     glyph, missing = (bytes(font.getmask(item)) for item in (character, UNASSIGNED_CHARACTER))
     return character == " " or glyph != missing

@@ -11,7 +11,8 @@ from pinward.rendering.video.fonts import Face, Fonts, TextRun
 Colour = tuple[int, ...]
 Point = tuple[float, float]
 Bounds = tuple[float, float, float, float]
-# Scenes yield one for each frame, so that several threads can draw at once.
+# Scenes yield one for each frame, so that several threads can draw at once. A still picture
+# repeats the same function, which is then called once.
 DrawFrame = Callable[[], Image.Image]
 
 FRAME_SIZE = FRAME_WIDTH, FRAME_HEIGHT = 720, 1280

@@ -3,13 +3,14 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import partial
+from itertools import repeat
 
 import numpy as np
 from PIL import Image
 
 from pinward.geo.projection import FloatArray, measure_distance_m
 from pinward.rendering.video import emblems
-from pinward.rendering.video.camera import Camera, FindImage, View
+from pinward.rendering.video.camera import Camera, View
 from pinward.rendering.video.graphic import (
     BLACK,
     BRIGHT_GOLD,
@@ -64,10 +65,10 @@ def _count_flight_frames(shot: TrackedShot) -> int:
 
 
 class HoleScene:
-    def __init__(self, hole: TrackedHole, overlays: Overlays, find_image: FindImage) -> None:
+    def __init__(self, hole: TrackedHole, overlays: Overlays, camera: Camera) -> None:
         self._hole = hole
         self._overlays = overlays
-        self._camera = Camera(hole, find_image)
+        self._camera = camera
         self._shots = [self._prepare_shot(index, shot) for index, shot in enumerate(hole.shots)]
         self._header = overlays.draw_header(hole, hole.previous_to_par)
         self._flag = emblems.draw_flag(overlays.fonts)
@@ -140,8 +141,7 @@ class HoleScene:
         for index in range(PULL_BACK_FRAME_COUNT):
             yield partial(draw_score_frame, index)
         last_frame = draw_score_frame(PULL_BACK_FRAME_COUNT)
-        for _ in range(SCORE_FRAME_COUNT):
-            yield lambda: last_frame
+        yield from repeat(lambda: last_frame, SCORE_FRAME_COUNT)
 
     def _draw_frame(
         self, view: View, landed_count: int, header: Image.Image, progress: float = 0

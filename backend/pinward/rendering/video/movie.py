@@ -13,7 +13,7 @@ from av.video.reformatter import ColorRange, Colorspace
 from PIL import Image
 
 from pinward.rendering.video import cards
-from pinward.rendering.video.camera import FindImage
+from pinward.rendering.video.camera import Camera, FindImage
 from pinward.rendering.video.fonts import Fonts
 from pinward.rendering.video.graphic import FRAME_HEIGHT, FRAME_RATE, FRAME_WIDTH, DrawFrame, ease
 from pinward.rendering.video.hole_scene import HoleScene, count_hole_frames
@@ -66,13 +66,14 @@ def render_video(
         ThreadPoolExecutor(DRAWING_THREAD_COUNT) as drawing_pool,
         ThreadPoolExecutor(1) as encoding_pool,
     ):
+        previous_draw_frame = None
         for index, draw_frame in enumerate(plan_frames(storyboard, fonts, find_image)):
             if index % FRAME_RATE == 0:
                 report_progress(index / frame_count)
-            drawing = drawing_pool.submit(_build_video_frame, draw_frame, index)
-            encodings.append(
-                encoding_pool.submit(lambda item: encode_frame(item.result()), drawing)
-            )
+            if draw_frame is not previous_draw_frame:
+                drawing = drawing_pool.submit(_build_video_frame, draw_frame)
+                previous_draw_frame = draw_frame
+            encodings.append(encoding_pool.submit(_encode_drawing, encode_frame, drawing, index))
             if len(encodings) > MAX_PENDING_FRAME_COUNT:
                 encodings.popleft().result()
         for encoding in encodings:
@@ -95,22 +96,33 @@ def _blend_frames(previous: Image.Image, draw_frame: DrawFrame, progress: float)
     return Image.blend(previous, draw_frame(), ease(progress))
 
 
-def _build_video_frame(draw_frame: DrawFrame, index: int) -> av.VideoFrame:
-    frame = av.VideoFrame.from_numpy_buffer(np.asarray(draw_frame()), "rgb24").reformat(
+def _build_video_frame(draw_frame: DrawFrame) -> av.VideoFrame:
+    return av.VideoFrame.from_numpy_buffer(np.asarray(draw_frame()), "rgb24").reformat(
         format="yuv420p",
         dst_colorspace=Colorspace.ITU709,
         dst_color_range=ColorRange.MPEG,
         threads=1,
     )
+
+
+def _encode_drawing(
+    encode_frame: Callable[[av.VideoFrame], None], drawing: Future[av.VideoFrame], index: int
+) -> None:
+    frame = drawing.result()
     frame.pts = index
-    return frame
+    encode_frame(frame)
 
 
 def _iterate_scenes(
     storyboard: Storyboard, fonts: Fonts, find_image: FindImage
 ) -> Iterator[Iterable[DrawFrame]]:
     overlays = Overlays(storyboard, fonts)
-    yield cards.plan_title_frames(storyboard, fonts, find_image)
     for hole in storyboard.holes:
-        yield HoleScene(hole, overlays, find_image).plan_frames()
-    yield cards.plan_scorecard_frames(storyboard, fonts, find_image)
+        camera = Camera(hole, find_image)
+        if hole is storyboard.holes[0]:
+            yield cards.plan_title_frames(storyboard, fonts, camera)
+        yield HoleScene(hole, overlays, camera).plan_frames()
+        if hole is storyboard.holes[-1]:
+            yield cards.plan_scorecard_frames(storyboard, fonts, camera)
+        # Frees 35 MB of images before the next hole's are loaded.
+        del camera
