@@ -60,6 +60,7 @@ export function PassesScreen() {
   const plans = products.data ?? [];
   const product = plans.find(({ id }) => id === chosenId) ?? plans[0];
   const canBuy = isSelling && product !== undefined;
+  const isAwaitingDelivery = checkout.outcome?.kind === 'deliveryDelayed';
   const footer = (canBuy || checkout.outcome || checkout.error) && (
     <Column gap="md">
       {checkout.outcome && <OutcomeBanner outcome={checkout.outcome} />}
@@ -68,7 +69,7 @@ export function PassesScreen() {
         <BuyButton
           product={product}
           loading={checkout.runningAction === product.id}
-          disabled={checkout.runningAction !== null}
+          disabled={checkout.runningAction !== null || isAwaitingDelivery}
           onBuy={() => checkout.run(product.id)}
         />
       )}

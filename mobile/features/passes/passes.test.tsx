@@ -106,6 +106,17 @@ test('a purchase that the server did not receive is delivered on reconnection', 
   await waitFor(() => expect(app.countUnfinished()).toBe(0));
 });
 
+test('Buy is disabled while a paid purchase awaits delivery', async () => {
+  const app = await createPassApp();
+  app.server.fail('post', '/passes/verify', 503, 'unavailable');
+  app.renderScreen();
+
+  await buyDayPass();
+
+  await screen.findByText('Paid. Your pass is on its way');
+  expect(screen.getByRole('button', { name: /^Buy/ })).toBeDisabled();
+});
+
 test.each([
   ['receipt_invalid', 1],
   ['purchase_other_account', 1],
