@@ -10,6 +10,8 @@ export const router = {
   replace: jest.fn(),
 };
 
+export const Stack = { Screen: () => null };
+
 export const useLocalSearchParams = jest.fn(() => ({}));
 
 export function useIsFocused(): boolean {

@@ -41,6 +41,8 @@ export function InlineError({ error, onRetry }: { error: unknown; onRetry: () =>
 
 interface QueryViewProps<Data> {
   query: UseQueryResult<Data>;
+  /** Shown while `query` has no data, unless the resource is gone. */
+  fallbackData?: Data;
   skeleton: ReactNode;
   /** For one section of a screen: shows a failure as a small card. */
   compact?: boolean;
@@ -65,7 +67,8 @@ export function QueryView<Data>(props: QueryViewProps<Data>) {
       />,
     );
   }
-  if (query.data !== undefined) return children(query.data);
+  const data = query.data === undefined ? props.fallbackData : query.data;
+  if (data !== undefined) return children(data);
   if (!query.isError) return renderFrame(skeleton);
   if (compact) return renderFrame(<InlineError error={query.error} onRetry={retry} />);
   return renderFrame(<ErrorState message={getErrorMessage(query.error)} onRetry={retry} />);

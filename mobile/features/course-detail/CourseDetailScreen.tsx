@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/components/ui';
 import { DOMESTIC_COUNTRY, useCourse, type CourseDetail } from '@/features/courses';
-import { CourseDownloadRow } from '@/features/downloads';
+import { CourseDownloadRow, useDownloadedCourse } from '@/features/downloads';
 import { ReviewsSection } from '@/features/reviews';
 import { ForecastCard } from '@/features/weather';
 import { useRefreshQueries } from '@/lib/api/use-refresh-queries';
@@ -36,13 +36,16 @@ const SCROLL_THROTTLE_MS = 32;
 export function CourseDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCourse(id);
+  const downloadedCourse = useDownloadedCourse(id);
+  const cachedAt = query.isRefetchError ? query.dataUpdatedAt : null;
   return (
     <QueryView
       query={query}
+      fallbackData={downloadedCourse}
       skeleton={<CourseSkeleton />}
       renderFrame={(state) => <Screen header={<Header />}>{state}</Screen>}
     >
-      {(course) => <Course course={course} cachedAt={query.isError ? query.dataUpdatedAt : null} />}
+      {(course) => <Course course={course} cachedAt={cachedAt} />}
     </QueryView>
   );
 }

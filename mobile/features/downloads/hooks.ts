@@ -53,3 +53,12 @@ export function useCourseDownload(courseId: string) {
   else if (storedCourse) status = 'interrupted';
   return { status, progress: progress ?? 0, sizeBytes: storedCourse?.sizeBytes ?? 0 };
 }
+
+/** The course as its stored package describes it. Undefined unless the course is downloaded. */
+export function useDownloadedCourse(courseId: string): Schemas['CourseDetail'] | undefined {
+  const { store, queries } = useDownloader();
+  const isStored = useStore(store, ({ storedCourses }) =>
+    (storedCourses ?? []).some((course) => course.courseId === courseId),
+  );
+  return useQuery({ ...queries.describePackage(courseId), enabled: isStored }).data?.course;
+}
