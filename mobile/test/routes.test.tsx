@@ -125,6 +125,7 @@ it.each(Object.entries(ROUTES))('renders %s from a cold start', async (_, [url, 
   });
   expect(listStringsOutsideText()).toEqual([]);
   expect(app.services.crashReporter.recordError).not.toHaveBeenCalled();
-  // A list's timer can fire between two checks, which says nothing about the app.
   expect(consoleError.mock.calls.filter(([text]) => !/not wrapped in act/.test(text))).toEqual([]);
+  // A list's batch timer would otherwise fire outside `act`, before the cleanup hook unmounts it.
+  screen.unmount();
 });

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { WebSocket } from 'ws';
@@ -28,6 +29,14 @@ jest.mock(
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// The persister's throttle and the garbage collection of persisted queries outlive a test.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 /** Unlike the phone's WebSocket, `ws` throws an `error` event that has no listener. */
 class TestWebSocket extends WebSocket {

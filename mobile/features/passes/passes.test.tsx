@@ -164,6 +164,8 @@ test('an active day pass shows its hours and minutes', async () => {
   (await createPassApp(createStatus('day', 5.5))).renderScreen();
 
   expect(await screen.findByText('5 h 30 min left')).toBeVisible();
+  // The watch status is still loading, and would arrive outside `act`.
+  screen.unmount();
 });
 
 test('no pass is sold while an annual pass is active', async () => {
@@ -177,4 +179,6 @@ test('an expired pass shows when it ended', async () => {
   (await createPassApp(createStatus('annual', -1))).renderScreen();
 
   expect(await screen.findByText(/^Your last pass ended/)).toBeVisible();
+  // The watch status is still loading, and would arrive outside `act`.
+  screen.unmount();
 });
