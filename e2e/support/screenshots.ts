@@ -3,10 +3,12 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
+import { runWithFontScale } from './font-scale';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const ANIMATION_DURATION_MS = 400;
 const IMAGE_TIMEOUT_MS = 60_000;
+const LARGE_FONT_SCALE = 2;
 
 export const STANDARD_DISPLAY = {
   viewport: { width: 390, height: 844 },
@@ -22,7 +24,16 @@ const VARIANTS = [
   { display: SMALL_DISPLAY, theme: 'light', language: 'ko' },
 ] as const;
 
-type Variant = typeof DEFAULT_VARIANT | (typeof VARIANTS)[number];
+/** Shows what a phone has to scroll to. */
+const TALL_DISPLAY = { ...STANDARD_DISPLAY, viewport: { width: 390, height: 1700 } };
+const LARGE_TEXT_VARIANTS = [
+  { display: STANDARD_DISPLAY, theme: 'dark', language: 'en' },
+  { display: SMALL_DISPLAY, theme: 'dark', language: 'en' },
+  { display: TALL_DISPLAY, theme: 'dark', language: 'en' },
+  { display: TALL_DISPLAY, theme: 'light', language: 'ko' },
+] as const;
+
+type Variant = typeof DEFAULT_VARIANT | (typeof VARIANTS | typeof LARGE_TEXT_VARIANTS)[number];
 
 export async function setDisplay(page: Page, display: typeof STANDARD_DISPLAY): Promise<void> {
   const session = await page.context().newCDPSession(page);
@@ -57,12 +68,12 @@ async function saveSideBySide(page: Page, images: Buffer[], outputPath: string):
   const tags = images.map(
     (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
   );
-  await sheet.setViewportSize({ width: 1500, height: 876 });
+  await sheet.setViewportSize({ width: 1570, height: 876 });
   await sheet.setContent(
-    `<meta name="viewport" content="width=1500">
+    `<meta name="viewport" content="width=1570">
      <body style="display:flex;align-items:start;gap:16px;margin:16px;background:#555">${tags.join('')}`,
   );
-  await sheet.screenshot({ path: outputPath, scale: 'css' });
+  await sheet.screenshot({ path: outputPath, scale: 'css', fullPage: true });
   await sheet.close();
 }
 
@@ -82,4 +93,20 @@ export async function captureScreenshots(
   }
   await applyVariant(page, DEFAULT_VARIANT);
   await saveSideBySide(page, images, path.join(OUTPUT_DIRECTORY, `${name}.variants.png`));
+}
+
+/** Writes `screenshots/<name>.large-text.png`, at 200% text size. */
+export async function captureLargeTextScreenshots(page: Page, name: string): Promise<void> {
+  const images = [];
+  for (const variant of LARGE_TEXT_VARIANTS) {
+    await applyVariant(page, variant);
+    await waitUntilRendered(page);
+    const image = await runWithFontScale(page, LARGE_FONT_SCALE, async () => {
+      await waitUntilRendered(page);
+      return page.screenshot({ scale: 'css' });
+    });
+    images.push(image);
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+  await saveSideBySide(page, images, path.join(OUTPUT_DIRECTORY, `${name}.large-text.png`));
 }

@@ -79,7 +79,8 @@ export function Button({
       {icon && !loading && <Icon name={icon} color={color} />}
       <Text
         variant={stacked ? 'smallStrong' : rowVariant}
-        {...((stacked || (compact && fill)) && { maxFontSizeMultiplier: COMPACT_FONT_SCALE })}
+        {...((stacked || fill) && { maxFontSizeMultiplier: COMPACT_FONT_SCALE })}
+        {...(stacked && { numberOfLines: 1, adjustsFontSizeToFit: true })}
         color={color}
         align="center"
         style={styles.label}

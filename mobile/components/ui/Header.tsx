@@ -3,11 +3,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useTranslation } from '@/lib/i18n';
-import { sizes, spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+
+/** A header does not scroll, so at the full scale it would take a third of a small screen. */
+const TEXT_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
 /** Returns to the previous screen, or to Home when a link opened this one. */
 export function goBack(): void {
@@ -39,12 +42,12 @@ export function Header({
       <BackButton onPress={onBack} />
       <Column fill>
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text role="heading" variant="heading" numberOfLines={1} {...TEXT_PROPS}>
             {title}
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2} {...TEXT_PROPS}>
             {subtitle}
           </Text>
         ) : null}
@@ -57,14 +60,15 @@ export function Header({
 /** The header of a tab screen: a large title, with `subtitle` above it. */
 export function TabHeader({ title, subtitle, actions }: HeaderProps) {
   return (
-    <Row gap="md" style={styles.header}>
-      <Column fill>
+    // Wide actions move below the title. A subtitle is truncated instead.
+    <Row wrap={!subtitle} gap="md" style={styles.header}>
+      <Column style={styles.tabTitle}>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} {...TEXT_PROPS}>
             {subtitle}
           </Text>
         ) : null}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" {...TEXT_PROPS}>
           {title}
         </Text>
       </Column>
@@ -79,4 +83,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
 });

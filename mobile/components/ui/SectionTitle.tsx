@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { createStyles, sizes, spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, createStyles, sizes, spacing } from '@/lib/theme';
 
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -24,6 +24,7 @@ export function SectionTitle({ title, action }: SectionTitleProps) {
         variant="label"
         color="textSecondary"
         numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.title}
       >
         {title}
@@ -34,7 +35,7 @@ export function SectionTitle({ title, action }: SectionTitleProps) {
           onPress={action.onPress}
           style={styles.action}
         >
-          <Text variant="captionStrong" color="accent">
+          <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {action.label}
           </Text>
         </Touchable>

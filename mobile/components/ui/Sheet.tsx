@@ -6,7 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTranslation } from '@/lib/i18n';
-import { createStyles, durations, radii, RootThemeProvider, sizes, spacing } from '@/lib/theme';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  durations,
+  radii,
+  RootThemeProvider,
+  sizes,
+  spacing,
+} from '@/lib/theme';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -78,11 +86,21 @@ function SheetPanel(props: Omit<SheetProps, 'visible'>) {
             <View style={styles.handle} />
             <Row style={styles.header}>
               <Column fill>
-                <Text role="heading" variant="sheetTitle" color="accent" numberOfLines={2}>
+                <Text
+                  role="heading"
+                  variant="sheetTitle"
+                  color="accent"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="caption" color="textSecondary">
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                  >
                     {subtitle}
                   </Text>
                 ) : null}

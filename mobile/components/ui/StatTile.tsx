@@ -17,6 +17,8 @@ interface StatTileProps {
 export function StatTile({ value, label, caption, onPress }: StatTileProps) {
   const description = [label, String(value), caption].filter(Boolean).join(', ');
   const textProps = { align: 'center', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
+  // A word that is wider than the tile would break in the middle.
+  const fitProps = !label.includes(' ') && { numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <Card style={styles.tile} label={description} onPress={onPress}>
       <Column accessible={!onPress} role="group" aria-label={description} gap="xxs">
@@ -29,7 +31,13 @@ export function StatTile({ value, label, caption, onPress }: StatTileProps) {
         >
           {value}
         </Text>
-        <Text variant="label" color="textSecondary" style={styles.label} {...textProps}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          style={styles.label}
+          {...textProps}
+          {...fitProps}
+        >
           {label}
         </Text>
         {caption ? (

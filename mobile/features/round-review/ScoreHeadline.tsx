@@ -3,6 +3,7 @@ import type { Round } from '@/features/rounds';
 import { formatToPar } from '@/lib/golf/scoring';
 import type { CardSummary } from '@/lib/golf/statistics';
 import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE } from '@/lib/theme';
 
 export function ScoreHeadline({ round, summary }: { round: Round; summary: CardSummary }) {
   const { t } = useTranslation('roundReview');
@@ -19,7 +20,7 @@ export function ScoreHeadline({ round, summary }: { round: Round; summary: CardS
         align="baseline"
         gap="md"
       >
-        <Text variant="display" color="accent">
+        <Text variant="display" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {hasScore ? strokes : MISSING_VALUE}
         </Text>
         {hasScore && <Text variant="numeral">{toPar}</Text>}

@@ -5,10 +5,12 @@ import { Button, Card, Column, Divider, IconButton, Row, Text } from '@/componen
 import { listScoredPlayers, summarizePlayer, usePlayerName, type Round } from '@/features/rounds';
 import { formatToPar } from '@/lib/golf/scoring';
 import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
-import { spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, spacing } from '@/lib/theme';
 
 import { NineGrid } from './NineGrid';
 import { ScoreSheet, type ScoreSelection } from './ScoreSheet';
+
+const TOTAL_TEXT_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
 function Totals({ round }: { round: Round }) {
   const { t } = useTranslation('scoring');
@@ -23,16 +25,22 @@ function Totals({ round }: { round: Round }) {
         const isPartial = holeCount > 0 && holeCount < round.holes.length;
         return (
           <Row key={player.id} accessible gap="md">
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name} {...TOTAL_TEXT_PROPS}>
               {getPlayerName(round, player)}
             </Text>
-            <Text variant="small" color="textSecondary">
+            <Text variant="small" color="textSecondary" {...TOTAL_TEXT_PROPS}>
               {isPartial && t('scorecard.thru', { holeCount })}
             </Text>
-            <Text variant="numeralSmall" align="right" style={styles.figure}>
+            <Text variant="numeralSmall" align="right" style={styles.figure} {...TOTAL_TEXT_PROPS}>
               {holeCount > 0 && formatToPar(toPar)}
             </Text>
-            <Text variant="numeral" color="accent" align="right" style={styles.figure}>
+            <Text
+              variant="numeral"
+              color="accent"
+              align="right"
+              style={styles.figure}
+              {...TOTAL_TEXT_PROPS}
+            >
               {strokes || MISSING_VALUE}
             </Text>
           </Row>
