@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { showToast } from '@/components/ui';
@@ -31,8 +31,11 @@ export function PurchaseRecovery(): null {
       return { isDelayed: outcomes.some(({ kind }) => kind === 'deliveryDelayed') };
     },
     staleTime: 0,
+    refetchOnReconnect: false,
     refetchInterval: ({ state }) => (state.data?.isDelayed ? RETRY_INTERVAL_MS : false),
   });
   useEffect(() => services.billing.subscribe(() => void refetch()), [services, refetch]);
+  // `refetchOnReconnect` would join an attempt that began offline, where `refetch` replaces it.
+  useEffect(() => onlineManager.subscribe((isOnline) => isOnline && void refetch()), [refetch]);
   return null;
 }
