@@ -38,6 +38,8 @@ interface ButtonProps {
   disabled?: boolean;
   /** Takes the remaining width of a row. */
   fill?: boolean;
+  /** Keeps the label small enough at large text sizes for the button to stay one line high. */
+  limitsFontScale?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -53,6 +55,7 @@ export function Button({
   loading,
   disabled,
   fill,
+  limitsFontScale = stacked || (compact && fill),
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
@@ -79,7 +82,7 @@ export function Button({
       {icon && !loading && <Icon name={icon} color={color} />}
       <Text
         variant={stacked ? 'smallStrong' : rowVariant}
-        {...((stacked || fill) && { maxFontSizeMultiplier: COMPACT_FONT_SCALE })}
+        {...(limitsFontScale && { maxFontSizeMultiplier: COMPACT_FONT_SCALE })}
         {...(stacked && { numberOfLines: 1, adjustsFontSizeToFit: true })}
         color={color}
         align="center"

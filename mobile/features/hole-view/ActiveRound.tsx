@@ -65,6 +65,7 @@ export function ActiveRound({ round }: { round: Round }) {
       >
         <Button
           fill
+          limitsFontScale
           label={strokes === null ? t('enterScore') : t('editScore', { strokes })}
           onPress={() => setScoredHole(hole.number)}
         />
