@@ -64,5 +64,5 @@ export function DistancePanel() {
 
 const styles = StyleSheet.create({
   regular: { gap: spacing.sm, paddingHorizontal: spacing.sm + spacing.xxs },
-  compact: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+  compact: { gap: spacing.xxs, paddingHorizontal: spacing.sm, paddingVertical: spacing.xxs },
 });
