@@ -1,5 +1,6 @@
 import { expect, test } from './support';
 import { getButton, getCourseRow, listCourseRows } from './support/guide';
+import { startRound } from './support/rounds';
 
 test('acceptance 11: with location denied, Home prompts for settings and lists courses', async ({
   launchApp,
@@ -43,12 +44,10 @@ test('on a course, Home offers a round there', async ({ launchApp, course }) => 
   await expect(page).toHaveURL(`/course/${course.id}/start`);
 });
 
-test('the active round is resumed from Home', async ({ launchApp, course }) => {
-  const phone = await launchApp({ path: `/course/${course.id}/start` });
-  const { page } = phone;
-  await getButton(page, 'Start round').click();
-  await expect(page).toHaveURL('/round');
-  await phone.restart();
+test('the active round is resumed from Home', async ({ launchApp, golfer, course }) => {
+  await startRound(golfer, course);
+  const { page } = await launchApp({ path: '/round' });
+  await getButton(page, 'Minimise round').click();
 
   await getButton(page, 'Resume your round at Pine Lake, hole 1').click();
 
