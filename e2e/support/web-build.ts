@@ -37,7 +37,7 @@ export async function exportWebBuild(): Promise<void> {
   const digest = digestSources();
   if (existsSync(DIGEST_PATH) && readFileSync(DIGEST_PATH, 'utf8') === digest) return;
   console.log('Exporting the dev app…');
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web'], {
     cwd: DEV_APP_DIRECTORY,
     env: { ...process.env, ...EXPO_ENV },
   });

@@ -6,14 +6,25 @@ const CACHE_NAME = 'pinward-files';
 
 const objectUrls = new Map<string, string>();
 
+function findResponse(path: string): Promise<Response | undefined> {
+  return caches.match(`/${path}`, { cacheName: CACHE_NAME });
+}
+
 async function readBlob(path: string): Promise<Blob | undefined> {
-  const response = await caches.match(`/${path}`, { cacheName: CACHE_NAME });
-  return response?.blob();
+  return (await findResponse(path))?.blob();
+}
+
+/** As on a phone, the size is read without the content. */
+async function readSizeBytes(path: string): Promise<number> {
+  return Number((await findResponse(path))?.headers.get('Content-Length') ?? 0);
 }
 
 async function writeBlob(path: string, blob: Blob): Promise<void> {
   const cache = await caches.open(CACHE_NAME);
-  await cache.put(`/${path}`, new Response(blob));
+  await cache.put(
+    `/${path}`,
+    new Response(blob, { headers: { 'Content-Length': String(blob.size) } }),
+  );
   objectUrls.delete(path);
 }
 
@@ -49,9 +60,7 @@ export const browserFileStore: FileStore = {
 
   async list(directory) {
     const paths = await listPaths(directory);
-    return Promise.all(
-      paths.map(async (path) => ({ path, sizeBytes: (await readBlob(path))?.size ?? 0 })),
-    );
+    return Promise.all(paths.map(async (path) => ({ path, sizeBytes: await readSizeBytes(path) })));
   },
 
   async delete(path) {

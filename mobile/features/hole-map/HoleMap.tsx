@@ -1,6 +1,5 @@
-import { Fragment, startTransition, useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { startTransition, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui';
 import type { Schemas } from '@/lib/api';
@@ -9,16 +8,15 @@ import type { Position } from '@/lib/golf/types';
 import { useTranslation } from '@/lib/i18n';
 import { imageryColors, ThemeProvider } from '@/lib/theme';
 
-import { createMapPlane } from './camera';
-import { listCornerRectangles, type Corner, type CornerSizes } from './framing';
+import { createMapPlane, type Camera } from './camera';
+import { frameBetweenOverlays, type Corner, type CornerSizes } from './framing';
 import { HoleOutlines } from './HoleOutlines';
 import { ImageStatus, type ImageState } from './ImageStatus';
-import { MapContext } from './map-context';
 import { MapAttribution } from './MapAttribution';
+import { MapCanvas } from './MapCanvas';
 import { MapBackdrop, MapImage } from './MapImage';
 import { MapOverlays } from './MapOverlays';
-import { useMapCamera } from './use-map-camera';
-import { useMapGestures, type MapInteractions } from './use-map-gestures';
+import type { MapInteractions } from './use-map-gestures';
 
 interface HoleMapProps extends MapInteractions {
   holeMap: Schemas['HoleMap'];
@@ -34,48 +32,42 @@ interface HoleMapProps extends MapInteractions {
 
 /** A hole's images with the tee at the bottom. Give it a `key` per hole to reset the camera. */
 export function HoleMap(props: HoleMapProps) {
-  const [viewport, setViewport] = useState<Size | null>(null);
-  return (
-    <ThemeProvider mode="dark">
-      <View
-        style={styles.container}
-        onLayout={({ nativeEvent: { layout } }) => {
-          // A screen that another one covers can be laid out with no size.
-          if (layout.width > 0) setViewport({ width: layout.width, height: layout.height });
-        }}
-      >
-        {viewport && <MeasuredMap viewport={viewport} {...props} />}
-      </View>
-    </ThemeProvider>
-  );
-}
-
-function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
-  const { viewport, holeMap, attribution, framedPositions, greenPositions, overlays } = props;
-  const { assets, geometry } = holeMap;
+  const {
+    holeMap,
+    attribution,
+    framedPositions,
+    greenPositions,
+    overlays,
+    children,
+    ...interactions
+  } = props;
   const { t } = useTranslation('holeMap');
-  const { frame, kind } = assets.fairwayImage;
+  const { frame, kind } = holeMap.assets.fairwayImage;
   const plane = useMemo(() => createMapPlane(frame), [frame]);
+  const [viewport, setViewport] = useState<Size | null>(null);
   const [cornerSizes, setCornerSizes] = useState<CornerSizes>({});
+  const [userCamera, setUserCamera] = useState<Camera | null>(null);
   const [imageState, setImageState] = useState<ImageState>('loading');
   const [attemptCount, setAttemptCount] = useState(0);
-  const { camera, liveCamera, isGestureActive, isFitted, setUserCamera, zoomTo } = useMapCamera({
-    plane,
-    viewport,
-    cornerSizes,
-    framedPositions,
-  });
-  const map = useMemo(() => {
-    const obstacles = listCornerRectangles(cornerSizes, viewport);
-    return { plane, viewport, camera, liveCamera, isGestureActive, obstacles };
-  }, [camera, cornerSizes, isGestureActive, liveCamera, plane, viewport]);
-  const gesture = useMapGestures({ ...props, map, frame, isFitted, onCameraChange: setUserCamera });
+  const isFitted = userCamera === null;
+
+  function fitPositions(positions: readonly Position[]): Camera | null {
+    const points = positions.map(plane.convertToPoint);
+    return viewport && frameBetweenOverlays(points, viewport, cornerSizes);
+  }
+
+  function updateViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A screen that another one covers can be laid out with no size.
+    if (layout.width === 0) return;
+    startTransition(() => setViewport({ width: layout.width, height: layout.height }));
+  }
 
   function reloadImages(): void {
     setImageState('loading');
     setAttemptCount(attemptCount + 1);
   }
 
+  const camera = userCamera ?? fitPositions(framedPositions);
   const bottomLeft = (
     <>
       <ImageStatus state={imageState} onRetry={reloadImages} />
@@ -89,46 +81,71 @@ function MeasuredMap(props: HoleMapProps & { viewport: Size }) {
         icon={isFitted ? 'scan-outline' : 'navigate'}
         color={isFitted ? 'text' : 'accent'}
         label={t(isFitted ? 'zoomToGreen' : 'recentre')}
-        onPress={() => (isFitted ? zoomTo(greenPositions) : setUserCamera(null))}
+        onPress={() => setUserCamera(isFitted ? fitPositions(greenPositions) : null)}
       />
     </>
   );
 
+  // The overlays hold the distances, so they do not wait for the layout that the canvas needs.
   return (
-    <MapContext value={map}>
-      <GestureDetector gesture={gesture}>
-        <View testID="hole-map" collapsable={false} style={styles.canvas}>
-          <Fragment key={attemptCount}>
-            <MapBackdrop url={assets.fairwayImage.url} />
-            {imageState !== 'loaded' && <HoleOutlines geometry={geometry} />}
-            <MapImage
-              testID="fairway-image"
-              image={assets.fairwayImage}
-              mapBearingDeg={frame.bearingDeg}
-              onLoad={() => setImageState('loaded')}
-              onError={() => setImageState('failed')}
+    <ThemeProvider mode="dark">
+      <View style={styles.container} onLayout={updateViewport}>
+        {viewport && camera && (
+          <MapCanvas
+            {...interactions}
+            frame={frame}
+            plane={plane}
+            viewport={viewport}
+            camera={camera}
+            cornerSizes={cornerSizes}
+            isFitted={isFitted}
+            onCameraChange={setUserCamera}
+          >
+            <HoleImages
+              key={attemptCount}
+              holeMap={holeMap}
+              state={imageState}
+              onStateChange={setImageState}
             />
-            <MapImage
-              testID="green-image"
-              image={assets.greenImage}
-              mapBearingDeg={frame.bearingDeg}
-            />
-          </Fragment>
-          {props.children}
-        </View>
-      </GestureDetector>
-      <MapAttribution kind={kind} attribution={attribution} />
-      <MapOverlays
-        content={{ ...overlays, bottomLeft, bottomRight }}
-        onCornerResize={(corner, size) =>
-          startTransition(() => setCornerSizes((sizes) => ({ ...sizes, [corner]: size })))
-        }
+            {children}
+          </MapCanvas>
+        )}
+        <MapAttribution kind={kind} attribution={attribution} />
+        <MapOverlays
+          content={{ ...overlays, bottomLeft, bottomRight }}
+          onCornerResize={(corner, size) =>
+            startTransition(() => setCornerSizes((sizes) => ({ ...sizes, [corner]: size })))
+          }
+        />
+      </View>
+    </ThemeProvider>
+  );
+}
+
+interface HoleImagesProps {
+  holeMap: Schemas['HoleMap'];
+  state: ImageState;
+  onStateChange: (state: ImageState) => void;
+}
+
+function HoleImages({ holeMap: { assets, geometry }, state, onStateChange }: HoleImagesProps) {
+  const { bearingDeg } = assets.fairwayImage.frame;
+  return (
+    <>
+      <MapBackdrop url={assets.fairwayImage.url} />
+      {state !== 'loaded' && <HoleOutlines geometry={geometry} />}
+      <MapImage
+        testID="fairway-image"
+        image={assets.fairwayImage}
+        mapBearingDeg={bearingDeg}
+        onLoad={() => onStateChange('loaded')}
+        onError={() => onStateChange('failed')}
       />
-    </MapContext>
+      <MapImage testID="green-image" image={assets.greenImage} mapBearingDeg={bearingDeg} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden', backgroundColor: imageryColors.turf },
-  canvas: { flex: 1, overflow: 'hidden' },
 });

@@ -24,7 +24,7 @@ export interface MapInteractions {
   onDragEnd?: (position: Position) => void;
 }
 
-interface GestureOptions extends MapInteractions {
+export interface GestureOptions extends MapInteractions {
   map: MapContextValue;
   frame: Frame;
   isFitted: boolean;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 
 import { Button, goBack, IconButton, Row } from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
@@ -13,14 +13,24 @@ import { findTeeLength } from './hole-lookup';
 import { GreenButton, HoleStepper } from './HoleButtons';
 import { HoleFallback } from './HoleFallback';
 import { HoleScreen } from './HoleScreen';
-import { useOpenRoundRecord } from './round-restoration';
 import { NumbersButton, openScorecard, RoundSummary } from './RoundControls';
 import { RoundHoleView } from './RoundHoleView';
 import { RoundPicker } from './RoundPicker';
+import { useOpenRoundRecord } from './RoundRestoration';
 import { useKeepAwake } from './use-keep-awake';
 import { useRoundHoles } from './use-round-holes';
 
+/** The score sheet shows a change first. The screen beneath it follows at a lower priority. */
 export function ActiveRound({ round }: { round: Round }) {
+  const deferredRound = useDeferredValue(round);
+  // The current hole is not deferred, and can be on a nine that `deferredRound` does not have yet.
+  const hasSameHoles = deferredRound.playOrder === round.playOrder;
+  return <MemoizedRoundView round={hasSameHoles ? deferredRound : round} />;
+}
+
+const MemoizedRoundView = memo(RoundView);
+
+function RoundView({ round }: { round: Round }) {
   const { t } = useTranslation('holeView');
   const { formatDistance } = useDistanceFormat();
   const { coursePackage, error, refetch } = useCoursePackage(round.courseId);
@@ -103,8 +113,6 @@ export function ActiveRound({ round }: { round: Round }) {
       />
       {scoredHole !== null && (
         <ScoreEntrySheet
-          isVisible
-          round={round}
           hole={scoredHole}
           onClose={() => setScoredHole(null)}
           onNextHole={scoredHole === hole.number ? () => stepHole(1) : undefined}

@@ -1,3 +1,3 @@
 export { RoundScreen } from './RoundScreen';
 export { YardageScreen } from './YardageScreen';
-export { RoundRestoration } from './round-restoration';
+export { RoundRestoration, useIsRestoringRound } from './RoundRestoration';

@@ -1,12 +1,17 @@
 import { router } from 'expo-router';
 
-import { summarizePlayer, useCurrentHole, type Round } from '@/features/rounds';
+import { summarizePlayer, useActiveRound, useCurrentHole, type Round } from '@/features/rounds';
 import { formatToPar } from '@/lib/golf/scoring';
 import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
 
 import { CalloutFigure, CourseCallout } from './CourseCallout';
 
-export function ActiveRoundCard({ round }: { round: Round }) {
+export function ActiveRoundCard() {
+  const round = useActiveRound();
+  return round && <RoundCallout round={round} />;
+}
+
+function RoundCallout({ round }: { round: Round }) {
   const { t } = useTranslation('home');
   const hole = useCurrentHole(round);
   const { toPar, scoredHoleCount } = summarizePlayer(round, round.playerId);

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { useState } from 'react';
 
 import {
   CachedNotice,
@@ -14,9 +15,10 @@ import {
 } from '@/components/ui';
 import { ArticlesSection } from '@/features/articles';
 import { COURSE_ROW_HEIGHT, CourseRow, isAtCourse, useNearbyCourses } from '@/features/courses';
+import { useIsRestoringRound } from '@/features/hole-view';
 import { JoinRoundRow } from '@/features/invitations';
 import { LocationPrompt, useApproximatePosition } from '@/features/location';
-import { SyncStatus, useActiveRound, useAreRoundsLoaded } from '@/features/rounds';
+import { SyncStatus, useActiveRoundCourse, useAreRoundsLoaded } from '@/features/rounds';
 import { ForecastCard, ForecastSkeleton } from '@/features/weather';
 import { useCurrentUser } from '@/lib/api';
 import { useRefreshQueries } from '@/lib/api/use-refresh-queries';
@@ -32,25 +34,33 @@ function openCourseSearch(): void {
   router.navigate('/courses');
 }
 
+/** A launch that reopens Hole View does not render Home beneath it before the distances. */
 export function HomeScreen() {
+  const isFocused = useIsFocused();
+  const isRestoringRound = useIsRestoringRound();
+  const [hasBeenVisible, setHasBeenVisible] = useState(false);
+  if (isFocused && !isRestoringRound && !hasBeenVisible) setHasBeenVisible(true);
+  return hasBeenVisible ? <HomeContent /> : null;
+}
+
+function HomeContent() {
   const { t } = useTranslation(['home', 'courses', 'common']);
   const refresh = useRefreshQueries();
-  const round = useActiveRound();
+  const roundCourse = useActiveRoundCourse();
   const areRoundsLoaded = useAreRoundsLoaded();
   const position = useApproximatePosition();
   const { query, isNearby } = useNearbyCourses(position);
   const [chosenCourse] = useWeatherCourse();
-  const roundCourse = round && { id: round.courseId, name: round.courseName };
   const weatherCourse = chosenCourse ?? roundCourse ?? query.data?.[0];
   const currentCourse = position && query.data?.find((course) => isAtCourse(position, course));
 
   return (
-    <Screen header={<HomeHeader isPlaying={round !== null} />}>
+    <Screen header={<HomeHeader isPlaying={roundCourse !== null} />}>
       <ScreenScroll onRefresh={refresh}>
         {query.isRefetchError && <CachedNotice updatedAt={query.dataUpdatedAt} />}
-        {round && <ActiveRoundCard round={round} />}
+        <ActiveRoundCard />
         <SyncStatus />
-        {areRoundsLoaded && !round && currentCourse && <ArrivalCard course={currentCourse} />}
+        {areRoundsLoaded && !roundCourse && currentCourse && <ArrivalCard course={currentCourse} />}
         <LocationPrompt purpose="nearby" />
         {(weatherCourse || query.isPending) && <WeatherSection course={weatherCourse} />}
         <Column>

@@ -23,10 +23,11 @@ export function RootStack() {
       <ClubsSync />
       <SupportSync />
       <FirstRunGuard>
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-        </Stack>
-        <RoundRestoration />
+        <RoundRestoration>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+          </Stack>
+        </RoundRestoration>
       </FirstRunGuard>
     </AuthGuard>
   );

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useServices } from '@/lib/services';
 
@@ -29,6 +30,13 @@ export function useAreRoundsLoaded(): boolean {
 
 export function useActiveRound(): Round | null {
   return useRoundsState((state) => state.activeRound);
+}
+
+/** Unlike the active round, its course keeps its identity when a score or a shot changes. */
+export function useActiveRoundCourse(): { id: string; name: string } | null {
+  return useRoundsState(
+    useShallow(({ activeRound: round }) => round && { id: round.courseId, name: round.courseName }),
+  );
 }
 
 /** Returns the phone's copy at once, and refreshes it from the server. */

@@ -1,6 +1,7 @@
 export { registerBackgroundSync } from './background-sync';
 export {
   useActiveRound,
+  useActiveRoundCourse,
   useAreRoundsLoaded,
   useCurrentHole,
   useRound,

@@ -2,30 +2,25 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui';
-import type { Round } from '@/features/rounds';
+import { useActiveRound } from '@/features/rounds';
 import { useTranslation } from '@/lib/i18n';
 
 import { ScoreSheet } from './ScoreSheet';
 
 interface ScoreEntrySheetProps {
-  round: Round;
   /** The number on the scorecard. */
   hole: number;
-  isVisible: boolean;
   onClose: () => void;
   /** Called after `onClose`. Without it the main button only closes the sheet. */
   onNextHole?: () => void;
 }
 
-/** Score entry during play. It always opens on the user's own card. */
-export function ScoreEntrySheet({ isVisible, ...props }: ScoreEntrySheetProps) {
-  return isVisible ? <OpenScoreEntrySheet {...props} /> : null;
-}
-
-function OpenScoreEntrySheet(props: Omit<ScoreEntrySheetProps, 'isVisible'>) {
-  const { round, hole, onClose, onNextHole } = props;
+/** Score entry for the active round. It always opens on the user's own card. */
+export function ScoreEntrySheet({ hole, onClose, onNextHole }: ScoreEntrySheetProps) {
   const { t } = useTranslation(['scoring', 'common']);
-  const [playerId, setPlayerId] = useState(round.playerId);
+  const round = useActiveRound();
+  const [playerId, setPlayerId] = useState<string | null>(null);
+  if (!round) return null;
   const isLastHole = hole === round.playOrder.at(-1);
 
   function closeAndContinue(): void {
@@ -47,7 +42,7 @@ function OpenScoreEntrySheet(props: Omit<ScoreEntrySheetProps, 'isVisible'>) {
   return (
     <ScoreSheet
       round={round}
-      selection={{ playerId, hole }}
+      selection={{ playerId: playerId ?? round.playerId, hole }}
       onSelectPlayer={setPlayerId}
       onClose={onClose}
       footer={footer}

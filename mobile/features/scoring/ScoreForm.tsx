@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Column, Icon, Row, Stepper, Text } from '@/components/ui';
@@ -29,6 +29,10 @@ interface ScoreFormProps {
   playerId: string;
 }
 
+interface ScoreControlsProps extends ScoreFormProps {
+  onSave: (action: () => Promise<void>) => void;
+}
+
 function GreenResult({ isHit }: { isHit: boolean }) {
   const { t } = useTranslation('scoring');
   const color = isHit ? 'success' : 'textSecondary';
@@ -43,17 +47,29 @@ function GreenResult({ isHit }: { isHit: boolean }) {
 }
 
 /** Each tap is saved at once. A button shows as selected only after its value is stored. */
-export function ScoreForm({ round, hole, playerId }: ScoreFormProps) {
+export function ScoreForm(props: ScoreFormProps) {
+  const save = useRoundAction(() => void selectionAsync());
+  return (
+    <Column gap="md">
+      {save.errorMessage ? <Banner tone="danger" message={save.errorMessage} /> : null}
+      <MemoizedScoreControls {...props} onSave={save.run} />
+    </Column>
+  );
+}
+
+/** Each change of the save's status renders `ScoreForm`, but changes none of the controls. */
+const MemoizedScoreControls = memo(ScoreControls);
+
+function ScoreControls({ round, hole, playerId, onSave }: ScoreControlsProps) {
   const { t } = useTranslation(['scoring', 'common']);
   const [clearedScore, setClearedScore] = useState<ScoreEntry | null>(null);
-  const save = useRoundAction(() => void selectionAsync());
   const score = getScore(round, playerId, hole.number);
   const isGreenHit = isGreenInRegulation(score, hole.par);
   const isEmpty =
     score.strokes === null && score.putts === null && score.fairwayHit === 'na' && !score.penalties;
 
   function changeScore(change: Partial<ScoreEntry>): void {
-    save.run(() => updateScore(round.id, playerId, hole.number, change));
+    onSave(() => updateScore(round.id, playerId, hole.number, change));
   }
 
   function clearScore(): void {
@@ -62,12 +78,11 @@ export function ScoreForm({ round, hole, playerId }: ScoreFormProps) {
   }
 
   return (
-    <Column gap="md">
-      {save.errorMessage ? <Banner tone="danger" message={save.errorMessage} /> : null}
+    <>
       {round.isOwner && hole.layoutId === null && (
         <ParField
           par={hole.par}
-          onChange={(par) => save.run(() => setPar(round.id, hole.number, par))}
+          onChange={(par) => onSave(() => setPar(round.id, hole.number, par))}
         />
       )}
       <StrokesField score={score} par={hole.par} onChange={changeScore} />
@@ -94,7 +109,7 @@ export function ScoreForm({ round, hole, playerId }: ScoreFormProps) {
           />
         )}
       </Row>
-    </Column>
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { getActiveRound, useActiveRound, type Round } from '@/features/rounds';
+import { getActiveRound, type Round } from '@/features/rounds';
 import { addCleanup } from '@/test';
 import { createCourse, createLayout } from '@/test/factories/course';
 import { createRoundApp, startTestRound, waitUntilSent } from '@/test/round-app';
@@ -10,18 +10,13 @@ import { DeleteRoundDialog, ScorecardGrid, ScoreEntrySheet } from '.';
 
 const PARTNER = { id: 'partner', name: 'Sora', isGuest: false };
 
-function ActiveScoreSheet() {
-  const round = useActiveRound();
-  return round && <ScoreEntrySheet isVisible round={round} hole={1} onClose={jest.fn()} />;
-}
-
 async function openScoreSheet(par = 4) {
   const app = await createRoundApp();
   const layout = createLayout();
   const layouts = [{ ...layout, holes: layout.holes.map((hole) => ({ ...hole, par })) }];
   await startTestRound({ course: createCourse({ layouts }), layoutIds: [layout.id] });
   await waitUntilSent();
-  app.render(<ActiveScoreSheet />);
+  app.render(<ScoreEntrySheet hole={1} onClose={jest.fn()} />);
   return app;
 }
 

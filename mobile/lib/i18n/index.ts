@@ -1,3 +1,6 @@
+// With inline requires, `useTranslation` could otherwise run before the instance is registered.
+import './instance';
+
 export { useTranslation } from 'react-i18next';
 
 export { getDeviceLanguage, i18n, type Language } from './instance';

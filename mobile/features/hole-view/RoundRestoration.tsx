@@ -1,11 +1,12 @@
 import { router, usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { getActiveRound, useAreRoundsLoaded } from '@/features/rounds';
 import { useServices } from '@/lib/services';
 import { createStoredValue, isString } from '@/lib/storage';
 
 const openRoundId = createStoredValue({ name: 'open-round', version: 1, isValid: isString });
+const IsRestoringContext = createContext(false);
 
 /** Records that Hole View is open. The record remains only if the app is killed meanwhile. */
 export function useOpenRoundRecord(roundId: string): void {
@@ -17,15 +18,30 @@ export function useOpenRoundRecord(roundId: string): void {
 }
 
 /** Reopens Hole View after such a kill, unless a link chose another screen. */
-export function RoundRestoration(): null {
+export function RoundRestoration({ children }: { children: ReactNode }) {
   const { recordError } = useServices().crashReporter;
   const isLoaded = useAreRoundsLoaded();
   const pathname = usePathname();
+  const [step, setStep] = useState<'reading' | 'navigating' | 'done'>('reading');
+  if (step === 'navigating' && pathname !== '/') setStep('done');
+
   const restoreRound = useEffectEvent((roundId: string | null) => {
-    if (pathname === '/' && roundId === getActiveRound()?.id) router.push('/round');
+    const shouldReopen = pathname === '/' && roundId === getActiveRound()?.id;
+    if (shouldReopen) router.push('/round');
+    setStep(shouldReopen ? 'navigating' : 'done');
   });
   useEffect(() => {
-    if (isLoaded) openRoundId.read().then((roundId) => restoreRound(roundId), recordError);
+    if (!isLoaded) return;
+    void openRoundId
+      .read()
+      .catch(recordError)
+      .then((roundId) => restoreRound(roundId ?? null));
   }, [isLoaded, recordError]);
-  return null;
+
+  return <IsRestoringContext value={step !== 'done'}>{children}</IsRestoringContext>;
+}
+
+/** True from launch until Hole View has reopened, or is known not to reopen. */
+export function useIsRestoringRound(): boolean {
+  return use(IsRestoringContext);
 }
