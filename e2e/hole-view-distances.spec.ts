@@ -32,6 +32,8 @@ test('acceptance 3: a new pin moves the flag and changes the distance within 5 s
   await startRound(golfer, course);
   const { page } = await launchApp({ path: '/round' });
   await expect(page.getByTestId('distance-target')).toHaveText(oldPin.text);
+  // The camera moves to clear the weather chip, and the flag with it.
+  await expect(page.getByTestId('weather-chip')).toBeVisible();
   const flag = page.getByRole('img', { name: 'Pin', exact: true });
   const oldFlagY = (await getCentre(flag)).y;
 
