@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { Button, goBack, IconButton, Row } from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
@@ -24,11 +24,10 @@ import { useRoundHoles } from './use-round-holes';
 export function ActiveRound({ round }: { round: Round }) {
   const deferredRound = useDeferredValue(round);
   // The current hole is not deferred, and can be on a nine that `deferredRound` does not have yet.
-  const hasSameHoles = deferredRound.playOrder === round.playOrder;
-  return <MemoizedRoundView round={hasSameHoles ? deferredRound : round} />;
+  const shownRound = deferredRound.playOrder === round.playOrder ? deferredRound : round;
+  // Not `memo`: React 19.2 never updates a `useEffectEvent` callback in a `memo` component.
+  return useMemo(() => <RoundView round={shownRound} />, [shownRound]);
 }
-
-const MemoizedRoundView = memo(RoundView);
 
 function RoundView({ round }: { round: Round }) {
   const { t } = useTranslation('holeView');
