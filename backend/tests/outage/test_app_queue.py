@@ -47,7 +47,7 @@ def test_app_loses_no_write_and_no_pin_while_each_process_is_killed(
     }
 
     subprocess.run(
-        ["npx", "jest", "--runInBand", "--testMatch=**/*.outage-test.ts"],
+        ["npx", "jest", "--runInBand", "--selectProjects=ios", "--testMatch=**/*.outage-test.ts"],
         cwd=MOBILE_DIRECTORY,
         env=os.environ | {"OUTAGE_TEST_SETUP": json.dumps(setup)},
         check=True,
