@@ -3,7 +3,6 @@ import { onlineManager, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
   type PersistedClient,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
@@ -63,7 +62,9 @@ export function persistQueries(
     // A file, because Android cannot read an AsyncStorage value over 2 MB.
     key: `${getUserDirectory(userId)}/queries.json`,
     serialize: serializeClient,
-    // Reads are asynchronous and writes are throttled, so either can outlive the session.
+    // The default delay of 1 s would lose what arrived just before the app was killed.
+    throttleTime: 0,
+    // Reads and writes are asynchronous, so either can outlive the session.
     storage: {
       getItem: (path) => fileStore.readText(path).then((text) => (isActive ? text : null)),
       setItem: async (path, text) => isActive && fileStore.writeText(path, text),
@@ -83,7 +84,10 @@ export function persistQueries(
   let stopSaving: (() => void) | undefined;
   const startSaving = async (): Promise<void> => {
     if (!isActive) return;
-    stopSaving = persistQueryClientSubscribe(options);
+    stopSaving = queryClient.getQueryCache().subscribe(({ type, query }) => {
+      const isChange = type === 'updated' || type === 'removed';
+      if (isChange && query.meta?.persist) void persistQueryClientSave(options);
+    });
     await persistQueryClientSave(options);
   };
   // A corrupt file fails the restore and is deleted; saving starts in either case.
