@@ -1,3 +1,5 @@
+import type { components } from '@/lib/api/schema';
+
 import { isGreenInRegulation, type ScoreEntry } from './scoring';
 
 /** A planned hole with one player's entry for it. */
@@ -7,26 +9,16 @@ export interface CardHole extends ScoreEntry {
 
 type ScoredHole = CardHole & { strokes: number };
 
-/** The server stores the same figures; test-vectors/card-summary.json checks both. */
-export interface CardSummary {
+/**
+ * The server stores the same figures; test-vectors/card-summary.json checks both. `puttedHoleCount`
+ * is the denominator of putts per hole and of the GIR rate. A scramble is par or better after
+ * missing the green in regulation.
+ */
+export type CardSummary = components['schemas']['CardTotals'] & {
   scoredHoleCount: number;
-  strokes: number;
   toPar: number;
-  putts: number;
-  /** Scored holes with putts recorded: the denominator of putts per hole and of the GIR rate. */
-  puttedHoleCount: number;
   penalties: number;
-  fairwayHitCount: number;
-  fairwayAttemptCount: number;
-  greenHitCount: number;
-  /** Par or better after missing the green in regulation. */
-  scrambleCount: number;
-  scrambleAttemptCount: number;
-  underParCount: number;
-  parCount: number;
-  bogeyCount: number;
-  overBogeyCount: number;
-}
+};
 
 export interface ParAverage {
   par: number;
