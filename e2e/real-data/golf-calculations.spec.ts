@@ -7,6 +7,8 @@ import { expect, test } from '../support';
 import { getRealDataPath, importDeerRun, importRealCourse } from '../support/real-data';
 
 const ROUND_COUNT = 200;
+/** The rule's constants were tuned on seeds 1–200. */
+const FIRST_SEED = 100_001;
 
 // The simulation processes about two million fixes.
 test.describe.configure({ timeout: 300_000 });
@@ -36,6 +38,7 @@ for (const [name, importCourse] of [
     const result = simulateRounds(
       holes.map(({ geometry }) => geometry),
       ROUND_COUNT,
+      FIRST_SEED,
     );
 
     console.info(name, result);

@@ -126,9 +126,13 @@ function findAdvanceTimeS(
 }
 
 /** Plays `holes` in order with GPS noise, cart detours, stray shots and pauses, once per seed. */
-export function simulateRounds(holes: HoleGeometry[], roundCount: number): SimulationResult {
+export function simulateRounds(
+  holes: HoleGeometry[],
+  roundCount: number,
+  firstSeed = 1,
+): SimulationResult {
   const outcomes = Array.from({ length: roundCount }, (_, index) =>
-    createRandom(index + 1),
+    createRandom(firstSeed + index),
   ).flatMap((random) =>
     holes.slice(1).map((nextHole, index) => {
       const track = createTrack(holes[index]!, nextHole, random);
