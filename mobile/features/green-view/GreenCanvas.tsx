@@ -15,7 +15,7 @@ import { CameraPath } from './CameraPath';
 import { formatApproachMarker, formatCup, formatFlag, formatStaff } from './markers';
 import { smoothOutline } from './outline';
 import { createVertexLookup, type SlopeGrid, type SlopeMap, type Vertex } from './slope-map';
-import { useGreenCamera } from './useGreenCamera';
+import { useGreenCamera } from './use-green-camera';
 
 interface GreenCanvasProps {
   green: Green;

@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { ErrorState, Header, Screen, ScreenScroll, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
-import { useActiveRound } from '@/features/rounds';
+import { findHoleMap } from '@/features/hole-map';
+import { useIsCompetitionCourse } from '@/features/rounds';
 import { getErrorMessage } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
@@ -22,9 +23,8 @@ export function GreenViewScreen() {
   const { t } = useTranslation('green');
   const params = useLocalSearchParams<GreenParams>();
   const { coursePackage, error, refetch } = useCoursePackage(params.id);
-  const round = useActiveRound();
+  const isCompetition = useIsCompetitionCourse(params.id);
 
-  const holeNumber = Number(params.holeNumber);
   const title = t('title', { number: params.roundHole ?? params.holeNumber });
   if (!coursePackage) {
     return (
@@ -44,16 +44,17 @@ export function GreenViewScreen() {
     );
   }
 
-  const holeMap = coursePackage.holeMaps.find(
-    (map) => map.layoutId === params.layoutId && map.holeNumber === holeNumber,
-  );
+  const holeMap = findHoleMap(coursePackage, {
+    layoutId: params.layoutId,
+    layoutHoleNumber: Number(params.holeNumber),
+  });
   if (!holeMap) return <UnmappedGreen title={title} />;
   return (
     <GreenView
       title={title}
       course={coursePackage.course}
       holeMap={holeMap}
-      isCompetition={round?.courseId === params.id && round.isCompetition}
+      isCompetition={isCompetition}
     />
   );
 }

@@ -1,4 +1,4 @@
-/** Projects vertices to SVG paths. Every function is a worklet, so dragging needs no render. */
+/** Projects vertices to SVG paths. The `format` functions are worklets, so a drag needs no render. */
 
 import { listRingSegments, measureBounds, type Point } from '@/lib/golf/plane';
 

@@ -2,7 +2,7 @@ import { measureDistanceM } from '@/lib/golf/distance';
 import { listConsecutivePairs } from '@/lib/golf/plane';
 import type { Position } from '@/lib/golf/types';
 
-/** Keeps the drawn edge within a pace of the mapped one. */
+/** Limits how far the drawn edge deviates from the mapped one. */
 const MAX_CUT_M = 1;
 
 function cutCorners(ring: Position[]): Position[] {

@@ -32,7 +32,7 @@ const ARROWS_ALONG_LONG_SIDE = 12;
 /** Below this slope the direction is mostly noise. */
 const MIN_ARROW_SLOPE_PERCENT = 0.4;
 
-export function createGreenProjection(green: Green): Projection {
+function createGreenProjection(green: Green): Projection {
   return createProjection(green.centre, measureApproachBearingDeg(green));
 }
 
@@ -117,15 +117,17 @@ function listArrows(green: Green, outline: Position[], grid: SlopeGrid): Positio
 
 export function buildSlopeMap(green: Green, outline: Position[], grid: SlopeGrid): SlopeMap {
   const getVertex = createVertexLookup(green, grid);
-  const liftRings = (rings: Position[][]) => rings.map((ring) => ring.map(getVertex));
+  const convertToVertices = (rings: Position[][]) => rings.map((ring) => ring.map(getVertex));
   const percentPerBand = MAX_SLOPE_PERCENT / (slopeColors.length - 1);
   const { intervalM, levelsM } = listContourLevels(grid, outline);
   return {
     bands: slopeColors.map((_, index) =>
-      liftRings(traceRings(grid, grid.slopePercents, index * percentPerBand)),
+      convertToVertices(traceRings(grid, grid.slopePercents, index * percentPerBand)),
     ),
-    contourLines: liftRings(levelsM.flatMap((level) => traceRings(grid, grid.elevationsM, level))),
+    contourLines: convertToVertices(
+      levelsM.flatMap((level) => traceRings(grid, grid.elevationsM, level)),
+    ),
     contourIntervalM: intervalM,
-    arrows: liftRings(listArrows(green, outline, grid)) as [Vertex, Vertex][],
+    arrows: convertToVertices(listArrows(green, outline, grid)) as [Vertex, Vertex][],
   };
 }

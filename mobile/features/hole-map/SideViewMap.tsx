@@ -18,7 +18,7 @@ import { MapOverlays } from './MapOverlays';
 
 const SIDE_MARGIN = spacing.xxl;
 /** The share of the height that is kept free for the caption, ball flights and their labels. */
-const SKY_RATIO = 0.45;
+const TOP_MARGIN_RATIO = 0.45;
 const MAX_SCALE = 4;
 
 interface SideViewMapProps {
@@ -65,7 +65,7 @@ function MeasuredMap(props: SideViewMapProps & { viewport: Size }) {
   const orientation = orientRoute(route);
   const plane = createMapPlane(orientation);
 
-  const top = viewport.height * SKY_RATIO;
+  const top = viewport.height * TOP_MARGIN_RATIO;
   const area = {
     x: SIDE_MARGIN,
     y: top,

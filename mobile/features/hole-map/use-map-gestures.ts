@@ -14,7 +14,7 @@ const SWIPE_RESISTANCE = 0.25;
 const HANDLE_RADIUS = sizes.control * 0.75;
 
 export interface MapInteractions {
-  /** `touchRadiusM` is how far from `position` the finger reached at the current zoom. */
+  /** `touchRadiusM` is the radius of a touch target, in metres at the current zoom. */
   onTap?: (position: Position, touchRadiusM: number) => void;
   /** A horizontal drag is a swipe until the user zooms or pans; after that it pans. */
   onSwipe?: (step: SwipeStep) => void;
@@ -57,7 +57,7 @@ export function useMapGestures(options: GestureOptions): ComposedGesture {
     return unprojectFromScreen(liveCamera.get(), { x: x + offset.x, y: y + offset.y });
   };
 
-  const settleCamera = () => {
+  const commitCamera = () => {
     'worklet';
     isGestureActive.set(false);
     scheduleOnRN(onCameraChange, liveCamera.get());
@@ -88,14 +88,14 @@ export function useMapGestures(options: GestureOptions): ComposedGesture {
       } else if (dragMode.get() === 'swipe') {
         liveCamera.set({ ...current, x: current.x + changeX * SWIPE_RESISTANCE });
       } else {
-        // A pinch can end, and settle the camera, while one finger goes on panning.
+        // A pinch can end, and commit the camera, while one finger goes on panning.
         isGestureActive.set(true);
         liveCamera.set(panCamera(current, { x: changeX, y: changeY }, frame, viewport));
       }
     })
     .onEnd((event, isSuccess) => {
       if (dragMode.get() === 'handle') scheduleOnRN(reportDragEnd, findDraggedPoint(event));
-      if (dragMode.get() === 'pan') settleCamera();
+      if (dragMode.get() === 'pan') commitCamera();
       if (dragMode.get() !== 'swipe') return;
       isGestureActive.set(false);
       liveCamera.set(withTiming(camera, { duration: durations.normal }));
@@ -114,7 +114,7 @@ export function useMapGestures(options: GestureOptions): ComposedGesture {
     })
     .onEnd(() => {
       isPinching.set(false);
-      settleCamera();
+      commitCamera();
     });
 
   const tap = Gesture.Tap()

@@ -1,7 +1,7 @@
 import { SwitchRow } from '@/components/ui';
 import { getCard, setCurrentHole, type Round } from '@/features/rounds';
 import { updateSettings, useSettings } from '@/features/settings';
-import { HOLES_PER_NINE } from '@/lib/golf/scoring';
+import { sliceNine } from '@/lib/golf/scoring';
 import { useTranslation } from '@/lib/i18n';
 
 import { HolePicker } from './HolePicker';
@@ -18,10 +18,7 @@ export function RoundPicker({ round, holeNumber, ...sheetProps }: RoundPickerPro
   const { t } = useTranslation('account');
   const { autoAdvance, keepAwake } = useSettings();
   const holes = getCard(round, round.playerId).map((hole) => ({ ...hole, value: hole.number }));
-  const groups = round.nines.map(({ name }, index) => ({
-    name,
-    holes: holes.slice(index * HOLES_PER_NINE, (index + 1) * HOLES_PER_NINE),
-  }));
+  const groups = round.nines.map(({ name }, index) => ({ name, holes: sliceNine(holes, index) }));
   return (
     <HolePicker
       groups={groups}

@@ -5,7 +5,7 @@ import { BackButton, Chip, EmptyState } from '@/components/ui';
 import type { CoursePackage } from '@/features/downloads';
 import { findHoleMap, type SwipeStep } from '@/features/hole-map';
 import { useCoursePins } from '@/features/pins';
-import { useActiveRound } from '@/features/rounds';
+import { useIsCompetitionCourse } from '@/features/rounds';
 import { useDistanceFormat } from '@/features/settings';
 import type { Schemas } from '@/lib/api';
 import { joinDetails, useTranslation } from '@/lib/i18n';
@@ -47,7 +47,7 @@ export function YardageBook({ coursePackage, start }: YardageBookProps) {
   const { formatDistance } = useDistanceFormat();
   const { course } = coursePackage;
   const coursePins = useCoursePins(course.id);
-  const round = useActiveRound();
+  const isCompetition = useIsCompetitionCourse(course.id);
   const holes = listCourseHoles(course);
   const startHole = holes.find(
     ({ layoutId, number }) =>
@@ -109,7 +109,7 @@ export function YardageBook({ coursePackage, start }: YardageBookProps) {
           coursePins={coursePins}
           teeName={teeName}
           usesGps={false}
-          isCompetition={round?.courseId === course.id && round.isCompetition}
+          isCompetition={isCompetition}
         >
           <MapView onSwipe={stepHole} />
         </HoleProvider>

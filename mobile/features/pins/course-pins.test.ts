@@ -122,9 +122,9 @@ describe('watchCoursePins', () => {
 
   it('repeats a first request that predates the subscription', async () => {
     const app = await createTestApp();
-    let answerFirstRequest = () => {};
+    let resolveFirstRequest = () => {};
     app.server.route('get', '/courses/{course_id}/pins', async () => {
-      await new Promise<void>((resolve) => (answerFirstRequest = resolve));
+      await new Promise<void>((resolve) => (resolveFirstRequest = resolve));
       return { pins: [], serverTime: new Date().toISOString() };
     });
     void app.queryClient.prefetchQuery(createPinQuery(app.api, 'course-1'));
@@ -132,7 +132,7 @@ describe('watchCoursePins', () => {
     servePins(app, [createPinAt('missed', Date.now())]);
     addCleanup(watchCoursePins(app.services, 'course-1', jest.fn()));
     addCleanup(
-      app.socket.subscribe(TOPIC, { onEvent: jest.fn(), onSubscribed: answerFirstRequest }),
+      app.socket.subscribe(TOPIC, { onEvent: jest.fn(), onSubscribed: resolveFirstRequest }),
     );
     await waitFor(() => expect(readCoursePins(app, 'course-1').pins).toHaveLength(1));
   });

@@ -82,7 +82,7 @@ export function watchCoursePins(
     listener(coursePins);
   }
 
-  function handleLinkChange(): void {
+  function handleConnectionChange(): void {
     // The pins were current until this moment, however long ago the last one changed.
     if (wasLive) queryClient.setQueryData(query.queryKey, (stored) => stored);
     notifyListener();
@@ -104,10 +104,10 @@ export function watchCoursePins(
         }
       },
     }),
-    socket.status.subscribe(handleLinkChange),
-    onlineManager.subscribe(handleLinkChange),
+    socket.status.subscribe(handleConnectionChange),
+    onlineManager.subscribe(handleConnectionChange),
     focusManager.subscribe((isFocused) => {
-      if (!isFocused) handleLinkChange();
+      if (!isFocused) handleConnectionChange();
     }),
   ];
   notifyListener();

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { useSessionStatus } from '@/lib/api';
-import type { HoleReference } from '@/lib/golf/pins';
+import { isSameHole, type HoleReference } from '@/lib/golf/pins';
 import { createPersistOptions } from '@/lib/storage';
 
 const MAX_CHOICE_COUNT = 72;
@@ -25,10 +25,7 @@ export function selectChosenGreenKey(
   { choices }: GreenChoices,
   hole: HoleReference,
 ): string | null {
-  const choice = choices.find(
-    ({ layoutId, holeNumber }) => layoutId === hole.layoutId && holeNumber === hole.holeNumber,
-  );
-  return choice?.greenKey ?? null;
+  return choices.find((choice) => isSameHole(choice, hole))?.greenKey ?? null;
 }
 
 export function chooseGreen({ layoutId, holeNumber }: HoleReference, greenKey: string): void {

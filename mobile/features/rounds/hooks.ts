@@ -39,6 +39,13 @@ export function useActiveRoundCourse(): { id: string; name: string } | null {
   );
 }
 
+/** True while the active round is a competition on `courseId`. */
+export function useIsCompetitionCourse(courseId: string): boolean {
+  return useRoundsState(
+    ({ activeRound }) => activeRound?.courseId === courseId && activeRound.isCompetition,
+  );
+}
+
 /** Returns the phone's copy at once, and refreshes it from the server. */
 export function useRound(roundId: string): RoundResult {
   const round = useRoundsState((state) => state.roundsById[roundId] ?? null);

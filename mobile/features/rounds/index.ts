@@ -4,6 +4,7 @@ export {
   useActiveRoundCourse,
   useAreRoundsLoaded,
   useCurrentHole,
+  useIsCompetitionCourse,
   useRound,
   useRoundsState,
   useUnsentChangeCount,

@@ -20,6 +20,8 @@ import {
   getRound,
   registerBackgroundSync,
   RoundSync,
+  setCurrentHole,
+  setNine,
   SyncStatus,
   updateScore,
   updateShot,
@@ -93,6 +95,18 @@ test('entering a score does not move the current hole', async () => {
   const { saveStrokes } = await startSyncedRound();
 
   await saveStrokes(1, 5);
+
+  expect(getCurrentHole(getActiveRound()!)).toBe(1);
+});
+
+test('the current hole returns to the first nine when an added nine is refused', async () => {
+  const app = await createRoundApp();
+  const roundId = await startTestRound({ layoutIds: [null] });
+  app.server.fail('put', '/rounds/{round_id}/nines/{index}', 422, 'invalid_request');
+  await setNine(roundId, 1, null);
+  setCurrentHole(roundId, 10);
+
+  await flushRoundWrites();
 
   expect(getCurrentHole(getActiveRound()!)).toBe(1);
 });

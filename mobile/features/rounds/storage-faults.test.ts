@@ -34,13 +34,13 @@ async function readAllValues() {
   return pairs.map(([key, text]): [string, string] => [key, String(text)]);
 }
 
-function fillStorage() {
+function simulateFullStorage() {
   const setItem = jest.mocked(AsyncStorage.setItem);
   const storeItem = setItem.getMockImplementation();
-  const freeStorage = () => void setItem.mockImplementation(storeItem);
+  const restoreStorage = () => void setItem.mockImplementation(storeItem);
   setItem.mockRejectedValue(new Error('Disk full'));
-  addCleanup(freeStorage);
-  return freeStorage;
+  addCleanup(restoreStorage);
+  return restoreStorage;
 }
 
 describe.each(['sync-queue', 'sync-queue-backup'])('when only %s is intact', (intactName) => {
@@ -70,7 +70,7 @@ test('an edit wins after storage is restored from an older copy', async () => {
 
 test('with full storage, a new score is rejected and the stored one stays', async () => {
   const { roundId, saveStrokes } = await queueScoreOffline();
-  fillStorage();
+  simulateFullStorage();
 
   await expect(saveStrokes(6)).rejects.toThrow('Disk full');
 
@@ -79,16 +79,16 @@ test('with full storage, a new score is rejected and the stored one stays', asyn
 
 test('with full storage, the queued score is sent', async () => {
   const app = await queueScoreOffline();
-  fillStorage();
+  simulateFullStorage();
 
   expect(await app.fetchServerScores()).toMatchObject([{ strokes: 5 }]);
 });
 
 test('the queue survives a restart after storage was full', async () => {
   const app = await queueScoreOffline();
-  const freeStorage = fillStorage();
+  const restoreStorage = simulateFullStorage();
   await expect(app.saveStrokes(6)).rejects.toThrow('Disk full');
-  freeStorage();
+  restoreStorage();
 
   await app.signIn();
 
@@ -96,7 +96,7 @@ test('the queue survives a restart after storage was full', async () => {
 });
 
 test('with full storage, preferences still change without an unhandled rejection', async () => {
-  fillStorage();
+  simulateFullStorage();
 
   await useSettings.setState({ unit: 'yards' });
   await useGreenChoices.setState({ choices: [] });

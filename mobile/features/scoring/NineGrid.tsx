@@ -9,7 +9,7 @@ import {
   type Round,
   type RoundHole,
 } from '@/features/rounds';
-import { classifyScore, HOLES_PER_NINE } from '@/lib/golf/scoring';
+import { classifyScore, sliceNine } from '@/lib/golf/scoring';
 import { summarizeCard, type CardHole } from '@/lib/golf/statistics';
 import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, createStyles, radii, sizes, spacing } from '@/lib/theme';
@@ -41,10 +41,6 @@ interface BlockProps extends NineGridProps {
   holes: RoundHole[];
   /** The heading of the subtotal column, in the block that has it. */
   subtotalLabel?: string;
-}
-
-function sliceNine<Item>(holes: Item[], nineIndex: number): Item[] {
-  return holes.slice(nineIndex * HOLES_PER_NINE, (nineIndex + 1) * HOLES_PER_NINE);
 }
 
 interface HeadingRowProps {

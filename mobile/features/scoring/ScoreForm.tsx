@@ -114,7 +114,7 @@ function ScoreControls({ round, hole, playerId, onSave }: ScoreControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  // Reserved while empty, so that the buttons do not move under the thumb after the first tap.
+  // Reserved while empty, so that the buttons do not move after the first tap.
   resultRow: { minHeight: sizes.control },
   greenLabel: { flexShrink: 1 },
 });

@@ -66,7 +66,7 @@ export function ScorecardGrid({ round, currentHole, hasOverview }: ScorecardGrid
   const isGroup = listScoredPlayers(round).length > 1;
   // The editable cards of a group are longer than the screen.
   const hasTotalsFirst = isEditing && isGroup;
-  // An overview stands below a headline with the total of one player.
+  // An overview is shown below a headline that has the user's total.
   const hasTotalsLast = !hasTotalsFirst && (isGroup || !hasOverview);
   const closeSheet = () => setSelection(null);
 

@@ -12,7 +12,7 @@ import type { ShotEditor } from './use-shot-editor';
 interface EditorControlsProps {
   round: Round;
   editor: ShotEditor;
-  /** Absent on a hole without a map, where a shot cannot be placed. */
+  /** Absent on a hole without a map, where no position can be chosen. */
   onAdd?: () => void;
 }
 

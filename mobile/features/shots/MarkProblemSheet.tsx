@@ -21,7 +21,7 @@ interface MarkProblemSheetProps {
   hole: number;
   geometry: HoleGeometry | null;
   onMark: (position: Position) => void;
-  onPlaceOnMap: () => void;
+  onOpenEditor: () => void;
   onClose: () => void;
 }
 
@@ -30,7 +30,7 @@ export function MarkProblemSheet({
   hole,
   geometry,
   onMark,
-  onPlaceOnMap,
+  onOpenEditor,
   onClose,
 }: MarkProblemSheetProps) {
   const { t } = useTranslation('shots');
@@ -54,7 +54,7 @@ export function MarkProblemSheet({
           variant="secondary"
           icon="map-outline"
           label={t('mark.place')}
-          onPress={onPlaceOnMap}
+          onPress={onOpenEditor}
         />
       )}
     </>

@@ -25,9 +25,9 @@ interface ShotControlsProps {
 export function ShotControls({ round, hole, geometry }: ShotControlsProps) {
   const { t } = useTranslation('shots');
   const tracker = useLocationTracker();
-  // A waiting mark belongs to its hole, so an automatic advance cancels it.
-  const [waitingHole, setWaitingHole] = useState<number | null>(null);
-  if (waitingHole !== null && waitingHole !== hole) setWaitingHole(null);
+  // A pending mark belongs to its hole, so an automatic advance cancels it.
+  const [pendingHole, setPendingHole] = useState<number | null>(null);
+  if (pendingHole !== null && pendingHole !== hole) setPendingHole(null);
   const [clubShotId, setClubShotId] = useState<string | null>(null);
   const markShot = useMarkShot({ roundId: round.id, hole, geometry, onChooseClub: setClubShotId });
   const lastShot = listHoleShots(round, hole).at(-1);
@@ -38,7 +38,7 @@ export function ShotControls({ round, hole, geometry }: ShotControlsProps) {
   useEffect(() => (isTracking ? tracker.retain() : undefined), [isTracking, tracker]);
 
   function markShotAt(position: Position): void {
-    setWaitingHole(null);
+    setPendingHole(null);
     markShot(position);
   }
 
@@ -46,11 +46,11 @@ export function ShotControls({ round, hole, geometry }: ShotControlsProps) {
     const fix = selectUsableFix(tracker.store.getState());
     if (fix && !findMarkProblem(fix, geometry, Date.now())) return markShotAt(fix);
     void notificationAsync(NotificationFeedbackType.Warning);
-    setWaitingHole(hole);
+    setPendingHole(hole);
   }
 
   function openEditor(): void {
-    setWaitingHole(null);
+    setPendingHole(null);
     openShotEditor(round.id, hole);
   }
 
@@ -76,13 +76,13 @@ export function ShotControls({ round, hole, geometry }: ShotControlsProps) {
           onPress={openEditor}
         />
       )}
-      {waitingHole === hole && (
+      {pendingHole === hole && (
         <MarkProblemSheet
           hole={hole}
           geometry={geometry}
           onMark={markShotAt}
-          onPlaceOnMap={openEditor}
-          onClose={() => setWaitingHole(null)}
+          onOpenEditor={openEditor}
+          onClose={() => setPendingHole(null)}
         />
       )}
       {clubShot && (

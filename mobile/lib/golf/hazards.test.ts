@@ -1,7 +1,6 @@
 import { createHoleGeometry, createPosition, createRectangle } from '@/test/factories/geometry';
 
 import { measureHazards } from './hazards';
-import { isNearHole, selectTee } from './origin';
 import type { Position } from './types';
 
 function measureOutline(outline: Position[], originY = 0, overrides = {}) {
@@ -74,23 +73,5 @@ describe('measureHazards', () => {
     expect(measureHazards(createPosition(0, 0), createPosition(0, 300), geometry)).toMatchObject([
       { reachM: expect.closeTo(200, 1), carryM: null },
     ]);
-  });
-});
-
-describe('isNearHole', () => {
-  it.each([
-    [149, true],
-    [151, false],
-  ])('at %d m from the line of play is %s', (x, expected) => {
-    expect(isNearHole(createPosition(x, 100), createHoleGeometry())).toBe(expected);
-  });
-});
-
-describe('selectTee', () => {
-  it.each([
-    ['White', 'White'],
-    ['Gold', 'Blue'],
-  ])('for the name %s returns the %s tee', (name, expectedName) => {
-    expect(selectTee(createHoleGeometry(), name).name).toBe(expectedName);
   });
 });

@@ -7,15 +7,15 @@ const COURSE = { greens: [createGreen()], nextTees: [createPosition(45, 300)] };
 const GREEN = createPosition(0, 300);
 const NEXT_TEE = createPosition(45, 300);
 
-type Stay = [position: typeof GREEN, seconds: number, accuracyM?: number];
+type Stop = [position: typeof GREEN, seconds: number, accuracyM?: number];
 
-/** Stays start `intervalS` apart, so that no position is averaged with the previous one. */
-function shouldAdvanceAfter(stays: Stay[], isManualChoice = false, intervalS = 60): boolean {
-  const fixes = stays.flatMap(([position, seconds, accuracyM = 5], stayIndex) =>
+/** Stops start `intervalS` apart, so that no position is averaged with the previous one. */
+function shouldAdvanceAfter(stops: Stop[], isManualChoice = false, intervalS = 60): boolean {
+  const fixes = stops.flatMap(([position, seconds, accuracyM = 5], stopIndex) =>
     Array.from({ length: seconds + 1 }, (_, second) => ({
       ...position,
       accuracyM,
-      timestampMs: (stayIndex * intervalS + second) * 1000,
+      timestampMs: (stopIndex * intervalS + second) * 1000,
     })),
   );
   return fixes.reduce(
@@ -25,7 +25,7 @@ function shouldAdvanceAfter(stays: Stay[], isManualChoice = false, intervalS = 6
 }
 
 describe('updateAdvanceState', () => {
-  const onGreen: Stay = [GREEN, 20];
+  const onGreen: Stop = [GREEN, 20];
 
   it.each([
     [5, false],
@@ -34,8 +34,8 @@ describe('updateAdvanceState', () => {
     expect(shouldAdvanceAfter([onGreen, [NEXT_TEE, seconds]])).toBe(expected);
   });
 
-  it('does not advance before the golfer has been within 8 m of the green', () => {
-    const besideGreen: Stay = [createPosition(19, 300), 30];
+  it('does not advance after a stop 9 m from the green', () => {
+    const besideGreen: Stop = [createPosition(19, 300), 30];
     expect(shouldAdvanceAfter([besideGreen, [NEXT_TEE, 30]])).toBe(false);
   });
 
@@ -57,9 +57,9 @@ describe('updateAdvanceState', () => {
     ['under 3 min, on the next tee', 179, NEXT_TEE, false],
     ['3 min, 16 m from the next tee', 180, createPosition(61, 300), false],
   ])(
-    'takes a gap in the fixes as the green only if long and ending on the next tee: %s',
+    'counts a gap in the fixes as a stop only if it is long and ends on the next tee: %s',
     (_, gapS, position, expected) => {
-      const onFairway: Stay = [createPosition(0, 180), 0];
+      const onFairway: Stop = [createPosition(0, 180), 0];
       expect(shouldAdvanceAfter([onFairway, [position, 10]], false, gapS)).toBe(expected);
     },
   );

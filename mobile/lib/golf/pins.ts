@@ -5,6 +5,10 @@ export interface HoleReference {
   holeNumber: number;
 }
 
+export function isSameHole(first: HoleReference, second: HoleReference): boolean {
+  return first.layoutId === second.layoutId && first.holeNumber === second.holeNumber;
+}
+
 function comparePinAge(first: Pin, second: Pin): number {
   return (
     Date.parse(first.effectiveFrom) - Date.parse(second.effectiveFrom) ||
@@ -15,10 +19,7 @@ function comparePinAge(first: Pin, second: Pin): number {
 /** Returns the hole's newest pin with `effectiveFrom` ≤ `nowMs`. */
 export function selectPin(pins: readonly Pin[], hole: HoleReference, nowMs: number): Pin | null {
   const effectivePins = pins.filter(
-    (pin) =>
-      pin.layoutId === hole.layoutId &&
-      pin.holeNumber === hole.holeNumber &&
-      Date.parse(pin.effectiveFrom) <= nowMs,
+    (pin) => isSameHole(pin, hole) && Date.parse(pin.effectiveFrom) <= nowMs,
   );
   return effectivePins.sort(comparePinAge).at(-1) ?? null;
 }

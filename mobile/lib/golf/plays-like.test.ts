@@ -50,10 +50,10 @@ test.each([
   expect(measureHeadwindMs(6, relativeDeg)).toBeCloseTo(expectedMs);
 });
 
-test('a storm has the effect of the highest modelled wind', () => {
-  const inStorm = calculatePlaysLike(LEVEL_100_M, { headwindMs: 40, tempC: 21 });
+test('a wind above 11 m/s has the effect of 11 m/s', () => {
+  const playsLike = calculatePlaysLike(LEVEL_100_M, { headwindMs: 40, tempC: 21 });
 
-  expect(inStorm).toEqual(calculatePlaysLike(LEVEL_100_M, { headwindMs: 11, tempC: 21 }));
+  expect(playsLike).toEqual(calculatePlaysLike(LEVEL_100_M, { headwindMs: 11, tempC: 21 }));
 });
 
 test('without a forecast, the total is the slope-adjusted distance', () => {

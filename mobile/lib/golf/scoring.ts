@@ -1,9 +1,11 @@
+import { formatSigned } from './units';
+
 export const HOLES_PER_NINE = 9;
 export const MIN_PAR = 3;
 export const MAX_PAR = 6;
 export const MAX_STROKES = 15;
 export const MAX_PUTTS = 10;
-export const MAX_PENALTIES = 5;
+const MAX_PENALTIES = 5;
 
 /** One player's entry for one hole. Null is "not recorded", and so is `na` on a par 4 or longer. */
 export interface ScoreEntry {
@@ -49,8 +51,7 @@ export function classifyScore(strokes: number, par: number): ScoreResult {
 
 /** "E" for level par, otherwise signed, with a typographic minus. */
 export function formatToPar(toPar: number): string {
-  if (toPar === 0) return 'E';
-  return toPar > 0 ? `+${toPar}` : `−${-toPar}`;
+  return toPar === 0 ? 'E' : formatSigned(toPar);
 }
 
 /** Null when strokes or putts are not recorded. */
@@ -96,6 +97,11 @@ export function listPlayOrder(startHole: number, holeCount: number): number[] {
 /** 0 for holes 1–9 of the scorecard, and 1 for holes 10–18. */
 export function getNineIndex(hole: number): number {
   return Math.floor((hole - 1) / HOLES_PER_NINE);
+}
+
+/** Returns the items of one nine, from a list that has one item for each hole of the scorecard. */
+export function sliceNine<Item>(holes: readonly Item[], nineIndex: number): Item[] {
+  return holes.slice(nineIndex * HOLES_PER_NINE, (nineIndex + 1) * HOLES_PER_NINE);
 }
 
 /** Writes ascending hole numbers with runs of three or more as ranges: "2, 3, 10–18". */

@@ -102,6 +102,13 @@ export function setCurrentHole(roundId: string, hole: number): void {
   void getRoundClient().cache.setCurrentHole(roundId, hole);
 }
 
+/** Until it is stored, the current hole follows the scores, and would move during score entry. */
+function storeCurrentHole(round: Round): void {
+  const stored = roundStore.getState().currentHole;
+  const hole = getCurrentHole(round);
+  if (stored?.roundId !== round.id || stored.hole !== hole) setCurrentHole(round.id, hole);
+}
+
 export function updateScore(
   roundId: string,
   playerId: string,
@@ -110,10 +117,7 @@ export function updateScore(
 ): Promise<void> {
   return enqueueWrites(() => {
     const round = requireRound(roundId);
-    // Until it is set, the current hole follows the scores, and would move during this entry.
-    if (round.state === 'active' && roundStore.getState().currentHole?.roundId !== roundId) {
-      setCurrentHole(roundId, getCurrentHole(round));
-    }
+    if (round.state === 'active') storeCurrentHole(round);
     const entry = applyScoreChange(getScore(round, playerId, hole), change);
     return [{ kind: 'score', roundId, score: { ...entry, playerId, hole } }];
   });

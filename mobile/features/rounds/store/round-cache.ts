@@ -75,7 +75,7 @@ export class RoundCache {
       .slice(MAX_STORED_ROUNDS - 1)
       .filter(({ id, state }) => state !== 'active' && !this.options.hasPendingWrites(id));
     this.state.setState({ rounds: [round, ...others.filter((other) => !evicted.includes(other))] });
-    await this.save(() => [
+    await this.saveChanges(() => [
       this.getStoredRound(round.id).write(round),
       ...evicted.map(({ id }) => this.getStoredRound(id).remove()),
     ]);
@@ -91,12 +91,12 @@ export class RoundCache {
       rounds: rounds.filter(({ id }) => id !== roundId),
       deletedRoundIds: [...new Set([...deletedRoundIds, roundId])],
     }));
-    await this.save(() => [this.getStoredRound(roundId).remove()]);
+    await this.saveChanges(() => [this.getStoredRound(roundId).remove()]);
   }
 
   setCurrentHole(roundId: string, hole: number): Promise<void> {
     this.state.setState({ currentHole: { roundId, hole } });
-    return this.save(() => []);
+    return this.saveChanges(() => []);
   }
 
   close(): void {
@@ -112,7 +112,7 @@ export class RoundCache {
     });
   }
 
-  private async save(writeRounds: () => Promise<void>[]): Promise<void> {
+  private async saveChanges(writeRounds: () => Promise<void>[]): Promise<void> {
     if (this.isClosed) return;
     const { rounds, currentHole } = this.state.getState();
     const index = { roundIds: rounds.map(({ id }) => id), currentHole };

@@ -28,7 +28,7 @@ function startClient(services: Services, userId: string): () => void {
     if (!(error instanceof ApiError)) reportError(error);
   }
 
-  function synchronize(isAvailable = true): void {
+  function synchronizeRounds(isAvailable = true): void {
     if (!isAvailable) return;
     void client.queue.flush();
     client.refreshActiveRound().catch(reportUnlessApiError);
@@ -36,14 +36,14 @@ function startClient(services: Services, userId: string): () => void {
 
   const cleanups = [
     client.state.subscribe((state) => roundStore.setState(state, true)),
-    onlineManager.subscribe(synchronize),
-    focusManager.subscribe(synchronize),
+    onlineManager.subscribe(synchronizeRounds),
+    focusManager.subscribe(synchronizeRounds),
     socket.subscribe(`user:${userId}`, {
-      onSubscribed: synchronize,
+      onSubscribed: synchronizeRounds,
       onEvent: (event) => void client.handleEvent(event).catch(reportUnlessApiError),
     }),
   ];
-  synchronize();
+  synchronizeRounds();
   return () => {
     cleanups.forEach((cleanup) => cleanup());
     client.close();
@@ -60,15 +60,15 @@ export function connectRounds(services: Services): void {
   let userId: string | null = null;
   let stopClient: (() => void) | null = null;
 
-  function followSession(): void {
+  function handleSessionChange(): void {
     if (selectUserId(session.getState()) === userId) return;
     userId = selectUserId(session.getState());
     stopClient?.();
     stopClient = userId ? startClient(services, userId) : null;
   }
 
-  session.subscribe(followSession);
-  followSession();
+  session.subscribe(handleSessionChange);
+  handleSessionChange();
 }
 
 /** For code that runs without screens. Resolves to false if nobody is signed in. */
@@ -92,8 +92,10 @@ export function getRound(roundId: string): Round | null {
   return roundStore.getState().roundsById[roundId] ?? null;
 }
 
+/** The stored hole can be on an added nine that the server has since refused. */
 export function selectCurrentHole({ currentHole }: RoundsState, round: Round): number {
-  return currentHole?.roundId === round.id ? currentHole.hole : findResumeHole(round);
+  const isInRound = currentHole?.roundId === round.id && round.playOrder.includes(currentHole.hole);
+  return isInRound ? currentHole.hole : findResumeHole(round);
 }
 
 export function getCurrentHole(round: Round): number {

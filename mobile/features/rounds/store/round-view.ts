@@ -4,7 +4,7 @@ import { summarizeCard, type CardHole, type CardSummary } from '@/lib/golf/stati
 
 import type { Nine, Player, Round, RoundHole, RoundRecord, Shot, ShotInput } from './types';
 
-export function listHoles(nines: Nine[]): RoundHole[] {
+function listHoles(nines: Nine[]): RoundHole[] {
   return nines.flatMap((nine, nineIndex) =>
     nine.pars.map((par, index) => ({
       number: nineIndex * HOLES_PER_NINE + index + 1,

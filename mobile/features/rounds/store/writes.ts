@@ -59,7 +59,7 @@ export function dependsOn(write: RoundWrite, prerequisite: RoundWrite): boolean 
   return prerequisite.kind === 'start';
 }
 
-function toNineChoice({ layoutId, pars }: Nine): Schemas['NineChoice'] {
+function convertToNineChoice({ layoutId, pars }: Nine): Schemas['NineChoice'] {
   return { layoutId, pars };
 }
 
@@ -72,7 +72,7 @@ export function sendWrite(
   switch (write.kind) {
     case 'start': {
       const { courseId, tee, startHole, isCompetition, inviteCode } = write.round;
-      const nines = write.round.nines.map(toNineChoice);
+      const nines = write.round.nines.map(convertToNineChoice);
       const plan = { courseId, nines, tee, startHole, isCompetition, inviteCode };
       return api.post('/rounds', {
         body: { ...plan, id: write.roundId, position: write.position, stamp },
@@ -93,7 +93,7 @@ export function sendWrite(
     case 'nine':
       return api.put('/rounds/{round_id}/nines/{index}', {
         path: { ...path, index: write.index },
-        body: { ...toNineChoice(write.nine), stamp },
+        body: { ...convertToNineChoice(write.nine), stamp },
       });
     case 'guest':
       return api.put('/rounds/{round_id}/guests/{guest_id}', {
