@@ -22,7 +22,7 @@ test('a row has the region, hole count, rating, map coverage and distance', asyn
   const { page } = await launchApp({ path: '/courses' });
 
   await expect(getCourseRow(page, 'Granite Ridge')).toHaveAccessibleName(
-    /Gyeonggi · 18 holes, Rated \d\.\d in \d+ reviews, GPS maps, [\d.]+ km/,
+    /Gyeonggi · 18 holes, Rated \d\.\d from \d+ reviews, GPS maps, [\d.]+ km/,
   );
 });
 

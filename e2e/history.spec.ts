@@ -64,12 +64,12 @@ test('a round finished offline is listed, and counts once it is sent', async ({
   await getButton(page, 'Finish').click();
   await expect(getTile(page, 'Greens')).toBeVisible();
   await phone.open('/history');
-  await expect(getHistoryRows(page)).toHaveText([/Not synced yet/]);
+  await expect(getHistoryRows(page)).toHaveText([/Not sent yet/]);
 
   await phone.setOnline(true);
 
   await expect(getTile(page, 'Average')).toBeVisible();
-  await expect(getHistoryRows(page)).not.toHaveText([/Not synced yet/]);
+  await expect(getHistoryRows(page)).not.toHaveText([/Not sent yet/]);
 });
 
 test('a nine-hole round has its own average', async ({ launchApp, golfer, course }) => {

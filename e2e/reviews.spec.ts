@@ -21,7 +21,7 @@ test('a posted review appears and counts towards the rating', async ({ launchApp
   await getButton(page, 'Post review').click();
 
   await expect(
-    page.getByRole('img', { name: `in ${course.reviewCount + 1} review` }),
+    page.getByRole('img', { name: `from ${course.reviewCount + 1} review` }),
   ).toBeVisible();
   await expect(page.getByText('Greens <b>ran</b> true.')).toBeVisible();
 });

@@ -146,7 +146,7 @@ test('a score for a round deleted elsewhere is shown as refused until discarded'
   await expect(page.getByText('This round was deleted.')).toBeVisible();
   await getButton(page, /^Discard: Hole 1/).click();
   await getButton(page, 'Discard').click();
-  await expect(page.getByText('Everything is synced')).toBeVisible();
+  await expect(page.getByText('Everything is sent')).toBeVisible();
 });
 
 test('a scorecard cell is at least 48 points square on a small phone', async ({ launchApp }) => {

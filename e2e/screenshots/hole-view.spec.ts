@@ -13,7 +13,7 @@ test('a hole from the tee to the green', async ({ launchApp, golfer, course }) =
   const hole = getHole(course, 1);
   await expect(page.getByTestId('distance-target')).toHaveText(/\d/);
   await waitForHoleImage(page);
-  await expect(page.getByText(/^Saving course/)).toBeHidden({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await expect(page.getByText(/^Downloading/)).toBeHidden({ timeout: DOWNLOAD_TIMEOUT_MS });
   await phone.screenshot('hole-view-tee', { variants: false });
 
   const point = await findOnImage(

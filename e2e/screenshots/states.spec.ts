@@ -145,7 +145,7 @@ test('states of Hole View', async ({ launchApp, golfer, course }) => {
 for (const [name, path, title] of [
   ['my-reviews-empty', '/my-reviews', 'No reviews yet'],
   ['scorecard-empty', '/round/scorecard', 'No round in progress'],
-  ['unsent-changes-empty', '/unsent-changes', 'Everything is synced'],
+  ['unsent-changes-empty', '/unsent-changes', 'Everything is sent'],
   ['unknown-link', '/no-such-screen', 'Out of bounds'],
 ] as const) {
   test(name, async ({ launchApp }) => {

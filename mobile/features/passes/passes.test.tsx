@@ -54,7 +54,7 @@ test('a purchase is finished once the server has added the pass', async () => {
   await buyDayPass();
 
   expect(await screen.findByText('Watch pass added')).toBeVisible();
-  expect(screen.getByText('1 unused day pass')).toBeVisible();
+  expect(screen.getByText('1 unused 1-day pass')).toBeVisible();
   expect(app.countUnfinished()).toBe(0);
 });
 
@@ -87,7 +87,7 @@ test('a pending purchase becomes a pass when the store approves it', async () =>
 
   act(() => app.billing.approvePendingPurchases());
 
-  expect(await screen.findByText('1 unused day pass')).toBeVisible();
+  expect(await screen.findByText('1 unused 1-day pass')).toBeVisible();
   expect(screen.queryByText('Waiting for payment')).toBeNull();
 });
 
@@ -102,7 +102,7 @@ test('a purchase that the server did not receive is delivered on reconnection', 
 
   act(() => app.setOnline(true));
 
-  expect(await screen.findByText('1 unused day pass')).toBeVisible();
+  expect(await screen.findByText('1 unused 1-day pass')).toBeVisible();
   await waitFor(() => expect(app.countUnfinished()).toBe(0));
 });
 

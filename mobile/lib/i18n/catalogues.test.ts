@@ -1,4 +1,8 @@
-import { resources } from './instance';
+import { createInstance } from 'i18next';
+
+import { addCleanup } from '@/test/cleanup';
+
+import { resources, type Language } from './instance';
 
 function listTexts(catalogue: object, prefix = ''): [string, string][] {
   return Object.entries(catalogue).flatMap(([key, value]) =>
@@ -19,8 +23,8 @@ test('every Korean text has the placeholders of its English text', () => {
   expect(mapPlaceholders(resources.ko)).toEqual(mapPlaceholders(resources.en));
 });
 
-function listKoreanKeysMatching(pattern: RegExp) {
-  return listTexts(resources.ko)
+function listKeysMatching(language: Language, pattern: RegExp) {
+  return listTexts(resources[language])
     .filter(([, text]) => pattern.test(text))
     .map(([key]) => key);
 }
@@ -34,10 +38,36 @@ test.each([
   ['1일 이용권', /1일권/],
   ['전송', /동기화/],
   ['이름님', / 님/],
+  ['휴대폰', /핸드폰|스마트폰| 폰/],
 ])('Korean texts write "%s" in one way', (_term, variantPattern) => {
-  expect(listKoreanKeysMatching(variantPattern)).toEqual([]);
+  expect(listKeysMatching('ko', variantPattern)).toEqual([]);
 });
 
 test('no Korean particle depends on the last sound of a placeholder', () => {
-  expect(listKoreanKeysMatching(/\}\}(을|를|이|가|은|는|와|과|으로|로) /)).toEqual([]);
+  expect(listKeysMatching('ko', /\}\}(을|를|이|가|은|는|와|과|으로|로) /)).toEqual([]);
 });
+
+test.each([
+  ['sent', /sync/i],
+  ['1-day pass', /(?<!1-)day pass/i],
+  ['e-mail', /(?<!\{)email/i],
+  ['Try again', /please try again/i],
+])('English texts write "%s" in one way', (_term, variantPattern) => {
+  expect(listKeysMatching('en', variantPattern)).toEqual([]);
+});
+
+test.each([
+  ['en', 1, '1 hole'],
+  ['en', 18, '18 holes'],
+  ['ko', 1, '1홀'],
+])(
+  'without Intl.PluralRules, as on Hermes, %s writes %i as "%s"',
+  async (lng, count, expectedText) => {
+    const intl = jest.replaceProperty(globalThis, 'Intl', {} as typeof Intl);
+    addCleanup(intl.restore);
+
+    const t = await createInstance().init({ resources, lng, showSupportNotice: false });
+
+    expect(t('courses:holeCount', { count })).toBe(expectedText);
+  },
+);

@@ -25,7 +25,7 @@ export const account = {
     next: 'Continue',
     otherAccount: 'Use another account',
     locationTitle: 'Distances need your location',
-    locationMessage: 'Your phone will ask next. Choose precise location, while using the app.',
+    locationMessage: 'Your phone will ask next. Allow precise location while using the app.',
     distances: {
       title: 'Front, pin and back',
       message: 'Measured from where you stand, and adjusted for slope.',
@@ -54,7 +54,7 @@ export const account = {
     subtitle: 'CSV files that open in any spreadsheet.',
     rounds: { title: 'Rounds', subtitle: 'Your score on every hole' },
     shots: { title: 'Shots', subtitle: 'Club, distance and position' },
-    unsent: 'Some changes on this phone haven’t synced yet and won’t be included.',
+    unsent: 'Some changes on this phone haven’t been sent yet and won’t be included.',
     failed: 'The export didn’t finish. Check your connection and try again.',
   },
   deletion: {
@@ -63,7 +63,7 @@ export const account = {
       'Your account closes at once on every device, and everything below is erased within 30 days.',
     rounds: {
       title: 'Rounds, scores, shots and videos',
-      message: 'Your playing partners keep their own cards.',
+      message: 'Your playing partners keep their own scorecards.',
     },
     passes: {
       title: 'Watch passes, even unused ones',
@@ -96,7 +96,7 @@ export const account = {
     visibility: {
       title: 'Who can see it',
       message:
-        'Golfers in your round see your name, and its owner sees your scores. Reviews are public with your name. No other golfer sees your shots unless you share a video.',
+        'Golfers in your round see your name, and the one who started it sees your scores. Reviews are public with your name. No other golfer sees your shots unless you share a video.',
     },
     providers: {
       title: 'Other companies',
@@ -106,7 +106,7 @@ export const account = {
     control: {
       title: 'Export and deletion',
       message:
-        'You can export your rounds or delete your account in My page. Your data is then erased within 30 days. We keep an anonymous record of each purchase so that it can’t be used twice.',
+        'You can export your rounds or delete your account in My page. A deleted account’s data is erased within 30 days. We keep an anonymous record of each purchase so that it can’t be used twice.',
     },
     attributionsTitle: 'Data and credits',
     attributionsIntroduction:

@@ -12,8 +12,8 @@ export const advice = {
   },
   wind: {
     title: 'Wind',
-    headwind: '{{speed, number}} m/s against you',
-    tailwind: '{{speed, number}} m/s behind you',
+    headwind: '{{speed, number}} m/s headwind',
+    tailwind: '{{speed, number}} m/s tailwind',
     none: 'No headwind or tailwind',
   },
   temperature: {

@@ -11,7 +11,7 @@ export const auth = {
   },
   code: {
     title: 'Enter your code',
-    message: 'We sent 6 digits to {{email}}.',
+    message: 'We sent a 6-digit code to {{email}}.',
     label: 'Sign-in code',
     submit: 'Sign in',
     resend: 'Resend code',

@@ -3,7 +3,7 @@ export const downloads = {
   download: 'Download for offline play',
   downloadHint: 'Hole maps, elevation and green slopes work without a signal.',
   downloading: 'Downloading course',
-  progress: 'Saving course {{percent, number}}%',
+  progress: 'Downloading {{percent, number}}%',
   resume: 'Resume download',
   interrupted: 'The download stopped. It continues when there is a signal.',
   paused: 'Download paused',

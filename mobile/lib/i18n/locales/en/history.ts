@@ -4,10 +4,10 @@ export const history = {
   best: 'Best',
   roundCount_one: '{{count}} round',
   roundCount_other: '{{count}} rounds',
-  allRounds_one: 'In your one round',
-  allRounds_other: 'Over all {{count}} rounds',
+  allRounds_one: 'From your first round',
+  allRounds_other: 'From all {{count}} rounds',
   abandoned: 'Abandoned',
-  unsent: 'Not synced yet',
+  unsent: 'Not sent yet',
   lengths: { label: 'Round length', eighteenHoles: '18 holes', nineHoles: '9 holes' },
   metrics: {
     score: 'Score',
@@ -19,7 +19,7 @@ export const history = {
   descriptions: {
     fairways: 'Fairways hit on par 4s and 5s',
     greens: 'Greens in regulation',
-    putts: 'Putts a hole',
+    putts: 'Putts per hole',
     scrambling: 'Par or better after a missed green',
   },
   trend: {

@@ -2,13 +2,14 @@ export const invitations = {
   title: 'Invitation',
   share: {
     action: 'Invite a partner',
-    message: 'Partners join on their own phone and keep their own score. You see every card.',
+    message:
+      'Partners join on their own phone and keep their own score. You see everyone’s scores.',
     beforeStart: 'Partners can join once you’ve started the round.',
     unsent: 'Partners can join once your phone is back online.',
     code: 'Invitation code',
     send: 'Share link',
     text: 'Join my round at {{courseName}} on Pinward ⛳\n{{url}}\nCode: {{code}}',
-    failed: 'The invitation couldn’t be shared. Please try again.',
+    failed: 'The invitation couldn’t be shared. Try again.',
   },
   enterCode: {
     title: 'Join a round',

@@ -11,9 +11,9 @@ export const passes = {
   endedAt: 'Your last pass ended {{time}}.',
   noPass: 'No active pass',
   noPassHint: 'Only the watch needs one.',
-  unusedCount_one: '{{count}} unused day pass',
-  unusedCount_other: '{{count}} unused day passes',
-  unusedHint: 'A day pass starts with your next round on the watch. Unused, it never expires.',
+  unusedCount_one: '{{count}} unused 1-day pass',
+  unusedCount_other: '{{count}} unused 1-day passes',
+  unusedHint: 'A 1-day pass starts with your next round on the watch. Unused, it never expires.',
   unusedKeptHint: 'Kept until your current pass ends.',
   choosePlan: 'Choose a pass',
   plans: {

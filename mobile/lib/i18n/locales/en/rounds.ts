@@ -26,7 +26,7 @@ export const rounds = {
     discardMessage: 'What you discard exists only on this phone and can’t be recovered.',
     startWarning: 'This discards the whole round, with all its scores.',
     guestWarning: 'This discards the guest’s scores too.',
-    emptyTitle: 'Everything is synced',
+    emptyTitle: 'Everything is sent',
     emptyMessage: 'Your scores and shots are saved to your account.',
   },
   changes: {
@@ -41,7 +41,7 @@ export const rounds = {
     guest: 'Guest: {{name}}',
     removeGuest: 'Guest removed',
     finish: 'Round finished',
-    leave: 'Round left',
+    leave: 'Left the round',
     delete: 'Round deleted',
   },
 } as const;

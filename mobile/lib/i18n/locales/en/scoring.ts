@@ -8,7 +8,7 @@ export const scoring = {
     bogey: 'Bogey',
     doubleBogey: 'Double',
     tripleBogey: 'Triple',
-    worse: 'Over triple',
+    worse: 'Quad+',
   },
   entry: {
     title: 'Hole {{hole, number}} · Par {{par, number}}',
@@ -93,7 +93,7 @@ export const scoring = {
   leave: {
     action: 'Leave round',
     title: 'Leave this round?',
-    message: 'The others play on. Your card stays in History, where you can still edit it.',
+    message: 'The others play on. Your scorecard stays in History, where you can still edit it.',
     confirm: 'Leave',
   },
   remove: {

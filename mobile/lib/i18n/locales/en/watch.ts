@@ -51,12 +51,12 @@ export const watch = {
   onTheCourse: 'On the course',
   tips: {
     start: {
-      title: 'Start on either',
+      title: 'Start on watch or phone',
       detail:
-        'Tap Start on the watch, or start on this phone while the watch is connected. Either way, a day pass begins if no pass is active.',
+        'Tap Start on the watch, or start on this phone while the watch is connected. Either way, a 1-day pass begins if no pass is active.',
     },
     holes: {
-      title: 'Swipe for the holes',
+      title: 'Swipe to change hole',
       detail: 'The watch moves on as you reach the next tee. Swipe left to pick a hole yourself.',
     },
     range: {

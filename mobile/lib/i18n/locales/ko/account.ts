@@ -12,7 +12,7 @@ export const account: Translation<typeof english> = {
     signOut: '로그아웃',
     version: 'Pinward {{version}}',
   },
-  profile: { kakaoAccount: '카카오 계정으로 로그인', memberSince: '{{date}} 가입' },
+  profile: { kakaoAccount: '카카오 계정 사용 중', memberSince: '{{date}} 가입' },
   name: {
     label: '이름',
     hint: '스코어카드와 후기에 표시돼요.',
@@ -23,12 +23,12 @@ export const account: Translation<typeof english> = {
     discard: '버리기',
   },
   firstRun: {
-    profileTitle: '반가워요, Pinward예요',
+    profileTitle: '만나서 반가워요',
     profileMessage: '티오프 전에 두 가지만 정해 주세요. 마이페이지에서 언제든 바꿀 수 있어요.',
     next: '계속',
     otherAccount: '다른 계정으로 로그인',
     locationTitle: '위치 권한이 필요해요',
-    locationMessage: '다음 화면에서 정확한 위치와 앱 사용 중 허용을 선택해 주세요.',
+    locationMessage: '다음 화면에서 ‘정확한 위치’와 ‘앱 사용 중 허용’을 선택해 주세요.',
     distances: {
       title: '그린 앞, 핀, 그린 뒤',
       message: '서 있는 곳에서 재고 고저차까지 보정해요.',
@@ -47,7 +47,7 @@ export const account: Translation<typeof english> = {
       title: '홀 자동 이동',
       subtitle: '다음 티로 이동하면 넘어가요.',
     },
-    keepAwake: { title: '화면 켜짐 유지', subtitle: '홀 화면에만 적용돼요. 배터리를 더 써요.' },
+    keepAwake: { title: '화면 켜짐 유지', subtitle: '홀 화면에만 적용돼요. 배터리 소모가 늘어요.' },
   },
   export: {
     title: '내 데이터 내보내기',
@@ -95,7 +95,7 @@ export const account: Translation<typeof english> = {
     visibility: {
       title: '공개 범위',
       message:
-        '동반자는 내 이름을, 라운드를 만든 사람은 내 스코어까지 볼 수 있어요. 후기는 이름과 함께 공개돼요. 샷은 영상을 공유하지 않는 한 다른 골퍼에게 보이지 않아요.',
+        '동반자는 내 이름을, 라운드를 시작한 사람은 내 스코어까지 볼 수 있어요. 후기는 이름과 함께 공개돼요. 샷은 영상을 공유하지 않는 한 다른 골퍼에게 보이지 않아요.',
     },
     providers: {
       title: '외부 서비스',

@@ -10,7 +10,7 @@ export const clubs: Translation<typeof english> = {
   measured: '실측 · {{shotCount, number}}샷',
   typed: '직접 입력 · {{shotCount, number}}/{{minShotCount, number}}샷',
   add: '클럽 추가',
-  remove: '내 클럽에서 빼기',
+  remove: '내 클럽에서 삭제',
   removed: '{{name}} 삭제됨',
   empty: {
     title: '어떤 클럽을 잡을지 알려 드려요',
@@ -27,7 +27,7 @@ export const clubs: Translation<typeof english> = {
   },
   form: {
     distance: '비거리 ({{unit}})',
-    hint: '가장 잘 맞은 샷이 아닌 평소 풀 샷 거리를 입력하세요.',
+    hint: '가장 잘 맞은 샷이 아닌 평소 풀 샷 거리를 입력해 주세요.',
     measuredHint: '추천에는 실측 거리({{distance}})를 써요.',
     range: '{{min, number}}~{{max, number}} {{unit}} 사이로 입력해 주세요.',
     discardTitle: '입력한 거리를 버릴까요?',

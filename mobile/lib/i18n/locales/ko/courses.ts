@@ -19,7 +19,7 @@ export const courses: Translation<typeof english> = {
   rating_other: '평점 {{rating}}, 후기 {{count}}개',
   gpsMaps: 'GPS 지도',
   scoreOnly: '스코어 전용',
-  here: '현재 위치',
+  here: '현위치',
   nearYou: '내 주변',
   findCourse: '골프장 찾기',
   search: {

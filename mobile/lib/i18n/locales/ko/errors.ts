@@ -19,7 +19,7 @@ export const errors: Translation<typeof english> = {
   offline: '오프라인 상태예요. 인터넷에 연결한 뒤 다시 시도해 주세요.',
   outside_course: '골프장 밖에서 시작한 라운드예요.',
   player_not_found: '더 이상 이 라운드에 없는 플레이어예요.',
-  purchase_other_account: '다른 Pinward 계정으로 구매한 이용권이에요. 그 계정으로 로그인하세요.',
+  purchase_other_account: '다른 Pinward 계정으로 구매한 이용권이에요. 그 계정으로 로그인해 주세요.',
   purchase_refunded: '환불되었거나 취소된 구매예요.',
   rate_limited: '시도 횟수가 너무 많아요. 잠시 후 다시 시도해 주세요.',
   receipt_invalid: '스토어 영수증을 확인하지 못했어요. 결제되었다면 고객센터로 문의해 주세요.',

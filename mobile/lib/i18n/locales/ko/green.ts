@@ -31,5 +31,5 @@ export const green: Translation<typeof english> = {
   slopeError: '경사 지도를 불러오지 못했어요. 신호를 확인해 주세요.',
   unmappedTitle: '그린 정보가 없어요',
   unmappedMessage: '골프장에서 아직 그린 윤곽을 등록하지 않았어요.',
-  backToHole: '홀로 돌아가기',
+  backToHole: '홀 화면으로',
 };

@@ -18,7 +18,7 @@ export const invitations: Translation<typeof english> = {
     subtitle: '동반자에게 받은 초대 코드 입력',
     label: '초대 코드',
     placeholder: 'ABCDE-12345',
-    hint: '10자리 코드를 입력하거나 초대 메시지를 통째로 붙여 넣으세요.',
+    hint: '10자리 코드를 입력하거나 초대 메시지를 통째로 붙여 넣어 주세요.',
     invalid: '초대 코드는 ABCDE-12345처럼 영문과 숫자 10자리예요.',
     submit: '계속',
   },

@@ -31,7 +31,7 @@ export const passes: Translation<typeof english> = {
       buy: '1일 이용권 구매 · {{price}}',
     },
   },
-  pricesUnavailable: '스토어에서 가격을 받지 못했어요. 연결 상태와 스토어 계정을 확인하세요.',
+  pricesUnavailable: '스토어에서 가격을 받지 못했어요. 연결 상태와 스토어 계정을 확인해 주세요.',
   included: '워치에서 할 수 있는 것',
   benefits: {
     distances: {
@@ -58,15 +58,15 @@ export const passes: Translation<typeof english> = {
       message: '이용권은 휴대폰에 연결된 갤럭시 워치에서만 쓸 수 있어요.',
     },
     unsupported: {
-      title: '갤럭시 워치에는 안드로이드 폰이 필요해요',
+      title: '갤럭시 워치에는 안드로이드 휴대폰이 필요해요',
       message:
-        '이 iPhone이나 Apple Watch에서는 이용권을 쓸 수 없어요. 갤럭시 워치가 연결된 안드로이드 폰에서 로그인하면 쓸 수 있어요.',
+        '이 iPhone이나 Apple Watch에서는 이용권을 쓸 수 없어요. 갤럭시 워치가 연결된 안드로이드 휴대폰에서 로그인하면 쓸 수 있어요.',
     },
   },
   outcomes: {
     added: {
       title: '이용권이 추가됐어요',
-      message: '골프장에 도착하면 워치에서 Pinward를 여세요.',
+      message: '골프장에 도착하면 워치에서 Pinward를 열어 주세요.',
     },
     pending: {
       title: '결제 승인 대기 중',
@@ -78,11 +78,11 @@ export const passes: Translation<typeof english> = {
     },
     refused: {
       title: '스토어에서 결제가 거절됐어요',
-      message: '결제되지 않았어요. 결제 수단을 확인하고 다시 시도하세요.',
+      message: '결제되지 않았어요. 결제 수단을 확인하고 다시 시도해 주세요.',
     },
     storeUnavailable: {
       title: '스토어에 연결할 수 없어요',
-      message: '연결 상태를 확인하고 다시 시도하세요.',
+      message: '연결 상태를 확인하고 다시 시도해 주세요.',
     },
     deliveryDelayed: {
       title: '결제 완료, 이용권 지급 대기 중',

@@ -21,7 +21,7 @@ export const watch: Translation<typeof english> = {
       detail: 'Pinward는 갤럭시 워치4 이상에서 쓸 수 있어요.',
     },
     unsupported: {
-      title: '안드로이드 폰 필요',
+      title: '안드로이드 휴대폰 필요',
       detail:
         'Pinward 워치 앱은 갤럭시 워치4 이상에서 동작하며 iPhone과는 연결되지 않아요. 다른 기능은 이 휴대폰에서 모두 쓸 수 있어요.',
     },
@@ -43,7 +43,7 @@ export const watch: Translation<typeof english> = {
       detail: '연간 이용권과 1일 이용권이 있어요.',
     },
     battery: {
-      title: '카트에서도 핀 정보 유지',
+      title: '휴대폰을 카트에 둬도 실시간 핀',
       detail:
         'Pinward의 배터리 사용을 ‘제한 없음’으로 바꾸면 휴대폰이 잠겨 있어도 핀이 바로 전달돼요.',
     },
