@@ -6,13 +6,13 @@ from pinward.auth.models import SignInCode
 from pinward.auth.sessions import decode_token, end_all_sessions
 from pinward.kakao.identities import remove_identities
 from pinward.reviews.service import delete_user_reviews
-from pinward.rounds.access import lock_user
 from pinward.rounds.lifecycle import remove_user_from_rounds
 from pinward.runtime import Runtime
 from pinward.settings import Settings
 from pinward.staff.models import StaffGrant
 from pinward.storage import Transaction
 from pinward.users.models import User
+from pinward.users.service import lock_user
 
 
 def request_deletion(transaction: Transaction, user: User) -> None:

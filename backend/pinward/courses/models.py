@@ -29,6 +29,8 @@ class Course(Base):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     is_published: Mapped[bool] = mapped_column(default=False)
+    # When staff last unpublished the course. Phones can still hold its download and its rounds.
+    unpublished_at: Mapped[datetime | None]
     # Rises with each change, so that phones replace their download.
     version: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime]
@@ -77,6 +79,10 @@ class Course(Base):
         passive_deletes=True,
         lazy="raise",
     )
+
+    @property
+    def has_been_published(self) -> bool:
+        return self.is_published or self.unpublished_at is not None
 
     @property
     def has_location(self) -> bool:

@@ -61,6 +61,14 @@ def record_course_change(transaction: Transaction, course: Course) -> None:
     course.scorecards = [LayoutSummary.model_validate(layout) for layout in course.layouts]
 
 
+def set_course_publication(transaction: Transaction, course: Course, is_published: bool) -> None:
+    """`course` must be loaded `WITH_GEOMETRY`."""
+    if course.is_published and not is_published:
+        course.unpublished_at = transaction.now
+    course.is_published = is_published
+    record_course_change(transaction, course)
+
+
 def _create_course(transaction: Transaction, plan: CoursePlan) -> Course:
     course = Course(
         id=derive_id(plan.source_key),

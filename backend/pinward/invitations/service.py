@@ -8,19 +8,15 @@ from pinward.errors import ConflictError, NotFoundError
 from pinward.history.schemas import NineName
 from pinward.invitations.schemas import Invitation, InvitationStatus
 from pinward.rate_limits.service import enforce_rate_limit
-from pinward.rounds.access import (
-    find_active_round_id,
-    lock_user,
-    record_round_change,
-    select_rounds,
-)
+from pinward.rounds.access import find_active_round_id, select_rounds
 from pinward.rounds.detail import build_player_detail, build_round_detail
 from pinward.rounds.models import Round, RoundPlayer
-from pinward.rounds.players import add_partner, deactivate_user, lock_active_round
+from pinward.rounds.players import join_round
 from pinward.rounds.requests import MAX_PLAYERS
 from pinward.rounds.schemas import RoundDetail
 from pinward.storage import Transaction
 from pinward.users.models import User
+from pinward.users.service import lock_user
 
 MAX_ATTEMPTS = 60
 ATTEMPT_WINDOW = timedelta(minutes=10)
@@ -93,23 +89,10 @@ def _lock_for_joining(transaction: Transaction, user: User, round_id: str) -> Ro
     raise InvitationNotFoundError("the round of this invitation code was deleted")
 
 
-def _rejoin_round(
-    transaction: Transaction, golf_round: Round, user: User, player: RoundPlayer
-) -> None:
-    if previous := lock_active_round(transaction, user):
-        deactivate_user(transaction, previous, user)
-    player.active_user_id = user.id
-    record_round_change(transaction, golf_round)
-
-
 def accept_invitation(transaction: Transaction, user: User, code: str) -> RoundDetail:
     round_id = _load_invited_round(transaction, code, f"user:{user.id}").id
     golf_round = _lock_for_joining(transaction, user, round_id)
     if golf_round.state != "active":
         raise RoundFinishedError("the round of this invitation code has ended")
-    player = golf_round.find_player(user.id)
-    if player is None:
-        add_partner(transaction, golf_round, user)
-    elif player.active_user_id is None:
-        _rejoin_round(transaction, golf_round, user, player)
+    join_round(transaction, golf_round, user)
     return build_round_detail(transaction, golf_round, user)

@@ -5,7 +5,12 @@ from fastapi import APIRouter
 from pinward.auth.dependencies import CurrentUser
 from pinward.dependencies import RuntimeDep, TransactionDep
 from pinward.passes import receipts, service
-from pinward.passes.schemas import AppStoreNotification, PassStatus, ReceiptSubmission
+from pinward.passes.schemas import (
+    AppStoreNotification,
+    PassStatus,
+    ReceiptSubmission,
+    RoundCoverage,
+)
 
 router = APIRouter(prefix="/passes", tags=["passes"])
 
@@ -27,9 +32,14 @@ def verify_receipt(
 
 
 @router.put("/rounds/{round_id}")
-def cover_round(transaction: TransactionDep, user: CurrentUser, round_id: str) -> PassStatus:
+def cover_round(
+    transaction: TransactionDep,
+    user: CurrentUser,
+    round_id: str,
+    coverage: RoundCoverage | None = None,
+) -> PassStatus:
     """Record that the watch is used in the round, which may activate a day pass."""
-    return service.cover_round(transaction, user, round_id)
+    return service.cover_round(transaction, user, round_id, coverage)
 
 
 @router.post("/app-store/notifications", status_code=HTTPStatus.NO_CONTENT)

@@ -3,7 +3,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from pinward.schemas import Schema
+from pinward.schemas import Schema, Timestamp
 
 MAX_RECEIPT_LENGTH = 20_000
 
@@ -26,6 +26,10 @@ class ReceiptSubmission(Schema):
 
 class AppStoreNotification(Schema):
     signed_payload: str
+
+
+class RoundCoverage(Schema):
+    started_at: Timestamp = Field(description="Used if the server does not have the round.")
 
 
 class ActivatedPass(Schema):

@@ -6,10 +6,12 @@ from sqlalchemy import select
 
 from pinward.passes.errors import PassRequiredError
 from pinward.passes.models import StoreReceipt, WatchPass
-from pinward.passes.schemas import ActivatedPass, PassStatus, PassType
-from pinward.rounds.access import load_round, lock_user
+from pinward.passes.schemas import ActivatedPass, PassStatus, PassType, RoundCoverage
+from pinward.rounds.access import load_round
+from pinward.rounds.errors import RoundDeletedError, RoundNotFoundError
 from pinward.storage import Transaction
 from pinward.users.models import User
+from pinward.users.service import lock_user
 
 PASS_DURATIONS: dict[PassType, timedelta] = {
     "annual": timedelta(days=365),
@@ -26,12 +28,14 @@ def get_pass_status(transaction: Transaction, user: User) -> PassStatus:
     )
 
 
-def cover_round(transaction: Transaction, user: User, round_id: str) -> PassStatus:
+def cover_round(
+    transaction: Transaction, user: User, round_id: str, coverage: RoundCoverage | None
+) -> PassStatus:
     """Activate a day pass from the round's start, unless a pass already covers the round."""
     lock_user(transaction, user)
-    started_at = load_round(transaction, user, round_id).started_at
+    started_at = _get_start_time(transaction, user, round_id, coverage)
     passes = _list_passes(transaction, user)
-    # A pass that expires during a round lasts until that round ends.
+    # Only `started_at` is compared, so expiry never interrupts a round.
     if not any(item.expires_at and item.expires_at > started_at for item in passes):
         unused_pass = next((item for item in passes if item.expires_at is None), None)
         if unused_pass is None:
@@ -43,6 +47,18 @@ def cover_round(transaction: Transaction, user: User, round_id: str) -> PassStat
 def activate_pass(watch_pass: WatchPass, activated_at: datetime) -> None:
     watch_pass.activated_at = activated_at
     watch_pass.expires_at = activated_at + PASS_DURATIONS[watch_pass.type]
+
+
+def _get_start_time(
+    transaction: Transaction, user: User, round_id: str, coverage: RoundCoverage | None
+) -> datetime:
+    """A round that is played and deleted offline never reaches the server, but uses a pass."""
+    try:
+        return load_round(transaction, user, round_id).started_at
+    except (RoundDeletedError, RoundNotFoundError):
+        if coverage is None:
+            raise
+        return min(coverage.started_at, transaction.now)
 
 
 def _list_passes(transaction: Transaction, user: User) -> list[WatchPass]:

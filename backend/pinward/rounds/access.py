@@ -69,16 +69,15 @@ def _fetch_round(
     return golf_round
 
 
+def check_owner(golf_round: Round, user: User) -> None:
+    if golf_round.owner_id != user.id:
+        raise NotRoundOwnerError(f"only the owner may make this change to round {golf_round.id!r}")
+
+
 def lock_owned_round(transaction: Transaction, user: User, round_id: str) -> Round:
     golf_round = load_round(transaction, user, round_id, for_update=True)
-    if golf_round.owner_id != user.id:
-        raise NotRoundOwnerError(f"only the owner may make this change to round {round_id!r}")
+    check_owner(golf_round, user)
     return golf_round
-
-
-def lock_user(transaction: Transaction, user: User) -> None:
-    """Serialise the user's starts, joins and deletions. Call it before locking any round."""
-    transaction.session.execute(select(User.id).where(User.id == user.id).with_for_update())
 
 
 def find_active_round_id(transaction: Transaction, user: User) -> str | None:

@@ -34,10 +34,6 @@ class OutsideCourseError(InvalidRequestError):
     code = "outside_course"
 
 
-class LayoutNotFoundError(InvalidRequestError):
-    code = "layout_not_found"
-
-
 class HoleNotInRoundError(InvalidRequestError):
     code = "hole_not_in_round"
 

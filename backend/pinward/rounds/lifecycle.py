@@ -5,20 +5,20 @@ from datetime import timedelta
 from sqlalchemy import exists, or_, select
 from sqlalchemy.dialects.mysql import insert
 
-from pinward.courses.service import WITH_SCORECARDS, load_published_course
+from pinward.courses.service import WITH_SCORECARDS, CourseNotFoundError, load_course
 from pinward.errors import ConflictError
 from pinward.realtime.schemas import get_user_topic
 from pinward.rounds.access import (
     check_not_deleted,
+    check_owner,
     load_round,
     lock_owned_round,
-    lock_user,
     record_round_change,
     select_rounds,
 )
 from pinward.rounds.boundary import is_on_course
 from pinward.rounds.detail import build_round_detail, get_round_detail
-from pinward.rounds.edits import resolve_edit
+from pinward.rounds.edits import MAX_TRANSIT_TIME, resolve_edit
 from pinward.rounds.errors import OutsideCourseError
 from pinward.rounds.models import DeletedRound, Round, RoundPlayer
 from pinward.rounds.planning import build_nine
@@ -28,16 +28,22 @@ from pinward.rounds.schemas import RoundDeleted, RoundDetail, RoundState
 from pinward.runtime import Runtime
 from pinward.storage import Transaction
 from pinward.users.models import User
+from pinward.users.service import lock_user
 
 MAX_IDLE_TIME = timedelta(hours=12)
 ABANDONMENT_BATCH_SIZE = 100
 
 
 def _build_round(transaction: Transaction, user: User, start: RoundStart) -> Round:
-    course = load_published_course(transaction, start.course_id, *WITH_SCORECARDS)
-    if not is_on_course(start.position, course):
-        raise OutsideCourseError("position is outside the course")
+    """The phone checked `start` against its copy of the course, which staff can have changed."""
+    course = load_course(transaction, start.course_id, *WITH_SCORECARDS)
+    if not course.has_been_published:
+        raise CourseNotFoundError(course.id)
     started_at = resolve_edit(start.stamp, transaction.now).edited_at
+    # Refusing a start that waited in the queue would keep the scores behind it from being sent.
+    was_queued = transaction.now - started_at > MAX_TRANSIT_TIME
+    if course.is_published and not was_queued and not is_on_course(start.position, course):
+        raise OutsideCourseError("position is outside the course")
     return Round(
         id=start.id,
         owner_id=user.id,
@@ -92,7 +98,10 @@ def _end_round(transaction: Transaction, golf_round: Round, state: RoundState) -
 def finish_round(
     transaction: Transaction, user: User, round_id: str, write: StampedWrite
 ) -> RoundDetail:
-    golf_round = lock_owned_round(transaction, user, round_id)
+    """Any player may finish a round whose owner's account was deleted."""
+    golf_round = load_round(transaction, user, round_id, for_update=True)
+    if golf_round.owner_id is not None:
+        check_owner(golf_round, user)
     if golf_round.state != "finished":
         finished_at = resolve_edit(write.stamp, transaction.now).edited_at
         golf_round.finished_at = max(finished_at, golf_round.started_at)
@@ -106,10 +115,6 @@ def leave_round(transaction: Transaction, user: User, round_id: str) -> RoundDet
     return build_round_detail(transaction, golf_round, user)
 
 
-def _record_deletion(transaction: Transaction, round_id: str) -> None:
-    transaction.session.execute(insert(DeletedRound).values(id=round_id).prefix_with("IGNORE"))
-
-
 def delete_round(transaction: Transaction, user: User, round_id: str) -> None:
     """An unknown id is recorded too, because the request that starts it may still arrive."""
     lock_user(transaction, user)
@@ -120,7 +125,7 @@ def delete_round(transaction: Transaction, user: User, round_id: str) -> None:
             transaction.publish_event(
                 RoundDeleted(topic=get_user_topic(user_id), round_id=round_id)
             )
-    _record_deletion(transaction, round_id)
+    transaction.session.execute(insert(DeletedRound).values(id=round_id).prefix_with("IGNORE"))
 
 
 def remove_user_from_rounds(transaction: Transaction, user_id: str) -> None:

@@ -12,7 +12,6 @@ from pinward.rounds.access import (
 )
 from pinward.rounds.detail import build_round_detail
 from pinward.rounds.edits import resolve_edit
-from pinward.rounds.errors import LayoutNotFoundError
 from pinward.rounds.models import Round, RoundPlayer
 from pinward.rounds.players import add_player
 from pinward.rounds.requests import EditStamp, GuestWrite, NineChoice, NineWrite, ParWrite
@@ -23,9 +22,8 @@ from pinward.users.models import User
 
 
 def build_nine(course: Course, choice: NineChoice, tee: str | None) -> Nine:
+    """A layout that staff have deleted keeps its id, by which the phone finds its own maps."""
     layout = next((layout for layout in course.layouts if layout.id == choice.layout_id), None)
-    if choice.layout_id and layout is None:
-        raise LayoutNotFoundError(f"the course has no layout with the id {choice.layout_id!r}")
     ratings = layout.tee_ratings if layout else []
     rating = next((rating for rating in ratings if rating.tee == tee), None)
     return Nine(
@@ -94,7 +92,7 @@ def save_guest(
     transaction: Transaction, user: User, round_id: str, guest_id: str, write: GuestWrite
 ) -> RoundDetail:
     golf_round = lock_owned_round(transaction, user, round_id)
-    # A user's player id is their user id, so this guest would take their place on joining.
+    # A user's player id is their user id, so this guest would block their joining.
     if transaction.session.get(User, guest_id):
         raise ConflictError(f"guest_id {guest_id!r} is not available")
     guest = _find_guest(golf_round, guest_id)

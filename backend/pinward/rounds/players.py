@@ -1,6 +1,6 @@
 """Who is in a round, and which round is a user's active one."""
 
-from pinward.rounds.access import find_active_round_id, load_round, record_round_change
+from pinward.rounds.access import find_active_round_id, record_round_change, select_rounds
 from pinward.rounds.errors import RoundFullError
 from pinward.rounds.models import Round, RoundPlayer
 from pinward.rounds.requests import MAX_PLAYERS
@@ -39,13 +39,25 @@ def deactivate_user(transaction: Transaction, golf_round: Round, user: User) -> 
 
 
 def lock_active_round(transaction: Transaction, user: User) -> Round | None:
+    """Return None also if the round's owner deletes it while this waits for the lock."""
     round_id = find_active_round_id(transaction, user)
-    return load_round(transaction, user, round_id, for_update=True) if round_id else None
+    if round_id is None:
+        return None
+    return transaction.session.scalar(select_rounds().where(Round.id == round_id).with_for_update())
 
 
-def add_partner(transaction: Transaction, golf_round: Round, user: User) -> None:
-    """Add an invitee. The caller has called `lock_user` and then locked `golf_round`."""
-    if golf_round.state == "active" and (previous := lock_active_round(transaction, user)):
+def join_round(transaction: Transaction, golf_round: Round, user: User) -> None:
+    """Make the active `golf_round` the user's own active round. One who left keeps their card.
+
+    The caller has called `lock_user` and then locked `golf_round`.
+    """
+    player = golf_round.find_player(user.id)
+    if player and player.active_user_id:
+        return
+    if previous := lock_active_round(transaction, user):
         deactivate_user(transaction, previous, user)
-    add_user(golf_round, user)
+    if player:
+        player.active_user_id = user.id
+    else:
+        add_user(golf_round, user)
     record_round_change(transaction, golf_round)

@@ -57,7 +57,9 @@ class RoundStart(StampedWrite):
     start_hole: HoleNumber
     is_competition: bool
     invite_code: InviteCode
-    position: Position = Field(description="Checked against the course boundary; not stored.")
+    position: Position = Field(
+        description="Checked against the course boundary unless the start was queued. Not stored."
+    )
 
     @model_validator(mode="after")
     def check_start_hole(self) -> Self:

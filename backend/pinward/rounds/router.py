@@ -63,7 +63,7 @@ def save_shots(
 def finish_round(
     transaction: TransactionDep, user: CurrentUser, round_id: str, write: StampedWrite
 ) -> RoundDetail:
-    """Owner only."""
+    """Owner only, or any player once the owner's account is deleted."""
     return lifecycle.finish_round(transaction, user, round_id, write)
 
 

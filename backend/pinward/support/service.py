@@ -8,7 +8,6 @@ from sqlalchemy.dialects.mysql import insert
 from pinward.pagination import build_page, order_newest_first
 from pinward.rate_limits.service import enforce_rate_limit
 from pinward.realtime.schemas import get_user_topic
-from pinward.rounds.access import lock_user
 from pinward.schemas import Page
 from pinward.settings import Settings
 from pinward.storage import Transaction
@@ -21,6 +20,7 @@ from pinward.support.schemas import (
     SupportUpdated,
 )
 from pinward.users.models import User
+from pinward.users.service import lock_user
 
 MAX_MESSAGES_PER_HOUR = 60
 

@@ -15,6 +15,11 @@ def get_or_create_user(transaction: Transaction, email: str, locale: Locale = "e
     return user
 
 
+def lock_user(transaction: Transaction, user: User) -> None:
+    """Serialise the user's requests until the commit. Call it before locking any round."""
+    transaction.session.execute(select(User.id).where(User.id == user.id).with_for_update())
+
+
 def update_profile(user: User, update: ProfileUpdate) -> User:
     user.display_name = update.display_name or user.display_name
     user.locale = update.locale or user.locale

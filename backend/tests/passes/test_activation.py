@@ -1,7 +1,9 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 
 import pytest
 
+from pinward.database import generate_id
 from tests.support.factories import sign_in
 from tests.support.passes import ANNUAL, ONE_DAY_PASS
 from tests.support.rounds import Device, join_round
@@ -32,6 +34,37 @@ def test_a_day_pass_runs_24_hours_from_the_round_start_when_the_watch_joins_late
         },
         "unusedDayPassCount": 0,
     }
+
+
+@pytest.mark.parametrize("has_deletion_arrived", [False, True])
+def test_a_round_played_and_deleted_offline_uses_a_day_pass_from_its_start(
+    client, buyer, clock, has_deletion_arrived
+):
+    buyer.buy_pass()
+    round_id, started_at = generate_id(), clock.now
+    clock.advance(hours=5)
+    if has_deletion_arrived:
+        Device(client, buyer.user).delete_round(round_id)
+
+    status = buyer.cover_round(round_id, started_at).json()
+
+    assert status["latestPass"]["expiresAt"] == "2027-05-02T00:00:00Z"
+
+
+def test_a_reported_start_in_the_future_counts_as_now(buyer, clock):
+    buyer.buy_pass()
+
+    status = buyer.cover_round(generate_id(), clock.now + timedelta(days=30)).json()
+
+    assert status["latestPass"]["activatedAt"] == "2027-05-01T00:00:00Z"
+
+
+def test_a_stored_rounds_start_outranks_the_reported_one(buyer, start_round, clock):
+    buyer.buy_pass()
+
+    status = buyer.cover_round(start_round(), clock.now - timedelta(days=3)).json()
+
+    assert status["latestPass"]["activatedAt"] == "2027-05-01T00:00:00Z"
 
 
 def test_a_phone_only_round_uses_no_pass(buyer, start_round):

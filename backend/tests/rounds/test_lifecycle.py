@@ -1,19 +1,18 @@
 from datetime import datetime
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
+from pinward.accounts.deletion import purge_deleted_accounts
 from pinward.database import generate_id
-from pinward.rounds.lifecycle import abandon_idle_rounds, remove_user_from_rounds
+from pinward.rounds.lifecycle import abandon_idle_rounds
 from pinward.rounds.models import Round
-from pinward.users.models import User
 from tests.support.sockets import open_socket, receive_pending_events
 
 
-def delete_account(storage, user):
-    with storage.open_transaction() as transaction:
-        remove_user_from_rounds(transaction, user.id)
-        transaction.session.execute(delete(User).where(User.id == user.id))
+def delete_account(runtime, device):
+    device.send("DELETE", "/me").raise_for_status()
+    purge_deleted_accounts(runtime)
 
 
 def test_finish_ends_the_round_for_every_player(phone, invitee, round_id):
@@ -95,23 +94,37 @@ def test_delete_that_overtakes_the_start_prevents_the_round(phone, course):
 
 
 def test_partner_keeps_their_card_when_the_owners_account_is_deleted(
-    phone, invitee, round_id, storage
+    phone, invitee, round_id, runtime
 ):
     phone.save_guest(round_id, "Jun")
     phone.save_score(round_id, 1, 4)
     invitee.save_score(round_id, 1, 5)
 
-    delete_account(storage, phone.user)
+    delete_account(runtime, phone)
 
     kept = invitee.get_round(round_id)
     assert [player["id"] for player in kept["players"]] == [invitee.user.id]
     assert [score["strokes"] for score in kept["scores"]] == [5]
 
 
-def test_round_without_partners_is_deleted_with_the_account(phone, round_id, storage):
+def test_partner_finishes_the_round_after_the_owners_account_is_deleted(
+    phone, invitee, round_id, runtime
+):
+    delete_account(runtime, phone)
+
+    assert invitee.finish_round(round_id).json()["state"] == "finished"
+
+
+def test_round_without_an_owner_cannot_be_deleted_by_a_partner(phone, invitee, round_id, runtime):
+    delete_account(runtime, phone)
+
+    assert invitee.delete_round(round_id).json()["code"] == "not_round_owner"
+
+
+def test_round_without_partners_is_deleted_with_the_account(phone, round_id, runtime, storage):
     phone.save_guest(round_id, "Jun")
 
-    delete_account(storage, phone.user)
+    delete_account(runtime, phone)
 
     with storage.open_transaction() as transaction:
         assert transaction.session.scalars(select(Round.id)).all() == []

@@ -22,8 +22,9 @@ class Buyer:
         assert self.submit_receipt(receipt, product_id).status_code == 200
         return receipt
 
-    def cover_round(self, round_id):
-        return self.client.put(f"/passes/rounds/{round_id}", headers=self.user.headers)
+    def cover_round(self, round_id, started_at=None):
+        body = started_at and {"startedAt": started_at.isoformat()}
+        return self.client.put(f"/passes/rounds/{round_id}", json=body, headers=self.user.headers)
 
     def get_status(self):
         return self.client.get("/passes", headers=self.user.headers).json()

@@ -5,10 +5,11 @@ import secrets
 from datetime import timedelta
 
 from pinward.database import generate_id
-from pinward.rounds.access import lock_user, select_rounds
+from pinward.rounds import players
+from pinward.rounds.access import select_rounds
 from pinward.rounds.models import Round
-from pinward.rounds.players import add_partner
 from pinward.users.models import User
+from pinward.users.service import lock_user
 from tests.support.factories import COURSE_ORIGIN, get_course_position
 
 
@@ -110,4 +111,4 @@ def join_round(storage, round_id, signed_in_user):
         user = transaction.session.get_one(User, signed_in_user.id)
         lock_user(transaction, user)
         statement = select_rounds().where(Round.id == round_id).with_for_update()
-        add_partner(transaction, transaction.session.scalars(statement).one(), user)
+        players.join_round(transaction, transaction.session.scalars(statement).one(), user)

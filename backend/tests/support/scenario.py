@@ -133,6 +133,7 @@ def _build_field_values(client, course, owner):
         "readUntil": now,
         "recordedAt": now,
         "stamp": {"deviceId": generate_id(), "sequence": 0, "editedAt": now, "sentAt": now},
+        "startedAt": now,
         "strokes": 5,
     }
 
