@@ -46,7 +46,8 @@ export interface PhoneMessages {
   startResult: { requestId: string; failure: StartFailure | null };
   /** Null unless a pass covers the active round and the watch is used in it. */
   round: WatchRound | null;
-  pins: { pins: Pin[]; clockOffsetMs: number };
+  /** `staleSinceMs` is when the pins were last current, and null unless the phone is offline. */
+  pins: { pins: Pin[]; clockOffsetMs: number; staleSinceMs: number | null };
   /** One topic a hole, because a Data Layer item holds at most 100 KB. */
   [topic: `terrain-${number}`]: { roundId: string; grid: ElevationGrid };
   shotReceipt: { shotIds: string[] };

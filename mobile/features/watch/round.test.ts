@@ -73,6 +73,15 @@ test('without a socket event, a heartbeat fetches the new pin for the watch', as
   await waitFor(() => expect(app.read('pins')?.pins).toEqual([createPin()]));
 });
 
+test('when the phone goes offline, the watch is told when the pins were last current', async () => {
+  const app = await startWatchRound();
+  await waitFor(() => expect(app.read('pins')?.staleSinceMs).toBeNull());
+
+  app.setOnline(false);
+
+  await waitFor(() => expect(app.read('pins')?.staleSinceMs).toEqual(expect.any(Number)));
+});
+
 test('the relay is requested at the start, before any heartbeat', async () => {
   const app = await startWatchRound();
 

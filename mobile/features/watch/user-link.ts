@@ -161,10 +161,13 @@ export class UserLink {
     this.pinSubscription = { courseId, stop };
   }
 
-  private publishPins({ pins, serverTimeMs, updatedAtMs }: CoursePins): void {
+  private publishPins({ pins, serverTimeMs, status, updatedAtMs }: CoursePins): void {
     // Before the first response, the empty list would replace the pins that the watch has.
     if (updatedAtMs === null) return;
     const clockOffsetMs = Math.ceil(serverTimeMs - Date.now());
-    this.context.publish('pins', { pins, clockOffsetMs }).catch((error) => this.reportError(error));
+    const staleSinceMs = status === 'offline' ? updatedAtMs : null;
+    this.context
+      .publish('pins', { pins, clockOffsetMs, staleSinceMs })
+      .catch((error) => this.reportError(error));
   }
 }

@@ -12,25 +12,31 @@ import type { FakeWatchTransport } from '../fake-watch-transport';
 const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 /** Written by watch/check.sh. */
 const JAVA_ARGUMENT_FILE = 'watch/core/build/check/java-arguments';
-const MAIN_CLASS = 'com.pinward.watch.core.StdioWatchKt';
+const MAIN_CLASS = 'com.pinward.watch.harness.StdioWatchKt';
 const TICK_INTERVAL_MS = 200;
+
+interface Message {
+  title: string;
+  body: string;
+}
 
 /** The fields of the core's `Screen` that the tests read. */
 interface Screen {
   name: string;
-  reason?: string;
   warnings?: string[];
   queuedShotCount?: number;
   distances?: { target: number; adjustedTarget: number | null } | null;
 }
 
 type WatchEvent =
-  | { event: 'screen'; name: string; screen: object }
+  | { event: 'screen'; name: string; screen: object; message: Message | null }
   | { event: 'publish'; topic: string; payload: string };
 
 /** The compiled watch core in a JVM process, with `transport` in place of the Data Layer. */
 export class KotlinWatch {
   screen: Screen = { name: 'NotLaunched' };
+  /** The English text that the watch shows in place of Start. */
+  message: Message | null = null;
 
   private readonly stateDirectory = mkdtempSync(path.join(tmpdir(), 'pinward-watch-'));
   private child: ChildProcessWithoutNullStreams | null = null;
@@ -107,8 +113,10 @@ export class KotlinWatch {
   }
 
   private handleEvent(event: WatchEvent): void {
-    if (event.event === 'screen') this.screen = { name: event.name, ...event.screen };
-    else this.transport.publishFromWatch(event.topic, event.payload);
+    if (event.event === 'publish')
+      return this.transport.publishFromWatch(event.topic, event.payload);
+    this.screen = { name: event.name, ...event.screen };
+    this.message = event.message;
   }
 
   private send(command: object): void {

@@ -114,16 +114,18 @@ test('acceptance 7: Start on the watch makes the day pass expire 24 hours after 
   expect(Date.parse(latestPass!.expiresAt) - Date.parse(startedAt)).toBe(DAY_MS);
 });
 
-test('acceptance 8: with the phone disconnected, Start is unavailable and the watch asks for the phone', async () => {
+test('acceptance 8: a disconnected watch offers no Start and says to connect the phone', async () => {
   const { services, watch } = await launchDevices();
   await waitUntil(() => expect(watch.screen.name).toBe('Ready'));
 
   watch.setConnected(false);
   watch.pressStart(0, 0, 0);
 
-  await waitUntil(() =>
-    expect(watch.screen).toEqual({ name: 'Blocked', reason: 'PHONE_DISCONNECTED' }),
-  );
+  await waitUntil(() => expect(watch.screen.name).toBe('Blocked'));
+  expect(watch.message).toEqual({
+    title: 'Connect your phone',
+    body: 'Open Pinward on your phone to start a round.',
+  });
   watch.setConnected(true);
   await waitUntil(() => expect(watch.screen.name).toBe('Ready'));
   const topics = (await services.watchTransport.readMessages()).map(({ topic }) => topic);
@@ -133,7 +135,7 @@ test('acceptance 8: with the phone disconnected, Start is unavailable and the wa
 test('without a pass, the watch asks for one', async () => {
   const { watch } = await launchDevices({ hasDayPass: false });
 
-  await waitUntil(() => expect(watch.screen).toEqual({ name: 'Blocked', reason: 'NO_PASS' }));
+  await waitUntil(() => expect(watch.message?.title).toBe('Get a watch pass'));
 });
 
 test('off the course, the watch says so', async () => {
@@ -141,7 +143,7 @@ test('off the course, the watch says so', async () => {
 
   watch.position = getSpotPosition(hole.geometry, 'offCourse');
 
-  await waitUntil(() => expect(watch.screen).toEqual({ name: 'Blocked', reason: 'OFF_COURSE' }));
+  await waitUntil(() => expect(watch.message?.body).toBe('Move onto the course to start.'));
 });
 
 test('the watch’s figures equal the phone’s, in yards and on the terrain grid', async () => {

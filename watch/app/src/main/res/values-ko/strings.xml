@@ -40,6 +40,7 @@
     <string name="hole_number">%1$d번 홀</string>
     <string name="holes">홀 선택</string>
     <string name="not_connected">연결 안 됨</string>
+    <string name="pin_last_updated">핀 %1$s 기준</string>
     <string name="location_off">위치 꺼짐</string>
     <string name="no_hole_map">지도 없음</string>
     <string name="no_fix">GPS 없음</string>
@@ -59,6 +60,7 @@
     <string name="mark_shot_queued">샷 기록 · %1$d</string>
     <string name="shot_marked">기록됨</string>
     <string name="shot_needs_gps">GPS 대기 중</string>
+    <string name="shot_far_from_hole">홀을 확인하세요</string>
     <string name="shot_not_saved">저장 실패</string>
     <string name="undo_advance">%1$d번 홀로 되돌리기</string>
     <string name="switch_green">그린 바꾸기</string>

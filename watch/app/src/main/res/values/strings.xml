@@ -40,6 +40,7 @@
     <string name="hole_number">Hole %1$d</string>
     <string name="holes">Holes</string>
     <string name="not_connected">Not connected</string>
+    <string name="pin_last_updated">Pin as of %1$s</string>
     <string name="location_off">Location is off</string>
     <string name="no_hole_map">No map</string>
     <string name="no_fix">No GPS</string>
@@ -59,6 +60,7 @@
     <string name="mark_shot_queued">Mark shot · %1$d</string>
     <string name="shot_marked">Shot marked</string>
     <string name="shot_needs_gps">No GPS yet</string>
+    <string name="shot_far_from_hole">Check the hole</string>
     <string name="shot_not_saved">Not saved</string>
     <string name="undo_advance">Back to hole %1$d</string>
     <string name="switch_green">Switch green</string>

@@ -45,6 +45,7 @@ import java.time.format.DateTimeFormatter
 
 private const val MISSING_VALUE = "—"
 private const val MARK_FEEDBACK_DURATION_MS = 1500L
+private val TIME_FORMAT = DateTimeFormatter.ofPattern("HH:mm")
 
 @Composable
 fun DistanceScreen(
@@ -98,10 +99,11 @@ private fun Figures(
 
 @Composable
 private fun Heading(screen: Screen.Playing) {
-    if (screen.warnings.isEmpty()) {
+    if (screen.warnings.isEmpty() && screen.pinUpdateTime == null) {
         Label(stringResource(R.string.hole_and_par, screen.hole.number, screen.hole.par))
     } else {
         Label(stringResource(R.string.hole_number, screen.hole.number))
+        screen.pinUpdateTime?.let { Label(stringResource(R.string.pin_last_updated, it.format(TIME_FORMAT)), Colors.danger) }
         screen.warnings.forEach { Label(stringResource(getLabelId(it)), Colors.danger) }
     }
 }
@@ -113,7 +115,7 @@ private fun TargetRow(
 ) {
     val distances = screen.distances
     Row(verticalAlignment = Alignment.CenterVertically) {
-        Annotation {
+        SideColumn {
             if (distances != null) {
                 screen.switchableGreen?.let { Label(stringResource(getLabelId(it)), Colors.text) }
                 Label(stringResource(if (distances.isPin) R.string.pin else R.string.centre))
@@ -123,7 +125,7 @@ private fun TargetRow(
             }
         }
         Numeral(distances?.target?.toString() ?: MISSING_VALUE, TextStyles.target, color)
-        Annotation {
+        SideColumn {
             if (screen.isCompetition) Label(stringResource(R.string.competition))
             distances?.adjustedTarget?.let {
                 Label(stringResource(R.string.slope))
@@ -140,7 +142,7 @@ private fun formatMonthAndDay(date: LocalDate): String {
 }
 
 @Composable
-private fun Annotation(content: @Composable () -> Unit) {
+private fun SideColumn(content: @Composable () -> Unit) {
     Column(Modifier.width(Sizes.annotationWidth), horizontalAlignment = Alignment.CenterHorizontally) { content() }
 }
 
@@ -192,8 +194,8 @@ private fun MarkShotButton(
         }
     PillButton(result?.let { stringResource(getLabelId(it)) } ?: idleLabel, isFilled = isConnected) {
         result = onMarkShot()
-        val isFailure = result == MarkResult.NO_FIX || result == MarkResult.STORAGE_FAILED
-        haptics.performHapticFeedback(if (isFailure) HapticFeedbackType.Reject else HapticFeedbackType.Confirm)
+        val isStored = result == MarkResult.MARKED || result == MarkResult.REPEATED_PRESS
+        haptics.performHapticFeedback(if (isStored) HapticFeedbackType.Confirm else HapticFeedbackType.Reject)
     }
 }
 

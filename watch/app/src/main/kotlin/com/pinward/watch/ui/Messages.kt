@@ -8,6 +8,8 @@ import com.pinward.watch.core.MarkResult
 import com.pinward.watch.core.Warning
 import com.pinward.watch.core.protocol.StartFailure
 
+// watch/check.sh compiles this file without the Android SDK, so it imports only R and the core.
+
 class Message(
     val iconId: Int,
     val titleId: Int,
@@ -15,6 +17,7 @@ class Message(
 )
 
 val STARTING_MESSAGE = Message(R.drawable.flag, R.string.starting_title, R.string.starting_body)
+private val START_FAILED_MESSAGE = Message(R.drawable.phone, R.string.start_failed_title, R.string.start_failed_body)
 
 fun getMessage(reason: BlockReason): Message =
     when (reason) {
@@ -34,21 +37,9 @@ fun getMessage(reason: BlockReason): Message =
 
 fun getMessage(failure: StartFailure): Message =
     when (failure) {
-        StartFailure.OFF_COURSE -> {
-            getMessage(BlockReason.OFF_COURSE)
-        }
-
-        StartFailure.NO_PASS -> {
-            getMessage(BlockReason.NO_PASS)
-        }
-
-        StartFailure.PHONE_ERROR, StartFailure.NO_REPLY -> {
-            Message(
-                R.drawable.phone,
-                R.string.start_failed_title,
-                R.string.start_failed_body,
-            )
-        }
+        StartFailure.OFF_COURSE -> getMessage(BlockReason.OFF_COURSE)
+        StartFailure.NO_PASS -> getMessage(BlockReason.NO_PASS)
+        StartFailure.PHONE_ERROR, StartFailure.NO_REPLY -> START_FAILED_MESSAGE
     }
 
 fun getLabelId(step: ChoiceStep): Int =
@@ -77,5 +68,6 @@ fun getLabelId(result: MarkResult): Int =
     when (result) {
         MarkResult.MARKED, MarkResult.REPEATED_PRESS -> R.string.shot_marked
         MarkResult.NO_FIX -> R.string.shot_needs_gps
+        MarkResult.FAR_FROM_HOLE -> R.string.shot_far_from_hole
         MarkResult.STORAGE_FAILED -> R.string.shot_not_saved
     }

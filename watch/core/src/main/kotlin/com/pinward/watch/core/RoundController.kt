@@ -13,6 +13,9 @@ import com.pinward.watch.core.golf.selectPin
 import com.pinward.watch.core.golf.selectTee
 import com.pinward.watch.core.protocol.WatchHole
 import com.pinward.watch.core.protocol.WatchRound
+import java.time.DateTimeException
+import java.time.Instant
+import java.time.LocalTime
 import java.time.ZoneId
 
 private const val UNDO_DURATION_MS = 10_000
@@ -33,6 +36,15 @@ internal class RoundController(
 
     private val progress: RoundProgress
         get() = store.state.progress?.takeIf { it.roundId == round.id } ?: RoundProgress(round.id, round.currentHole)
+
+    /** The watch's zone database can predate the course's zone name. */
+    private val timeZone: ZoneId
+        get() =
+            try {
+                ZoneId.of(round.timeZone)
+            } catch (_: DateTimeException) {
+                ZoneId.systemDefault()
+            }
 
     val hole: WatchHole get() = round.holes.find { it.number == progress.hole } ?: round.holes.first()
 
@@ -69,6 +81,7 @@ internal class RoundController(
             holes = round.holes.map { HoleLabel(it.number, it.par) },
             distances = lastDistances,
             warnings = listOfNotNull(Warning.NOT_CONNECTED.takeUnless { conditions.isConnected }, findDistanceWarning(conditions)),
+            pinUpdateTime = findPinUpdateTime(conditions),
             isCompetition = round.isCompetition,
             queuedShotCount = store.state.queuedShots.count { it.roundId == round.id },
             switchableGreen = if (pin == null) findGreenSide() else null,
@@ -107,8 +120,14 @@ internal class RoundController(
             unit = round.unit,
             isPin = pin != null,
             isFromTee = isFromTee,
-            earlierPinDate = pin?.findEarlierDate(ZoneId.of(round.timeZone), conditions.serverTimeMs),
+            earlierPinDate = pin?.findEarlierDate(timeZone, conditions.serverTimeMs),
         )
+    }
+
+    private fun findPinUpdateTime(conditions: Conditions): LocalTime? {
+        if (!conditions.isConnected) return null
+        val staleSinceMs = conditions.phone.pinList?.staleSinceMs ?: return null
+        return Instant.ofEpochMilli(staleSinceMs).atZone(timeZone).toLocalTime()
     }
 
     private fun findGreenSide(): GreenSide? {

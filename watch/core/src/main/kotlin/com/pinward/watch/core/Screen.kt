@@ -3,6 +3,7 @@ package com.pinward.watch.core
 import com.pinward.watch.core.golf.DistanceUnit
 import com.pinward.watch.core.protocol.StartFailure
 import java.time.LocalDate
+import java.time.LocalTime
 
 /** Everything that the watch app draws. */
 sealed interface Screen {
@@ -32,6 +33,8 @@ sealed interface Screen {
         val holes: List<HoleLabel>,
         val distances: Distances?,
         val warnings: List<Warning>,
+        /** The course-local time of the last pin update, while the phone is connected but offline. */
+        val pinUpdateTime: LocalTime?,
         val isCompetition: Boolean,
         val queuedShotCount: Int,
         /** The measured green of a two-green hole without a pin, where the golfer can switch. */
@@ -63,7 +66,7 @@ enum class Warning { NOT_CONNECTED, LOCATION_UNAVAILABLE, NO_HOLE_MAP, NO_FIX, L
 /** In the order of a hole's greens. */
 enum class GreenSide { LEFT, RIGHT }
 
-enum class MarkResult { MARKED, NO_FIX, REPEATED_PRESS, STORAGE_FAILED }
+enum class MarkResult { MARKED, NO_FIX, FAR_FROM_HOLE, REPEATED_PRESS, STORAGE_FAILED }
 
 data class HoleLabel(
     val number: Int,

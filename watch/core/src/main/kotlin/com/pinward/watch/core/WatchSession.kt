@@ -1,6 +1,7 @@
 package com.pinward.watch.core
 
 import com.pinward.watch.core.golf.Fix
+import com.pinward.watch.core.golf.isNear
 import com.pinward.watch.core.protocol.Heartbeat
 import com.pinward.watch.core.protocol.PhoneTransport
 import com.pinward.watch.core.protocol.Shot
@@ -12,6 +13,9 @@ import java.util.UUID
 private const val HEARTBEAT_INTERVAL_MS = 30_000
 private const val MIN_SHOT_INTERVAL_MS = 2000
 private const val MAX_ROUND_DURATION_MS = 12 * 60 * 60 * 1000
+
+/** Stricter than for a distance, because no later fix corrects a shot. */
+private const val MAX_SHOT_FIX_AGE_MS = 5000
 
 /**
  * All of the watch's behaviour. The app passes in events and draws each [Screen] given to [onScreen].
@@ -85,7 +89,8 @@ class WatchSession(
 
     private fun queueShot(): MarkResult {
         val controller = roundController ?: return MarkResult.NO_FIX
-        val fix = conditions.usableFix ?: return MarkResult.NO_FIX
+        val fix = conditions.usableFix?.takeIf { conditions.nowMs - it.timestampMs <= MAX_SHOT_FIX_AGE_MS } ?: return MarkResult.NO_FIX
+        if (controller.hole.geometry?.isNear(fix) == false) return MarkResult.FAR_FROM_HOLE
         if (lastShotAtMs?.let { conditions.nowMs - it in 0..<MIN_SHOT_INTERVAL_MS } == true) return MarkResult.REPEATED_PRESS
         val shot = Shot(UUID.randomUUID().toString(), controller.round.id, controller.hole.number, fix.lat, fix.lng, conditions.nowMs)
         if (!store.updateDurably { copy(queuedShots = queuedShots + shot) }) return MarkResult.STORAGE_FAILED

@@ -5,12 +5,14 @@ import com.pinward.watch.core.golf.ElevationGrid
 import com.pinward.watch.core.golf.Frame
 import com.pinward.watch.core.golf.Green
 import com.pinward.watch.core.protocol.HoleTerrain
+import com.pinward.watch.core.protocol.PinList
 import org.junit.Assert.assertEquals
 import org.junit.Assert.assertNull
 import org.junit.Assert.assertTrue
 import org.junit.Test
 import java.time.Instant
 import java.time.LocalDate
+import java.time.LocalTime
 
 class DistancesTest : SessionTestCase() {
     private val flatGrid = ElevationGrid(Frame(createPosition(0, 0), 0.0, 50.0, 50.0), 1, 1, listOf(130.0))
@@ -62,6 +64,27 @@ class DistancesTest : SessionTestCase() {
         enterRound()
         receivePins(createPin(308, seoulMidnightMs - 1))
         assertEquals(LocalDate.of(2027, 1, 14), playing.distances?.earlierPinDate)
+    }
+
+    @Test
+    fun `an unknown time zone still gives distances`() {
+        enterRound(ROUND.copy(timeZone = "Asia/Unknown"))
+        receivePins(createPin(308))
+        assertEquals(308, playing.distances?.target)
+    }
+
+    @Test
+    fun `with the phone offline, the course-local time of the last pin update is shown`() {
+        enterRound()
+        receive("pins", PinList(emptyList(), clockOffsetMs = 0, staleSinceMs = START_MS))
+        assertEquals(LocalTime.of(17, 0), playing.pinUpdateTime)
+    }
+
+    @Test
+    fun `pins without staleSinceMs show no update time`() {
+        enterRound()
+        receivePins(createPin(308))
+        assertNull(playing.pinUpdateTime)
     }
 
     @Test

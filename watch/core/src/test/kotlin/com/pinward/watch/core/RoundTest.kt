@@ -48,7 +48,7 @@ class RoundTest : SessionTestCase() {
     }
 
     @Test
-    fun `a manual choice holds until the golfer has moved 40 m`() {
+    fun `after selecting a hole by hand, advancing needs 40 m of movement`() {
         enterRound()
         session.selectHole(1)
         standAt(320, 30)

@@ -12,6 +12,7 @@ class ShotQueueTest : SessionTestCase() {
         enterRound()
         repeat(shotCount) {
             advanceSeconds(3)
+            moveTo(0)
             session.markShot()
         }
     }
@@ -53,11 +54,32 @@ class ShotQueueTest : SessionTestCase() {
     }
 
     @Test
-    fun `without a fix, no shot is marked`() {
+    fun `a fix that is 5 s old marks a shot`() {
         enterRound()
-        advanceSeconds(16)
+        advanceSeconds(5)
+        assertEquals(MarkResult.MARKED, session.markShot())
+    }
+
+    @Test
+    fun `a fix that is 6 s old marks no shot`() {
+        enterRound()
+        advanceSeconds(6)
         assertEquals(MarkResult.NO_FIX, session.markShot())
         assertEquals(0, playing.queuedShotCount)
+    }
+
+    @Test
+    fun `far from the displayed hole, no shot is marked`() {
+        enterRound()
+        moveTo(720)
+        assertEquals(MarkResult.FAR_FROM_HOLE, session.markShot())
+        assertEquals(0, playing.queuedShotCount)
+    }
+
+    @Test
+    fun `a hole without geometry accepts a shot`() {
+        enterRound(ROUND.copy(holes = listOf(createHole(1, 0).copy(geometry = null))))
+        assertEquals(MarkResult.MARKED, session.markShot())
     }
 
     @Test

@@ -87,6 +87,8 @@ data class PinList(
     val pins: List<Pin>,
     /** The server's clock minus the phone's. */
     val clockOffsetMs: Long,
+    /** When the pins were last current, while the phone cannot reach the server. Phone app 1.0.0 omits it. */
+    val staleSinceMs: Long?,
 )
 
 data class HoleTerrain(

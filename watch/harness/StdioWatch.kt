@@ -1,16 +1,20 @@
-package com.pinward.watch.core
+package com.pinward.watch.harness
 
 import com.google.gson.JsonObject
 import com.google.gson.JsonParser
 import com.google.gson.JsonPrimitive
 import com.google.gson.JsonSerializer
+import com.pinward.watch.core.Screen
+import com.pinward.watch.core.StateStore
+import com.pinward.watch.core.WatchSession
 import com.pinward.watch.core.golf.Fix
 import com.pinward.watch.core.protocol.gson
+import com.pinward.watch.ui.getMessage
 import java.io.File
-import java.time.LocalDate
+import java.time.temporal.Temporal
 
-private val dateSerializer = JsonSerializer<LocalDate> { date, _, _ -> JsonPrimitive(date.toString()) }
-private val eventGson = gson.newBuilder().registerTypeAdapter(LocalDate::class.java, dateSerializer).create()
+private val temporalSerializer = JsonSerializer<Temporal> { value, _, _ -> JsonPrimitive(value.toString()) }
+private val eventGson = gson.newBuilder().registerTypeHierarchyAdapter(Temporal::class.java, temporalSerializer).create()
 
 /**
  * Runs a [WatchSession] for the link test, with one JSON command per input line and one JSON event per output line.
@@ -24,7 +28,7 @@ fun main(arguments: Array<String>) {
             transport = { topic, payload -> printEvent("event" to "publish", "topic" to topic, "payload" to payload) },
             store = StateStore(File(arguments.single())),
             getNowMs = getNowMs,
-            onScreen = { printEvent("event" to "screen", "name" to it.javaClass.simpleName, "screen" to it) },
+            onScreen = ::printScreen,
         )
     System.`in`.bufferedReader().forEachLine { line ->
         val command = JsonParser.parseString(line).asJsonObject
@@ -50,4 +54,10 @@ private fun runCommand(
     }
 }
 
-private fun printEvent(vararg fields: Pair<String, Any>) = println(eventGson.toJson(fields.toMap()))
+private fun printScreen(screen: Screen) {
+    val message = (screen as? Screen.Blocked)?.let { getMessage(it.reason) }
+    val texts = message?.let { mapOf("title" to getEnglishString(it.titleId), "body" to getEnglishString(it.bodyId)) }
+    printEvent("event" to "screen", "name" to screen.javaClass.simpleName, "screen" to screen, "message" to texts)
+}
+
+private fun printEvent(vararg fields: Pair<String, Any?>) = println(eventGson.toJson(fields.toMap()))
