@@ -1,12 +1,19 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { findPython, PYTHON_ENV, ROOT_DIRECTORY } from './environment';
+import {
+  DATA_DIRECTORY,
+  findFreePort,
+  findPython,
+  PYTHON_ENV,
+  ROOT_DIRECTORY,
+} from './environment';
 
 const POLL_INTERVAL_MS = 250;
 
-export interface DevBackend {
+interface DevBackend {
   process: ChildProcess;
   /** Resolves when the server answers, and rejects if it exits first. */
   ready: Promise<void>;
@@ -41,4 +48,17 @@ export function startDevBackend(port: number, options: string[]): DevBackend {
       if (child.kill() && isRunning(child)) await once(child, 'exit');
     },
   };
+}
+
+/** Starts the dev server on a free port, with a database that is dropped when it stops. */
+export async function startTestBackend() {
+  const port = await findFreePort();
+  const databaseName = `pinward_e2e_${port}`;
+  // Kept between runs: hole images are named by their content and are slow to render.
+  const mediaDirectory = process.env.E2E_MEDIA_DIRECTORY ?? path.join(DATA_DIRECTORY, 'e2e-media');
+  const backend = startDevBackend(port, [
+    `--temporary-database=${databaseName}`,
+    `--media-directory=${mediaDirectory}`,
+  ]);
+  return { ...backend, url: `http://127.0.0.1:${port}`, databaseName, mediaDirectory };
 }

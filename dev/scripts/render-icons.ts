@@ -1,7 +1,9 @@
-/** Renders the brand images from `mark.svg`. Usage: `npx tsx dev/scripts/render-icons.ts CHROMIUM_PATH` */
+/** Renders the brand images from `mark.svg`. Usage: `npx tsx dev/scripts/render-icons.ts` */
 import { readFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
+
+import { findChromium } from './environment';
 
 const BRAND_DIRECTORY = 'mobile/assets/brand';
 const ICON_SIZE = { width: 1024, height: 1024 };
@@ -20,9 +22,9 @@ const IMAGES = [
   },
 ];
 
-async function renderIcons(executablePath: string | undefined): Promise<void> {
+async function renderIcons(): Promise<void> {
   const mark = readFileSync(`${BRAND_DIRECTORY}/mark.svg`, 'utf8');
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const { path, markScale, background, size = ICON_SIZE } of IMAGES) {
     await page.setViewportSize(size);
@@ -35,4 +37,4 @@ async function renderIcons(executablePath: string | undefined): Promise<void> {
   await browser.close();
 }
 
-void renderIcons(process.argv[2]);
+void renderIcons();

@@ -4,7 +4,7 @@ import { createProjectionAlong } from '@/lib/golf/projection';
 import type { Position } from '@/lib/golf/types';
 
 import type { DevCourse, DevHole } from '../../dev/mobile/courses';
-import { createStamp, startRound } from './rounds';
+import { createStamp, finishRound, startRound } from './rounds';
 import type { Account } from './server';
 
 export const EXPORT_TIMEOUT_MS = 120_000;
@@ -62,6 +62,6 @@ export async function finishTrackedRound(
   }));
   await api.post('/rounds/{round_id}/shots', { path, body: { shots, stamp } });
   await api.put('/rounds/{round_id}/scores', { path, body: { scores, stamp } });
-  await api.post('/rounds/{round_id}/finish', { path, body: { stamp } });
+  await finishRound(account, path.round_id);
   return path.round_id;
 }

@@ -9,7 +9,8 @@ import { DEV_APP_DIRECTORY, EXPO_ENV, ROOT_DIRECTORY } from '../../dev/scripts/e
 export const WEB_BUILD_DIRECTORY = path.join(DEV_APP_DIRECTORY, 'dist');
 
 const DIGEST_PATH = path.join(WEB_BUILD_DIRECTORY, 'sources.sha256');
-const IGNORED_NAME = /^(\..*|node_modules|dist|android|ios|test)$|\.test\.tsx?$/;
+// mobile/test is a source, because the dev app imports its fake store and watch.
+const IGNORED_NAME = /^(\..*|node_modules|dist|android|ios)$|\.test\.tsx?$/;
 
 function listSourcePaths(directory: string): string[] {
   return readdirSync(directory, { withFileTypes: true })
