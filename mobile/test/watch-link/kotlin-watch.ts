@@ -24,6 +24,7 @@ interface Message {
 interface Screen {
   name: string;
   warnings?: string[];
+  pinUpdateTime?: string | null;
   queuedShotCount?: number;
   distances?: { target: number; adjustedTarget: number | null } | null;
 }

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
+import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 
@@ -183,6 +184,17 @@ test('a new pin changes the watch’s distance', async () => {
     const expectedM = Math.round(measureDistanceM(watch.position, pin));
     await waitUntil(() => expect(watch.screen.distances?.target).toBe(expectedM));
   }
+});
+
+test('with the phone offline, the watch shows when the pin was last updated', async () => {
+  const { watch } = await launchDevices();
+  await startOnWatch(watch);
+  await waitUntil(() => expect(watch.screen.pinUpdateTime).toBeNull());
+  addCleanup(() => onlineManager.setOnline(true));
+
+  onlineManager.setOnline(false);
+
+  await waitUntil(() => expect(watch.screen.pinUpdateTime).toMatch(/^\d\d:\d\d/));
 });
 
 test('five shots marked while disconnected survive a restart and arrive exactly once', async () => {

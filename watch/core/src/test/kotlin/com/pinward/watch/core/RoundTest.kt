@@ -32,22 +32,6 @@ class RoundTest : SessionTestCase() {
     }
 
     @Test
-    fun `passing the next tee before reaching the green does not advance`() {
-        enterRound()
-        advanceSeconds(10)
-        standAt(360, 30)
-        assertEquals(1, playing.hole.number)
-    }
-
-    @Test
-    fun `crossing the green without a stop does not advance`() {
-        enterRound()
-        standAt(300, 15)
-        standAt(360, 30)
-        assertEquals(1, playing.hole.number)
-    }
-
-    @Test
     fun `after selecting a hole by hand, advancing needs 40 m of movement`() {
         enterRound()
         session.selectHole(1)

@@ -10,7 +10,7 @@ data class GreenDistances(
     val backM: Double?,
 )
 
-/** Front and back are where the ray from [origin] through [target] first enters and last leaves the green. */
+/** Measures front and back to the outline's nearest and farthest crossing of the ray from [origin] through [target]. */
 fun measureGreenDistances(
     origin: Position,
     target: Position,

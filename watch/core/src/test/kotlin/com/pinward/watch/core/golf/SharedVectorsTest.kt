@@ -74,7 +74,30 @@ class SharedVectorsTest {
             assertEquals(case.name, case.read<Boolean>("expected"), isOnCourse(case.read<GeoPoint>("position"), area))
         }
     }
+
+    @Test
+    fun `the hole advance equals the phone's`() {
+        forEachCase("hole-advance") { case, file ->
+            val detector = HoleAdvanceDetector(case.read("isManualChoice"))
+            val greens = listOf(file.read<Green>("green"))
+            val nextTees = listOf(file.getAsJsonObject("positions").read<GeoPoint>("next tee"))
+            val results = listStopFixes(case, file).map { detector.addFix(it, greens, nextTees) }
+            assertEquals(case.name, case.read<Boolean>("expected"), results.last())
+        }
+    }
 }
+
+private fun listStopFixes(
+    case: JsonObject,
+    file: JsonObject,
+): List<Fix> =
+    case.read<Array<JsonObject>>("stops").flatMapIndexed { stopIndex, stop ->
+        val position = file.getAsJsonObject("positions").read<GeoPoint>(stop.read("position"))
+        val startS = stopIndex * file.read<Int>("stopIntervalS")
+        (0..stop.read<Int>("durationS")).map { second ->
+            Fix(position.lat, position.lng, stop.read("accuracyM"), (startS + second) * 1000L)
+        }
+    }
 
 private val JsonObject.name: String get() = read("name")
 
