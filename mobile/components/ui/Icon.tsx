@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { sizes, useTheme, type ForegroundColor } from '@/lib/theme';
 
@@ -11,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative glyph. The control or text beside it carries the accessible name. */
-export function Icon({ name, size = 'icon', color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 'icon', color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <Ionicons aria-hidden name={name} size={sizes[size]} color={colors[color]} />;
-}
+});

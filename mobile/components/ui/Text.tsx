@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
@@ -16,7 +17,14 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+/** Memoized, because most of a screen's text stays the same when a distance or a score changes. */
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   const hangulFont = selectHangulFont(typography[variant].fontFamily, String(props.children));
   return (
@@ -27,4 +35,4 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
       {...props}
     />
   );
-}
+});

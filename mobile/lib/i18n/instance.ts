@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next';
 
 import * as en from './locales/en';
 import * as ko from './locales/ko';
+import { getNumberFormatter } from './number-format';
 import type { Translation } from './translation';
 
 declare module 'i18next' {
@@ -33,3 +34,9 @@ void i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would corrupt them.
   interpolation: { escapeValue: false },
 });
+
+// The built-in format passes a text's values to `Intl.NumberFormat` as options. It keeps a formatter
+// for every combination of them, and throws if one is named `unit`.
+i18n.services.formatter?.add('number', (value: number, language = 'en') =>
+  getNumberFormatter(language).format(value),
+);

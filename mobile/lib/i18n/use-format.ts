@@ -4,10 +4,11 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { ko } from 'date-fns/locale/ko';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { common } from './locales/en';
+import { getNumberFormatter } from './number-format';
 import { getLocalTime, type Instant } from './time-zones';
+import { useTranslation } from './use-translation';
 
 /** Shown in place of a value that is unknown. */
 export const MISSING_VALUE = '—';
@@ -15,21 +16,6 @@ export const MISSING_VALUE = '—';
 const MINUTE_MS = 60_000;
 
 type DatePattern = keyof typeof common.datePatterns;
-
-// Constructing a formatter is slow on Hermes, and `toLocaleString` does so at every call.
-const numberFormatters = new Map<string, Intl.NumberFormat>();
-
-function getNumberFormatter(language: string, fractionDigits: number): Intl.NumberFormat {
-  const key = `${language}/${fractionDigits}`;
-  const formatter =
-    numberFormatters.get(key) ??
-    new Intl.NumberFormat(language, {
-      minimumFractionDigits: fractionDigits,
-      maximumFractionDigits: fractionDigits,
-    });
-  numberFormatters.set(key, formatter);
-  return formatter;
-}
 
 /** Joins the present items of a metadata line with middle dots. */
 export function joinDetails(...details: (string | false | null | undefined)[]): string {
