@@ -27,7 +27,8 @@ const DISMISS_VELOCITY = 800;
 interface SheetProps {
   visible: boolean;
   title: string;
-  subtitle?: string;
+  /** Text, or a component that renders a `SheetSubtitle`. */
+  subtitle?: ReactNode;
   onClose: () => void;
   children: ReactNode;
   /** Stays above the scrolling content. */
@@ -47,6 +48,15 @@ export function Sheet({ visible, ...props }: SheetProps) {
         <SheetPanel {...props} />
       </Overlay>
     </RootThemeProvider>
+  );
+}
+
+export function SheetSubtitle({ text }: { text: string }) {
+  if (!text) return null;
+  return (
+    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      {text}
+    </Text>
   );
 }
 
@@ -95,15 +105,7 @@ function SheetPanel(props: Omit<SheetProps, 'visible'>) {
                 >
                   {title}
                 </Text>
-                {subtitle ? (
-                  <Text
-                    variant="caption"
-                    color="textSecondary"
-                    maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-                  >
-                    {subtitle}
-                  </Text>
-                ) : null}
+                {typeof subtitle === 'string' ? <SheetSubtitle text={subtitle} /> : subtitle}
               </Column>
               <IconButton icon="close" variant="plain" label={t('close')} onPress={onClose} />
             </Row>

@@ -18,7 +18,7 @@ export { ProgressBar } from './ProgressBar';
 export { QueryView } from './QueryView';
 export { Screen, ScreenList, ScreenScroll } from './Screen';
 export { SectionTitle } from './SectionTitle';
-export { Sheet } from './Sheet';
+export { Sheet, SheetSubtitle } from './Sheet';
 export { Skeleton, SkeletonGroup, SkeletonList } from './Skeleton';
 export { Column, Row } from './Stack';
 export { CachedNotice, EmptyState, ErrorState, Note } from './States';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 
 import { Button } from '@/components/ui';
-import { useActiveRound } from '@/features/rounds';
+import { useActiveRound, type Round } from '@/features/rounds';
 import { useTranslation } from '@/lib/i18n';
 
 import { ScoreSheet } from './ScoreSheet';
@@ -16,11 +16,16 @@ interface ScoreEntrySheetProps {
 }
 
 /** Score entry for the active round. It always opens on the user's own card. */
-export function ScoreEntrySheet({ hole, onClose, onNextHole }: ScoreEntrySheetProps) {
+export function ScoreEntrySheet(props: ScoreEntrySheetProps) {
+  const round = useDeferredValue(useActiveRound());
+  return round && <MemoizedEntrySheet round={round} {...props} />;
+}
+
+const MemoizedEntrySheet = memo(EntrySheet);
+
+function EntrySheet({ round, hole, onClose, onNextHole }: ScoreEntrySheetProps & { round: Round }) {
   const { t } = useTranslation(['scoring', 'common']);
-  const round = useActiveRound();
   const [playerId, setPlayerId] = useState<string | null>(null);
-  if (!round) return null;
   const isLastHole = hole === round.playOrder.at(-1);
 
   function closeAndContinue(): void {

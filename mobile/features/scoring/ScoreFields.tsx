@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 
 import { ChoiceButton } from '@/components/ui';
 import {
@@ -29,33 +29,55 @@ interface FieldProps {
   onChange: (change: Partial<ScoreEntry>) => void;
 }
 
-interface NumberFieldProps {
+interface NumberDescription {
+  label: number;
+  caption?: string;
+  disabled?: boolean;
+}
+
+interface NumberChoiceProps extends NumberDescription {
+  value: number;
+  selected: boolean;
+  onSelect: (value: number) => void;
+}
+
+/** Memoized, so that a tap renders only the buttons that it changes. */
+const NumberChoice = memo(function NumberChoice({ value, onSelect, ...props }: NumberChoiceProps) {
+  return <ChoiceButton {...props} onPress={() => onSelect(value)} />;
+});
+
+interface NumberFieldProps extends FieldProps {
+  name: 'strokes' | 'putts';
   label: string;
-  value: number | null;
   /** Shown first. The last button expands the field to `allValues`. */
   commonValues: number[];
   allValues: number[];
   moreLabel: string;
   moreAccessibilityLabel: string;
-  describeValue: (value: number) => { label: number; caption?: string; disabled?: boolean };
-  onChange: (value: number) => void;
+  describeValue: (value: number) => NumberDescription;
 }
 
 function NumberField(props: NumberFieldProps) {
-  const { label, value, commonValues, allValues, describeValue, onChange } = props;
+  const { name, label, score, commonValues, allValues, describeValue, onChange } = props;
   const [isExpanded, setIsExpanded] = useState(false);
+  const value = score[name];
   const isUncommon = value !== null && !commonValues.includes(value);
+  const selectValue = useCallback(
+    (newValue: number) => {
+      setIsExpanded(false);
+      onChange({ [name]: newValue });
+    },
+    [name, onChange],
+  );
 
   const choices = (isExpanded ? allValues : commonValues).map((option) => (
-    <ChoiceButton
+    <NumberChoice
       key={option}
+      value={option}
       {...describeValue(option)}
       {...(isExpanded && { caption: undefined })}
       selected={option === value}
-      onPress={() => {
-        setIsExpanded(false);
-        onChange(option);
-      }}
+      onSelect={selectValue}
     />
   ));
   const moreButton = (
@@ -76,8 +98,9 @@ export function StrokesField({ score, par, onChange }: FieldProps & { par: numbe
   const { isToPar, convertStrokes } = useScoreDisplay();
   return (
     <NumberField
+      name="strokes"
       label={t(isToPar ? 'entry.toPar' : 'entry.strokes')}
-      value={score.strokes}
+      score={score}
       commonValues={listIntegers(par - 1, par + 2)}
       allValues={listIntegers(1, MAX_STROKES)}
       moreLabel={t('entry.other')}
@@ -86,7 +109,7 @@ export function StrokesField({ score, par, onChange }: FieldProps & { par: numbe
         label: convertStrokes(strokes, par),
         caption: t(`results.${classifyScore(strokes, par)}`),
       })}
-      onChange={(strokes) => onChange({ strokes })}
+      onChange={onChange}
     />
   );
 }
@@ -95,32 +118,38 @@ export function PuttsField({ score, onChange }: FieldProps) {
   const { t } = useTranslation('scoring');
   return (
     <NumberField
+      name="putts"
       label={t('entry.putts')}
-      value={score.putts}
+      score={score}
       commonValues={COMMON_PUTTS}
       allValues={listIntegers(0, MAX_PUTTS)}
       moreLabel={t('entry.more')}
       moreAccessibilityLabel={t('entry.morePutts')}
       describeValue={(putts) => ({ label: putts, disabled: putts > getMaxPutts(score) })}
-      onChange={(putts) => onChange({ putts })}
+      onChange={onChange}
     />
   );
 }
 
-export function FairwayField({ score, onChange }: FieldProps) {
+type FairwayFieldProps = Pick<ScoreEntry, 'fairwayHit' | 'missDirection'> &
+  Pick<FieldProps, 'onChange'>;
+
+export const FairwayField = memo(function FairwayField({
+  fairwayHit,
+  missDirection,
+  onChange,
+}: FairwayFieldProps) {
   const { t } = useTranslation('scoring');
   const choices = FAIRWAY_CHOICES.map(({ name, ...choice }) => (
     <ChoiceButton
       key={name}
       label={t(`entry.${name}`)}
-      selected={
-        score.fairwayHit === choice.fairwayHit && score.missDirection === choice.missDirection
-      }
+      selected={fairwayHit === choice.fairwayHit && missDirection === choice.missDirection}
       onPress={() => onChange(choice)}
     />
   ));
   return <ChoiceGroup label={t('entry.fairway')} choices={choices} />;
-}
+});
 
 export function ParField({ par, onChange }: { par: number; onChange: (par: number) => void }) {
   const { t } = useTranslation('scoring');

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Button, Column, Icon, Row, Stepper, Text } from '@/components/ui';
@@ -22,6 +22,7 @@ import { useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
 
 import { FairwayField, ParField, PuttsField, StrokesField } from './ScoreFields';
+import { useLatestRound } from './use-latest-round';
 
 interface ScoreFormProps {
   round: Round;
@@ -63,14 +64,16 @@ const MemoizedScoreControls = memo(ScoreControls);
 function ScoreControls({ round, hole, playerId, onSave }: ScoreControlsProps) {
   const { t } = useTranslation(['scoring', 'common']);
   const [clearedScore, setClearedScore] = useState<ScoreEntry | null>(null);
-  const score = getScore(round, playerId, hole.number);
+  const score = getScore(useLatestRound(round), playerId, hole.number);
   const isGreenHit = isGreenInRegulation(score, hole.par);
   const isEmpty =
     score.strokes === null && score.putts === null && score.fairwayHit === 'na' && !score.penalties;
 
-  function changeScore(change: Partial<ScoreEntry>): void {
-    onSave(() => updateScore(round.id, playerId, hole.number, change));
-  }
+  const changeScore = useCallback(
+    (change: Partial<ScoreEntry>) =>
+      onSave(() => updateScore(round.id, playerId, hole.number, change)),
+    [hole.number, onSave, playerId, round.id],
+  );
 
   function clearScore(): void {
     setClearedScore(score);
@@ -87,7 +90,13 @@ function ScoreControls({ round, hole, playerId, onSave }: ScoreControlsProps) {
       )}
       <StrokesField score={score} par={hole.par} onChange={changeScore} />
       <PuttsField score={score} onChange={changeScore} />
-      {hasFairway(hole.par) && <FairwayField score={score} onChange={changeScore} />}
+      {hasFairway(hole.par) && (
+        <FairwayField
+          fairwayHit={score.fairwayHit}
+          missDirection={score.missDirection}
+          onChange={changeScore}
+        />
+      )}
       <Stepper
         label={t('entry.penalties')}
         value={score.penalties}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipGroup, Sheet } from '@/components/ui';
+import { Chip, ChipGroup, Sheet, SheetSubtitle } from '@/components/ui';
 import {
   getScore,
   listScoredPlayers,
@@ -12,6 +12,7 @@ import { formatToPar } from '@/lib/golf/scoring';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 
 import { ScoreForm } from './ScoreForm';
+import { useLatestRound } from './use-latest-round';
 
 /** One cell of the scorecard. */
 export interface ScoreSelection {
@@ -27,6 +28,21 @@ interface ScoreSheetProps {
   footer: ReactNode;
 }
 
+function ScoreTotal({ round, playerId }: { round: Round; playerId: string }) {
+  const { t } = useTranslation('scoring');
+  const {
+    strokes,
+    toPar,
+    scoredHoleCount: holeCount,
+  } = summarizePlayer(useLatestRound(round), playerId);
+  const total =
+    holeCount > 0
+      ? t('entry.total', { strokes, toPar: formatToPar(toPar), holeCount })
+      : t('entry.noTotal');
+  return <SheetSubtitle text={total} />;
+}
+
+/** `round` can be deferred: the total and the controls read the latest copy themselves. */
 export function ScoreSheet({ round, selection, onSelectPlayer, ...props }: ScoreSheetProps) {
   const { t } = useTranslation('scoring');
   const getPlayerName = usePlayerName();
@@ -36,20 +52,18 @@ export function ScoreSheet({ round, selection, onSelectPlayer, ...props }: Score
   // Another device can remove the selected guest.
   const playerId = players.find(({ id }) => id === selection.playerId)?.id ?? round.playerId;
 
-  const { strokes, toPar, scoredHoleCount: holeCount } = summarizePlayer(round, playerId);
-  const total =
-    holeCount > 0
-      ? t('entry.total', { strokes, toPar: formatToPar(toPar), holeCount })
-      : t('entry.noTotal');
   return (
     <Sheet
       visible
       title={t('entry.title', { hole: hole.number, par: hole.par })}
-      subtitle={total}
+      subtitle={<ScoreTotal round={round} playerId={playerId} />}
       {...props}
     >
       {players.length > 1 && (
-        <ChipGroup label={t('entry.players')}>
+        <ChipGroup
+          label={t('entry.players')}
+          selectedIndex={players.findIndex(({ id }) => id === playerId)}
+        >
           {players.map((player) => {
             const summary = summarizePlayer(round, player.id);
             const isScored = getScore(round, player.id, hole.number).strokes !== null;

@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, Divider, IconButton, Row, Text } from '@/components/ui';
@@ -59,7 +59,14 @@ interface ScorecardGridProps {
 }
 
 /** Every card that the user can see. A tap on a cell edits it, also after the round. */
-export function ScorecardGrid({ round, currentHole, hasOverview }: ScorecardGridProps) {
+export function ScorecardGrid({ round, ...props }: ScorecardGridProps) {
+  // The score sheet shows a change first. The cells beneath it follow at a lower priority.
+  return <MemoizedGrid round={useDeferredValue(round)} {...props} />;
+}
+
+const MemoizedGrid = memo(Grid);
+
+function Grid({ round, currentHole, hasOverview }: ScorecardGridProps) {
   const { t } = useTranslation(['scoring', 'common']);
   const [selection, setSelection] = useState<ScoreSelection | null>(null);
   const [isEditing, setIsEditing] = useState(!hasOverview);
