@@ -68,6 +68,6 @@ test.each([
 
     const t = await createInstance().init({ resources, lng, showSupportNotice: false });
 
-    expect(t('courses:holeCount', { count })).toBe(expectedText);
+    expect(t('holeCount', { ns: 'courses', count })).toBe(expectedText);
   },
 );
