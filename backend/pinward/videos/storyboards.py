@@ -26,7 +26,7 @@ from pinward.users.models import User
 from pinward.videos.schemas import VideoOptions
 
 # Increment this whenever the same storyboard would render differently.
-VIDEO_RENDERER_VERSION = 1
+VIDEO_RENDERER_VERSION = 2
 # The most strokes that a score can have, which bounds a video's length.
 MAX_SHOTS_PER_HOLE = 15
 

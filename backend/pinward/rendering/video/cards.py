@@ -24,6 +24,7 @@ from pinward.rendering.video.graphic import (
     DrawFrame,
     Graphic,
     TextStyle,
+    fit_text_style,
     measure_text,
     paste_overlay,
 )
@@ -92,14 +93,18 @@ def _draw_title(storyboard: Storyboard, fonts: Fonts) -> Image.Image:
     lines = _break_name(
         storyboard.course_name, measure_text(fonts, storyboard.course_name, name_style)
     )
-    top = 972 - 84 * (len(lines) - 1)
+    name_style = fit_text_style(fonts, lines, name_style, PANEL_WIDTH)
+    line_height = name_style.size + 12
+    top = 972 - line_height * (len(lines) - 1)
     is_one_hole = len(storyboard.holes) == 1
     title = (
         texts.hole_title.format(storyboard.holes[0].number) if is_one_hole else texts.round_title
     )
-    graphic.draw_text(title, (MIDDLE, top - 88), TextStyle("label", 25, GOLD, "centre"))
+    graphic.draw_text(
+        title, (MIDDLE, top - line_height - 4), TextStyle("label", 25, GOLD, "centre")
+    )
     for index, line in enumerate(lines):
-        graphic.draw_text(line, (MIDDLE, top + 84 * index), name_style, PANEL_WIDTH)
+        graphic.draw_text(line, (MIDDLE, top + line_height * index), name_style, PANEL_WIDTH)
     graphic.draw_line([(MIDDLE - 130, 1022), (MIDDLE - 22, 1022)], BORDER, 2)
     graphic.draw_line([(MIDDLE + 22, 1022), (MIDDLE + 130, 1022)], BORDER, 2)
     diamond = [(MIDDLE - 8, 1022), (MIDDLE, 1014), (MIDDLE + 8, 1022), (MIDDLE, 1030)]

@@ -75,9 +75,7 @@ class Graphic:
         self, text: str, origin: Point, style: TextStyle, max_width: float = FRAME_WIDTH
     ) -> None:
         """Draw one line, reduced and then shortened until it fits `max_width`."""
-        width = measure_text(self._fonts, text, style)
-        if width > max_width:
-            style = replace(style, size=int(style.size * max(MIN_FIT_RATIO, max_width / width)))
+        style = fit_text_style(self._fonts, [text], style, max_width)
         while (width := measure_text(self._fonts, text, style)) > max_width and len(text) > 1:
             text = text.removesuffix(ELLIPSIS)[:-1] + ELLIPSIS
         x = (origin[0] - width * ALIGNMENT_FRACTIONS[style.align]) * SCALE
@@ -91,6 +89,14 @@ class Graphic:
 
 def measure_text(fonts: Fonts, text: str, style: TextStyle) -> float:
     return sum(advance for _, advance in _lay_out_text(fonts, text, style)) / SCALE
+
+
+def fit_text_style(fonts: Fonts, lines: list[str], style: TextStyle, max_width: float) -> TextStyle:
+    """Return `style`, reduced by at most MIN_FIT_RATIO so that all `lines` fit `max_width`."""
+    width = max(measure_text(fonts, line, style) for line in lines)
+    if width <= max_width:
+        return style
+    return replace(style, size=int(style.size * max(MIN_FIT_RATIO, max_width / width)))
 
 
 def paste_overlay(

@@ -124,5 +124,5 @@ def _iterate_scenes(
         yield HoleScene(hole, overlays, camera).plan_frames()
         if hole is storyboard.holes[-1]:
             yield cards.plan_scorecard_frames(storyboard, fonts, camera)
-        # Frees 35 MB of images before the next hole's are loaded.
+        # Frees this hole's images before the next hole's are loaded.
         del camera
