@@ -78,7 +78,7 @@ class CourseRenderer:
                 (THUMBNAIL_NAME, THUMBNAIL_SIZE_M, THUMBNAIL_PIXEL_COUNT),
                 (COVER_NAME, COVER_SIZE_M, COVER_PIXEL_COUNT),
             ):
-                self._register_image(name, framing.frame_showcase(hole, *size_m), pixel_count, hole)
+                self._register_image(name, framing.frame_cover(hole, *size_m), pixel_count, hole)
         self._register_file(OVERVIEW_NAME, self._render_overview)
 
     def _register_hole(self, name: str, hole: HoleGeometry) -> HoleAssets:

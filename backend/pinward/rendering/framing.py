@@ -62,7 +62,7 @@ def frame_positions(positions: Sequence[Position], bearing_deg: float, margin_m:
     return build_frame(positions[0], bearing_deg, bounds + np.array([-1, -1, 1, 1]) * margin_m)
 
 
-def frame_showcase(hole: HoleGeometry, width_m: float, height_m: float) -> Frame:
+def frame_cover(hole: HoleGeometry, width_m: float, height_m: float) -> Frame:
     """Return a view of the greens, a little above the middle, with their approach below."""
     green = hole.greens[0]
     bounds = np.array([-0.5 * width_m, -0.56 * height_m, 0.5 * width_m, 0.44 * height_m])

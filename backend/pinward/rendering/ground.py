@@ -44,7 +44,7 @@ def paint_rough(canvas: Canvas, scene: Scene) -> None:
     )
 
 
-def light_ground(canvas: Canvas, terrain: Terrain | None) -> None:
+def shade_ground(canvas: Canvas, terrain: Terrain | None) -> None:
     """Apply the grain of grass, and shade slopes as lit from the top left."""
     brightness = 1 + 0.045 * canvas.sample_noise(canvas.box, 0.3, seed=11)
     if terrain is not None:

@@ -13,7 +13,7 @@ from pinward.geo.schemas import Frame, Position
 from pinward.rendering.canvas import Canvas
 from pinward.rendering.features import paint_buildings, paint_bunkers, paint_paths, paint_water
 from pinward.rendering.framing import list_hole_positions
-from pinward.rendering.ground import light_ground, paint_rough
+from pinward.rendering.ground import shade_ground, paint_rough
 from pinward.rendering.scene import Scene, build_scene
 from pinward.rendering.trees import paint_trees
 from pinward.rendering.turf import paint_turf
@@ -47,7 +47,7 @@ def draw_map(
     canvas = Canvas(frame, size, course_map.anchor)
     paint_rough(canvas, scene)
     paint_turf(canvas, scene)
-    light_ground(canvas, course_map.terrain)
+    shade_ground(canvas, course_map.terrain)
     paint_water(canvas, scene)
     paint_bunkers(canvas, scene)
     paint_paths(canvas, scene)

@@ -23,11 +23,13 @@ LINE_OF_PLAY_CLEARANCE_M = 10
 
 def paint_trees(canvas: Canvas, scene: Scene, anchor: Position) -> None:
     anchor_projection = LocalProjection(anchor)
-    trees = np.vstack([_plant_woods(canvas, scene, anchor_projection), _vary_trees(scene)])
+    trees = np.vstack(
+        [_generate_wood_trees(canvas, scene, anchor_projection), _list_mapped_trees(scene)]
+    )
     radii = (MIN_CROWN_RADIUS_M + CROWN_RADIUS_RANGE_M * trees[:, 2] ** 2) / canvas.pixel_size_m
     centres = canvas.locate_pixels(trees[:, :2])
-    reach = 2 * radii[:, None]
-    is_visible = ((centres > -reach) & (centres < canvas.image.size + reach)).all(axis=1)
+    margins = 2 * radii[:, None]
+    is_visible = ((centres > -margins) & (centres < canvas.image.size + margins)).all(axis=1)
     variants = np.floor(trees[:, 3] * VARIANT_COUNT)
     shadow_corners = centres + (SHADOW_OFFSET_RATIO - SHADOW_SCALE) * radii[:, None]
     sprites = np.column_stack([variants, 2 * radii, centres - radii[:, None], shadow_corners])
@@ -41,24 +43,26 @@ def paint_trees(canvas: Canvas, scene: Scene, anchor: Position) -> None:
         canvas.image.paste(crown, (left, top), crown)
 
 
-def _vary_trees(scene: Scene) -> FloatArray:
+def _list_mapped_trees(scene: Scene) -> FloatArray:
     """Return [x, y, size, variant] rows for the mapped trees; the last two are in [0, 1]."""
     keys = np.arange(len(scene.trees))
     return np.column_stack([scene.trees, *(hash_lattice(keys, keys * 7, seed) for seed in (4, 5))])
 
 
-def _plant_woods(canvas: Canvas, scene: Scene, anchor_projection: LocalProjection) -> FloatArray:
+def _generate_wood_trees(
+    canvas: Canvas, scene: Scene, anchor_projection: LocalProjection
+) -> FloatArray:
     """Return [x, y, size, variant] rows for a jittered lattice that is fixed to the course."""
     area = anchor_projection.project_geometry(canvas.projection.unproject_geometry(scene.area))
     left, bottom, right, top = (int(bound // TREE_SPACING_M) for bound in area.bounds)
     columns, rows = (axis.ravel() for axis in np.mgrid[left:right, bottom:top])
-    jitter_x, jitter_y, survival, sizes, variants = (
+    jitter_x, jitter_y, density_samples, sizes, variants = (
         hash_lattice(columns, rows, seed) for seed in range(1, 6)
     )
     anchored = np.column_stack([columns + jitter_x, rows + jitter_y]) * TREE_SPACING_M
     xy = canvas.projection.project_coordinates(anchor_projection.unproject_coordinates(anchored))
-    is_planted = (survival < WOOD_DENSITY) & shapely.contains_xy(_build_woodland(scene), xy)
-    return np.column_stack([xy, sizes, variants]).compress(is_planted, axis=0)
+    has_tree = (density_samples < WOOD_DENSITY) & shapely.contains_xy(_build_woodland(scene), xy)
+    return np.column_stack([xy, sizes, variants]).compress(has_tree, axis=0)
 
 
 def _build_woodland(scene: Scene) -> shapely.Geometry:

@@ -47,17 +47,17 @@ def paint_turf(canvas: Canvas, scene: Scene) -> None:
         width_m = FIRST_CUT_WIDTH_M + (FRINGE_WIDTH_M if area in greens else 0)
         canvas.fill_shape(area.buffer(width_m), FIRST_CUT_COLOUR, blur_m=0.45)
     for fairway in fairways:
-        _mow_area(canvas, fairway, FAIRWAY_PATTERN)
+        _paint_mowing_pattern(canvas, fairway, FAIRWAY_PATTERN)
     for tee in tees:
         canvas.fill_shape(tee.buffer(1.2), FIRST_CUT_COLOUR, blur_m=0.45)
     for tee in tees:
-        _mow_area(canvas, tee, TEE_PATTERN)
+        _paint_mowing_pattern(canvas, tee, TEE_PATTERN)
     for green in greens:
         fringe = green.buffer(FRINGE_WIDTH_M)
         canvas.fill_shape(fringe, CUT_SHADOW_COLOUR, opacity=0.3, blur_m=0.6)
         canvas.fill_shape(fringe, FRINGE_COLOUR)
     for green in greens:
-        _mow_area(canvas, green, GREEN_PATTERN)
+        _paint_mowing_pattern(canvas, green, GREEN_PATTERN)
 
 
 def _paint_corridor(canvas: Canvas, line: LineString) -> None:
@@ -70,7 +70,7 @@ def _paint_corridor(canvas: Canvas, line: LineString) -> None:
     canvas.fill_shape(corridor, stripes, opacity=0.75, blur_m=1.6)
 
 
-def _mow_area(canvas: Canvas, area: Polygon, pattern: MowingPattern) -> None:
+def _paint_mowing_pattern(canvas: Canvas, area: Polygon, pattern: MowingPattern) -> None:
     canvas.fill_shape(area, partial(_draw_stripes, canvas, area, pattern))
 
 

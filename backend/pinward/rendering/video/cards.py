@@ -40,16 +40,16 @@ NINE_HEIGHT = 178
 COLUMN_WIDTH = 53
 FIRST_COLUMN_X = 154
 TOTAL_COLUMN_X = 642
-# Opacity of the black veil at evenly spaced heights, from the top.
-TITLE_VEIL = (0.8, 0.25, 0, 0.05, 0.6, 0.9, 0.96, 0.98)
-SCORECARD_VEIL = (0.92, 0.8, 0.8, 0.95)
+# Opacity of the black scrim at evenly spaced heights, from the top.
+TITLE_SCRIM = (0.8, 0.25, 0, 0.05, 0.6, 0.9, 0.96, 0.98)
+SCORECARD_SCRIM = (0.92, 0.8, 0.8, 0.95)
 
 
 def plan_title_frames(storyboard: Storyboard, fonts: Fonts, camera: Camera) -> Iterator[DrawFrame]:
     hole = storyboard.holes[0]
     pin = np.array(camera.projection.project_position(hole.shots[-1].end))
     start, end = (camera.frame_points(pin + np.array([[0, 24], [0, -y]])) for y in (92, 72))
-    overlay = Image.alpha_composite(_draw_veil(TITLE_VEIL), _draw_title(storyboard, fonts))
+    overlay = Image.alpha_composite(_draw_scrim(TITLE_SCRIM), _draw_title(storyboard, fonts))
     for index in range(TITLE_FRAME_COUNT):
         view = start.move_toward(end, index / TITLE_FRAME_COUNT)
         yield partial(_draw_card, camera, view, overlay)
@@ -60,7 +60,9 @@ def plan_scorecard_frames(
 ) -> Iterator[DrawFrame]:
     hole = storyboard.holes[-1]
     view = camera.frame_points(camera.projection.project_positions([hole.shots[-1].end]))
-    overlay = Image.alpha_composite(_draw_veil(SCORECARD_VEIL), _draw_scorecard(storyboard, fonts))
+    overlay = Image.alpha_composite(
+        _draw_scrim(SCORECARD_SCRIM), _draw_scorecard(storyboard, fonts)
+    )
     frame = _draw_card(camera, view, overlay)
     yield from repeat(lambda: frame, SCORECARD_FRAME_COUNT)
 
@@ -71,11 +73,11 @@ def _draw_card(camera: Camera, view: View, overlay: Image.Image) -> Image.Image:
     return frame
 
 
-def _draw_veil(opacities: tuple[float, ...]) -> Image.Image:
+def _draw_scrim(opacities: tuple[float, ...]) -> Image.Image:
     column = Image.fromarray((np.array(opacities)[:, None] * 255).astype(np.uint8))
-    veil = Image.new("RGBA", FRAME_SIZE, BLACK)
-    veil.putalpha(column.resize(FRAME_SIZE, Image.Resampling.BICUBIC))
-    return veil
+    scrim = Image.new("RGBA", FRAME_SIZE, BLACK)
+    scrim.putalpha(column.resize(FRAME_SIZE, Image.Resampling.BICUBIC))
+    return scrim
 
 
 def _start_card(storyboard: Storyboard, fonts: Fonts) -> Graphic:

@@ -174,7 +174,7 @@ def _paste_centred(frame: Image.Image, sprite: Image.Image, centre: FloatArray) 
 
 def _draw_labels(frame: Image.Image, view: View, shots: list[ShotGraphics]) -> None:
     """Label each shot left of its arc. A label under a panel or a longer shot's is left out."""
-    taken_tops: list[float] = []
+    occupied_tops: list[float] = []
     for shot in sorted(shots, key=lambda shot: -shot.distance_m):
         pixels = view.locate_pixels(shot.flight.list_points())
         x, y = pixels[len(pixels) * 11 // 20]
@@ -182,7 +182,7 @@ def _draw_labels(frame: Image.Image, view: View, shots: list[ShotGraphics]) -> N
             GUTTER, min(x, *pixels[np.abs(pixels[:, 1] - y) < 30, 0]) - LABEL_GAP - shot.label.width
         )
         top = y - shot.label.height / 2
-        if all(abs(top - taken_top) > shot.label.height + 4 for taken_top in taken_tops):
+        if all(abs(top - occupied_top) > shot.label.height + 4 for occupied_top in occupied_tops):
             clearance = min(top - LABEL_RANGE_Y[0], LABEL_RANGE_Y[1] - top)
             paste_overlay(frame, shot.label, (left, top), opacity=clearance / LABEL_FADE_DISTANCE)
-            taken_tops.append(top)
+            occupied_tops.append(top)
