@@ -6,6 +6,9 @@ import pytest
 from pinward.assets import jobs
 from pinward.assets.files import get_asset_path
 from pinward.assets.service import attach_terrain
+from pinward.assets.urls import THUMBNAIL_NAME, build_asset_url
+from pinward.courses.service import load_course
+from tests.support.factories import create_course
 from tests.support.rasters import compute_north_rise, write_geotiff
 
 
@@ -50,3 +53,19 @@ def test_old_files_of_a_course_are_kept(runtime, client, attach, fetch_package, 
     run_cleanup(runtime, timedelta(days=400))
 
     assert sorted(runtime.storage.media.get_path(".").rglob("*")) == expected
+
+
+def test_a_course_that_fails_to_render_does_not_block_the_next(
+    runtime, storage, course, attach, tmp_path, monkeypatch
+):
+    monkeypatch.setattr(jobs, "MAX_FILES_PER_RUN", 1)
+    attach(attach_terrain, write_geotiff(tmp_path / "terrain.tif", compute_north_rise))
+    with storage.open_transaction() as transaction:
+        failing_course = load_course(transaction, course.id)
+        failing_course.review_count = 1
+        storage.media.delete_file(failing_course.terrain_path)
+    next_course = create_course(storage, "Maple Run")
+
+    jobs.render_pending_assets(runtime)
+
+    assert get_asset_path(storage.media, build_asset_url(next_course, THUMBNAIL_NAME)).exists()
