@@ -13,7 +13,7 @@ from pinward.geo.schemas import Frame, Position
 from pinward.rendering.canvas import Canvas
 from pinward.rendering.features import paint_buildings, paint_bunkers, paint_paths, paint_water
 from pinward.rendering.framing import list_hole_positions
-from pinward.rendering.ground import shade_ground, paint_rough
+from pinward.rendering.ground import paint_rough, shade_ground
 from pinward.rendering.scene import Scene, build_scene
 from pinward.rendering.trees import paint_trees
 from pinward.rendering.turf import paint_turf
