@@ -36,8 +36,14 @@ async function startWatching(pins: Pin[], clockOffsetMs = 0) {
   const result = { current: readCoursePins(app, 'course-1') };
   const stop = watchCoursePins(app.services, 'course-1', (next) => (result.current = next));
   addCleanup(stop);
-  await waitFor(() => expect(result.current.status).toBe('live'));
-  await waitFor(() => expect(app.server.socket.hasSubscriber(TOPIC)).toBe(true));
+  // The subscription starts a refetch, which a request of the test would otherwise join.
+  await new Promise((resolve) => {
+    const onSubscribed = () => setTimeout(resolve);
+    addCleanup(app.socket.subscribe(TOPIC, { onEvent: jest.fn(), onSubscribed }));
+  });
+  await waitFor(() =>
+    expect([result.current.status, app.queryClient.isFetching()]).toEqual(['live', 0]),
+  );
   const waitForPin = (expectedId: string) =>
     waitFor(
       () => {
@@ -90,7 +96,6 @@ describe('watchCoursePins', () => {
 
   it('does not count the time in the background as time in which pins were current', async () => {
     const { app, result } = await startWatching([createPin()]);
-    await waitFor(() => expect(app.queryClient.isFetching()).toBe(0));
     addCleanup(async () => focusManager.setFocused(undefined));
     focusManager.setFocused(false);
     const unlockedAtMs = Date.now() + HOUR_MS;
@@ -141,7 +146,6 @@ describe('watchCoursePins', () => {
     jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setTimeout', 'clearTimeout'] });
     const pins = [createPin()];
     const { app, waitForPin } = await startWatching(pins);
-    await refreshCoursePins(app.services, 'course-1');
     pins.push(createPinAt('missed', Date.now()));
     jest.advanceTimersByTime(REFETCH_INTERVAL_MS);
     jest.useRealTimers();
