@@ -157,7 +157,7 @@ test.describe('the shot editor after a round', () => {
   test('a shot can be reassigned to another hole', async ({ launchApp, golfer }) => {
     const { page } = await launchApp({ path });
     await getButton(page, 'Move to another hole').click();
-    await getButton(page, 'Hole 5').click();
+    await page.getByRole('radio', { name: 'Hole 5 ·' }).click();
 
     await expect
       .poll(async () => (await fetchShots(golfer, roundId)).map(({ hole }) => hole))

@@ -1,8 +1,11 @@
 import { expect, getCourse, getHole, getSpotPosition, test } from '../support';
 import { DOWNLOAD_TIMEOUT_MS } from '../support/downloads';
-import { findOnImage, getHoleTitle, waitForHoleImage } from '../support/hole-view';
-import { startRound, startRoundAt } from '../support/rounds';
-import { addStandardSet } from '../support/shots';
+import { getButton } from '../support/guide';
+import { findOnImage, getHoleTitle, waitForHoleMarks } from '../support/hole-view';
+import { scoreBogeys, startRound, startRoundAt } from '../support/rounds';
+import { addStandardSet, markShot } from '../support/shots';
+
+const TOAST_TIMEOUT_MS = 15_000;
 
 test('a hole from the tee to the green', async ({ launchApp, golfer, course }) => {
   test.slow();
@@ -12,7 +15,7 @@ test('a hole from the tee to the green', async ({ launchApp, golfer, course }) =
   const { page } = phone;
   const hole = getHole(course, 1);
   await expect(page.getByTestId('distance-target')).toHaveText(/\d/);
-  await waitForHoleImage(page);
+  await waitForHoleMarks(page);
   await expect(page.getByText(/^Downloading/)).toBeHidden({ timeout: DOWNLOAD_TIMEOUT_MS });
   await phone.screenshot('hole-view-tee', { variants: false });
 
@@ -40,19 +43,41 @@ test('a hole from the tee to the green', async ({ launchApp, golfer, course }) =
   await phone.screenshot('hole-view-picker');
 });
 
-test('location and network states', async ({ launchApp, golfer, course }) => {
-  await startRound(golfer, course);
-  const phone = await launchApp({ path: '/round', simulator: { accuracyM: 24 } });
-  await expect(phone.page.getByTestId('weather-chip')).toBeVisible();
+test('location states', async ({ launchApp, golfer, course }) => {
+  await scoreBogeys(golfer, course, await startRound(golfer, course), 3);
+  const position = getSpotPosition(getHole(course, 4).geometry, 'tee');
+  const phone = await launchApp({ path: '/round', simulator: { position, accuracyM: 24 } });
+  await waitForHoleMarks(phone.page);
   await phone.screenshot('hole-view-low-accuracy', { variants: false });
-  await phone.setOnline(false);
-  await phone.moveTo(getHole(course, 1), 'offCourse');
-  await phone.screenshot('hole-view-offline-far');
-  await phone.setOnline(true);
+
+  await phone.simulate({ signal: 'stale' });
+  await phone.open('/round');
+  await expect(phone.page.getByText('GPS signal lost')).toBeVisible();
+  await phone.screenshot('hole-view-no-signal', { variants: false });
+
   await phone.simulate({ permission: 'denied' });
   await phone.open('/round');
   await expect(phone.page.getByText('Location is off')).toBeVisible();
   await phone.screenshot('hole-view-denied');
+});
+
+test('offline with a downloaded course', async ({ launchApp, golfer, course }) => {
+  test.slow();
+  await startRound(golfer, course);
+  const phone = await launchApp({ path: '/round' });
+  const { page } = phone;
+  await waitForHoleMarks(page);
+  await expect(page.getByText(/^Downloading/)).toBeHidden({ timeout: DOWNLOAD_TIMEOUT_MS });
+  await phone.setOnline(false);
+  await markShot(phone, 1);
+  await expect(getButton(page, 'Undo')).toBeHidden({ timeout: TOAST_TIMEOUT_MS });
+  await phone.moveTo(getHole(course, 1), 'offCourse');
+  await expect(page.getByText('From the tee')).toBeVisible();
+  await phone.screenshot('hole-view-offline-far');
+
+  await page.getByRole('button', { name: 'Green', exact: true }).click();
+  await expect(page.getByRole('img', { name: 'Slope map of the green' })).toBeVisible();
+  await phone.screenshot('green-offline', { variants: false });
 });
 
 test('a two-green hole in competition mode', async ({ launchApp, golfer }) => {
@@ -60,7 +85,7 @@ test('a two-green hole in competition mode', async ({ launchApp, golfer }) => {
   await startRound(golfer, course, { isCompetition: true });
   const position = getSpotPosition(getHole(course, 1).geometry, 'fairway');
   const phone = await launchApp({ path: '/round', simulator: { position } });
-  await waitForHoleImage(phone.page);
+  await waitForHoleMarks(phone.page);
   await phone.screenshot('hole-view-two-greens');
 });
 
@@ -68,7 +93,7 @@ test('the yardage book', async ({ launchApp, course }) => {
   const phone = await launchApp({ path: `/course/${course.id}/yardage` });
   await phone.page.getByRole('button', { name: 'Next hole' }).click();
   await expect(getHoleTitle(phone.page, 2)).toBeVisible();
-  await waitForHoleImage(phone.page);
+  await waitForHoleMarks(phone.page);
   await phone.screenshot('yardage-book');
 });
 

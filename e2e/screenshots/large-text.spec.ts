@@ -1,7 +1,7 @@
-import { expect, REGULAR_GOLFER_EMAIL, signIn, test } from '../support';
+import { expect, getHole, REGULAR_GOLFER_EMAIL, signIn, test } from '../support';
 import { getButton } from '../support/guide';
 import { getHistoryRows, getTile } from '../support/history';
-import { waitForHoleImage } from '../support/hole-view';
+import { waitForHoleMarks } from '../support/hole-view';
 import { addGuests, scoreBogeys, startRound } from '../support/rounds';
 import { getCell } from '../support/scoring';
 import { captureLargeTextScreenshots } from '../support/screenshots';
@@ -37,13 +37,22 @@ test('history, round review and my page in large text', async ({ launchApp }) =>
 });
 
 test('a round in large text', async ({ launchApp, golfer, course }) => {
+  test.slow();
   const roundId = await startRound(golfer, course);
   await scoreBogeys(golfer, course, roundId, 3);
   await addGuests(golfer, roundId, ['Christopher']);
   const phone = await launchApp({ path: '/round' });
   const { page } = phone;
-  await waitForHoleImage(page);
+  await phone.moveTo(getHole(course, 4), 'tee');
+  await waitForHoleMarks(page);
   await captureLargeTextScreenshots(page, 'hole-view');
+
+  await getButton(page, 'Numbers').click();
+  await captureLargeTextScreenshots(page, 'hole-view-numbers');
+
+  await page.getByRole('button', { name: 'Green', exact: true }).click();
+  await expect(page.getByRole('img', { name: 'Slope map of the green' })).toBeVisible();
+  await captureLargeTextScreenshots(page, 'green');
 
   await phone.open('/round/scorecard');
   await expect(page.getByText('Christopher').first()).toBeVisible();

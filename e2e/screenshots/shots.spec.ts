@@ -1,6 +1,6 @@
 import { expect, getHole, REGULAR_GOLFER_EMAIL, signIn, test } from '../support';
 import { getButton } from '../support/guide';
-import { waitForHoleImage } from '../support/hole-view';
+import { waitForHoleImage, waitForHoleMarks } from '../support/hole-view';
 import { playRound, startRound } from '../support/rounds';
 import { addStandardSet, markShot, scrollToReplay } from '../support/shots';
 
@@ -11,7 +11,7 @@ test('marking shots, with advice', async ({ launchApp, golfer, course }) => {
   await startRound(golfer, course);
   const phone = await launchApp({ path: '/round' });
   const { page } = phone;
-  await waitForHoleImage(page);
+  await waitForHoleMarks(page);
   await markShot(phone, 1);
   await phone.screenshot('shots-marked', { variants: false });
   await getButton(page, 'Club').click();

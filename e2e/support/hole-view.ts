@@ -124,6 +124,12 @@ export async function findOverlaps(page: Page): Promise<string[]> {
   );
 }
 
+/** Also waits for the lines and labels, which Hole View renders at a lower priority. */
+export async function waitForHoleMarks(page: Page): Promise<void> {
+  await waitForHoleImage(page);
+  await expect(page.getByRole('img', { name: /^(Your position|Tee)$/ })).toBeVisible();
+}
+
 /** The server renders an image on its first request. */
 export async function waitForHoleImage(page: Page): Promise<void> {
   for (const testId of ['fairway-image', 'green-image']) {

@@ -39,11 +39,17 @@ export function useTerrainGrid(url: string | null): Schemas['ElevationGrid'] | n
   return useGrid(url).data ?? null;
 }
 
+/** A render for each file would keep interrupting Hole View's low-priority render of the map. */
+const PROGRESS_STEP_COUNT = 10;
+
 export type DownloadStatus = 'none' | 'downloading' | 'interrupted' | 'complete';
 
 export function useCourseDownload(courseId: string) {
   const { store } = useDownloader();
-  const progress = useStore(store, (state) => state.progress[courseId]);
+  const progress = useStore(store, (state) => {
+    const fraction = state.progress[courseId];
+    return fraction && Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
+  });
   const storedCourse = useStore(store, (state) =>
     state.storedCourses?.find((course) => course.courseId === courseId),
   );

@@ -13,7 +13,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useGrid } from '@/features/downloads';
-import { useCoursePins, useHoleTarget, usePinTimeFormat } from '@/features/pins';
+import { PinUpdateNotice, useCoursePins, useHoleTarget, usePinTimeFormat } from '@/features/pins';
 import { useDistanceFormat } from '@/features/settings';
 import type { Schemas } from '@/lib/api';
 import { measureGreenSize } from '@/lib/golf/pin-sheet';
@@ -45,7 +45,8 @@ export function GreenView({ title, course, holeMap, isCompetition }: GreenViewPr
   const [view, setView] = useState<'top' | 'threeD'>('top');
   const [canvasSize, setCanvasSize] = useState<Point | null>(null);
 
-  const { pin, green } = useHoleTarget(useCoursePins(course.id), holeMap);
+  const coursePins = useCoursePins(course.id);
+  const { pin, green } = useHoleTarget(coursePins, holeMap);
   const { outline } = green;
   const gridLink = holeMap.assets.slopeGrids.find(({ greenKey }) => greenKey === green.key);
   const gridQuery = useGrid<SlopeGrid>(gridLink && !isCompetition ? gridLink.url : null);
@@ -63,6 +64,7 @@ export function GreenView({ title, course, holeMap, isCompetition }: GreenViewPr
     greens.length > 1 ? t(green === greens[0] ? 'leftGreen' : 'rightGreen') : null,
     t('size', { depth: formatDistance(size.depthM), width: formatDistance(size.widthM) }),
   );
+  const noPinText = coursePins.updatedAtMs !== null && t('noPin');
   const isTilted = slopeMap !== null && view === 'threeD';
   return (
     <Screen header={<Header title={title} subtitle={subtitle} />}>
@@ -107,9 +109,10 @@ export function GreenView({ title, course, holeMap, isCompetition }: GreenViewPr
         </Row>
         {slopeMap && <SlopeLegend />}
         <PinSheetTiles green={green} pin={pin} grid={grid} />
+        <PinUpdateNotice coursePins={coursePins} timeZone={course.timeZone} align="center" />
         <Text variant="small" color="textSecondary" align="center">
           {joinDetails(
-            pin ? t('pinSet', { time: formatPinTime(pin) }) : t('noPin'),
+            pin ? t('pinSet', { time: formatPinTime(pin) }) : noPinText,
             slopeMap && gridLink ? t(`source.${gridLink.source}`) : null,
           )}
           {slopeMap && '\n'}

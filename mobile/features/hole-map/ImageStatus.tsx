@@ -4,7 +4,7 @@ import { Button, Row, Text } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, useTheme } from '@/lib/theme';
 
-import { MapPanel } from './MapOverlays';
+import { MapPanel } from './MapPanel';
 
 export type ImageState = 'loading' | 'loaded' | 'failed';
 

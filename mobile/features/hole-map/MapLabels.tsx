@@ -8,7 +8,6 @@ import {
   type Rectangle,
   type Size,
 } from '@/lib/golf/label-layout';
-
 import {
   durations,
   imageryColors,
@@ -30,7 +29,8 @@ const WIDE_CHARACTER_WIDTH = 1;
 
 export interface MapLabel extends Pick<LabelRequest, 'key' | 'listCandidates'> {
   lines: { text: string; variant: TextVariant; color: string }[];
-  accessibilityLabel: string;
+  /** Without it, screen readers skip the label. */
+  accessibilityLabel?: string;
 }
 
 function measureCharacterWidth(character: string): number {

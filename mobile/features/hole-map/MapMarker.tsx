@@ -29,7 +29,7 @@ interface MapMarkerProps extends Size {
   children: ReactNode;
   /** How long a change of `position` takes. */
   durationMs?: number;
-  /** The accessible name of a marker without text. */
+  /** The accessible name. Without it, screen readers skip the marker. */
   label?: string;
   testID?: string;
 }
@@ -52,9 +52,10 @@ export function MapMarker({
   const bounds = { left: -width / 2, top: -height / 2, width, height };
   return (
     <Animated.View
-      accessible
-      role={label ? 'img' : undefined}
+      accessible={!!label}
+      role="img"
       aria-label={label}
+      aria-hidden={!label}
       style={[styles.marker, bounds, cameraStyle]}
       {...props}
     />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Size } from '@/lib/golf/label-layout';
-import { imageryColors, radii, sizes, spacing, useTheme } from '@/lib/theme';
+import { spacing } from '@/lib/theme';
 
 import { OVERLAY_BOTTOM_MARGIN, OVERLAY_MARGIN, type Corner } from './framing';
 
@@ -38,14 +38,6 @@ export function MapOverlays({ content, onCornerResize }: MapOverlaysProps) {
   );
 }
 
-/** The panel on which text is shown over imagery. Off the map, it follows the light theme. */
-export function MapPanel({ style, ...props }: ViewProps) {
-  const { mode, colors } = useTheme();
-  const backgroundColor = mode === 'dark' ? imageryColors.overlay : colors.card;
-  const borderColor = colors.accentBorder;
-  return <View style={[styles.panel, { backgroundColor, borderColor }, style]} {...props} />;
-}
-
 const styles = StyleSheet.create({
   row: {
     position: 'absolute',
@@ -62,12 +54,5 @@ const styles = StyleSheet.create({
   topLeft: { alignItems: 'stretch' },
   topRight: { alignItems: 'flex-end', flexShrink: 1 },
   bottomLeft: { alignItems: 'flex-start', flexShrink: 1 },
-  bottomRight: { alignItems: 'flex-end', gap: spacing.sm },
-  panel: {
-    maxWidth: '100%',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: sizes.border,
-  },
+  bottomRight: { alignItems: 'flex-end' },
 });

@@ -1,7 +1,7 @@
 /** Positions that a label can take. Every point is a screen position. */
 
-import type { Size } from '@/lib/golf/label-layout';
-import { interpolatePoint, measureLength, type Point } from '@/lib/golf/plane';
+import { createCentredRectangle, type Size } from '@/lib/golf/label-layout';
+import { clampNumber, interpolatePoint, measureLength, type Point } from '@/lib/golf/plane';
 import { spacing } from '@/lib/theme';
 
 const STEP = spacing.md;
@@ -18,6 +18,23 @@ export function listCandidatesBeside(
   return [0, -0.5, 0.5, -1, 1].map((ratio) => ({ x, y: point.y + ratio * size.height }));
 }
 
+/** Returns whether a label at `centre` is at least as near to `anchor` as to all `otherAnchors`. */
+export function isNearestToAnchor(
+  centre: Point,
+  size: Size,
+  anchor: Point,
+  otherAnchors: readonly Point[],
+): boolean {
+  const { x, y, width, height } = createCentredRectangle(centre, size);
+  const measureGap = (point: Point) =>
+    measureLength(point, {
+      x: clampNumber(point.x, x, x + width),
+      y: clampNumber(point.y, y, y + height),
+    });
+  const anchorGap = measureGap(anchor);
+  return otherAnchors.every((other) => measureGap(other) >= anchorGap);
+}
+
 /** Returns positions from the middle of the line toward `end`, then the same ones beside it. */
 export function listCandidatesAlong(start: Point, end: Point, size: Size): Point[] {
   const length = Math.max(measureLength(start, end), STEP);
@@ -31,7 +48,7 @@ export function listCandidatesAlong(start: Point, end: Point, size: Size): Point
   );
 }
 
-/** Returns positions on the upper half of a circle, right to left, except above its centre. */
+/** Returns positions on the top quarter of a circle, right to left, except above its centre. */
 export function listCandidatesOnArc(
   centre: Point,
   radius: number,
@@ -42,7 +59,7 @@ export function listCandidatesOnArc(
     viewport.width - size.width / 2 - spacing.sm,
     centre.x + radius * Math.SQRT1_2,
   );
-  const minX = Math.max(0, centre.x - radius);
+  const minX = Math.max(0, centre.x - radius * Math.SQRT1_2);
   const stepCount = Math.max(0, Math.ceil((maxX - minX) / STEP));
   return Array.from({ length: stepCount }, (_, index) => maxX - index * STEP)
     .filter((x) => Math.abs(x - centre.x) > size.width / 2 + spacing.sm)

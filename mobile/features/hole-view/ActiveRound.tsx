@@ -9,7 +9,7 @@ import { useDistanceFormat } from '@/features/settings';
 import { ShotControls } from '@/features/shots';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 
-import { findTeeLength } from './hole-lookup';
+import { findTeeLength } from './find-tee-length';
 import { GreenButton, HoleStepper } from './HoleButtons';
 import { HoleFallback } from './HoleFallback';
 import { HoleScreen } from './HoleScreen';
@@ -49,11 +49,13 @@ function RoundView({ round }: { round: Round }) {
   const teeLength = findTeeLength(coursePackage, hole, round.tee);
   const length = teeLength && formatDistance(teeLength.lengthM);
   const { strokes } = getScore(round, round.playerId, hole.number);
+  // Shown while the course loads too, so that the other buttons do not move when it has.
+  const hasMapButtons = !!holeMap || !coursePackage;
 
   const footer = (
     <>
       <Row gap="sm" align="stretch">
-        {holeMap && (
+        {hasMapButtons && (
           <GreenButton
             stacked
             courseId={round.courseId}
@@ -62,7 +64,7 @@ function RoundView({ round }: { round: Round }) {
           />
         )}
         <ShotControls round={round} hole={hole.number} geometry={holeMap?.geometry ?? null} />
-        {holeMap && <NumbersButton />}
+        {hasMapButtons && <NumbersButton hasMap={!!holeMap} />}
       </Row>
       <HoleStepper
         hasPrevious={hasPrevious}

@@ -7,7 +7,8 @@ import { useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, distancePanelSizes, spacing } from '@/lib/theme';
 
 import { TargetDistance } from './TargetDistance';
-import { createNumeralStyle, useIsCompact } from './use-numeral-sizes';
+import { useIsCompact } from './use-is-compact';
+import { createNumeralStyle } from './use-numeral-sizes';
 import { useGreenReadings } from './use-origin';
 import { useReadingFormat } from './use-reading-format';
 
@@ -51,11 +52,7 @@ export function DistancePanel() {
     <MapPanel style={[styles[size], { minWidth: width }]}>
       <EdgeDistance edge="back" reading={readings?.back} />
       <Divider />
-      <TargetDistance
-        reading={readings?.target}
-        numeralStyle={createNumeralStyle(fontSize)}
-        size={size}
-      />
+      <TargetDistance readings={readings} numeralStyle={createNumeralStyle(fontSize)} size={size} />
       <Divider />
       <EdgeDistance edge="front" reading={readings?.front} />
     </MapPanel>

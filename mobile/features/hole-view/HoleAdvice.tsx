@@ -7,12 +7,12 @@ import { isOnTee } from '@/lib/golf/shots';
 import { useHole } from './hole-context';
 import { useOrigin } from './use-origin';
 
-/** Absent in competition mode, on the green, and in the yardage book, which is not today's shot. */
+/** Absent in competition mode, on the green, and while distances are from the tee. */
 export function HoleAdvice({ variant }: { variant: 'panel' | 'card' }) {
-  const { course, holeMap, green, target, getElevation, isCompetition, usesGps } = useHole();
+  const { course, holeMap, green, target, tee, getElevation, isCompetition } = useHole();
   const origin = useOrigin();
-  if (isCompetition || !usesGps || !origin || measureDistanceToGreenM(origin, green) === 0)
-    return null;
+  if (isCompetition || !origin || origin === tee) return null;
+  if (measureDistanceToGreenM(origin, green) === 0) return null;
   return (
     <AdviceChip
       variant={variant}

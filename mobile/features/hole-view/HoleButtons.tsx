@@ -8,7 +8,8 @@ import { useTranslation } from '@/lib/i18n';
 
 interface GreenButtonProps {
   courseId: string;
-  holeMap: Schemas['HoleMap'];
+  /** Without it the button is disabled. */
+  holeMap: Schemas['HoleMap'] | undefined;
   /** The hole's number on the scorecard of a round. */
   roundHole?: number;
   stacked?: boolean;
@@ -16,7 +17,7 @@ interface GreenButtonProps {
 
 export function GreenButton({ courseId, holeMap, roundHole, stacked }: GreenButtonProps) {
   const { t } = useTranslation('holeView');
-  const { layoutId, holeNumber } = holeMap;
+  const { layoutId, holeNumber } = holeMap ?? {};
   const params = { id: courseId, layoutId, holeNumber, roundHole };
   return (
     <Button
@@ -26,6 +27,7 @@ export function GreenButton({ courseId, holeMap, roundHole, stacked }: GreenButt
       variant="secondary"
       icon="layers-outline"
       label={t('green')}
+      disabled={!holeMap}
       onPress={() => router.push({ pathname: '/course/[id]/green', params })}
     />
   );

@@ -1,14 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState, Row, Skeleton, SkeletonGroup } from '@/components/ui';
+import { ErrorState, Row, ScreenScroll, Skeleton, SkeletonGroup } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api';
+import { useTranslation } from '@/lib/i18n';
 import { distancePanelSizes, sizes, spacing } from '@/lib/theme';
 
 const { width } = distancePanelSizes.regular;
 
-/** Takes the map's place while the course loads, and if it cannot be loaded. */
+/** Replaces the map while the course loads, and if it cannot be loaded. */
 export function HoleFallback({ error, onRetry }: { error: Error | null; onRetry: () => void }) {
-  if (error) return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+  const { t } = useTranslation('holeView');
+  if (error) {
+    return (
+      <ScreenScroll>
+        <ErrorState title={t('mapError')} message={getErrorMessage(error)} onRetry={onRetry} />
+      </ScreenScroll>
+    );
+  }
   return (
     <View style={styles.skeleton}>
       <SkeletonGroup>

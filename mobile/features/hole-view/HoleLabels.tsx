@@ -1,4 +1,5 @@
 import {
+  isNearestToAnchor,
   listCandidatesAlong,
   listCandidatesBeside,
   listCandidatesNear,
@@ -11,13 +12,14 @@ import {
 } from '@/features/hole-map';
 import { useDistanceFormat } from '@/features/settings';
 import { listArcs } from '@/lib/golf/arcs';
+import { measureDistanceM } from '@/lib/golf/distance';
+import { listGreenPositions } from '@/lib/golf/green-distances';
 import {
   areOverlapping,
   createCentredRectangle,
   type Rectangle,
   type Size,
 } from '@/lib/golf/label-layout';
-import { listGreenPositions } from '@/lib/golf/green-distances';
 import { measureBounds, type Point } from '@/lib/golf/plane';
 import { measureReading } from '@/lib/golf/reading';
 import type { ElevatedPosition, Position } from '@/lib/golf/types';
@@ -87,42 +89,59 @@ function measureRectangle(points: readonly Point[]): Rectangle {
 function useHazardLabels(origin: Position | null): MapLabel[] {
   const project = useScreenProjection();
   const greenArea = measureRectangle(listGreenPositions(useHole().green).map(project));
-  return useHazards(origin).flatMap(({ index, type, side, figures, description, positions }) => {
-    const { x, y, width, height } = measureRectangle(positions.map(project));
-    const centre = { x: x + width / 2, y: y + height / 2 };
-    const radius = Math.min(width / 2, spacing.xxl) + spacing.xs;
-    const outward = side === 'left' ? -1 : 1;
+  const hazards = useHazards(origin).map((hazard) => {
+    const area = measureRectangle(hazard.positions.map(project));
+    const centre = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
+    return { ...hazard, area, centre };
+  });
+
+  return hazards.flatMap(({ index, type, side, figures, description, area, centre }) => {
+    const radius = Math.min(area.width / 2, spacing.xxl) + spacing.xs;
     const color = type === 'water' ? imageryColors.water : imageryColors.sand;
-    const createLabel = (texts: string[], direction: 1 | -1): MapLabel => ({
+    const sameTypeCentres = hazards.flatMap((other) => (other.type === type ? other.centre : []));
+    const createLabel = (texts: string[], listPoints: (size: Size) => Point[]): MapLabel => ({
       key: `hazard-${index}`,
       lines: texts.map((text) => ({ text, variant: 'numeralTiny', color })),
       accessibilityLabel: description,
+      // A label that is nearer to another hazard would be read as that hazard's distance.
       listCandidates: (size) =>
-        listCandidatesBeside(centre, radius, size, direction).filter(
-          (point) => !areOverlapping(createCentredRectangle(point, size), greenArea, 0),
+        listPoints(size).filter(
+          (point) =>
+            !areOverlapping(createCentredRectangle(point, size), greenArea, 0) &&
+            isNearestToAnchor(point, size, centre, sameTypeCentres),
         ),
     });
-    // Where one line does not fit, the carry stands above the reach, as on the hole.
+    const isLeft = side === 'left';
+    const listOutward = (size: Size) => listCandidatesBeside(centre, radius, size, isLeft ? -1 : 1);
+    const listInward = (size: Size) => listCandidatesBeside(centre, radius, size, isLeft ? 1 : -1);
+    const listInside = (size: Size) =>
+      area.width >= size.width && area.height >= size.height ? [centre] : [];
+    // Where one line does not fit, the carry is above the reach, as on the hole.
     const stackedFigures = [...figures].reverse();
     return [
-      createLabel([joinDetails(...figures)], outward),
-      createLabel(stackedFigures, outward),
-      createLabel(stackedFigures, outward === 1 ? -1 : 1),
+      createLabel([joinDetails(...figures)], listOutward),
+      createLabel(stackedFigures, listOutward),
+      createLabel(stackedFigures, listInside),
+      createLabel(stackedFigures, listInward),
     ];
   });
 }
 
+/** Labels the arcs up to the first one beyond the target. Screen readers skip them. */
 function useArcLabels(origin: Position | null): MapLabel[] {
   const { colors } = useTheme();
-  const { unit, unitLabel } = useDistanceFormat();
+  const { unit } = useDistanceFormat();
+  const { target } = useHole();
   const { camera, viewport } = useMap();
   const project = useScreenProjection();
   if (!origin) return [];
 
-  return listArcs(unit).map(({ distance, radiusM }) => ({
+  const arcs = listArcs(unit);
+  const targetDistanceM = measureDistanceM(origin, target);
+  const nearerCount = arcs.filter(({ radiusM }) => radiusM < targetDistanceM).length;
+  return arcs.slice(0, nearerCount + 1).map(({ distance, radiusM }) => ({
     key: `arc-${distance}`,
     lines: [{ text: String(distance), variant: 'numeralTiny', color: colors.text }],
-    accessibilityLabel: `${distance} ${unitLabel}`,
     listCandidates: (size) =>
       listCandidatesOnArc(project(origin), radiusM * camera.scale, size, viewport),
   }));

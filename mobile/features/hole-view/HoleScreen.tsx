@@ -7,10 +7,18 @@ import { Icon, Row, Text, Touchable } from '@/components/ui';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, createStyles, sizes, spacing } from '@/lib/theme';
 
-import { useIsCompact } from './use-numeral-sizes';
+import { useIsCompact } from './use-is-compact';
 
 /** A constant, because each new object renders the whole navigator again. */
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+/** At a large text size, a header line shrinks back to its normal size before it is truncated. */
+const HEADER_TEXT_PROPS = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  minimumFontScale: 1 / COMPACT_FONT_SCALE,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+};
 
 interface HoleScreenProps {
   holeNumber: number;
@@ -40,25 +48,24 @@ export function HoleScreen(props: HoleScreenProps) {
       <Stack.Screen options={SCREEN_OPTIONS} />
       <Row gap="sm" style={[styles.header, { padding, paddingTop: insets.top + padding }]}>
         {leading}
-        <Touchable label={t('picker.open', { title })} onPress={onOpenPicker} style={styles.title}>
+        <Touchable
+          label={t('picker.open', { title })}
+          accessibilityHint={subtitle}
+          onPress={onOpenPicker}
+          style={styles.title}
+        >
           <Row gap="xs">
             <Text
               role="heading"
               variant={isCompact ? 'subheading' : 'heading'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.titleText}
+              {...HEADER_TEXT_PROPS}
             >
               {title}
             </Text>
             <Icon name="caret-down" size="iconSmall" color="accent" />
           </Row>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          >
+          <Text variant="caption" color="textSecondary" {...HEADER_TEXT_PROPS}>
             {subtitle}
           </Text>
         </Touchable>

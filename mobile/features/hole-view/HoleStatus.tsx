@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, Text } from '@/components/ui';
 import { selectAccuracyM, selectLocationStatus, useLocation } from '@/features/location';
-import { usePinTimeFormat } from '@/features/pins';
+import { isPinFromEarlierDay, PinUpdateNotice, usePinTimeFormat } from '@/features/pins';
 import { useDistanceFormat } from '@/features/settings';
-import { joinDetails, useFormat, useTranslation } from '@/lib/i18n';
+import { joinDetails, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, radii, sizes, useTheme, type Tone } from '@/lib/theme';
 
 import { useHole } from './hole-context';
+import { useIsCompact } from './use-is-compact';
 import { useIsMeasuredFromTee } from './use-origin';
 
 function useSourceStatus(): { text: string; tone: Tone } {
@@ -32,10 +33,11 @@ export function HoleStatus() {
   const { t } = useTranslation('holeView');
   const { colors } = useTheme();
   const { course, pin, coursePins } = useHole();
-  const { formatTime } = useFormat();
   const formatPinTime = usePinTimeFormat(course.timeZone);
   const { text, tone } = useSourceStatus();
-  const { status, updatedAtMs } = coursePins;
+  // The date of an old pin is always shown. The time of today's pin is shown where there is room.
+  const hasRoom = !useIsCompact() && coursePins.status !== 'offline';
+  const isPinTimeShown = pin && (hasRoom || isPinFromEarlierDay(pin, course.timeZone));
   const isProblem = tone === 'warning' || tone === 'danger';
 
   return (
@@ -48,16 +50,10 @@ export function HoleStatus() {
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.text}
         >
-          {joinDetails(text, pin && t('status.pinSet', { time: formatPinTime(pin) }))}
+          {joinDetails(text, isPinTimeShown && t('status.pinSet', { time: formatPinTime(pin) }))}
         </Text>
       </Row>
-      {status === 'offline' && (
-        <Text variant="small" color="warning" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {updatedAtMs === null
-            ? t('status.pinUnavailable')
-            : t('status.pinLastUpdated', { time: formatTime(updatedAtMs, course.timeZone) })}
-        </Text>
-      )}
+      <PinUpdateNotice coursePins={coursePins} timeZone={course.timeZone} />
     </Column>
   );
 }

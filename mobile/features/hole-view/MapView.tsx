@@ -17,7 +17,7 @@ import { useHole } from './hole-context';
 import { HoleAdvice } from './HoleAdvice';
 import { HoleMarks } from './HoleMarks';
 import { HoleStatus } from './HoleStatus';
-import { useIsCompact } from './use-numeral-sizes';
+import { useIsCompact } from './use-is-compact';
 import { useFramedOrigin } from './use-origin';
 import { HoleWeatherChip } from './WeatherChip';
 
@@ -33,37 +33,48 @@ function HoleMapView({ shots = [], onSwipe }: MapViewProps) {
   const framedOrigin = useFramedOrigin();
   const [measuredPosition, setMeasuredPosition] = useState<Position | null>(null);
 
-  // A short screen has no room for the green switch and the two statuses below the distance panel.
+  // A short screen has no room below the distance panel, so two controls become icons at the right.
   const isCompact = useIsCompact();
-  const syncStatus = usesGps && <SyncStatus />;
+  const controls = (
+    <>
+      {usesGps && <SyncStatus isIconOnly={isCompact} />}
+      <GreenSwitch isIconOnly={isCompact} />
+    </>
+  );
   const downloadProgress = <DownloadProgress courseId={course.id} />;
   const topLeft = (
     <>
       <DistancePanel />
       <HoleAdvice variant="panel" />
+      <CompetitionBadge />
     </>
   );
   const topRight = (
     <>
       <HoleWeatherChip />
-      <CompetitionBadge />
-      {isCompact && <GreenSwitch />}
-      {isCompact && syncStatus}
       {isCompact && downloadProgress}
     </>
   );
   const bottomLeft = (
     <>
       {!isCompact && downloadProgress}
-      {!isCompact && syncStatus}
-      {!isCompact && <GreenSwitch />}
+      {!isCompact && controls}
       <MapPanel>
         <HoleStatus />
       </MapPanel>
     </>
   );
-  const bottomRight = measuredPosition && (
-    <IconButton icon="close" label={t('measure.clear')} onPress={() => setMeasuredPosition(null)} />
+  const bottomRight = (
+    <>
+      {measuredPosition && (
+        <IconButton
+          icon="close"
+          label={t('measure.clear')}
+          onPress={() => setMeasuredPosition(null)}
+        />
+      )}
+      {isCompact && controls}
+    </>
   );
 
   return (

@@ -14,7 +14,8 @@ import { HoleStatus } from './HoleStatus';
 import { SwipeArea } from './SwipeArea';
 import { TargetDistance } from './TargetDistance';
 import { useHazards } from './use-hazards';
-import { useHeroNumeralStyle, useIsCompact } from './use-numeral-sizes';
+import { useIsCompact } from './use-is-compact';
+import { useHeroNumeralStyle } from './use-numeral-sizes';
 import { useGreenReadings, useOrigin } from './use-origin';
 import { useReadingFormat } from './use-reading-format';
 import { HoleWeatherChip } from './WeatherChip';
@@ -51,7 +52,7 @@ function GreenDistances() {
   return (
     <>
       <Column justify="center" style={styles.hero}>
-        <TargetDistance reading={readings?.target} numeralStyle={numeralStyle} size="hero" />
+        <TargetDistance readings={readings} numeralStyle={numeralStyle} size="hero" />
       </Column>
       <Row gap="sm" align="stretch">
         <EdgeTile edge="front" reading={readings?.front} />
@@ -99,7 +100,6 @@ export function NumbersView({ onSwipe }: { onSwipe: (step: SwipeStep) => void })
           <CompetitionBadge />
           <SyncStatus />
         </Column>
-
         <HoleWeatherChip />
       </Row>
       <GreenDistances />

@@ -1,5 +1,5 @@
 import type { SwipeStep } from '@/features/hole-map';
-import { isLocationBlocked, selectLocationStatus, useLocation } from '@/features/location';
+import { selectIsLocationBlocked, useLocation } from '@/features/location';
 import type { CoursePins } from '@/features/pins';
 import type { Round, RoundHole } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
@@ -20,21 +20,19 @@ interface RoundHoleViewProps {
   onSwipe: (step: SwipeStep) => void;
 }
 
-/** Chooses what stands between the round's header and footer. */
+/** Selects the view between the round's header and footer. */
 export function RoundHoleView({ course, holeMap, coursePins, ...props }: RoundHoleViewProps) {
   const { round, hole, onSwipe } = props;
   const numbersOnly = useSettings((settings) => settings.numbersOnly);
   // This also keeps GPS on between holes, while the views that show a position are replaced.
-  const isBlocked = useLocation(
-    (state) => isLocationBlocked(selectLocationStatus(state)),
-    !!holeMap,
-  );
+  const isBlocked = useLocation(selectIsLocationBlocked, !!holeMap);
 
   if (!holeMap) return <UnmappedHoleView course={course} {...props} />;
   if (isBlocked) return <NoLocationView {...props} />;
   return (
     <HoleProvider
-      key={hole.number}
+      // A change of the second nine replaces the layout under the same hole number.
+      key={`${hole.layoutId}:${hole.number}`}
       course={course}
       holeMap={holeMap}
       coursePins={coursePins}

@@ -1,10 +1,8 @@
 import { SwitchRow } from '@/components/ui';
-import { getCard, setCurrentHole, type Round } from '@/features/rounds';
+import { HolePicker, listRoundHoleGroups } from '@/features/hole-map';
+import { setCurrentHole, type Round } from '@/features/rounds';
 import { updateSettings, useSettings } from '@/features/settings';
-import { sliceNine } from '@/lib/golf/scoring';
 import { useTranslation } from '@/lib/i18n';
-
-import { HolePicker } from './HolePicker';
 
 interface RoundPickerProps {
   round: Round;
@@ -15,13 +13,12 @@ interface RoundPickerProps {
 
 /** The hole picker of a round, with the settings that a golfer changes while playing. */
 export function RoundPicker({ round, holeNumber, ...sheetProps }: RoundPickerProps) {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'holeView']);
   const { autoAdvance, keepAwake } = useSettings();
-  const holes = getCard(round, round.playerId).map((hole) => ({ ...hole, value: hole.number }));
-  const groups = round.nines.map(({ name }, index) => ({ name, holes: sliceNine(holes, index) }));
   return (
     <HolePicker
-      groups={groups}
+      title={t('holeView:picker.title')}
+      groups={listRoundHoleGroups(round)}
       value={holeNumber}
       onChange={(number) => setCurrentHole(round.id, number)}
       {...sheetProps}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Button, ChoiceButton, Column, Row, showToast, StatTile, Text } from '@/components/ui';
+import { Banner, Button, Card, Column, Row, StatTile, Text } from '@/components/ui';
 import type { SwipeStep } from '@/features/hole-map';
 import { LocationPrompt } from '@/features/location';
 import {
@@ -9,18 +9,20 @@ import {
   setPar,
   summarizePlayer,
   SyncStatus,
+  useRoundAction,
   type Round,
   type RoundHole,
 } from '@/features/rounds';
+import { NineGrid, ParField } from '@/features/scoring';
 import type { Schemas } from '@/lib/api';
-import { formatToPar, MAX_PAR, MIN_PAR } from '@/lib/golf/scoring';
+import { formatToPar, getNineIndex } from '@/lib/golf/scoring';
 import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
+import { spacing } from '@/lib/theme';
 
 import { SwipeArea } from './SwipeArea';
+import { useIsCompact } from './use-is-compact';
 import { useHeroNumeralStyle } from './use-numeral-sizes';
 import { WeatherChip } from './WeatherChip';
-
-const PARS = Array.from({ length: MAX_PAR - MIN_PAR + 1 }, (_, index) => MIN_PAR + index);
 
 interface HoleProps {
   round: Round;
@@ -31,63 +33,62 @@ interface ScoreOnlyProps extends HoleProps {
   onSwipe: (step: SwipeStep) => void;
 }
 
-function HoleScore({ round, hole }: HoleProps) {
+function HoleNumber({ number }: { number: number }) {
+  const { t } = useTranslation('holeView');
+  return (
+    <Column aria-hidden align="center" justify="center" style={styles.hero}>
+      <Text variant="label" color="accent">
+        {t('unmapped.hole')}
+      </Text>
+      <Text variant="display" allowFontScaling={false} style={useHeroNumeralStyle()}>
+        {number}
+      </Text>
+    </Column>
+  );
+}
+
+function ScoreTiles({ round, hole }: HoleProps) {
   const { t } = useTranslation('holeView');
   const { strokes } = getScore(round, round.playerId, hole.number);
   const summary = summarizePlayer(round, round.playerId);
   const hasScores = summary.scoredHoleCount > 0;
   return (
-    <>
-      <Column align="center" justify="center" style={styles.hero}>
-        <Text variant="label" color="accent">
-          {t('unmapped.hole')}
-        </Text>
-        <Text variant="display" allowFontScaling={false} style={useHeroNumeralStyle()}>
-          {hole.number}
-        </Text>
-        <SyncStatus />
-      </Column>
-      <Row gap="sm" align="stretch">
-        <StatTile label={t('unmapped.thisHole')} value={strokes ?? MISSING_VALUE} />
-        <StatTile label={t('unmapped.total')} value={hasScores ? summary.strokes : MISSING_VALUE} />
-        <StatTile
-          label={t('unmapped.toPar')}
-          value={hasScores ? formatToPar(summary.toPar) : MISSING_VALUE}
-        />
-      </Row>
-    </>
+    <Row gap="sm" align="stretch">
+      <StatTile label={t('unmapped.thisHole')} value={strokes ?? MISSING_VALUE} />
+      <StatTile label={t('unmapped.total')} value={hasScores ? summary.strokes : MISSING_VALUE} />
+      <StatTile
+        label={t('unmapped.toPar')}
+        value={hasScores ? formatToPar(summary.toPar) : MISSING_VALUE}
+      />
+    </Row>
+  );
+}
+
+function CurrentNine({ round, hole }: HoleProps) {
+  return (
+    <Card style={styles.nine}>
+      <NineGrid round={round} nineIndex={getNineIndex(hole.number)} currentHole={hole.number} />
+    </Card>
   );
 }
 
 function ParChoice({ round, hole }: HoleProps) {
-  const { t } = useTranslation('holeView');
-  const savePar = (par: number) =>
-    setPar(round.id, hole.number, par).catch(() =>
-      showToast({ message: t('unmapped.parNotSaved'), tone: 'danger' }),
-    );
+  const save = useRoundAction();
   return (
-    <Column gap="sm">
-      <Text variant="label" color="textSecondary">
-        {t('unmapped.par')}
-      </Text>
-      <Row role="radiogroup" aria-label={t('unmapped.par')} gap="sm">
-        {PARS.map((par) => (
-          <ChoiceButton
-            key={par}
-            label={par}
-            accessibilityLabel={t('par', { par })}
-            selected={par === hole.par}
-            onPress={() => void savePar(par)}
-          />
-        ))}
-      </Row>
-    </Column>
+    <>
+      {save.errorMessage ? <Banner tone="danger" message={save.errorMessage} /> : null}
+      <ParField
+        par={hole.par}
+        onChange={(par) => save.run(() => setPar(round.id, hole.number, par))}
+      />
+    </>
   );
 }
 
 /** A hole without a map: the score, the weather and the par, which the owner can correct. */
 export function UnmappedHoleView(props: ScoreOnlyProps & { course: Schemas['CourseDetail'] }) {
   const { round, hole, course, onSwipe } = props;
+  const isCompact = useIsCompact();
   const { t } = useTranslation('holeView');
   return (
     <SwipeArea onSwipe={onSwipe}>
@@ -97,8 +98,11 @@ export function UnmappedHoleView(props: ScoreOnlyProps & { course: Schemas['Cour
         </Text>
         <WeatherChip course={course} lineBearingDeg={null} />
       </Row>
-      <HoleScore round={round} hole={hole} />
+      {!isCompact && <HoleNumber number={hole.number} />}
+      <ScoreTiles round={round} hole={hole} />
       {round.isOwner && <ParChoice round={round} hole={hole} />}
+      <CurrentNine round={round} hole={hole} />
+      <SyncStatus />
     </SwipeArea>
   );
 }
@@ -121,9 +125,15 @@ export function NoLocationView({ round, hole, onSwipe }: ScoreOnlyProps) {
         label={t('yardage.open')}
         onPress={() => router.push({ pathname: '/course/[id]/yardage', params })}
       />
-      <HoleScore round={round} hole={hole} />
+      <ScoreTiles round={round} hole={hole} />
+      <CurrentNine round={round} hole={hole} />
+      <SyncStatus />
     </SwipeArea>
   );
 }
 
-const styles = StyleSheet.create({ hero: { flexGrow: 1 }, notice: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1 },
+  notice: { flexShrink: 1 },
+  nine: { padding: spacing.sm },
+});

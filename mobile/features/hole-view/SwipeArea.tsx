@@ -11,7 +11,7 @@ interface SwipeAreaProps {
   children: ReactNode;
 }
 
-/** Content in place of the map. It scrolls vertically, and a horizontal swipe changes the hole. */
+/** Content that replaces the map. It scrolls vertically, and a horizontal swipe changes the hole. */
 export function SwipeArea({ onSwipe, children }: SwipeAreaProps) {
   const gesture = Gesture.Pan()
     .activeOffsetX([-spacing.lg, spacing.lg])

@@ -2,15 +2,15 @@ import type { TextStyle } from 'react-native';
 
 import { Column, Icon, Row, Text } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
-import type { Reading } from '@/lib/golf/reading';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE } from '@/lib/theme';
 
 import { useHole } from './hole-context';
+import type { OriginReadings } from './use-origin';
 import { useReadingFormat } from './use-reading-format';
 
 interface TargetDistanceProps {
-  reading: Reading | undefined;
+  readings: OriginReadings | null;
   numeralStyle: TextStyle;
   size: 'compact' | 'regular' | 'hero';
 }
@@ -21,23 +21,38 @@ const ADJUSTED_VARIANTS = {
   hero: 'numeralLarge',
 } as const;
 
-/** The main figure: the distance to the pin, or to the green's centre when there is no pin. */
-export function TargetDistance({ reading, numeralStyle, size }: TargetDistanceProps) {
+/** The main figure, labelled with what it is measured to. */
+export function TargetDistance({ readings, numeralStyle, size }: TargetDistanceProps) {
   const { t } = useTranslation('holeView');
   const { pin } = useHole();
   const { unitLabel } = useDistanceFormat();
   const name = t(pin ? 'pin' : 'centre');
-  const { raw, adjusted, slopeChange, description } = useReadingFormat()(name, reading);
+  const { raw, adjusted, slopeChange, description } = useReadingFormat()(name, readings?.target);
+  const originNotice = readings?.isFromTee && t('fromTee');
   const isHero = size === 'hero';
 
   return (
-    <Column accessible role="group" aria-label={description} align={isHero ? 'center' : undefined}>
+    <Column
+      accessible
+      role="group"
+      aria-label={joinDetails(description, originNotice)}
+      align={isHero ? 'center' : undefined}
+    >
       <Row gap="xs">
         <Icon name={pin ? 'flag' : 'radio-button-on'} size="iconSmall" color="accent" />
         <Text variant="label" color="accent" allowFontScaling={isHero}>
           {joinDetails(name, unitLabel)}
         </Text>
       </Row>
+      {originNotice && (
+        <Text
+          variant={isHero ? 'subheading' : 'smallStrong'}
+          color="warning"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {originNotice}
+        </Text>
+      )}
       <Text
         testID="distance-target"
         variant="display"

@@ -34,7 +34,6 @@ interface WeatherChipProps {
 export function WeatherChip({ course, lineBearingDeg }: WeatherChipProps) {
   const { t } = useTranslation(['holeView', 'common']);
   const { formatTime } = useFormat();
-
   const { data: weather, isError } = useCourseWeather(course.id);
   const isOnline = useIsOnline();
   const nowMs = useNow();
@@ -51,11 +50,16 @@ export function WeatherChip({ course, lineBearingDeg }: WeatherChipProps) {
   const speed = t('weather.speed', { speed: Math.round(slot.windMs) });
   const temperature = formatTemperature(slot.tempC);
   const rain = slot.rainPct === null ? MISSING_VALUE : `${slot.rainPct}%`;
+  const ageNotice =
+    !isLive && t('common:lastUpdated', { time: formatTime(weather.updatedAt, course.timeZone) });
 
   return (
     <>
       <Touchable
-        label={t('weather.description', { windName, speed, temperature, rain })}
+        label={joinDetails(
+          t('weather.description', { windName, speed, temperature, rain }),
+          ageNotice,
+        )}
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       >
@@ -72,14 +76,14 @@ export function WeatherChip({ course, lineBearingDeg }: WeatherChipProps) {
               </Text>
             </Row>
           </Row>
-          {!isLive && (
+          {ageNotice && (
             <Text
               variant="small"
               color="warning"
               align="right"
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
-              {t('common:lastUpdated', { time: formatTime(weather.updatedAt, course.timeZone) })}
+              {ageNotice}
             </Text>
           )}
         </MapPanel>

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { BackButton, Chip, EmptyState } from '@/components/ui';
 import type { CoursePackage } from '@/features/downloads';
-import { findHoleMap, type SwipeStep } from '@/features/hole-map';
+import { findHoleMap, HolePicker, type SwipeStep } from '@/features/hole-map';
 import { useCoursePins } from '@/features/pins';
 import { useIsCompetitionCourse } from '@/features/rounds';
 import { useDistanceFormat } from '@/features/settings';
@@ -11,9 +11,8 @@ import type { Schemas } from '@/lib/api';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
 
-import { findTeeLength } from './hole-lookup';
+import { findTeeLength } from './find-tee-length';
 import { GreenButton, HoleStepper } from './HoleButtons';
-import { HolePicker } from './HolePicker';
 import { HoleProvider } from './HoleProvider';
 import { HoleScreen } from './HoleScreen';
 import { MapView } from './MapView';
@@ -87,7 +86,7 @@ export function YardageBook({ coursePackage, start }: YardageBookProps) {
         hasNext={hole.value < holes.length - 1}
         onStep={stepHole}
       >
-        {holeMap && <GreenButton courseId={course.id} holeMap={holeMap} />}
+        <GreenButton courseId={course.id} holeMap={holeMap} />
       </HoleStepper>
     </>
   );
@@ -124,6 +123,7 @@ export function YardageBook({ coursePackage, start }: YardageBookProps) {
       )}
       <HolePicker
         visible={isPickerVisible}
+        title={t('picker.title')}
         groups={course.layouts.map(({ id, name }) => ({
           name,
           holes: holes.filter(({ layoutId }) => layoutId === id),

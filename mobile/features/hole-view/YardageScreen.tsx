@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EmptyState, goBack, Header, Screen } from '@/components/ui';
+import { EmptyState, goBack, Header, Screen, ScreenScroll } from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
 import { useTranslation } from '@/lib/i18n';
 
@@ -17,12 +17,14 @@ export function YardageScreen() {
   return (
     <Screen header={<Header title={t('yardage.title')} />}>
       {coursePackage ? (
-        <EmptyState
-          icon="map-outline"
-          title={t('yardage.emptyTitle')}
-          message={t('yardage.emptyMessage')}
-          action={{ label: t('common:back'), onPress: goBack }}
-        />
+        <ScreenScroll>
+          <EmptyState
+            icon="map-outline"
+            title={t('yardage.emptyTitle')}
+            message={t('yardage.emptyMessage')}
+            action={{ label: t('common:back'), onPress: goBack }}
+          />
+        </ScreenScroll>
       ) : (
         <HoleFallback error={error} onRetry={() => void refetch()} />
       )}

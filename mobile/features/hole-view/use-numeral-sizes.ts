@@ -2,10 +2,6 @@ import { useWindowDimensions, type TextStyle } from 'react-native';
 
 import { distancePanelSizes } from '@/lib/theme';
 
-export function useIsCompact(): boolean {
-  return useWindowDimensions().height < distancePanelSizes.compactWindowHeight;
-}
-
 export function createNumeralStyle(fontSize: number): TextStyle {
   return { fontSize, lineHeight: Math.round(fontSize * distancePanelSizes.lineHeightRatio) };
 }

@@ -36,10 +36,16 @@ export function useIsMeasuredFromTee(): boolean {
   return useLocation((state) => selectOrigin(state, hole) === hole.tee, hole.usesGps);
 }
 
-export function useGreenReadings(): GreenReadings | null {
-  const { target, green, getElevation } = useHole();
+export interface OriginReadings extends GreenReadings {
+  /** True during a round while the golfer is too far from the hole to be measured from. */
+  isFromTee: boolean;
+}
+
+export function useGreenReadings(): OriginReadings | null {
+  const { target, green, tee, usesGps, getElevation } = useHole();
   const origin = useOrigin();
-  return origin && measureGreenReadings(origin, target, green, getElevation);
+  const isFromTee = usesGps && origin === tee;
+  return origin && { ...measureGreenReadings(origin, target, green, getElevation), isFromTee };
 }
 
 /** Follows the origin in steps, so that GPS noise does not move the camera. */

@@ -3,6 +3,7 @@ export { LocationPrompt } from './LocationPrompt';
 export {
   isLocationBlocked,
   selectAccuracyM,
+  selectIsLocationBlocked,
   selectLocationStatus,
   selectUsableFix,
   selectUsablePosition,

@@ -24,6 +24,10 @@ export function isLocationBlocked(status: LocationStatus): status is BlockedLoca
   return status === 'undetermined' || status === 'denied' || status === 'approximate';
 }
 
+export function selectIsLocationBlocked(state: LocationState): boolean {
+  return isLocationBlocked(selectLocationStatus(state));
+}
+
 /** Returns the fix only while distances may be shown from it. */
 export function selectUsableFix(state: LocationState): Fix | null {
   const status = selectLocationStatus(state);

@@ -33,11 +33,15 @@ export function useHoleTarget(coursePins: CoursePins, holeMap: Schemas['HoleMap'
   return useMemo(() => ({ pin, green, target: pin ?? green.centre }), [pin, green]);
 }
 
+export function isPinFromEarlierDay({ effectiveFrom }: Pin, timeZone: string): boolean {
+  return getLocalTime(effectiveFrom, timeZone).day < getLocalTime(Date.now(), timeZone).day;
+}
+
 /** Returns a formatter for when a pin was set: its time today, or its date on an earlier day. */
 export function usePinTimeFormat(timeZone: string): (pin: Pin) => string {
   const { formatDate, formatTime } = useFormat();
-  return ({ effectiveFrom }) =>
-    getLocalTime(effectiveFrom, timeZone).day < getLocalTime(Date.now(), timeZone).day
-      ? formatDate(effectiveFrom, 'date', timeZone)
-      : formatTime(effectiveFrom, timeZone);
+  return (pin) =>
+    isPinFromEarlierDay(pin, timeZone)
+      ? formatDate(pin.effectiveFrom, 'date', timeZone)
+      : formatTime(pin.effectiveFrom, timeZone);
 }

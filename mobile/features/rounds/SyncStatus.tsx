@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { createStyles, radii, sizes, spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, createStyles, radii, sizes, spacing } from '@/lib/theme';
 
 import { useRefusedChangeCount, useUnsentChangeCount } from './hooks';
 
@@ -15,37 +15,45 @@ export function openUnsentChanges(): void {
   router.navigate('/unsent-changes');
 }
 
-/** How many changes the server does not have yet. Renders nothing when there are none. */
-export function SyncStatus() {
-  const unsentCount = useUnsentChangeCount();
-  return unsentCount > 0 ? <UnsentChangesButton unsentCount={unsentCount} /> : null;
+interface SyncStatusProps {
+  isIconOnly?: boolean;
 }
 
-function UnsentChangesButton({ unsentCount }: { unsentCount: number }) {
+/** How many changes the server does not have yet. Renders nothing when there are none. */
+export function SyncStatus(props: SyncStatusProps) {
+  const unsentCount = useUnsentChangeCount();
+  return unsentCount > 0 ? <UnsentChangesButton unsentCount={unsentCount} {...props} /> : null;
+}
+
+function UnsentChangesButton({
+  unsentCount,
+  isIconOnly,
+}: SyncStatusProps & { unsentCount: number }) {
   const styles = useStyles();
   const { t } = useTranslation('rounds');
   const refusedCount = useRefusedChangeCount();
   const isOnline = useIsOnline();
-  const [isDelayed, setIsDelayed] = useState(false);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsDelayed(true), SHOW_DELAY_MS);
+    const timer = setTimeout(() => setHasDelayElapsed(true), SHOW_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
 
   const hasRefusal = refusedCount > 0;
-  if (isOnline && !isDelayed && !hasRefusal) return null;
+  if (isOnline && !hasDelayElapsed && !hasRefusal) return null;
   const label = hasRefusal
     ? t('refused', { count: refusedCount })
     : t('waiting', { count: unsentCount });
+  const icon = hasRefusal ? 'alert-circle' : 'cloud-upload-outline';
+  const color = hasRefusal ? 'danger' : 'warning';
+  if (isIconOnly) {
+    return <IconButton icon={icon} color={color} label={label} onPress={openUnsentChanges} />;
+  }
   return (
     <Touchable label={label} aria-live="polite" onPress={openUnsentChanges} style={styles.button}>
-      <Icon
-        name={hasRefusal ? 'alert-circle' : 'cloud-upload-outline'}
-        size="iconSmall"
-        color={hasRefusal ? 'danger' : 'warning'}
-      />
-      <Text variant="smallStrong" style={styles.label}>
+      <Icon name={icon} size="iconSmall" color={color} />
+      <Text variant="smallStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.label}>
         {label}
       </Text>
       <Icon name="chevron-forward" size="iconSmall" color="textTertiary" />
@@ -55,7 +63,7 @@ function UnsentChangesButton({ unsentCount }: { unsentCount: number }) {
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',

@@ -97,7 +97,7 @@ function ScoreCell({ name, hole: { number: hole, par, strokes }, ...props }: Sco
         ·
       </Text>
     ) : (
-      <ScoreSymbol strokes={strokes} par={par} />
+      <ScoreSymbol strokes={strokes} par={par} compact={!props.onPress} />
     );
   return props.onPress ? (
     <Touchable
@@ -125,7 +125,12 @@ function PlayerRow(props: BlockProps & { player: Player }) {
   return (
     <Column>
       {!isOnlyCard && (
-        <Text variant="smallStrong" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="smallStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.name}
+        >
           {name}
         </Text>
       )}

@@ -1,7 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { radii, sizes, spacing, useTheme, type ForegroundColor } from '@/lib/theme';
+import {
+  COMPACT_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+  type ForegroundColor,
+} from '@/lib/theme';
 
 import { useScoreDisplay } from './use-score-display';
 
@@ -13,8 +20,15 @@ function getScoreColor(toPar: number): ForegroundColor {
   return 'scorePar';
 }
 
+interface ScoreSymbolProps {
+  strokes: number;
+  par: number;
+  /** For a row of nine, which has no room for larger text. */
+  compact?: boolean;
+}
+
 /** A score in a circle under par and a square over par, doubled from two strokes either way. */
-export function ScoreSymbol({ strokes, par }: { strokes: number; par: number }) {
+export function ScoreSymbol({ strokes, par, compact }: ScoreSymbolProps) {
   const { colors } = useTheme();
   const { convertStrokes } = useScoreDisplay();
   const toPar = strokes - par;
@@ -22,10 +36,14 @@ export function ScoreSymbol({ strokes, par }: { strokes: number; par: number }) 
   const outlineCount = Math.min(Math.abs(toPar), MAX_OUTLINE_COUNT);
   const outline = { borderColor: colors[color], borderRadius: toPar < 0 ? radii.full : 0 };
   return (
-    <View style={styles.symbol}>
+    <View style={[styles.symbol, compact && styles.compact]}>
       {outlineCount > 0 && <View style={[styles.outline, outline]} />}
       {outlineCount > 1 && <View style={[styles.outline, styles.innerOutline, outline]} />}
-      <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={compact ? 1 : COMPACT_FONT_SCALE}
+      >
         {convertStrokes(strokes, par)}
       </Text>
     </View>
@@ -40,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  compact: { maxWidth: sizes.iconLarge },
   outline: { position: 'absolute', inset: 0, borderWidth: sizes.border },
   innerOutline: { inset: spacing.xxs },
 });

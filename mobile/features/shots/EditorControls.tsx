@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { Button, Chip, ChipGroup, Row, Sheet } from '@/components/ui';
+import { Button, Chip, ChipGroup, Row } from '@/components/ui';
 import { useClubNames } from '@/features/clubs';
+import { HolePicker, listRoundHoleGroups } from '@/features/hole-map';
 import type { Round } from '@/features/rounds';
 import { useDistanceFormat } from '@/features/settings';
 import { joinDetails, useTranslation } from '@/lib/i18n';
@@ -24,11 +25,6 @@ export function EditorControls({ round, editor, onAdd }: EditorControlsProps) {
   const closeSheet = () => setOpenSheet(null);
   const { shots, selectedShot } = editor;
   if (!selectedShot) return onAdd && <Button icon="add" label={t('addTeeShot')} onPress={onAdd} />;
-
-  function reassignShot(hole: number): void {
-    closeSheet();
-    editor.reassignShot(hole);
-  }
 
   const buttonProps = { fill: true, stacked: true, variant: 'secondary' } as const;
   return (
@@ -81,18 +77,14 @@ export function EditorControls({ round, editor, onAdd }: EditorControlsProps) {
       {openSheet === 'club' && (
         <ShotClubPicker roundId={round.id} shot={selectedShot} onClose={closeSheet} />
       )}
-      <Sheet visible={openSheet === 'hole'} title={t('editor.reassign')} onClose={closeSheet}>
-        <Row wrap gap="sm">
-          {round.playOrder.map((hole) => (
-            <Chip
-              key={hole}
-              label={t('hole', { hole })}
-              disabled={hole === selectedShot.hole}
-              onPress={() => reassignShot(hole)}
-            />
-          ))}
-        </Row>
-      </Sheet>
+      <HolePicker
+        visible={openSheet === 'hole'}
+        title={t('editor.reassign')}
+        groups={listRoundHoleGroups(round)}
+        value={selectedShot.hole}
+        onChange={editor.reassignShot}
+        onClose={closeSheet}
+      />
     </>
   );
 }

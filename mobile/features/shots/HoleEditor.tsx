@@ -1,37 +1,15 @@
-import {
-  Column,
-  EmptyState,
-  ErrorState,
-  Header,
-  IconButton,
-  Row,
-  Screen,
-  ScreenScroll,
-  Skeleton,
-  SkeletonGroup,
-} from '@/components/ui';
+import { Column, EmptyState, Header, IconButton, Row, Screen, ScreenScroll } from '@/components/ui';
 import { useCoursePackage } from '@/features/downloads';
 import { findHoleMap } from '@/features/hole-map';
 import type { Round, RoundHole } from '@/features/rounds';
-import { getErrorMessage } from '@/lib/api';
 import { joinDetails, useTranslation } from '@/lib/i18n';
-import { sizes } from '@/lib/theme';
 
 import { EditorControls } from './EditorControls';
+import { EditorFallback } from './EditorFallback';
 import { EditorMap } from './EditorMap';
 import { findShotTarget } from './shot-target';
 import { useRoundPins } from './use-round-pins';
 import { useShotEditor } from './use-shot-editor';
-
-export function EditorSkeleton() {
-  return (
-    <ScreenScroll>
-      <SkeletonGroup>
-        <Skeleton height={sizes.dialog} />
-      </SkeletonGroup>
-    </ScreenScroll>
-  );
-}
 
 interface HoleEditorProps {
   round: Round;
@@ -100,8 +78,7 @@ export function HoleEditor(props: HoleEditorProps) {
         </ScreenScroll>
       );
     }
-    if (!error) return <EditorSkeleton />;
-    return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;
+    return <EditorFallback error={error} onRetry={() => void refetch()} />;
   }
 
   const addShot =

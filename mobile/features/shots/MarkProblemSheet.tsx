@@ -1,11 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Banner, Button, Sheet } from '@/components/ui';
 import {
-  isLocationBlocked,
   LocationPrompt,
   selectAccuracyM,
-  selectLocationStatus,
+  selectIsLocationBlocked,
   selectUsableFix,
   useLocation,
 } from '@/features/location';
@@ -16,6 +15,8 @@ import { useTranslation } from '@/lib/i18n';
 import { useNow } from '@/lib/use-now';
 
 const AGE_CHECK_INTERVAL_MS = 1000;
+/** After this the golfer may have played and walked on, so a fix needs a confirmation. */
+const AUTOMATIC_MARK_TIMEOUT_MS = 30_000;
 
 interface MarkProblemSheetProps {
   hole: number;
@@ -37,12 +38,17 @@ export function MarkProblemSheet({
   const { formatDistance } = useDistanceFormat();
   const fix = useLocation(selectUsableFix);
   const accuracy = formatDistance(useLocation(selectAccuracyM));
-  const isBlocked = isLocationBlocked(useLocation(selectLocationStatus));
-  const problem = findMarkProblem(fix, geometry, useNow(AGE_CHECK_INTERVAL_MS));
+  const isBlocked = useLocation(selectIsLocationBlocked);
+  const [openedAtMs] = useState(Date.now);
+  // The fix's own time covers the first render after a suspension, in which the clock is behind.
+  const nowMs = Math.max(useNow(AGE_CHECK_INTERVAL_MS), fix?.timestampMs ?? 0);
+  const problem = findMarkProblem(fix, geometry, nowMs);
+  const hasTimedOut = nowMs - openedAtMs > AUTOMATIC_MARK_TIMEOUT_MS;
+  const notice = hasTimedOut && problem !== 'farFromHole' ? 'timeout' : problem;
 
   useEffect(() => {
-    if (fix && !problem) onMark(fix);
-  }, [fix, onMark, problem]);
+    if (fix && !notice) onMark(fix);
+  }, [fix, notice, onMark]);
 
   const footer = (
     <>
@@ -62,12 +68,12 @@ export function MarkProblemSheet({
   return (
     <Sheet visible title={t('mark.notYet')} onClose={onClose} footer={footer}>
       {isBlocked && <LocationPrompt purpose="distances" />}
-      {!isBlocked && problem && (
+      {!isBlocked && notice && (
         <Banner
           tone="warning"
           icon="locate-outline"
-          title={t(`problems.${problem}.title`, { accuracy, hole })}
-          message={t(`problems.${problem}.message`)}
+          title={t(`problems.${notice}.title`, { accuracy, hole })}
+          message={t(`problems.${notice}.message`)}
         />
       )}
     </Sheet>

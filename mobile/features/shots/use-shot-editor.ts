@@ -61,7 +61,7 @@ export function useShotEditor(round: Round, hole: number) {
   }
 
   function reassignShot(newHole: number): void {
-    if (!selectedShot) return;
+    if (!selectedShot || newHole === hole) return;
     runWithUndo(
       t('editor.reassigned', { hole: newHole }),
       () => updateShot(round.id, selectedShot.id, { hole: newHole }),

@@ -5,6 +5,7 @@ export const holeView = {
   back: 'Back',
   pin: 'Pin',
   centre: 'Centre',
+  fromTee: 'From the tee',
   slope: 'slope {{value}}',
   competition: 'Competition',
   green: 'Green',
@@ -19,6 +20,7 @@ export const holeView = {
   scorecard: 'Scorecard',
   toPar: '{{score}} to par',
   pinMoved: 'The pin has moved. Distances are updated.',
+  mapError: 'Couldn’t load the hole maps',
   reading: {
     missing: '{{name}}: no distance',
     raw: '{{name}} {{raw, number}} {{unit}}',
@@ -90,8 +92,6 @@ export const holeView = {
     thisHole: 'This hole',
     total: 'Total',
     toPar: 'To par',
-    par: 'Par for this hole',
-    parNotSaved: 'The par wasn’t saved. Try again.',
   },
   noRound: {
     title: 'No round in progress',

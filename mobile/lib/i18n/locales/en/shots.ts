@@ -23,6 +23,10 @@ export const shots = {
       title: 'GPS is weak (±{{accuracy}})',
       message: 'Stay at your ball. The shot is marked as soon as the signal improves.',
     },
+    timeout: {
+      title: 'Still at your ball?',
+      message: 'GPS took too long, so this shot won’t be marked automatically.',
+    },
     farFromHole: {
       title: 'You’re far from hole {{hole, number}}',
       message: 'If you’re playing another hole, close this and switch to it first.',

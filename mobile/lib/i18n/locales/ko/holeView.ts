@@ -8,6 +8,7 @@ export const holeView: Translation<typeof english> = {
   back: '뒤',
   pin: '핀',
   centre: '중앙',
+  fromTee: '티 기준',
   slope: '보정 {{value}}',
   competition: '대회 모드',
   green: '그린',
@@ -22,6 +23,7 @@ export const holeView: Translation<typeof english> = {
   scorecard: '스코어카드',
   toPar: '파 기준 {{score}}',
   pinMoved: '핀 위치가 바뀌어 거리를 새로 계산했어요.',
+  mapError: '홀 지도를 불러오지 못했어요',
   reading: {
     missing: '{{name}}: 거리 없음',
     raw: '{{name}} {{raw, number}}{{unit}}',
@@ -90,8 +92,6 @@ export const holeView: Translation<typeof english> = {
     thisHole: '이 홀',
     total: '합계',
     toPar: '파 기준',
-    par: '이 홀의 파',
-    parNotSaved: '파를 저장하지 못했어요. 다시 시도해 주세요.',
   },
   noRound: {
     title: '진행 중인 라운드가 없어요',

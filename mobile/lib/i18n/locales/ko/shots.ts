@@ -26,6 +26,10 @@ export const shots: Translation<typeof english> = {
       title: 'GPS가 약해요 (±{{accuracy}})',
       message: '공 옆에서 기다려 주세요. 신호가 좋아지면 바로 기록돼요.',
     },
+    timeout: {
+      title: '아직 공 옆에 있나요?',
+      message: 'GPS를 찾는 데 오래 걸려서 이 샷은 자동으로 기록되지 않아요.',
+    },
     farFromHole: {
       title: '{{hole, number}}번 홀에서 멀리 있어요',
       message: '다른 홀을 플레이 중이라면 이 창을 닫고 홀을 먼저 바꿔 주세요.',

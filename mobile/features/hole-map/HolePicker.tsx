@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { ChoiceButton, Column, Row, Sheet, Text } from '@/components/ui';
+import { getCard, type Round } from '@/features/rounds';
+import { sliceNine } from '@/lib/golf/scoring';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 
 const COLUMN_COUNT = 3;
 
-export interface HoleOption {
+interface HoleOption {
   /** Unique among all groups. */
   value: number;
   number: number;
@@ -13,13 +15,25 @@ export interface HoleOption {
   strokes?: number | null;
 }
 
+interface HoleGroup {
+  name: string | null;
+  holes: HoleOption[];
+}
+
 interface HolePickerProps {
   visible: boolean;
-  groups: { name: string | null; holes: HoleOption[] }[];
+  title: string;
+  groups: HoleGroup[];
   value: number;
   onChange: (value: number) => void;
   onClose: () => void;
   children?: ReactNode;
+}
+
+/** Returns one group for each nine, with the user's scores. A hole's `value` is its number. */
+export function listRoundHoleGroups(round: Round): HoleGroup[] {
+  const holes = getCard(round, round.playerId).map((hole) => ({ ...hole, value: hole.number }));
+  return round.nines.map(({ name }, index) => ({ name, holes: sliceNine(holes, index) }));
 }
 
 function splitIntoRows(holes: HoleOption[]): HoleOption[][] {
@@ -28,14 +42,8 @@ function splitIntoRows(holes: HoleOption[]): HoleOption[][] {
   );
 }
 
-export function HolePicker({
-  visible,
-  groups,
-  value,
-  onChange,
-  onClose,
-  children,
-}: HolePickerProps) {
+export function HolePicker(props: HolePickerProps) {
+  const { visible, title, groups, value, onChange, onClose, children } = props;
   const { t } = useTranslation('holeView');
   if (!visible) return null;
   const renderHole = (hole: HoleOption) => {
@@ -57,9 +65,9 @@ export function HolePicker({
   };
 
   return (
-    <Sheet visible title={t('picker.title')} onClose={onClose}>
+    <Sheet visible title={title} onClose={onClose}>
       {groups.map(({ name, holes }, groupIndex) => (
-        <Column key={groupIndex} role="radiogroup" aria-label={name ?? t('picker.title')} gap="sm">
+        <Column key={groupIndex} role="radiogroup" aria-label={name ?? title} gap="sm">
           {name && (
             <Text variant="label" color="textSecondary">
               {name}
