@@ -13,7 +13,12 @@ import {
   Text,
 } from '@/components/ui';
 import { useGrid } from '@/features/downloads';
-import { PinUpdateNotice, useCoursePins, useHoleTarget, usePinTimeFormat } from '@/features/pins';
+import {
+  PinUpdateNotice,
+  useCoursePins,
+  useCourseTimeFormat,
+  useHoleTarget,
+} from '@/features/pins';
 import { useDistanceFormat } from '@/features/settings';
 import type { Schemas } from '@/lib/api';
 import { measureGreenSize } from '@/lib/golf/pin-sheet';
@@ -41,7 +46,7 @@ interface GreenViewProps {
 export function GreenView({ title, course, holeMap, isCompetition }: GreenViewProps) {
   const { t } = useTranslation(['green', 'common']);
   const { formatDistance } = useDistanceFormat();
-  const formatPinTime = usePinTimeFormat(course.timeZone);
+  const formatCourseTime = useCourseTimeFormat(course.timeZone);
   const [view, setView] = useState<'top' | 'threeD'>('top');
   const [canvasSize, setCanvasSize] = useState<Point | null>(null);
 
@@ -112,7 +117,7 @@ export function GreenView({ title, course, holeMap, isCompetition }: GreenViewPr
         <PinUpdateNotice coursePins={coursePins} timeZone={course.timeZone} align="center" />
         <Text variant="small" color="textSecondary" align="center">
           {joinDetails(
-            pin ? t('pinSet', { time: formatPinTime(pin) }) : noPinText,
+            pin ? t('pinSet', { time: formatCourseTime(pin.effectiveFrom) }) : noPinText,
             slopeMap && gridLink ? t(`source.${gridLink.source}`) : null,
           )}
           {slopeMap && '\n'}

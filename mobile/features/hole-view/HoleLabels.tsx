@@ -141,7 +141,8 @@ function useArcLabels(origin: Position | null): MapLabel[] {
   const nearerCount = arcs.filter(({ radiusM }) => radiusM < targetDistanceM).length;
   return arcs.slice(0, nearerCount + 1).map(({ distance, radiusM }) => ({
     key: `arc-${distance}`,
-    lines: [{ text: String(distance), variant: 'numeralTiny', color: colors.text }],
+    // Less prominent than a hazard's label, so that one beside a bunker is not read as its distance.
+    lines: [{ text: String(distance), variant: 'smallStrong', color: colors.textSecondary }],
     listCandidates: (size) =>
       listCandidatesOnArc(project(origin), radiusM * camera.scale, size, viewport),
   }));

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Row, Text } from '@/components/ui';
 import { selectAccuracyM, selectLocationStatus, useLocation } from '@/features/location';
-import { isPinFromEarlierDay, PinUpdateNotice, usePinTimeFormat } from '@/features/pins';
+import { isBeforeToday, PinUpdateNotice, useCourseTimeFormat } from '@/features/pins';
 import { useDistanceFormat } from '@/features/settings';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, radii, sizes, useTheme, type Tone } from '@/lib/theme';
@@ -33,11 +33,11 @@ export function HoleStatus() {
   const { t } = useTranslation('holeView');
   const { colors } = useTheme();
   const { course, pin, coursePins } = useHole();
-  const formatPinTime = usePinTimeFormat(course.timeZone);
+  const formatCourseTime = useCourseTimeFormat(course.timeZone);
   const { text, tone } = useSourceStatus();
   // The date of an old pin is always shown. The time of today's pin is shown where there is room.
   const hasRoom = !useIsCompact() && coursePins.status !== 'offline';
-  const isPinTimeShown = pin && (hasRoom || isPinFromEarlierDay(pin, course.timeZone));
+  const isPinTimeShown = pin && (hasRoom || isBeforeToday(pin.effectiveFrom, course.timeZone));
   const isProblem = tone === 'warning' || tone === 'danger';
 
   return (
@@ -50,7 +50,10 @@ export function HoleStatus() {
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.text}
         >
-          {joinDetails(text, isPinTimeShown && t('status.pinSet', { time: formatPinTime(pin) }))}
+          {joinDetails(
+            text,
+            isPinTimeShown && t('status.pinSet', { time: formatCourseTime(pin.effectiveFrom) }),
+          )}
         </Text>
       </Row>
       <PinUpdateNotice coursePins={coursePins} timeZone={course.timeZone} />

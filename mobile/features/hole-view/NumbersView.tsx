@@ -78,7 +78,12 @@ function HazardList() {
       </Row>
       {hazards.map(({ index, type, side, figures, description }) => (
         <Row key={index} accessible role="group" aria-label={description} justify="space-between">
-          <Text variant="bodyStrong" color={type === 'water' ? 'info' : 'text'} style={styles.name}>
+          <Text
+            variant="bodyStrong"
+            color={type === 'water' ? 'info' : 'text'}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.name}
+          >
             {t(`hazards.${side}`, { name: t(`hazards.${type}`) })}
           </Text>
           <Text variant="numeralSmall" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>

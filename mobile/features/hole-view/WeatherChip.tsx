@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, Row, Sheet, StatTile, Text, Touchable } from '@/components/ui';
 import { MapPanel } from '@/features/hole-map';
+import { useCourseTimeFormat } from '@/features/pins';
 import {
   findSlotAt,
   formatTemperature,
@@ -14,7 +15,7 @@ import {
 import { useIsOnline, type Schemas } from '@/lib/api';
 import { measureBearingDeg } from '@/lib/golf/projection';
 import { classifyWind, measureRelativeWindDeg } from '@/lib/golf/wind';
-import { joinDetails, MISSING_VALUE, useFormat, useTranslation } from '@/lib/i18n';
+import { joinDetails, MISSING_VALUE, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, sizes, spacing } from '@/lib/theme';
 import { useNow } from '@/lib/use-now';
 
@@ -33,7 +34,7 @@ interface WeatherChipProps {
 /** The forecast for this hour. A press opens its details and credit. */
 export function WeatherChip({ course, lineBearingDeg }: WeatherChipProps) {
   const { t } = useTranslation(['holeView', 'common']);
-  const { formatTime } = useFormat();
+  const formatCourseTime = useCourseTimeFormat(course.timeZone);
   const { data: weather, isError } = useCourseWeather(course.id);
   const isOnline = useIsOnline();
   const nowMs = useNow();
@@ -51,7 +52,7 @@ export function WeatherChip({ course, lineBearingDeg }: WeatherChipProps) {
   const temperature = formatTemperature(slot.tempC);
   const rain = slot.rainPct === null ? MISSING_VALUE : `${slot.rainPct}%`;
   const ageNotice =
-    !isLive && t('common:lastUpdated', { time: formatTime(weather.updatedAt, course.timeZone) });
+    !isLive && t('common:lastUpdated', { time: formatCourseTime(weather.updatedAt) });
 
   return (
     <>

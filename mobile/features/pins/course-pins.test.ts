@@ -145,7 +145,7 @@ describe('watchCoursePins', () => {
   it('fetches a pin whose event the server lost', async () => {
     jest.useFakeTimers({ advanceTimers: true, doNotFake: ['setTimeout', 'clearTimeout'] });
     const pins = [createPin()];
-    const { app, waitForPin } = await startWatching(pins);
+    const { waitForPin } = await startWatching(pins);
     pins.push(createPinAt('missed', Date.now()));
     jest.advanceTimersByTime(REFETCH_INTERVAL_MS);
     jest.useRealTimers();

@@ -3,7 +3,6 @@ import { useEffect, useMemo, useState } from 'react';
 import { getConnection, type Schemas } from '@/lib/api';
 import { selectGreen, selectPin } from '@/lib/golf/pins';
 import type { ElevatedPosition, Green, Pin } from '@/lib/golf/types';
-import { getLocalTime, useFormat } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 
 import { selectChosenGreenKey, useGreenChoices } from './green-choices';
@@ -31,17 +30,4 @@ export function useHoleTarget(coursePins: CoursePins, holeMap: Schemas['HoleMap'
   const chosenGreenKey = useGreenChoices((state) => selectChosenGreenKey(state, holeMap));
   const green = selectGreen(holeMap.geometry, pin, chosenGreenKey);
   return useMemo(() => ({ pin, green, target: pin ?? green.centre }), [pin, green]);
-}
-
-export function isPinFromEarlierDay({ effectiveFrom }: Pin, timeZone: string): boolean {
-  return getLocalTime(effectiveFrom, timeZone).day < getLocalTime(Date.now(), timeZone).day;
-}
-
-/** Returns a formatter for when a pin was set: its time today, or its date on an earlier day. */
-export function usePinTimeFormat(timeZone: string): (pin: Pin) => string {
-  const { formatDate, formatTime } = useFormat();
-  return (pin) =>
-    isPinFromEarlierDay(pin, timeZone)
-      ? formatDate(pin.effectiveFrom, 'date', timeZone)
-      : formatTime(pin.effectiveFrom, timeZone);
 }

@@ -1,10 +1,5 @@
-export { chooseGreen, useGreenChoiceCleanup, useGreenChoices } from './green-choices';
-export {
-  isPinFromEarlierDay,
-  useCoursePins,
-  useHoleTarget,
-  usePinTimeFormat,
-  type HoleTarget,
-} from './hooks';
 export { refreshCoursePins, watchCoursePins, type CoursePins } from './course-pins';
+export { isBeforeToday, useCourseTimeFormat } from './course-time';
+export { chooseGreen, useGreenChoiceCleanup, useGreenChoices } from './green-choices';
+export { useCoursePins, useHoleTarget, type HoleTarget } from './hooks';
 export { PinUpdateNotice } from './PinUpdateNotice';

@@ -3,13 +3,14 @@ import { useClubNames } from '@/features/clubs';
 import { selectUsablePosition, useLocation } from '@/features/location';
 import type { Shot } from '@/features/rounds';
 import { useDistanceFormat } from '@/features/settings';
+import { MAX_CLUB_DISTANCE_M } from '@/lib/golf/clubs';
 import { measureDistanceM } from '@/lib/golf/distance';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { createStyles, radii, sizes, spacing } from '@/lib/theme';
 
 const TEXT_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true, allowFontScaling: false };
 
-/** The distance from `shot`, which grows as the golfer walks to the ball. */
+/** The distance from `shot`, which grows as the golfer walks, up to the longest possible shot. */
 export function LastShotButton({ shot, onPress }: { shot: Shot; onPress: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation('shots');
@@ -17,7 +18,8 @@ export function LastShotButton({ shot, onPress }: { shot: Shot; onPress: () => v
   const { getShortClubName } = useClubNames();
   const distance = useLocation((state) => {
     const position = selectUsablePosition(state);
-    return formatDistance(position && measureDistanceM(shot, position));
+    const distanceM = position ? measureDistanceM(shot, position) : Infinity;
+    return formatDistance(distanceM <= MAX_CLUB_DISTANCE_M ? distanceM : null);
   });
   const number = shot.seq;
   return (
