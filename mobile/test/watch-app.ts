@@ -4,7 +4,6 @@ import { waitFor } from '@testing-library/react-native';
 
 import { getPassStore } from '@/features/passes';
 import { applyCoverage, type PassStatus } from '@/features/passes/coverage';
-import { getActiveRound } from '@/features/rounds';
 import { WatchBridge } from '@/features/watch/bridge';
 import {
   decodeMessage,
@@ -36,8 +35,8 @@ export async function createWatchApp({
   const { course } = COURSE_PACKAGE;
   const serverState = { passes, pins: [] as Pin[] };
   server.route('get', '/passes', () => serverState.passes);
-  server.route('put', '/passes/rounds/{round_id}', () => {
-    serverState.passes = applyCoverage(serverState.passes, getActiveRound()!.startedAt);
+  server.route('put', '/passes/rounds/{round_id}', ({ body }) => {
+    serverState.passes = applyCoverage(serverState.passes, body!.startedAt);
     return serverState.passes;
   });
   server.route('get', '/courses', () => ({

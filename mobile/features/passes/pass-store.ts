@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
-import { flushRoundWrites, getRound, type Round } from '@/features/rounds';
-import { ApiError, getConnection, hasErrorCode, type ApiClient, type Schemas } from '@/lib/api';
+import { flushRoundWrites, type Round } from '@/features/rounds';
+import { ApiError, getConnection, type ApiClient, type Schemas } from '@/lib/api';
 import type { Services } from '@/lib/services';
 import { createStoredValue, type StoredValue } from '@/lib/storage';
 
@@ -73,13 +73,14 @@ export class PassStore {
   /** Rejects at the first failure that a later call can overcome. */
   async sendCoveredRounds(): Promise<void> {
     await this.loaded;
-    for (const { id } of this.passes.unsentRounds) {
+    for (const { id, startedAt } of this.passes.unsentRounds) {
+      // The server prefers its own copy's start time, which a wrong phone clock does not affect.
       await flushRoundWrites();
       try {
-        const path = { round_id: id };
-        await this.requestStatus(() => this.api.put('/passes/rounds/{round_id}', { path }));
+        const request = { path: { round_id: id }, body: { startedAt } };
+        await this.requestStatus(() => this.api.put('/passes/rounds/{round_id}', request));
       } catch (error) {
-        if (!isFinalRefusal(error, id)) throw error;
+        if (!isFinalRefusal(error)) throw error;
         await this.refresh();
       }
       await this.save({ unsentRounds: this.passes.unsentRounds.filter((item) => item.id !== id) });
@@ -112,9 +113,7 @@ export class PassStore {
   }
 }
 
-function isFinalRefusal(error: unknown, roundId: string): boolean {
-  // A round that is still on this phone can yet reach the server.
-  if (hasErrorCode(error, 'round_not_found')) return getRound(roundId) === null;
+function isFinalRefusal(error: unknown): boolean {
   return error instanceof ApiError && !error.isRetryable && error.status !== 401;
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Banner } from '@/components/ui';
-import type { Round } from '@/features/rounds';
+import { canFinishRound, type Round } from '@/features/rounds';
 import { FinishRoundDialog } from '@/features/scoring';
 import { useTranslation } from '@/lib/i18n';
 
@@ -17,14 +17,15 @@ export function RoundStateNotice({ round }: { round: Round }) {
     const action = { label: t('active.resume'), onPress: () => router.push('/round') };
     return <Banner tone="accent" message={t('active.message')} action={action} />;
   }
+  const canFinish = canFinishRound(round);
   const finishAction = { label: t('abandoned.finish'), onPress: () => setIsFinishing(true) };
   return (
     <>
       <Banner
         tone="warning"
         title={t('abandoned.title')}
-        message={t(round.isOwner ? 'abandoned.ownerMessage' : 'abandoned.inviteeMessage')}
-        action={round.isOwner ? finishAction : undefined}
+        message={t(canFinish ? 'abandoned.ownerMessage' : 'abandoned.inviteeMessage')}
+        action={canFinish ? finishAction : undefined}
       />
       {isFinishing && (
         <FinishRoundDialog round={round} onDone={closeDialog} onCancel={closeDialog} />

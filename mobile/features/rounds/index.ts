@@ -35,7 +35,13 @@ export {
   loadRounds,
   subscribeToRounds,
 } from './store/round-store';
-export { getCard, getScore, listScoredPlayers, summarizePlayer } from './store/round-view';
+export {
+  canFinishRound,
+  getCard,
+  getScore,
+  listScoredPlayers,
+  summarizePlayer,
+} from './store/round-view';
 export type { Player, Round, RoundHole, Shot } from './store/types';
 export { SyncStatus } from './SyncStatus';
 export { UnsentChangesScreen } from './UnsentChangesScreen';

@@ -14,6 +14,7 @@ import {
   SkeletonList,
 } from '@/components/ui';
 import {
+  canFinishRound,
   SyncStatus,
   useActiveRound,
   useAreRoundsLoaded,
@@ -56,7 +57,8 @@ function ActiveScorecard({ round }: { round: Round }) {
   const { refetch } = useRound(round.id);
   const [dialog, setDialog] = useState<'end' | 'discard' | null>(null);
   const dialogProps = { round, onCancel: () => setDialog(null) };
-  const EndRoundDialog = round.isOwner ? FinishRoundDialog : LeaveRoundDialog;
+  const canFinish = canFinishRound(round);
+  const EndRoundDialog = canFinish ? FinishRoundDialog : LeaveRoundDialog;
 
   function openReview(): void {
     closeRoundScreens();
@@ -75,7 +77,7 @@ function ActiveScorecard({ round }: { round: Round }) {
         <>
           <SyncStatus />
           <Button
-            label={t(round.isOwner ? 'finish.action' : 'leave.action')}
+            label={t(canFinish ? 'finish.action' : 'leave.action')}
             onPress={() => setDialog('end')}
           />
         </>

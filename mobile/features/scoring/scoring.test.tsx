@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { getActiveRound, type Round } from '@/features/rounds';
 import { addCleanup } from '@/test';
 import { createCourse, createLayout } from '@/test/factories/course';
 import { createRoundApp, startTestRound, waitUntilSent } from '@/test/round-app';
 
-import { DeleteRoundDialog, ScorecardGrid, ScoreEntrySheet } from '.';
+import { DeleteRoundDialog, ScorecardGrid, ScorecardScreen, ScoreEntrySheet } from '.';
 
 const PARTNER = { id: 'partner', name: 'Sora', isGuest: false };
 
@@ -94,6 +94,21 @@ test('an invitee’s scorecard has only their own cells', async () => {
   app.render(<ScorecardGrid round={round} />);
 
   expect(screen.getAllByRole('button', { name: /hole 1:/ })).toHaveLength(1);
+});
+
+test.each([
+  ['partner', 'Leave round'],
+  [null, 'Finish round'],
+])('an invitee of a round whose owner is %s is offered "%s"', async (ownerId, expectedLabel) => {
+  const app = await createRoundApp();
+  const roundId = await startTestRound();
+  await waitUntilSent();
+  Object.assign(app.rounds.getRound(roundId), { ownerId, revision: 2 });
+
+  app.render(<ScorecardScreen />);
+
+  await waitFor(() => expect(getActiveRound()?.ownerId).toBe(ownerId));
+  expect(screen.getByRole('button', { name: expectedLabel })).toBeVisible();
 });
 
 test('the delete confirmation names the partners but not the guests', async () => {

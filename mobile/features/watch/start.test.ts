@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { addHours, addMinutes } from 'date-fns';
 
 import { downloadCourse } from '@/features/downloads';
-import { getActiveRound, startRound } from '@/features/rounds';
+import { deleteRound, getActiveRound, startRound } from '@/features/rounds';
 import { COURSE_PACKAGE, createWatchApp } from '@/test/watch-app';
 
 const { course } = COURSE_PACKAGE;
@@ -45,6 +45,21 @@ test('a round started offline uses the day pass at once and tells the server lat
   app.setOnline(true);
   await app.bridge.runSyncTask();
   await app.waitForUnusedCount(0);
+});
+
+test('a round that is played and deleted offline still uses the day pass', async () => {
+  const app = await createWatchApp();
+  await downloadCourse(app.services, course.id);
+  app.setOnline(false);
+  await app.requestStart();
+  const { id, startedAt } = getActiveRound()!;
+  await deleteRound(id);
+
+  app.setOnline(true);
+  await app.bridge.runSyncTask();
+
+  await app.waitForUnusedCount(0);
+  expect(app.serverState.passes.latestPass?.activatedAt).toBe(startedAt);
 });
 
 test('without a pass, no round is started', async () => {

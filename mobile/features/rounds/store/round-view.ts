@@ -46,6 +46,11 @@ export function buildRound(record: RoundRecord, userId: string): Round {
   };
 }
 
+/** A round has no owner once that account is deleted, and then any player may finish it. */
+export function canFinishRound(round: Round): boolean {
+  return round.isOwner || round.ownerId === null;
+}
+
 /** The players whose scores the user can see and edit. */
 export function listScoredPlayers(round: Round): Player[] {
   return round.players.filter(({ id }) => round.isOwner || id === round.playerId);

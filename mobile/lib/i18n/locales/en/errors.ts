@@ -9,7 +9,6 @@ export const errors = {
   kakao_login_failed: 'Kakao sign-in expired. Try again.',
   kakao_unavailable: 'Kakao isn’t responding. Try again, or sign in with your e-mail.',
   invitation_not_found: 'No round has this invitation code.',
-  layout_not_found: 'The course no longer has this nine.',
   mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
   network: 'Can’t reach the server. Check your connection and try again.',
   not_found: 'This is no longer available.',

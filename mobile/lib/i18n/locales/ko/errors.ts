@@ -11,7 +11,6 @@ export const errors: Translation<typeof english> = {
   kakao_login_failed: '카카오 로그인 시간이 지났어요. 다시 시도해 주세요.',
   kakao_unavailable: '카카오가 응답하지 않아요. 다시 시도하거나 이메일로 로그인해 주세요.',
   invitation_not_found: '이 초대 코드의 라운드를 찾을 수 없어요.',
-  layout_not_found: '골프장에서 삭제된 코스예요.',
   mail_unavailable: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',
   network: '서버에 연결할 수 없어요. 연결 상태를 확인하고 다시 시도해 주세요.',
   not_found: '삭제되었거나 더 이상 볼 수 없어요.',
