@@ -21,6 +21,8 @@ from pinward.settings import KEEP_ALIVE_SECONDS
 from pinward.worker import schedule_jobs
 
 DEFAULT_MEDIA_DIRECTORY = Path(__file__).parent.parent / "data" / "media"
+# Long enough to finish the hole images that requests are waiting for.
+SHUTDOWN_TIMEOUT_SECONDS = 60
 
 
 def run_server(
@@ -51,10 +53,11 @@ def run_server(
             port=port,
             log_level="warning",
             timeout_keep_alive=KEEP_ALIVE_SECONDS,
-            timeout_graceful_shutdown=2,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
     finally:
-        scheduler.shutdown(wait=False)
+        # Waits for the running jobs, which need the database.
+        scheduler.shutdown()
         if temporary_database:
             drop_database(database_url)
 
