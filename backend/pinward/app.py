@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+from anyio import CapacityLimiter
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
@@ -15,6 +16,7 @@ from pinward.error_handlers import register_error_handlers
 from pinward.errors import ErrorResponse
 from pinward.logs import RequestLogMiddleware
 from pinward.media import PUBLIC_DIRECTORY, PUBLIC_URL_PREFIX
+from pinward.realtime.connection import DATABASE_THREAD_COUNT
 from pinward.realtime.hub import Hub
 from pinward.realtime.router import webhooks
 from pinward.routes import ROUTERS
@@ -61,6 +63,7 @@ def build_api() -> FastAPI:
 async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     app.state.transaction_slots = asyncio.Semaphore(POOL_SIZE)
+    app.state.socket_thread_limiter = CapacityLimiter(DATABASE_THREAD_COUNT)
     app.state.hub = Hub()
     forwarding = asyncio.create_task(runtime.services.event_bus.forward_envelopes(app.state.hub))
     yield

@@ -60,6 +60,8 @@ class Base(DeclarativeBase):
         }
     )
     type_annotation_map = {datetime: UtcDateTime, float: Double}
+    # A row that a concurrent request has already deleted is the intended outcome.
+    __mapper_args__ = {"confirm_deleted_rows": False}
 
     @classmethod
     def __table_cls__(cls, *arguments: Any, **options: Any) -> Table:

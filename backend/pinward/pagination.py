@@ -8,7 +8,7 @@ from fastapi import Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Select
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from pinward.errors import InvalidRequestError
 from pinward.schemas import Id, Page, Timestamp
@@ -59,3 +59,21 @@ def build_page(
     if len(rows) > limit:
         next_cursor = base64.urlsafe_b64encode(to_json(get_sort_key(rows[limit - 1]))).decode()
     return Page(items=[build_item(row) for row in rows[:limit]], next_cursor=next_cursor)
+
+
+def load_newest_first(
+    session: Session,
+    statement: Select[tuple[RowT]],
+    sort_columns: tuple[InstrumentedAttribute[Any], InstrumentedAttribute[str]],
+    cursor: str | None,
+    limit: int,
+    build_item: Callable[[RowT], ItemT],
+) -> Page[ItemT]:
+    """Load one page of the model that `statement` selects. `sort_columns` are its time and id."""
+    statement = order_newest_first(statement, *sort_columns, cursor).limit(limit + 1)
+    return build_page(
+        session.scalars(statement).all(),
+        limit,
+        build_item,
+        lambda row: [getattr(row, column.key) for column in sort_columns],
+    )

@@ -1,7 +1,7 @@
 """Transactions over the database, with the side effects that follow their outcome."""
 
 import json
-from collections.abc import Callable, Collection, Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 
 from sqlalchemy import URL, Engine, create_engine, make_url
@@ -90,14 +90,9 @@ class Transaction:
     def run_after_rollback(self, callback: Callable[[], object]) -> None:
         self._rollback_callbacks.append(callback)
 
-    def publish_event(self, event: Event, recipient_ids: Collection[str] | None = None) -> None:
-        """After the commit, send `event` to its topic's subscribers, or to those of them whose
-        user id is in `recipient_ids`."""
-        envelope = Envelope(
-            topic=event.topic,
-            payload=event.model_dump_json(),
-            recipient_ids=None if recipient_ids is None else set(recipient_ids),
-        )
+    def publish_event(self, event: Event) -> None:
+        """After the commit, send `event` to its topic's subscribers."""
+        envelope = Envelope(topic=event.topic, payload=event.model_dump_json())
         self.run_after_commit(lambda: self.storage.event_bus.publish_envelope(envelope))
 
     def commit(self) -> None:

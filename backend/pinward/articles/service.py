@@ -7,7 +7,7 @@ from pinward.articles.models import Article
 from pinward.articles.schemas import ArticleDetail, ArticleSummary
 from pinward.errors import NotFoundError
 from pinward.media import get_public_url
-from pinward.pagination import build_page, order_newest_first
+from pinward.pagination import load_newest_first
 from pinward.schemas import Page
 from pinward.storage import Transaction
 from pinward.users.schemas import Locale
@@ -24,12 +24,9 @@ def list_published_articles(
     statement = _select_published(transaction).options(defer(Article.body_markdown))
     if language is not None:
         statement = statement.where(Article.language == language)
-    statement = order_newest_first(statement, Article.published_at, Article.id, cursor)
-    return build_page(
-        transaction.session.scalars(statement.limit(limit + 1)).all(),
-        limit,
-        _build_summary,
-        lambda article: (article.published_at, article.id),
+    sort_columns = (Article.published_at, Article.id)
+    return load_newest_first(
+        transaction.session, statement, sort_columns, cursor, limit, _build_summary
     )
 
 

@@ -9,7 +9,7 @@ from pinward.courses.schemas import CourseSummary
 from pinward.courses.service import build_course_summary, load_published_course
 from pinward.favourites.models import Favourite
 from pinward.favourites.schemas import FavouriteStatus
-from pinward.pagination import build_page, order_newest_first
+from pinward.pagination import load_newest_first
 from pinward.schemas import Page
 from pinward.storage import Transaction
 from pinward.users.models import User
@@ -24,12 +24,14 @@ def list_favourites(
         .options(contains_eager(Favourite.course))
         .where(Favourite.user_id == user.id, Course.is_published)
     )
-    statement = order_newest_first(statement, Favourite.created_at, Favourite.course_id, cursor)
-    return build_page(
-        transaction.session.scalars(statement.limit(limit + 1)).all(),
+    sort_columns = (Favourite.created_at, Favourite.course_id)
+    return load_newest_first(
+        transaction.session,
+        statement,
+        sort_columns,
+        cursor,
         limit,
         lambda favourite: build_course_summary(favourite.course),
-        lambda favourite: (favourite.created_at, favourite.course_id),
     )
 
 

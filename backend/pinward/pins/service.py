@@ -83,7 +83,8 @@ def list_pins_during(
     later_pins = select(PinPosition).where(
         PinPosition.course_id == course_id,
         PinPosition.cancelled_at.is_(None),
-        PinPosition.effective_from.between(min(times), max(times)),
+        PinPosition.effective_from > min(times),
+        PinPosition.effective_from <= max(times),
     )
     pins = [
         *list_pins_in_effect(transaction, course_id, min(times)),
@@ -141,6 +142,8 @@ def cancel_pin(transaction: Transaction, user: User, course_id: str, pin_id: str
     )
     if pin is None:
         raise NotFoundError(f"course {course_id!r} has no pin {pin_id!r}")
+    if pin.cancelled_at:
+        return
     if pin.effective_from <= transaction.now:
         raise PinInEffectError(f"pin {pin_id!r} has taken effect; publish a new position instead")
     pin.cancelled_at = transaction.now

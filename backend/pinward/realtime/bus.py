@@ -9,7 +9,6 @@ from pydantic import BaseModel
 class Envelope(BaseModel):
     topic: str
     payload: str
-    recipient_ids: set[str] | None
 
 
 class EventListener(Protocol):

@@ -3,8 +3,8 @@
 import asyncio
 from contextlib import suppress
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import WebSocket, WebSocketDisconnect
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -24,13 +24,19 @@ from pinward.runtime import Runtime
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 MAX_TOPIC_COUNT = 32
 MAX_MESSAGE_BYTES = 4096
+# Every client reconnects at once after a restart or a gap. In the requests' thread pool, their
+# queries would queue ahead of the requests that hold a transaction slot.
+DATABASE_THREAD_COUNT = 4
 
 
 class SocketConnection:
-    def __init__(self, socket: WebSocket, runtime: Runtime, hub: Hub) -> None:
+    def __init__(
+        self, socket: WebSocket, runtime: Runtime, hub: Hub, thread_limiter: CapacityLimiter
+    ) -> None:
         self._socket = socket
         self._runtime = runtime
         self._hub = hub
+        self._thread_limiter = thread_limiter
 
     async def serve_client(self) -> None:
         await self._socket.accept()
@@ -51,11 +57,15 @@ class SocketConnection:
         # The token is a message, not a query parameter, so that proxies do not log it.
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
             message = AuthenticateMessage.model_validate_json(await self._receive_text())
-        user_session = await run_in_threadpool(self._load_session, message.token)
+        user_session = await to_thread.run_sync(
+            self._load_session, message.token, limiter=self._thread_limiter
+        )
         return Subscriber(user_session.user_id, user_session.id)
 
     async def _serve_subscriber(self, subscriber: Subscriber) -> CloseCode:
-        self._hub.add_subscription(subscriber, subscriber.session_topic)
+        if not self._hub.has_capacity(subscriber.user_id):
+            return CloseCode.TOO_MANY_SOCKETS
+        self._hub.add_subscriber(subscriber)
         subscriber.enqueue_message(StatusMessage(type="ready").model_dump_json())
         outcomes = [
             subscriber.close_code,
@@ -87,8 +97,8 @@ class SocketConnection:
                 self._hub.remove_subscription(subscriber, message.topic)
 
     async def _subscribe_to_topic(self, subscriber: Subscriber, topic: str) -> None:
-        is_allowed = len(subscriber.topics) < MAX_TOPIC_COUNT and await run_in_threadpool(
-            self._check_topic, subscriber.user_id, topic
+        is_allowed = len(subscriber.topics) < MAX_TOPIC_COUNT and await to_thread.run_sync(
+            self._check_topic, subscriber.user_id, topic, limiter=self._thread_limiter
         )
         if is_allowed:
             self._hub.add_subscription(subscriber, topic)

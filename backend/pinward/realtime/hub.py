@@ -1,18 +1,22 @@
 """The sockets of one process, by topic. Everything here runs on the event loop."""
 
 import asyncio
+from collections import Counter
 from enum import IntEnum
 
 from pinward.realtime.bus import Envelope
 from pinward.realtime.schemas import get_session_topic
 
 MAX_QUEUED_MESSAGE_COUNT = 256
+# A device has one, and its previous one stays open for up to 40 s after a network change.
+MAX_SOCKETS_PER_USER = 10
 
 
 class CloseCode(IntEnum):
     INVALID_MESSAGE = 1008
     RECONNECT = 1013
     SESSION_ENDED = 4401
+    TOO_MANY_SOCKETS = 4429
 
 
 class Subscriber:
@@ -39,6 +43,14 @@ class Subscriber:
 class Hub:
     def __init__(self) -> None:
         self._subscribers_by_topic: dict[str, set[Subscriber]] = {}
+        self._socket_counts: Counter[str] = Counter()
+
+    def has_capacity(self, user_id: str) -> bool:
+        return self._socket_counts[user_id] < MAX_SOCKETS_PER_USER
+
+    def add_subscriber(self, subscriber: Subscriber) -> None:
+        self._socket_counts[subscriber.user_id] += 1
+        self.add_subscription(subscriber, subscriber.session_topic)
 
     def add_subscription(self, subscriber: Subscriber, topic: str) -> None:
         subscriber.topics.add(topic)
@@ -55,12 +67,15 @@ class Hub:
     def remove_subscriber(self, subscriber: Subscriber) -> None:
         for topic in list(subscriber.topics):
             self.remove_subscription(subscriber, topic)
+        self._socket_counts[subscriber.user_id] -= 1
+        if not self._socket_counts[subscriber.user_id]:
+            del self._socket_counts[subscriber.user_id]
 
     def deliver_envelope(self, envelope: Envelope) -> None:
         for subscriber in self._subscribers_by_topic.get(envelope.topic, ()):
             if envelope.topic == subscriber.session_topic:
                 subscriber.request_close(CloseCode.SESSION_ENDED)
-            elif envelope.recipient_ids is None or subscriber.user_id in envelope.recipient_ids:
+            else:
                 subscriber.enqueue_message(envelope.payload)
 
     def handle_gap(self) -> None:

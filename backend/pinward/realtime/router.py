@@ -12,7 +12,8 @@ webhooks = APIRouter()
 
 @router.websocket("/socket")
 async def serve_socket(socket: WebSocket, runtime: RuntimeDep) -> None:
-    await SocketConnection(socket, runtime, socket.app.state.hub).serve_client()
+    state = socket.app.state
+    await SocketConnection(socket, runtime, state.hub, state.socket_thread_limiter).serve_client()
 
 
 @webhooks.post("socket", response_model=ServerMessage)

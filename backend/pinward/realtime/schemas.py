@@ -6,9 +6,7 @@ from pydantic import Field
 
 from pinward.schemas import Schema
 
-Topic = Annotated[
-    str, Field(max_length=64, description="`course:`, `round:` or `user:`, and an id.")
-]
+Topic = Annotated[str, Field(max_length=64, description="`course:` or `user:`, and an id.")]
 
 
 def get_course_topic(course_id: str) -> str:

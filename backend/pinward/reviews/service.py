@@ -5,7 +5,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 
 from pinward.courses.models import Course
 from pinward.courses.service import load_published_course
-from pinward.pagination import build_page, order_newest_first
+from pinward.pagination import load_newest_first
 from pinward.reviews.models import Review, ReviewReport
 from pinward.reviews.schemas import CourseReview, ReviewDraft
 from pinward.schemas import Page
@@ -87,12 +87,14 @@ def _list_reviews(
     cursor: str | None,
     limit: int,
 ) -> Page[CourseReview]:
-    statement = order_newest_first(SELECT_REVIEWS, Review.created_at, Review.id, cursor)
-    return build_page(
-        transaction.session.scalars(statement.where(condition).limit(limit + 1)).all(),
+    sort_columns = (Review.created_at, Review.id)
+    return load_newest_first(
+        transaction.session,
+        SELECT_REVIEWS.where(condition),
+        sort_columns,
+        cursor,
         limit,
         lambda review: _build_course_review(review, user),
-        lambda review: (review.created_at, review.id),
     )
 
 

@@ -33,14 +33,12 @@ def find_courses(
 ) -> Page[CourseSearchResult]:
     after_key = decode_cursor(cursor, SORT_KEY) if cursor else -1
     hits = index_cache.get_index(transaction).find_hits(search, after_key, limit + 1)
-    parameters = {"course_ids": [hit.course_id for hit in hits]}
-    courses = {row.id: row for row in transaction.session.scalars(SELECT_COURSES, parameters)}
-    return build_page(
-        [hit for hit in hits if hit.course_id in courses],
-        limit,
-        lambda hit: _build_result(courses[hit.course_id], search.near),
-        lambda hit: hit.sort_key,
-    )
+    page = build_page(hits, limit, lambda hit: hit.course_id, lambda hit: hit.sort_key)
+    rows = transaction.session.scalars(SELECT_COURSES, {"course_ids": page.items})
+    # An index that is being rebuilt can still hold a course that was unpublished.
+    results = {course.id: _build_result(course, search.near) for course in rows}
+    items = [results[course_id] for course_id in page.items if course_id in results]
+    return Page(items=items, next_cursor=page.next_cursor)
 
 
 def _build_result(course: Course, near: Position | None) -> CourseSearchResult:

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager
 
 from pinward.errors import NotFoundError
-from pinward.pagination import build_page, order_newest_first
+from pinward.pagination import load_newest_first
 from pinward.schemas import Page
 from pinward.storage import Transaction
 from pinward.support.models import SupportConversation
@@ -24,17 +24,15 @@ def list_conversations(
     transaction: Transaction, last_sender: Sender, cursor: str | None, limit: int
 ) -> Page[ConversationSummary]:
     """List newest first. A `last_sender` of "user" gives those that await a reply."""
-    statement = order_newest_first(
-        SELECT_CONVERSATIONS.where(SupportConversation.last_sender == last_sender),
-        SupportConversation.updated_at,
-        SupportConversation.user_id,
+    statement = SELECT_CONVERSATIONS.where(SupportConversation.last_sender == last_sender)
+    sort_columns = (SupportConversation.updated_at, SupportConversation.user_id)
+    return load_newest_first(
+        transaction.session,
+        statement,
+        sort_columns,
         cursor,
-    )
-    return build_page(
-        transaction.session.scalars(statement.limit(limit + 1)).all(),
         limit,
         ConversationSummary.model_validate,
-        lambda conversation: (conversation.updated_at, conversation.user_id),
     )
 
 

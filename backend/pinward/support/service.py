@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.dialects.mysql import insert
 
-from pinward.pagination import build_page, order_newest_first
+from pinward.pagination import load_newest_first
 from pinward.rate_limits.service import enforce_rate_limit
 from pinward.realtime.schemas import get_user_topic
 from pinward.schemas import Page
@@ -38,17 +38,15 @@ def list_messages(
     transaction: Transaction, user_id: str, cursor: str | None, limit: int
 ) -> Page[SupportMessageDetail]:
     """List newest first."""
-    statement = order_newest_first(
-        select(SupportMessage).where(SupportMessage.user_id == user_id),
-        SupportMessage.created_at,
-        SupportMessage.id,
+    statement = select(SupportMessage).where(SupportMessage.user_id == user_id)
+    sort_columns = (SupportMessage.created_at, SupportMessage.id)
+    return load_newest_first(
+        transaction.session,
+        statement,
+        sort_columns,
         cursor,
-    )
-    return build_page(
-        transaction.session.scalars(statement.limit(limit + 1)).all(),
         limit,
         SupportMessageDetail.model_validate,
-        lambda message: (message.created_at, message.id),
     )
 
 

@@ -86,6 +86,7 @@ def _list_due_course_ids(transaction: Transaction) -> Sequence[str]:
         .join(candidates, candidates.c.course_id == Course.id)
         .outerjoin(Forecast, Forecast.course_id == Course.id)
         .where(
+            Course.is_published,
             or_(Forecast.attempted_at.is_(None), Forecast.attempted_at <= now - RETRY_INTERVAL),
             is_fetched_before(WATCHED_MAX_AGE)
             | (is_active & is_fetched_before(ACTIVE_ROUND_MAX_AGE)),

@@ -1,12 +1,10 @@
-import pytest
 from sqlalchemy import select
-from starlette.websockets import WebSocketDisconnect
 
 from pinward.accounts.deletion import purge_deleted_accounts
 from pinward.database import Base, generate_id
 from tests.support.factories import sign_in
 from tests.support.rounds import Device, join_round
-from tests.support.sockets import open_socket
+from tests.support.sockets import open_socket, receive_close_code
 
 EMAIL = "golfer@example.com"
 
@@ -42,10 +40,7 @@ def test_an_open_socket_is_closed_at_once(client, golfer):
     with open_socket(client, golfer) as socket:
         delete_account(client, golfer)
 
-        with pytest.raises(WebSocketDisconnect) as disconnect:
-            socket.receive_json()
-
-    assert disconnect.value.code == 4401
+        assert receive_close_code(socket) == 4401
 
 
 def test_reviews_and_their_ratings_go_at_once(client, golfer, other_golfer, course):

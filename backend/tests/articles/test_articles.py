@@ -12,7 +12,7 @@ from tests.support.pages import collect_pages
 
 @pytest.fixture
 def create_article(storage, clock):
-    def create(title="Wind", **overrides):
+    def store_article(title="Wind", **overrides):
         values = {
             "language": "en",
             "summary": "",
@@ -22,19 +22,19 @@ def create_article(storage, clock):
         with storage.open_transaction() as transaction:
             return save_article(transaction, ArticleDraft(title=title, **values | overrides)).id
 
-    return create
+    return store_article
 
 
 @pytest.fixture
 def store_image(client, storage, golfer):
     """Set an article's image and return its URL."""
 
-    def store(article_id, content):
+    def replace_image(article_id, content):
         with storage.open_transaction() as transaction:
             set_article_image(transaction, load_article(transaction, article_id), content)
         return client.get(f"/articles/{article_id}", headers=golfer.headers).json()["imageUrl"]
 
-    return store
+    return replace_image
 
 
 def encode_png(size=(40, 20)):

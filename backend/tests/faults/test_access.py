@@ -1,4 +1,4 @@
-"""Who may call each route and subscribe to each topic. The staff tool has its own table."""
+"""Who may call each route and subscribe to each topic. Staff roles are in tests/admin."""
 
 import json
 from typing import NamedTuple
@@ -6,10 +6,12 @@ from typing import NamedTuple
 import jwt
 import pytest
 from fastapi import WebSocketDisconnect
+from fastapi.routing import APIRoute, iter_route_contexts
 
 from pinward.realtime.protocol import TOPIC_CHECKS
 from tests.support.factories import create_course
 from tests.support.sockets import open_socket, receive_pending_events, request_subscription
+from tests.support.staff_scenario import STAFF_OPERATIONS
 
 
 class Statuses(NamedTuple):
@@ -138,6 +140,37 @@ def send_as(role, client, scenario, operation):
 
 def test_every_route_is_in_the_table(operations):
     assert {operation.name for operation in operations} == set(STATUSES_BY_ROUTE)
+
+
+def test_no_socket_or_mount_is_added_without_an_access_test(client):
+    routes = [context.original_route for context in iter_route_contexts(client.app.routes)]
+
+    paths = {route.path for route in routes if not isinstance(route, APIRoute)}
+
+    assert paths == {"/admin", "/media", "/openapi.json", "/socket"}
+
+
+def test_private_file_is_not_served_as_public_media(client, storage):
+    storage.media.write_file("private.txt", b"private")
+
+    paths = ["/media/private.txt", "/media/%2E%2E/private.txt"]
+
+    assert [client.get(path).status_code for path in paths] == [404, 404]
+
+
+def test_app_token_gives_no_role_access_to_the_staff_tool(client, scenario, staff_scenario):
+    client.cookies.clear()
+
+    def list_statuses(headers):
+        return [
+            item.send_request(client, staff_scenario.build_request(item), headers).status_code
+            for item in STAFF_OPERATIONS
+        ]
+
+    expected = list_statuses({})
+
+    for role in USER_ROLES:
+        assert list_statuses(getattr(scenario, role).headers) == expected, role
 
 
 def test_each_role_gets_the_status_in_the_table(client, scenario, operations):

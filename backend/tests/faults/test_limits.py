@@ -2,20 +2,30 @@
 
 import asyncio
 import socket
+import threading
+from contextlib import ExitStack
 
+import anyio
 import pytest
-from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 from pydantic import MySQLDsn
 from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
 
+from dev.backend.processes import wait_until
 from pinward import storage as storage_module
 from pinward.app import MAX_BODY_BYTES, create_app
+from pinward.errors import UnauthenticatedError
 from pinward.pagination import MAX_PAGE_SIZE
 from pinward.realtime import connection
+from pinward.realtime.hub import MAX_SOCKETS_PER_USER
 from tests.support.factories import create_course
-from tests.support.sockets import open_socket, request_subscription
+from tests.support.sockets import (
+    open_socket,
+    receive_close_code,
+    receive_pending_events,
+    request_subscription,
+)
 
 
 def test_every_oversized_body_is_refused(application):
@@ -28,6 +38,19 @@ def test_every_oversized_body_is_refused(application):
     operations = [item for item in operations if "body" in item.schema["properties"]]
 
     assert {send_oversized_body(operation) for operation in operations} == {413}
+
+
+def test_body_with_an_oversized_length_is_refused_without_being_read(client):
+    read_chunks = []
+
+    def generate_chunks():
+        read_chunks.append(b"{}")
+        yield b"{}"
+
+    headers = {"Content-Length": str(MAX_BODY_BYTES + 1), "Content-Type": "application/json"}
+    response = client.post("/auth/code", content=generate_chunks(), headers=headers)
+
+    assert (response.status_code, read_chunks) == (413, [])
 
 
 def test_oversized_body_without_a_length_is_refused(client):
@@ -58,6 +81,75 @@ def test_every_oversized_page_is_refused(scenario, operations):
     assert {request_oversized_page(operation) for operation in operations} == {422}
 
 
+@pytest.mark.parametrize(
+    ("route", "field", "limit"),
+    [
+        ("PUT /rounds/{round_id}/scores", "scores", 72),
+        ("POST /rounds/{round_id}/shots", "shots", 100),
+        ("POST /courses/{course_id}/pins", "placements", 100),
+    ],
+)
+def test_write_with_too_many_items_is_refused(scenario, operations, route, field, limit):
+    [operation] = [item for item in operations if item.name == route]
+    request = scenario.build_request(operation)
+    request["body"][field] *= limit + 1
+
+    assert f"at most {limit} items" in scenario.send_request(operation, request).json()["message"]
+
+
+@pytest.fixture
+def golfer_sockets(client, golfer):
+    """As many sockets as one user may have."""
+    with ExitStack() as stack:
+        yield [
+            stack.enter_context(open_socket(client, golfer)) for _ in range(MAX_SOCKETS_PER_USER)
+        ]
+
+
+@pytest.mark.usefixtures("golfer_sockets")
+def test_socket_past_the_users_limit_is_closed(client, golfer):
+    with client.websocket_connect("/socket") as websocket:
+        websocket.send_json({"type": "authenticate", "token": golfer.token})
+
+        assert receive_close_code(websocket) == 4429
+
+
+@pytest.mark.usefixtures("golfer_sockets")
+def test_one_users_sockets_do_not_limit_another_user(client, other_golfer):
+    with open_socket(client, other_golfer) as websocket:
+        assert receive_pending_events(websocket) == []
+
+
+def test_closed_socket_no_longer_counts_toward_the_limit(client, golfer, golfer_sockets):
+    golfer_sockets[0].send_bytes(b"invalid")
+    receive_close_code(golfer_sockets[0])
+
+    with open_socket(client, golfer) as websocket:
+        assert receive_pending_events(websocket) == []
+
+
+def test_burst_of_new_sockets_leaves_threads_for_requests(client, golfer, monkeypatch):
+    request_threads = client.portal.call(anyio.to_thread.current_default_thread_limiter)
+    is_released, waiting_tokens = threading.Event(), []
+
+    def wait_for_release(transaction, settings, token):
+        waiting_tokens.append(token)
+        is_released.wait()
+        raise UnauthenticatedError("released")
+
+    monkeypatch.setattr(connection, "authenticate_token", wait_for_release)
+    with ExitStack() as stack:
+        for _ in range(connection.DATABASE_THREAD_COUNT + 1):
+            websocket = stack.enter_context(client.websocket_connect("/socket"))
+            websocket.send_json({"type": "authenticate", "token": golfer.token})
+        stack.callback(is_released.set)
+        wait_until(
+            lambda: len(waiting_tokens) >= connection.DATABASE_THREAD_COUNT, "the sockets waited"
+        )
+
+        assert request_threads.borrowed_tokens == 0
+
+
 def test_subscription_past_the_topic_limit_is_refused(client, storage, golfer, course, monkeypatch):
     # The session's own topic counts as one.
     monkeypatch.setattr(connection, "MAX_TOPIC_COUNT", 2)
@@ -70,8 +162,8 @@ def test_subscription_past_the_topic_limit_is_refused(client, storage, golfer, c
 def test_socket_that_does_not_authenticate_is_closed(client, monkeypatch):
     monkeypatch.setattr(connection, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
 
-    with client.websocket_connect("/socket") as websocket, pytest.raises(WebSocketDisconnect):
-        websocket.receive_json()
+    with client.websocket_connect("/socket") as websocket:
+        assert receive_close_code(websocket) == 1008
 
 
 def test_database_that_never_answers_gives_503(settings, services, monkeypatch):

@@ -52,11 +52,11 @@ def add_records(client, runtime, clock, course, scenario):
         store_article(storage, f"Article {number}")
         store_restaurant(storage, course, f"Restaurant {number}")
 
-    def add(count):
+    def add_next_records(count):
         for number in itertools.islice(numbers, count):
             add_numbered_records(number)
 
-    return add
+    return add_next_records
 
 
 @pytest.fixture

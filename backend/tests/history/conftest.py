@@ -13,7 +13,7 @@ def phone(client, golfer):
 def play_round(phone, course, clock):
     """Score the first `hole_count` holes `over_par` each, with two putts, and return the id."""
 
-    def play(hole_count=18, over_par=1, is_finished=True, first_hole_strokes=None, **start):
+    def play_holes(hole_count=18, over_par=1, is_finished=True, first_hole_strokes=None, **start):
         clock.advance(minutes=1)
         round_id = phone.start_round(course, **start)
         strokes = [par + over_par for par in PARS * 2]
@@ -35,4 +35,4 @@ def play_round(phone, course, clock):
             phone.finish_round(round_id)
         return round_id
 
-    return play
+    return play_holes

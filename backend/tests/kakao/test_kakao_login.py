@@ -42,7 +42,7 @@ def start_login(client):
     return client.post("/auth/kakao/start", json=body)
 
 
-def authorize(client, account="golfer", action="agree"):
+def authorize_login(client, account="golfer", action="agree"):
     """Act as the browser up to the provider's redirect, and return that callback URL."""
     with httpx.Client() as browser:
         login_page = browser.get(start_login(client).json()["url"], follow_redirects=True)
@@ -56,7 +56,7 @@ def return_to_app(client, callback_url):
 
 
 def obtain_code(client, account="golfer"):
-    return return_to_app(client, authorize(client, account)).params["code"]
+    return return_to_app(client, authorize_login(client, account)).params["code"]
 
 
 def exchange_code(client, code, code_verifier=CODE_VERIFIER):
@@ -125,13 +125,13 @@ def test_a_code_expires_after_two_minutes(client, clock, kakao):
 
 
 def test_cancelling_returns_to_the_app_as_cancelled(client, kakao):
-    url = return_to_app(client, authorize(client, action="cancel"))
+    url = return_to_app(client, authorize_login(client, action="cancel"))
 
     assert url == "pinward://sign-in?error=cancelled"
 
 
 def test_a_repeated_callback_fails(client, kakao):
-    callback_url = authorize(client)
+    callback_url = authorize_login(client)
     return_to_app(client, callback_url)
 
     assert return_to_app(client, callback_url).params["error"] == "failed"
@@ -139,7 +139,7 @@ def test_a_repeated_callback_fails(client, kakao):
 
 @pytest.mark.parametrize("column", ["state", "nonce", "provider_code_verifier"])
 def test_a_callback_that_does_not_match_its_login_fails(client, storage, kakao, column):
-    callback_url = authorize(client)
+    callback_url = authorize_login(client)
     with storage.open_transaction() as transaction:
         transaction.session.execute(update(KakaoLogin).values({column: "x" * 43}))
 

@@ -55,7 +55,7 @@ def test_mysql_outage_tells_a_socket_to_reconnect(deployment, golfer):
     assert closed.value.rcvd.code == 1013
 
 
-def test_worker_does_the_work_that_arrived_while_it_was_dead(deployment, client, runtime):
+def test_worker_does_the_work_that_arrived_while_it_was_stopped(deployment, client, runtime):
     user = sign_in(runtime, "leaving@example.com")
     deployment.processes["worker"].kill()
     client.delete("/me", headers=user.headers).raise_for_status()

@@ -11,12 +11,12 @@ from tests.support.rounds import Device, join_round
 
 @pytest.fixture
 def start_round(client, runtime, buyer, course):
-    def start():
+    def sign_in_and_start():
         # A session does not last as long as the clock advances in these tests.
         buyer.user = sign_in(runtime, "golfer@example.com")
         return Device(client, buyer.user).start_round(course)
 
-    return start
+    return sign_in_and_start
 
 
 def test_a_day_pass_runs_24_hours_from_the_round_start_when_the_watch_joins_later(

@@ -9,7 +9,7 @@ from tests.support.sockets import open_socket, receive_pending_events
 
 @pytest.fixture
 def publish_pin(client, course, administrator):
-    def publish(north_m=300, effective_from=None, user=administrator):
+    def post_pin(north_m=300, effective_from=None, user=administrator):
         placement = {
             "layoutId": course.layouts[0].id,
             "holeNumber": 1,
@@ -21,7 +21,7 @@ def publish_pin(client, course, administrator):
         }
         return client.post(f"/courses/{course.id}/pins", json=body, headers=user.headers)
 
-    return publish
+    return post_pin
 
 
 @pytest.fixture
@@ -96,6 +96,17 @@ def test_cancelled_pin_leaves_the_schedule(
     assert list_pin_ids() == []
 
 
+def test_repeated_cancellation_sends_no_event(client, clock, course, administrator, publish_pin):
+    [pin] = publish_pin(effective_from=clock.now + timedelta(hours=1)).json()
+    path = f"/courses/{course.id}/pins/{pin['id']}"
+    client.delete(path, headers=administrator.headers)
+
+    with open_socket(client, administrator, f"course:{course.id}") as socket:
+        client.delete(path, headers=administrator.headers).raise_for_status()
+
+        assert receive_pending_events(socket) == []
+
+
 def test_pin_in_effect_cannot_be_cancelled(client, course, administrator, publish_pin):
     [pin] = publish_pin().json()
 
@@ -121,7 +132,14 @@ def test_a_round_has_the_pins_of_its_own_time_only(client, clock, golfer, course
     assert device.get(f"/rounds/{round_id}/pins").json() == [before_start, during_round]
 
 
-def test_the_pins_of_a_strangers_round_are_not_found(client, golfer, other_golfer, course):
+def test_pin_that_takes_effect_at_the_start_is_listed_once(client, golfer, course, publish_pin):
+    [pin] = publish_pin().json()
+    device = Device(client, golfer)
+
+    assert device.get(f"/rounds/{device.start_round(course)}/pins").json() == [pin]
+
+
+def test_the_pins_of_another_users_round_are_not_found(client, golfer, other_golfer, course):
     round_id = Device(client, golfer).start_round(course)
 
     assert Device(client, other_golfer).get(f"/rounds/{round_id}/pins").status_code == 404

@@ -4,12 +4,11 @@ from dataclasses import replace
 
 import pytest
 import redis
-from fastapi import WebSocketDisconnect
 
 from pinward.realtime.redis_bus import CHANNEL, RedisEventBus
 from pinward.realtime.schemas import Event
 from pinward.storage import Storage
-from tests.support.sockets import open_socket
+from tests.support.sockets import open_socket, receive_close_code
 
 pytestmark = pytest.mark.redis
 
@@ -50,17 +49,11 @@ def test_lost_redis_connection_makes_clients_reconnect(redis_client, client, gol
     with open_socket(client, golfer) as socket:
         redis_client.client_kill_filter(_type="pubsub")
 
-        with pytest.raises(WebSocketDisconnect) as closed:
-            socket.receive_json()
-
-    assert closed.value.code == 1013
+        assert receive_close_code(socket) == 1013
 
 
 def test_malformed_message_makes_clients_reconnect(redis_client, client, golfer):
     with open_socket(client, golfer) as socket:
         redis_client.publish(CHANNEL, "not an envelope")
 
-        with pytest.raises(WebSocketDisconnect) as closed:
-            socket.receive_json()
-
-    assert closed.value.code == 1013
+        assert receive_close_code(socket) == 1013

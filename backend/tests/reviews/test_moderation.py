@@ -11,11 +11,11 @@ def review_id(other_golfer, put_review):
 
 @pytest.fixture
 def post_report(client, review_id):
-    def post(user, reason="spam"):
+    def send_report(user, reason="spam"):
         path = f"/reviews/{review_id}/reports"
         return client.post(path, json={"reason": reason}, headers=user.headers)
 
-    return post
+    return send_report
 
 
 def list_open_reasons(storage):

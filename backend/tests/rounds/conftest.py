@@ -20,11 +20,11 @@ def round_id(phone, course):
 
 
 @pytest.fixture
-def stranger(client, other_golfer):
+def non_player(client, other_golfer):
     return Device(client, other_golfer)
 
 
 @pytest.fixture
-def invitee(storage, round_id, stranger):
-    join_round(storage, round_id, stranger.user)
-    return stranger
+def invitee(storage, round_id, non_player):
+    join_round(storage, round_id, non_player.user)
+    return non_player

@@ -76,11 +76,11 @@ def test_invitee_cannot_make_an_owners_change(invitee, round_id, method, path, b
 @pytest.mark.parametrize(
     ("method", "path", "body"), [*OWNER_REQUESTS, ("GET", "", {}), ("POST", "/leave", {})]
 )
-def test_stranger_does_not_find_the_round(stranger, round_id, method, path, body):
+def test_non_player_does_not_find_the_round(non_player, round_id, method, path, body):
     url = f"/rounds/{round_id}{path.format(guest_id=generate_id())}"
 
-    assert stranger.send(method, url, **body).json()["code"] == "round_not_found"
+    assert non_player.send(method, url, **body).json()["code"] == "round_not_found"
 
 
-def test_stranger_cannot_write_a_score(stranger, round_id):
-    assert stranger.save_score(round_id, 1, 4).json()["code"] == "round_not_found"
+def test_non_player_cannot_write_a_score(non_player, round_id):
+    assert non_player.save_score(round_id, 1, 4).json()["code"] == "round_not_found"

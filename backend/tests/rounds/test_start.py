@@ -77,8 +77,8 @@ def test_repeated_start_does_not_reopen_a_finished_round(phone, course, round_id
     assert phone.request_start(course, id=round_id).json()["state"] == "finished"
 
 
-def test_id_of_another_users_round_is_refused(stranger, course, round_id):
-    assert stranger.request_start(course, id=round_id).status_code == 409
+def test_id_of_another_users_round_is_refused(non_player, course, round_id):
+    assert non_player.request_start(course, id=round_id).status_code == 409
 
 
 def test_later_start_abandons_the_previous_round(phone, course, round_id, clock):

@@ -11,10 +11,10 @@ from tests.support.pages import collect_pages
 
 @pytest.fixture
 def find_names(client, golfer):
-    def find(**parameters):
+    def fetch_names(**parameters):
         return [item["name"] for item in collect_pages(client, golfer, "/courses", **parameters)]
 
-    return find
+    return fetch_names
 
 
 def test_domestic_and_mapped_courses_come_first(storage, find_names):
@@ -82,6 +82,16 @@ def test_large_index_answers_as_before_until_rebuilt(storage, course, find_names
 
     assert find_names(text="oak") == []
     wait_until(lambda: find_names(text="oak") == ["Oak"], "the new name was found")
+
+
+def test_unpublished_course_in_an_outdated_index_does_not_end_the_list(storage, find_names):
+    for name in "ABCD":
+        create_course(storage, name, layouts=[])
+    find_names()
+    with storage.open_transaction() as transaction:
+        transaction.session.execute(update(Course).filter_by(name="A").values(is_published=False))
+
+    assert find_names(limit=2) == ["B", "C", "D"]
 
 
 def test_bulk_change_is_found_after_invalidation(storage, course, find_names):

@@ -1,5 +1,8 @@
 from contextlib import contextmanager
 
+import pytest
+from fastapi import WebSocketDisconnect
+
 
 @contextmanager
 def open_socket(client, user, *topics):
@@ -20,3 +23,9 @@ def receive_pending_events(socket):
     """Return the events sent so far: they all arrive before the answer to a ping."""
     socket.send_json({"type": "ping"})
     return list(iter(socket.receive_json, {"type": "pong"}))
+
+
+def receive_close_code(socket):
+    with pytest.raises(WebSocketDisconnect) as closed:
+        socket.receive_json()
+    return closed.value.code

@@ -5,8 +5,11 @@ from datetime import UTC, datetime
 
 import httpx
 import pytest
+from sqlalchemy import update
 
+from pinward.courses.models import Course
 from pinward.weather.refresh import refresh_due_forecasts
+from tests.support.factories import create_course
 from tests.support.rounds import Device
 
 
@@ -26,13 +29,13 @@ def respond_with_nulls(variable):
 def count_fetches_after(runtime, clock, feed_server):
     """Advance the clock, run the worker's job and return the number of requests that it made."""
 
-    def count(**duration):
+    def count_fetches(**duration):
         feed_server.requests.clear()
         clock.advance(**duration)
         refresh_due_forecasts(runtime)
         return len(feed_server.requests)
 
-    return count
+    return count_fetches
 
 
 def test_first_view_has_seven_days_from_local_midnight(get_weather):
@@ -107,6 +110,18 @@ def test_favourite_is_refreshed_without_a_view(client, golfer, course, count_fet
     client.put(f"/me/favourites/{course.id}", headers=golfer.headers)
 
     assert count_fetches_after(days=10) == 1
+
+
+def test_unpublished_favourite_without_a_location_does_not_stop_the_others(
+    client, storage, golfer, course, count_fetches_after
+):
+    for course_id in (course.id, create_course(storage, "Oak").id):
+        client.put(f"/me/favourites/{course_id}", headers=golfer.headers)
+    with storage.open_transaction() as transaction:
+        statement = update(Course).filter_by(id=course.id)
+        transaction.session.execute(statement.values(is_published=False, lat=None, lng=None))
+
+    assert count_fetches_after(minutes=1) == 1
 
 
 @pytest.mark.parametrize(
