@@ -3,9 +3,21 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'com.pinward.app';
 const BLACK = '#000000';
 
-const LOCATION_PERMISSION_TEXT = {
-  en: 'Pinward uses your location to measure distances on the course and to list courses near you.',
-  ko: '코스에서 남은 거리를 측정하고 가까운 골프장을 찾기 위해 위치 정보를 사용합니다.',
+// The share sheet's "Save Video" needs the photo library text. The App Store refuses a build
+// without the motion text, because expo-location links Core Motion.
+const IOS_PERMISSION_TEXTS = {
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'Pinward uses your location to measure distances on the course and to list courses near you.',
+    NSMotionUsageDescription: 'Pinward does not read your motion or fitness activity.',
+    NSPhotoLibraryAddUsageDescription: 'Pinward saves your shot videos to Photos when you ask.',
+  },
+  ko: {
+    NSLocationWhenInUseUsageDescription:
+      '코스에서 남은 거리를 측정하고 가까운 골프장을 찾기 위해 위치 정보를 사용합니다.',
+    NSMotionUsageDescription: 'Pinward는 동작 및 피트니스 활동을 읽지 않습니다.',
+    NSPhotoLibraryAddUsageDescription: '요청하신 샷 영상을 사진 앱에 저장합니다.',
+  },
 };
 
 // The host that serves invitation links and the app association files.
@@ -29,19 +41,23 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   backgroundColor: BLACK,
   icon: './assets/brand/icon.png',
-  locales: {
-    en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PERMISSION_TEXT.en } },
-    ko: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PERMISSION_TEXT.ko } },
-  },
+  locales: { en: { ios: IOS_PERMISSION_TEXTS.en }, ko: { ios: IOS_PERMISSION_TEXTS.ko } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: appLinksHost ? [`applinks:${appLinksHost}`] : [],
     googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { ...IOS_PERMISSION_TEXTS.en },
   },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    // Expo's template and libraries declare these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/adaptive-icon.png',
@@ -60,7 +76,7 @@ const config: ExpoConfig = {
       : [],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     'expo-font',
     'expo-image',
@@ -72,7 +88,6 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: LOCATION_PERMISSION_TEXT.en,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
       },
