@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-export interface StoredFile {
+interface StoredFile {
   path: string;
   sizeBytes: number;
 }

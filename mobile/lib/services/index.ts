@@ -1,9 +1,9 @@
-// Only types are re-exported, so importing this module loads no native code. See ./device.ts.
+// Of the device modules only types are re-exported, so that importing this loads no native code.
 export type { AuthBrowser } from './auth-browser';
 export type { Billing, ProductId, StoreProduct, StorePurchase, StoreResult } from './billing';
+export { cachePerUser } from './cache-per-user';
 export { ServicesContext, useServices } from './context';
-export type { CrashReporter } from './crash-reporter';
-export type { FileStore, StoredFile } from './file-store';
+export type { FileStore } from './file-store';
 export type { KeepAwake } from './keep-awake';
 export type { LocationPermission, LocationProvider } from './location-provider';
 export type { NetworkMonitor } from './network-monitor';

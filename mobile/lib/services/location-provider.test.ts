@@ -4,7 +4,9 @@ import { deviceLocationProvider } from './location-provider';
 
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
 
@@ -17,6 +19,24 @@ async function isDialogAllowed({ isLocationOn }: { isLocationOn: boolean }) {
 }
 
 beforeEach(() => jest.useFakeTimers());
+
+test('Android offers precise location once, and then leaves it to the settings', async () => {
+  const response: Location.LocationPermissionResponse = {
+    granted: true,
+    status: Location.PermissionStatus.GRANTED,
+    canAskAgain: true,
+    expires: 'never',
+    android: { accuracy: 'coarse' },
+  };
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(response);
+  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue(response);
+  const { getPermission, requestPermission } = deviceLocationProvider;
+  expect(await getPermission()).toEqual({ status: 'approximate', canAskAgain: true });
+
+  await requestPermission();
+
+  expect(await getPermission()).toEqual({ status: 'approximate', canAskAgain: false });
+});
 
 describe('the dialog that turns location on', () => {
   it('is not shown while location is on', async () => {

@@ -30,15 +30,22 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   timeInterval: 1000,
 };
 
+let hasRequestedPermission = false;
+
 function convertPermission(response: Location.LocationPermissionResponse): LocationPermission {
   const { canAskAgain, ios, android } = response;
   if (!response.granted) {
     const isDenied = response.status === Location.PermissionStatus.DENIED;
     return { status: isDenied ? 'denied' : 'undetermined', canAskAgain };
   }
-  // iOS never prompts again for precise location; Android offers the upgrade.
+  // iOS never prompts again for precise location.
   if (ios?.accuracy === 'reduced') return { status: 'approximate', canAskAgain: false };
-  return { status: android?.accuracy === 'coarse' ? 'approximate' : 'granted', canAskAgain };
+  // Android stops prompting after two refusals, which `response.canAskAgain` does not report: it
+  // describes the coarse permission.
+  if (android?.accuracy === 'coarse') {
+    return { status: 'approximate', canAskAgain: !hasRequestedPermission };
+  }
+  return { status: 'granted', canAskAgain };
 }
 
 let lastSettingsDialogAtMs = -Infinity;
@@ -74,7 +81,10 @@ async function startWatching(
 export const deviceLocationProvider: LocationProvider = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(convertPermission),
 
-  requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertPermission),
+  requestPermission() {
+    hasRequestedPermission = true;
+    return Location.requestForegroundPermissionsAsync().then(convertPermission);
+  },
 
   watchPosition(onFix, onError) {
     const subscription = startWatching(onFix, onError).catch(onError);

@@ -14,7 +14,7 @@ export interface SharedFile {
   title?: string;
 }
 
-/** Both calls resolve when the sheet closes, whether or not the user shared anything. */
+/** Neither call reports whether the user shared anything. */
 export interface ShareSheet {
   shareText(content: SharedText): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
