@@ -2,6 +2,7 @@ import { expect, test } from '../support';
 import { getButton } from '../support/guide';
 import { addPass } from '../support/passes';
 import { startRound } from '../support/rounds';
+import { captureLargeTextScreenshots } from '../support/screenshots';
 
 const OUTCOMES = [
   ['cancelled', 'Purchase cancelled'],
@@ -28,6 +29,7 @@ test('buying a pass', async ({ launchApp }) => {
   await getButton(page, /Buy 1 day/).click();
   await expect(page.getByText('Paid. Your pass is on its way')).toBeVisible();
   await phone.screenshot('passes-delayed', { variants: false });
+  await captureLargeTextScreenshots(page, 'passes-delayed');
 });
 
 test('passes without a watch or a store', async ({ launchApp }) => {

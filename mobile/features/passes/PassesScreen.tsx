@@ -50,7 +50,9 @@ export function PassesScreen() {
   if (!status && query.isError) {
     return (
       <Screen header={header}>
-        <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+        <ScreenScroll>
+          <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
+        </ScreenScroll>
       </Screen>
     );
   }
@@ -60,7 +62,6 @@ export function PassesScreen() {
   const plans = products.data ?? [];
   const product = plans.find(({ id }) => id === chosenId) ?? plans[0];
   const canBuy = isSelling && product !== undefined;
-  const isAwaitingDelivery = checkout.outcome?.kind === 'deliveryDelayed';
   const footer = (canBuy || checkout.outcome || checkout.error) && (
     <Column gap="md">
       {checkout.outcome && <OutcomeBanner outcome={checkout.outcome} />}
@@ -69,7 +70,7 @@ export function PassesScreen() {
         <BuyButton
           product={product}
           loading={checkout.runningAction === product.id}
-          disabled={checkout.runningAction !== null || isAwaitingDelivery}
+          disabled={checkout.isPurchaseBlocked}
           onBuy={() => checkout.run(product.id)}
         />
       )}
@@ -93,7 +94,7 @@ export function PassesScreen() {
           variant="text"
           label={t('restore')}
           loading={checkout.runningAction === 'restore'}
-          disabled={checkout.runningAction !== null}
+          disabled={checkout.isRunning}
           onPress={() => checkout.run('restore')}
         />
         <Text variant="small" color="textTertiary" align="center">

@@ -1,15 +1,12 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { showToast } from '@/components/ui';
 import { useCurrentUser } from '@/lib/api';
-import { i18n } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 
 import { usePasses } from './hooks';
-import { deliverPurchases } from './purchases';
+import { describeRecovery } from './recovery-query';
 
-export const RECOVERY_QUERY_KEY = ['purchase-recovery'];
 const RETRY_INTERVAL_MS = 2 * 60_000;
 
 /**
@@ -21,15 +18,7 @@ export function PurchaseRecovery(): null {
   const userId = useCurrentUser().id;
   usePasses();
   const { refetch } = useQuery({
-    queryKey: RECOVERY_QUERY_KEY,
-    queryFn: async () => {
-      const purchases = await services.billing.listUnfinishedPurchases();
-      const outcomes = await deliverPurchases(services, userId, purchases);
-      if (outcomes.some(({ kind }) => kind === 'added')) {
-        showToast({ message: i18n.t('outcomes.added.title', { ns: 'passes' }), tone: 'success' });
-      }
-      return { isDelayed: outcomes.some(({ kind }) => kind === 'deliveryDelayed') };
-    },
+    ...describeRecovery(services, userId),
     staleTime: 0,
     refetchOnReconnect: false,
     refetchInterval: ({ state }) => (state.data?.isDelayed ? RETRY_INTERVAL_MS : false),

@@ -19,6 +19,15 @@ function createStatus(type: 'annual' | 'day', hoursLeft: number): PassStatus {
   };
 }
 
+function PassApp({ visit }: { visit: number }) {
+  return (
+    <>
+      <PurchaseRecovery />
+      <PassesScreen key={visit} />
+    </>
+  );
+}
+
 async function createPassApp(initialStatus = NO_PASSES) {
   const app = await createTestApp();
   const { billing, watchTransport } = app.services;
@@ -32,14 +41,12 @@ async function createPassApp(initialStatus = NO_PASSES) {
     countUnfinished: () => billing.store.getState().unfinishedPurchases.length,
     countSubmissions: () =>
       app.server.requests.filter(({ url }) => url === '/passes/verify').length,
-    renderScreen: () =>
-      app.render(
-        <>
-          <PurchaseRecovery />
-          <PassesScreen />
-        </>,
-      ),
+    renderScreen: () => app.render(<PassApp visit={1} />),
   };
+}
+
+function reopenScreen(): void {
+  screen.rerender(<PassApp visit={2} />);
 }
 
 async function buyDayPass() {
@@ -106,15 +113,70 @@ test('a purchase that the server did not receive is delivered on reconnection', 
   await waitFor(() => expect(app.countUnfinished()).toBe(0));
 });
 
-test('Buy is disabled while a paid purchase awaits delivery', async () => {
-  const app = await createPassApp();
-  app.server.fail('post', '/passes/verify', 503, 'unavailable');
-  app.renderScreen();
+describe('while a paid purchase awaits delivery', () => {
+  const getBuyButton = () => screen.getByRole('button', { name: /^Buy/ });
+  let app: Awaited<ReturnType<typeof createPassApp>>;
 
+  async function waitForDelayNotice(): Promise<void> {
+    await screen.findByText('Paid. Your pass is on its way');
+    await waitFor(() => expect(app.queryClient.isFetching()).toBe(0));
+  }
+
+  beforeEach(async () => {
+    app = await createPassApp();
+    app.server.fail('post', '/passes/verify', 503, 'unavailable');
+  });
+
+  test('Buy is disabled', async () => {
+    app.renderScreen();
+
+    await buyDayPass();
+
+    await waitForDelayNotice();
+    expect(getBuyButton()).toBeDisabled();
+  });
+
+  test('Buy is still disabled when the screen is reopened', async () => {
+    app.renderScreen();
+    await buyDayPass();
+    await waitForDelayNotice();
+
+    reopenScreen();
+
+    await waitForDelayNotice();
+    expect(getBuyButton()).toBeDisabled();
+  });
+
+  test('Buy is disabled after a launch', async () => {
+    await app.billing.purchase('watch_pass_day', 'account');
+
+    app.renderScreen();
+
+    await waitForDelayNotice();
+    expect(getBuyButton()).toBeDisabled();
+  });
+
+  test('a restore that delivers it enables Buy', async () => {
+    app.renderScreen();
+    await buyDayPass();
+    await waitForDelayNotice();
+    app.server.route('post', '/passes/verify', () => NO_PASSES);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Restore purchases' }));
+
+    await waitFor(() => expect(getBuyButton()).toBeEnabled());
+  });
+});
+
+test('Buy is disabled when the screen is reopened during a payment', async () => {
+  const app = await createPassApp();
+  jest.spyOn(app.billing, 'purchase').mockReturnValue(new Promise(() => {}));
+  app.renderScreen();
   await buyDayPass();
 
-  await screen.findByText('Paid. Your pass is on its way');
-  expect(screen.getByRole('button', { name: /^Buy/ })).toBeDisabled();
+  reopenScreen();
+
+  expect(await screen.findByRole('button', { name: /^Buy/ })).toBeDisabled();
 });
 
 test.each([

@@ -4,7 +4,7 @@ import type { ProductId, Services, StorePurchase } from '@/lib/services';
 import { canCoverRound } from './coverage';
 import { getPassStore } from './pass-store';
 
-export type PurchaseOutcome =
+type PurchaseOutcome =
   | { kind: 'added' | 'pending' | 'cancelled' | 'refused' | 'storeUnavailable' | 'deliveryDelayed' }
   | { kind: 'rejected'; error: ApiError };
 
