@@ -5,6 +5,7 @@ import { getButton } from '../support/guide';
 import { getHistoryRows, getTile } from '../support/history';
 import { waitForHoleImage } from '../support/hole-view';
 import { playRound, startRound } from '../support/rounds';
+import { captureLargeTextScreenshots } from '../support/screenshots';
 
 const SINGLE = { variants: false };
 
@@ -31,6 +32,7 @@ test('history of a season', async ({ launchApp }) => {
   await phone.open('/handicap');
   await expect(page.getByText('Score differentials')).toBeVisible();
   await phone.screenshot('handicap');
+  await captureLargeTextScreenshots(page, 'handicap');
 });
 
 test('history of a new golfer', async ({ launchApp, golfer, course }) => {

@@ -1,4 +1,5 @@
 import { expect, getHole, test } from '../support';
+import { captureLargeTextScreenshots } from '../support/screenshots';
 import { EXPORT_TIMEOUT_MS, finishTrackedRound } from '../support/video';
 
 const OFFSETS = [
@@ -32,6 +33,7 @@ test('Video export', async ({ launchApp, golfer, course }) => {
   );
   await expect(page.getByText('42%')).toBeVisible();
   await phone.screenshot('video-rendering');
+  await captureLargeTextScreenshots(page, 'video-rendering');
 
   status = { state: 'failed', progress: 0 };
   await expect(page.getByText('Your video isn’t ready')).toBeVisible();

@@ -14,7 +14,8 @@ import {
   Screen,
   ScreenScroll,
   SectionTitle,
-  SkeletonList,
+  Skeleton,
+  SkeletonGroup,
   Text,
 } from '@/components/ui';
 import type { Schemas } from '@/lib/api';
@@ -114,6 +115,18 @@ function HandicapDetails({ statistics }: { statistics: Schemas['Statistics'] }) 
   );
 }
 
+function HandicapSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Column align="center">
+        <Skeleton height={sizes.emblem} width={sizes.textArea} />
+      </Column>
+      <Skeleton height={2 * sizes.textArea} />
+      <Skeleton height={sizes.textArea} />
+    </SkeletonGroup>
+  );
+}
+
 export function HandicapScreen() {
   const { t } = useTranslation('history');
   const query = useStatistics();
@@ -121,7 +134,7 @@ export function HandicapScreen() {
     <Screen header={<Header title={t('handicap.title')} />}>
       <ScreenScroll onRefresh={query.refetch}>
         {query.isRefetchError && <CachedNotice updatedAt={query.dataUpdatedAt} />}
-        <QueryView query={query} skeleton={<SkeletonList count={3} height={sizes.textArea} />}>
+        <QueryView query={query} skeleton={<HandicapSkeleton />}>
           {(statistics) => <HandicapDetails statistics={statistics} />}
         </QueryView>
       </ScreenScroll>

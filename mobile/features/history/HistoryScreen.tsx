@@ -18,7 +18,7 @@ import { useRefreshQueries } from '@/lib/api/use-refresh-queries';
 import { useFormat, useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
 
-import { findMonthHeadIds, type HistoryRound } from './history-items';
+import { findMonthStartIds, type HistoryRound } from './history-items';
 import { HistoryRow } from './HistoryRow';
 import { useHistory, useUnsentRoundIds } from './hooks';
 import { useStatistics } from './queries';
@@ -43,7 +43,7 @@ export function HistoryScreen() {
   const { t } = useTranslation('history');
   const { formatDate } = useFormat();
   const { query, items } = useHistory();
-  const monthHeadIds = useMemo(() => findMonthHeadIds(items), [items]);
+  const monthStartIds = useMemo(() => findMonthStartIds(items), [items]);
   const unsentRoundIds = useUnsentRoundIds();
   const statistics = useStatistics();
   const [metric, setMetric] = useState<Metric>('score');
@@ -79,7 +79,7 @@ export function HistoryScreen() {
   );
   const renderItem = (item: HistoryRound) => (
     <Column>
-      {monthHeadIds.has(item.id) && (
+      {monthStartIds.has(item.id) && (
         <SectionTitle title={formatDate(item.startedAt, 'month', item.timeZone)} />
       )}
       <HistoryRow round={item} isUnsent={unsentRoundIds.includes(item.id)} />

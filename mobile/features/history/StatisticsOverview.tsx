@@ -68,7 +68,7 @@ function TrendCard({ statistics, group, metric }: StatisticsProps & { metric: Me
         />
         <Divider />
         {metric === 'score' ? (
-          <ScoreDistribution summary={statistics.totals} />
+          <ScoreDistribution summary={statistics.totals} hidesCounts />
         ) : (
           <Row accessible gap="md">
             <Column fill>

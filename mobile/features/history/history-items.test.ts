@@ -1,4 +1,4 @@
-import { findMonthHeadIds, listHistoryItems, type HistoryRound } from './history-items';
+import { findMonthStartIds, listHistoryItems, type HistoryRound } from './history-items';
 
 function createRound(id: string, startedAt: string, strokes = 90): HistoryRound {
   const course = { courseName: 'Cedar Hill', timeZone: 'Asia/Seoul', nines: [], tee: null };
@@ -39,5 +39,5 @@ test('a local round older than the loaded pages waits for its page', () => {
 test("a month starts at the course's midnight", () => {
   const firstOfJuneInSeoul = createRound('dawn', '2026-05-31T21:00:00Z');
 
-  expect([...findMonthHeadIds([JUNE, firstOfJuneInSeoul, MAY])]).toEqual(['june', 'may']);
+  expect([...findMonthStartIds([JUNE, firstOfJuneInSeoul, MAY])]).toEqual(['june', 'may']);
 });

@@ -34,7 +34,7 @@ export function listHistoryItems(sources: HistorySources): HistoryRound[] {
 }
 
 /** The ids of the first of `rounds` in each course-local month. */
-export function findMonthHeadIds(rounds: HistoryRound[]): Set<string> {
+export function findMonthStartIds(rounds: HistoryRound[]): Set<string> {
   const months = rounds.map(getMonth);
   return new Set(
     rounds.filter((_, index) => months[index] !== months[index - 1]).map(({ id }) => id),

@@ -7,7 +7,7 @@ import { listPageItems } from '@/lib/api/pagination';
 import { listHistoryItems, type HistoryRound } from './history-items';
 import { useHistoryPages } from './queries';
 
-function toHistoryRound(round: Round): HistoryRound {
+function convertToHistoryRound(round: Round): HistoryRound {
   const { id, courseName, timeZone, nines, tee, state, startedAt } = round;
   const { scoredHoleCount, strokes, toPar } = summarizePlayer(round, round.playerId);
   return {
@@ -32,7 +32,7 @@ export function useEndedRounds(): Round[] {
   );
 }
 
-/** The rounds other than the active one that have changes which the server does not. */
+/** The rounds other than the active one that have unsent changes. */
 export function useUnsentRoundIds(): string[] {
   return useRoundsState(
     useShallow(({ entries, activeRound }) =>
@@ -69,7 +69,7 @@ export function useHistory() {
         ({ id, startedAt, finishedAt }) =>
           editedIds.includes(id) || Date.parse(finishedAt ?? startedAt) > dataUpdatedAt,
       )
-      .map(toHistoryRound);
+      .map(convertToHistoryRound);
     const serverRounds = listPageItems(data);
     return listHistoryItems({ serverRounds, hasNextPage, localRounds, hiddenRoundIds });
   }, [data, dataUpdatedAt, editedIds, endedRounds, hasNextPage, hiddenRoundIds]);

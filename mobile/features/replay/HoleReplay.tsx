@@ -9,15 +9,12 @@ import { useTranslation } from '@/lib/i18n';
 import { ReplayCaption } from './ReplayCaption';
 import { ReplayMarks } from './ReplayMarks';
 import { Scrubber } from './Scrubber';
-import { buildTimeline, type Flight } from './timeline';
+import { buildTimeline, findShortGameIndex, type Flight } from './timeline';
 import { usePlayback } from './use-playback';
-
-/** The camera moves in when everything that remains of the hole is shorter than this. */
-const SHORT_GAME_M = 45;
 
 /** Returns the positions of the short shots that end the hole, while one of them is playing. */
 function listShortGamePositions(flights: Flight[], step: number): Position[] | null {
-  const firstIndex = flights.findLastIndex(({ distanceM }) => distanceM > SHORT_GAME_M) + 1;
+  const firstIndex = findShortGameIndex(flights);
   if (step < firstIndex || step > flights.length || firstIndex === flights.length) return null;
   return flights.slice(firstIndex).flatMap(({ start, end }) => [start, end]);
 }
@@ -74,7 +71,13 @@ export function HoleReplay({
         />
         <Scrubber timeline={timeline} playback={playback} />
         {onPlayRound && (
-          <Button compact variant="neutral" label={t('playRound')} onPress={onPlayRound} />
+          <Button
+            compact
+            limitsFontScale
+            variant="neutral"
+            label={t('playRound')}
+            onPress={onPlayRound}
+          />
         )}
       </Row>
     </>

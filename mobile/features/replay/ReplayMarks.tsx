@@ -1,13 +1,16 @@
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { FlagMarker, MapLabels, MapShapes } from '@/features/hole-map';
+import { FlagMarker, MapLabels, MapMarker, MapShapes } from '@/features/hole-map';
 import type { Shot } from '@/features/rounds';
 import { ShotMarker, useShotLabels, type ShotTarget } from '@/features/shots';
 import { useTranslation } from '@/lib/i18n';
-import { spacing } from '@/lib/theme';
+import { imageryColors, mapSizes, radii, spacing } from '@/lib/theme';
 
-import { findArcPoint, type Flight } from './timeline';
+import { findArcPoint, findShortGameIndex, type Flight } from './timeline';
 import { Tracer } from './Tracer';
+
+const DOT_SIZE = { width: mapSizes.targetDot, height: mapSizes.targetDot };
 
 interface ReplayMarksProps {
   shots: Shot[];
@@ -17,10 +20,21 @@ interface ReplayMarksProps {
   step: number;
 }
 
+/**
+ * Returns how many shots get a number and a label. In the final view of the whole hole, those of
+ * the short game would cover each other and the flag.
+ */
+function countNumberedShots(flights: Flight[], step: number): number {
+  const shortGameIndex = findShortGameIndex(flights);
+  const hasLongAndShortShots = shortGameIndex > 0 && shortGameIndex < flights.length;
+  return step > flights.length && hasLongAndShortShots ? shortGameIndex : step + 1;
+}
+
 export function ReplayMarks({ shots, flights, target, timeMs, step }: ReplayMarksProps) {
-  const { t } = useTranslation('holeView');
+  const { t } = useTranslation(['holeView', 'shots']);
+  const numberedCount = countNumberedShots(flights, step);
   const labelProps = useShotLabels({
-    shots: flights.slice(0, step),
+    shots: flights.slice(0, Math.min(step, numberedCount)),
     markPositions: shots,
     flagPosition: target?.position,
     findLabelCentre: (start, end, { isPutt }, height) => {
@@ -35,13 +49,27 @@ export function ReplayMarks({ shots, flights, target, timeMs, step }: ReplayMark
           <Tracer key={index} flight={flight} timeMs={timeMs} />
         ))}
       </MapShapes>
+      {shots.slice(numberedCount, step + 1).map((shot) => (
+        <MapMarker
+          key={shot.id}
+          position={shot}
+          label={t('shots:shot', { number: shot.seq })}
+          {...DOT_SIZE}
+        >
+          <View style={styles.dot} />
+        </MapMarker>
+      ))}
       {target && (
         <FlagMarker {...target} label={t(target.isPin ? 'markers.pin' : 'markers.centre')} />
       )}
-      {shots.slice(0, step + 1).map((shot) => (
+      {shots.slice(0, numberedCount).map((shot) => (
         <ShotMarker key={shot.id} position={shot} number={shot.seq} />
       ))}
       <MapLabels {...labelProps} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dot: { ...DOT_SIZE, backgroundColor: imageryColors.line, borderRadius: radii.full },
+});

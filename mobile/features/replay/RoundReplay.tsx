@@ -39,6 +39,7 @@ function NoShotsCard({ roundId, hole }: { roundId: string; hole: RoundHole }) {
           variant="secondary"
           icon="add"
           label={t('empty.action')}
+          style={styles.emptyAction}
           onPress={() => openShotEditor(roundId, hole.number)}
         />
       )}
@@ -112,24 +113,26 @@ export function RoundReplay({ round }: { round: Round }) {
   }
 
   return (
-    <Column gap="sm">
+    <Column>
       <SectionTitle
         title={t('title', { hole: holeNumber })}
         action={hasShots ? { label: t('edit'), onPress: editShots } : undefined}
       />
-      {renderHole()}
-      <ChipGroup label={t('holes')} selectedIndex={round.playOrder.indexOf(holeNumber)}>
-        {round.playOrder.map((number) => (
-          <Chip
-            key={number}
-            label={String(number)}
-            accessibilityLabel={t('playHole', { hole: number })}
-            icon={trackedHoles.includes(number) ? 'play' : undefined}
-            selected={number === holeNumber}
-            onPress={() => selectHole(number, trackedHoles.includes(number) ? 'hole' : 'none')}
-          />
-        ))}
-      </ChipGroup>
+      <Column gap="sm">
+        {renderHole()}
+        <ChipGroup label={t('holes')} selectedIndex={round.playOrder.indexOf(holeNumber)}>
+          {round.playOrder.map((number) => (
+            <Chip
+              key={number}
+              label={String(number)}
+              accessibilityLabel={t('playHole', { hole: number })}
+              icon={trackedHoles.includes(number) ? 'play' : undefined}
+              selected={number === holeNumber}
+              onPress={() => selectHole(number, trackedHoles.includes(number) ? 'hole' : 'none')}
+            />
+          ))}
+        </ChipGroup>
+      </Column>
     </Column>
   );
 }
@@ -141,4 +144,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  emptyAction: { marginTop: spacing.sm },
 });

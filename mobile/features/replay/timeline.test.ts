@@ -1,6 +1,6 @@
 import { createGreen, createPosition } from '@/test/factories/geometry';
 
-import { buildTimeline, findArcPoint, measureProgress } from './timeline';
+import { buildTimeline, findArcPoint, findShortGameIndex, measureProgress } from './timeline';
 
 const PIN = createPosition(0, 305);
 const MARKS = [0, 200, 299].map((y) => ({ ...createPosition(0, y), club: null }));
@@ -19,6 +19,10 @@ test('only a shot from the green is a putt', () => {
   const { flights } = buildTimeline(MARKS, PIN, [createGreen()]);
 
   expect(flights.map(({ isPutt }) => isPutt)).toEqual([false, false, true]);
+});
+
+test('the short game starts after the last long shot', () => {
+  expect(findShortGameIndex(buildTimeline(MARKS, PIN, []).flights)).toBe(2);
 });
 
 test('without a target, the last mark has no flight', () => {

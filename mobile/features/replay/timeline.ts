@@ -9,6 +9,8 @@ const MAX_FLIGHT_MS = 2000;
 const FLIGHT_MS_PER_M = 4.5;
 const SCORE_MS = 1800;
 
+const SHORT_GAME_M = 45;
+
 /** Height is drawn toward the top of the screen, in proportion to the shot's length. */
 const ARC_HEIGHT_RATIO = 0.26;
 /** A golf ball reaches its apex past the middle of its flight. */
@@ -51,6 +53,11 @@ export function buildTimeline(
     startMs = endMs + PAUSE_MS;
   }
   return { flights, scoreMs: startMs, durationMs: startMs + SCORE_MS };
+}
+
+/** Returns the index of the first of the short shots that end the hole, or the flight count. */
+export function findShortGameIndex(flights: readonly Flight[]): number {
+  return flights.findLastIndex(({ distanceM }) => distanceM > SHORT_GAME_M) + 1;
 }
 
 /** Returns the times at which the replay's step increases: each landing, then the score. */

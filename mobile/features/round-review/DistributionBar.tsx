@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row, Text } from '@/components/ui';
 import { COMPACT_FONT_SCALE, radii, spacing, useTheme, type ForegroundColor } from '@/lib/theme';
 
-import { formatPercent } from './SummaryTiles';
+import { formatPercent } from './format-percent';
 
 export interface BarSegment {
   label: string;
@@ -11,8 +11,14 @@ export interface BarSegment {
   color: ForegroundColor;
 }
 
+interface DistributionBarProps {
+  segments: BarSegment[];
+  /** For the counts of many rounds, which do not fit beside their labels. */
+  hidesCounts?: boolean;
+}
+
 /** One bar divided by the counts of `segments`, over a legend with each share and count. */
-export function DistributionBar({ segments }: { segments: BarSegment[] }) {
+export function DistributionBar({ segments, hidesCounts }: DistributionBarProps) {
   const { colors } = useTheme();
   const total = segments.reduce((sum, { count }) => sum + count, 0);
   const textProps = { align: 'center', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
@@ -47,7 +53,7 @@ export function DistributionBar({ segments }: { segments: BarSegment[] }) {
                 {percent}
               </Text>
               <Text variant="small" color="textSecondary" {...textProps}>
-                {`${label} (${count})`}
+                {hidesCounts ? label : `${label} (${count})`}
               </Text>
             </Column>
           );

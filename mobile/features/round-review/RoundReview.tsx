@@ -10,7 +10,6 @@ import {
   type Round,
 } from '@/features/rounds';
 import { ScorecardGrid } from '@/features/scoring';
-import { ExportVideoButton } from '@/features/video';
 import { summarizeCard } from '@/lib/golf/statistics';
 import { useTranslation } from '@/lib/i18n';
 
@@ -49,7 +48,6 @@ export function RoundReview({ round }: { round: Round }) {
       <SummaryTiles summary={summary} />
       <ScorecardGrid round={round} hasOverview />
       <RoundReplay round={round} />
-      <ExportVideoButton round={round} />
       <RoundStatistics card={card} />
       <RoundActions round={round} />
     </>

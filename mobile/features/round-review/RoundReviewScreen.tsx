@@ -1,3 +1,4 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import { useLocalSearchParams } from 'expo-router';
 
 import {
@@ -12,6 +13,7 @@ import {
   SkeletonGroup,
 } from '@/components/ui';
 import { useRound, useRoundDetails, useRoundsState } from '@/features/rounds';
+import { ExportVideoButton, listVideoHoles } from '@/features/video';
 import { getErrorMessage, hasErrorCode } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
@@ -58,14 +60,16 @@ export function RoundReviewScreen() {
   const header = round ? (
     <Header
       title={round.courseName}
-      subtitle={getDetails(round, 'fullDate')}
+      subtitle={getDetails(round, isThisYear(round.startedAt) ? 'date' : 'fullDate')}
       actions={<ShareScoreButton round={round} />}
     />
   ) : (
     <Header title={t('title')} />
   );
+  const videoHoles = round ? listVideoHoles(round) : [];
+  const footer = videoHoles.length > 0 && <ExportVideoButton roundId={id} holes={videoHoles} />;
   return (
-    <Screen header={header}>
+    <Screen header={header} footer={footer}>
       <ScreenScroll onRefresh={refetch}>{renderContent()}</ScreenScroll>
     </Screen>
   );

@@ -8,10 +8,16 @@ type ResultCounts = Pick<
   'underParCount' | 'parCount' | 'bogeyCount' | 'overBogeyCount'
 >;
 
-export function ScoreDistribution({ summary }: { summary: ResultCounts }) {
+interface ScoreDistributionProps {
+  summary: ResultCounts;
+  hidesCounts?: boolean;
+}
+
+export function ScoreDistribution({ summary, hidesCounts }: ScoreDistributionProps) {
   const { t } = useTranslation('roundReview');
   return (
     <DistributionBar
+      hidesCounts={hidesCounts}
       segments={[
         { label: t('distribution.underPar'), count: summary.underParCount, color: 'scoreBirdie' },
         { label: t('distribution.par'), count: summary.parCount, color: 'scorePar' },

@@ -2,10 +2,7 @@ import { Row, StatTile } from '@/components/ui';
 import { calculateRate, type CardSummary } from '@/lib/golf/statistics';
 import { MISSING_VALUE, useFormat, useTranslation } from '@/lib/i18n';
 
-export function formatPercent(count: number, total: number): string {
-  const rate = calculateRate(count, total);
-  return rate === null ? MISSING_VALUE : `${Math.round(rate * 100)}%`;
-}
+import { formatPercent } from './format-percent';
 
 export function RateTile({ label, count, total }: { label: string; count: number; total: number }) {
   const { t } = useTranslation('roundReview');

@@ -2,35 +2,29 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button, Chip, Row, Sheet } from '@/components/ui';
-import type { Round } from '@/features/rounds';
 import { useTranslation } from '@/lib/i18n';
 
-/** The holes that a video can show, in playing order. */
-function listTrackedHoles({ playOrder, holes, shots }: Round): number[] {
-  return playOrder.filter(
-    (number) =>
-      shots.some(({ hole }) => hole === number) &&
-      holes.some((hole) => hole.number === number && hole.layoutId !== null),
-  );
-}
-
-/** Renders nothing for a round without shots. */
-export function ExportVideoButton({ round }: { round: Round }) {
+export function ExportVideoButton({ roundId, holes }: { roundId: string; holes: number[] }) {
   const { t } = useTranslation('video');
   const [isChoosingHole, setIsChoosingHole] = useState(false);
-  const holes = listTrackedHoles(round);
-  if (holes.length === 0) return null;
 
   const openExport = (hole?: number) => {
     setIsChoosingHole(false);
-    router.push(`/rounds/${round.id}/video${hole ? `?hole=${hole}` : ''}`);
+    router.push(`/rounds/${roundId}/video${hole ? `?hole=${hole}` : ''}`);
   };
   return (
     <>
       <Row gap="sm" align="stretch">
-        <Button fill icon="videocam" label={t('export')} onPress={() => openExport()} />
+        <Button
+          fill
+          limitsFontScale
+          icon="videocam"
+          label={t('export')}
+          onPress={() => openExport()}
+        />
         {holes.length > 1 && (
           <Button
+            limitsFontScale
             variant="neutral"
             label={t('oneHole')}
             accessibilityLabel={t('exportOneHole')}

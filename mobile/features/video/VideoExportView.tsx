@@ -71,7 +71,14 @@ function ExportFailure({ error, onRetry }: { error: Error | null; onRetry: () =>
   const isOnline = useIsOnline();
   const action = { label: t('common:retry'), onPress: onRetry };
   if (hasErrorCode(error, 'no_tracked_shots')) {
-    return <EmptyState icon="golf-outline" title={t('noShotsTitle')} message={t('noShots')} />;
+    return (
+      <EmptyState
+        icon="golf-outline"
+        title={t('noShotsTitle')}
+        message={t('noShots')}
+        action={{ label: t('common:removed.action'), onPress: goBack }}
+      />
+    );
   }
   if (error && !isOnline) {
     return (

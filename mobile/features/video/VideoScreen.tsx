@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ErrorState, Header, Screen } from '@/components/ui';
+import { ErrorState, Header, Screen, ScreenScroll } from '@/components/ui';
 import { useRound } from '@/features/rounds';
 import { getErrorMessage } from '@/lib/api';
 import { joinDetails, useTranslation } from '@/lib/i18n';
@@ -19,7 +19,9 @@ export function VideoScreen() {
   return (
     <Screen header={header}>
       {error ? (
-        <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        <ScreenScroll>
+          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
+        </ScreenScroll>
       ) : (
         <VideoFrame />
       )}

@@ -1,2 +1,3 @@
 export { ExportVideoButton } from './ExportVideoButton';
+export { listVideoHoles } from './video-holes';
 export { VideoScreen } from './VideoScreen';

@@ -8,7 +8,7 @@ import { getUserDirectory } from '@/lib/storage';
 
 type VideoStatus = Schemas['VideoStatus'];
 
-export type VideoExport =
+type VideoExport =
   | { step: 'queued' | 'rendering' | 'downloading'; progress: number; cancel(): void }
   | { step: 'ready'; uri: string }
   | { step: 'failed'; error: Error | null };

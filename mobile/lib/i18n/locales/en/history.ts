@@ -34,7 +34,7 @@ export const history = {
   handicap: {
     title: 'Handicap estimate',
     short: 'HCP est.',
-    open: 'See trend ›',
+    open: 'See trend\u00a0›',
     missingShort_one: '{{count}} round to go',
     missingShort_other: '{{count}} rounds to go',
     missing_one: 'Complete {{count}} more 18-hole round on rated tees to get an estimate.',

@@ -37,7 +37,7 @@ export const history: Translation<typeof english> = {
   handicap: {
     title: '예상 핸디캡',
     short: '예상 핸디캡',
-    open: '추이 보기 ›',
+    open: '추이 보기\u00a0›',
     missingShort_one: '{{count}}라운드 남음',
     missingShort_other: '{{count}}라운드 남음',
     missing_one: '레이팅이 있는 티에서 18홀을 {{count}}번 더 마치면 계산해 드려요.',
