@@ -2,6 +2,7 @@ import { API_URL, createGolfer, expect, test } from '../support';
 import { getButton } from '../support/guide';
 import { acceptInvitation, fetchInviteCode } from '../support/history';
 import { addGuests, finishRound, startRound } from '../support/rounds';
+import { captureLargeTextScreenshots } from '../support/screenshots';
 
 const SINGLE = { variants: false };
 
@@ -11,6 +12,7 @@ test('sharing and typing a code', async ({ launchApp, course }) => {
   await getButton(page, 'Invite a partner').click();
   await expect(getButton(page, 'Share link')).toBeVisible();
   await phone.screenshot('invite-share');
+  await captureLargeTextScreenshots(page, 'invite-share');
 
   await phone.open('/invite');
   await page.getByLabel('Invitation code').fill('7QK2');
@@ -39,6 +41,7 @@ test('invitation states', async ({ launchApp, golfer, course }) => {
 
   await startRound(golfer, course);
   await captureState('invite-other-round', 'You’re in another round');
+  await captureLargeTextScreenshots(phone.page, 'invite-other-round');
   await acceptInvitation(golfer, code);
   await captureState('invite-joined', 'You’re already in this round');
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { Banner, Button, goBack, Text } from '@/components/ui';
+import { Banner, Button, goBack } from '@/components/ui';
 import { useActiveRound } from '@/features/rounds';
 import { getErrorMessage } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
@@ -17,34 +17,6 @@ interface InvitationActionsProps {
 function openRound(): void {
   router.dismissTo('/');
   router.push('/round');
-}
-
-export function InvitationNotice({ invitation: { status } }: { invitation: Invitation }) {
-  const { t } = useTranslation('invitations');
-  const activeRound = useActiveRound();
-  if (status !== 'open') {
-    return (
-      <Banner
-        tone={status === 'joined' ? 'success' : 'warning'}
-        title={t(`${status}.title`)}
-        message={t(`${status}.message`)}
-      />
-    );
-  }
-  return (
-    <>
-      {activeRound && (
-        <Banner
-          tone="warning"
-          title={t('otherRound.title')}
-          message={t('otherRound.message', { courseName: activeRound.courseName })}
-        />
-      )}
-      <Text variant="caption" color="textSecondary">
-        {t('privacy')}
-      </Text>
-    </>
-  );
 }
 
 export function InvitationActions({ code, invitation, onRefresh }: InvitationActionsProps) {

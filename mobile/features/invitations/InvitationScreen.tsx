@@ -1,12 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EmptyState, Header, QueryView, Screen, ScreenScroll, SkeletonList } from '@/components/ui';
+import {
+  EmptyState,
+  Header,
+  QueryView,
+  Screen,
+  ScreenScroll,
+  SkeletonList,
+  Text,
+} from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
 
-import { InvitationActions, InvitationNotice } from './InvitationActions';
+import { InvitationActions } from './InvitationActions';
 import { InvitationCard } from './InvitationCard';
+import { InvitationNotice } from './InvitationNotice';
 import { formatInviteCode, parseInviteCode } from './invite-code';
 import { useInvitation } from './queries';
 
@@ -39,6 +48,7 @@ function UnknownCode({ code }: { code: string | null }) {
 }
 
 function InvitationLookup({ code }: { code: string }) {
+  const { t } = useTranslation('invitations');
   const query = useInvitation(code);
   const refresh = () => void query.refetch();
   return (
@@ -53,8 +63,13 @@ function InvitationLookup({ code }: { code: string }) {
             onRefresh={query.refetch}
             footer={<InvitationActions code={code} invitation={invitation} onRefresh={refresh} />}
           >
+            <InvitationNotice status={invitation.status} />
             <InvitationCard invitation={invitation} />
-            <InvitationNotice invitation={invitation} />
+            {invitation.status === 'open' && (
+              <Text variant="caption" color="textSecondary">
+                {t('privacy')}
+              </Text>
+            )}
           </Frame>
         ) : (
           <Frame onRefresh={query.refetch}>

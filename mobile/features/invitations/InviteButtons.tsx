@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button, showToast } from '@/components/ui';
 import { useRoundsState, type Round } from '@/features/rounds';
@@ -17,6 +18,7 @@ function InviteButton({ onPress }: { onPress: () => void }) {
       variant="secondary"
       icon="paper-plane-outline"
       label={t('share.action')}
+      style={styles.button}
       onPress={onPress}
     />
   );
@@ -66,3 +68,5 @@ export function InviteToRoundButton({ round }: { round: Round }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Button, Column, SectionTitle } from '@/components/ui';
+import { Button, Column, Row, SectionTitle } from '@/components/ui';
 import { InviteBeforeStartButton } from '@/features/invitations';
 import { MAX_PLAYERS } from '@/features/rounds';
 import { GuestNameDialog, GuestRow } from '@/features/scoring';
@@ -19,25 +20,30 @@ export function GuestFields({ course, guestNames, onChange }: GuestFieldsProps) 
   const [isAdding, setIsAdding] = useState(false);
   const hasVacancy = guestNames.length + 1 < MAX_PLAYERS;
   return (
-    <Column gap="sm">
+    <Column>
       <SectionTitle title={t('players.title')} />
-      {guestNames.map((name, index) => (
-        <GuestRow
-          key={index}
-          name={name}
-          onRemove={() => onChange(guestNames.filter((_, otherIndex) => otherIndex !== index))}
-        />
-      ))}
-      {hasVacancy && (
-        <Button
-          compact
-          variant="secondary"
-          icon="person-add-outline"
-          label={t('players.add')}
-          onPress={() => setIsAdding(true)}
-        />
-      )}
-      {hasVacancy && <InviteBeforeStartButton course={course} />}
+      <Column gap="sm">
+        {guestNames.map((name, index) => (
+          <GuestRow
+            key={index}
+            name={name}
+            onRemove={() => onChange(guestNames.filter((_, otherIndex) => otherIndex !== index))}
+          />
+        ))}
+        {hasVacancy && (
+          <Row wrap gap="sm">
+            <Button
+              compact
+              variant="secondary"
+              icon="person-add-outline"
+              label={t('players.add')}
+              style={styles.button}
+              onPress={() => setIsAdding(true)}
+            />
+            <InviteBeforeStartButton course={course} />
+          </Row>
+        )}
+      </Column>
       {isAdding && (
         <GuestNameDialog
           onSubmit={(name) => {
@@ -50,3 +56,5 @@ export function GuestFields({ course, guestNames, onChange }: GuestFieldsProps) 
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

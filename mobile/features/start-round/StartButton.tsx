@@ -13,6 +13,7 @@ import { useActiveRound, useRoundAction } from '@/features/rounds';
 import { isOnCourse } from '@/lib/golf/boundary';
 import type { Position } from '@/lib/golf/types';
 import { useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE } from '@/lib/theme';
 
 import type { Course } from './round-plan';
 
@@ -51,12 +52,23 @@ export function StartButton({ course, onStart }: StartButtonProps) {
     start.run(() => onStart(startPosition));
   }
 
+  function requestStart(): void {
+    if (!position) return;
+    if (activeRound) setPositionToConfirm(position);
+    else startAt(position);
+  }
+
   return (
     <>
       {start.errorMessage ? <Banner tone="danger" message={start.errorMessage} /> : null}
       <Row role="status" gap="sm" justify="center">
         <Icon name={icon} color={color} />
-        <Text variant="captionStrong" color={color} style={styles.status}>
+        <Text
+          variant="captionStrong"
+          color={color}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.status}
+        >
           {t(`status.${status}`)}
         </Text>
       </Row>
@@ -64,7 +76,7 @@ export function StartButton({ course, onStart }: StartButtonProps) {
         label={t('title')}
         disabled={!position}
         loading={start.isPending}
-        onPress={() => position && (activeRound ? setPositionToConfirm : startAt)(position)}
+        onPress={requestStart}
       />
       {positionToConfirm && activeRound && (
         <Dialog

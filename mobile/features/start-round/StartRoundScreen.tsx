@@ -3,19 +3,20 @@ import { useState } from 'react';
 
 import {
   Banner,
-  ErrorState,
   Header,
+  QueryView,
   Screen,
   ScreenScroll,
   SkeletonList,
   SwitchRow,
 } from '@/components/ui';
+import { useCourse } from '@/features/courses';
 import { CourseDownloadRow, useCoursePackage } from '@/features/downloads';
 import { takeReservedCode } from '@/features/invitations';
 import { LocationPrompt } from '@/features/location';
 import { startRound, useActiveRound } from '@/features/rounds';
 import { updateSettings, useSettings } from '@/features/settings';
-import { getErrorMessage, useCurrentUser } from '@/lib/api';
+import { useCurrentUser } from '@/lib/api';
 import { sumPar } from '@/lib/golf/layouts';
 import type { Position } from '@/lib/golf/types';
 import { joinDetails, useTranslation } from '@/lib/i18n';
@@ -82,6 +83,7 @@ function StartRoundForm({ course }: { course: Course }) {
           plan={plan}
           onChange={(change) => setChoices({ ...choices, ...change })}
         />
+        <GuestFields course={course} guestNames={guestNames} onChange={setGuestNames} />
         <SwitchRow
           icon="trophy-outline"
           title={t('competition')}
@@ -89,8 +91,7 @@ function StartRoundForm({ course }: { course: Course }) {
           value={isCompetition}
           onChange={setIsCompetition}
         />
-        <GuestFields course={course} guestNames={guestNames} onChange={setGuestNames} />
-        <CourseDownloadRow courseId={course.id} />
+        {course.hasGpsMaps && <CourseDownloadRow courseId={course.id} />}
       </ScreenScroll>
     </Screen>
   );
@@ -99,17 +100,21 @@ function StartRoundForm({ course }: { course: Course }) {
 export function StartRoundScreen() {
   const { t } = useTranslation('startRound');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { coursePackage, error, refetch } = useCoursePackage(id);
-  if (coursePackage) return <StartRoundForm course={coursePackage.course} />;
+  const query = useCourse(id);
+  // This also fetches the package that Hole View is about to need.
+  const { coursePackage } = useCoursePackage(id);
   return (
-    <Screen header={<Header title={t('title')} />}>
-      <ScreenScroll>
-        {error ? (
-          <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
-        ) : (
-          <SkeletonList count={5} height={sizes.emblem} />
-        )}
-      </ScreenScroll>
-    </Screen>
+    <QueryView
+      query={query}
+      fallbackData={coursePackage?.course}
+      skeleton={<SkeletonList count={5} height={sizes.emblem} />}
+      renderFrame={(state) => (
+        <Screen header={<Header title={t('title')} />}>
+          <ScreenScroll>{state}</ScreenScroll>
+        </Screen>
+      )}
+    >
+      {(course) => <StartRoundForm course={course} />}
+    </QueryView>
   );
 }
