@@ -38,12 +38,14 @@ class PlayedHole:
 class HoleSimulator:
     """Works in metres from the tee. `skill` is 0 for a score near 98 and 1 for one near 82."""
 
-    def __init__(self, par: int, geometry: HoleGeometry, tee_name: str) -> None:
+    def __init__(
+        self, par: int, geometry: HoleGeometry, tee_name: str, pin: Position | None
+    ) -> None:
         green = geometry.greens[0]
         self._par = par
         self._plane = LocalProjection(next(tee for tee in geometry.tees if tee.name == tee_name))
         self._line = LineString(self._plane.project_positions(geometry.line_of_play))
-        self._flag = np.array(self._plane.project_position(green.centre))
+        self._flag = np.array(self._plane.project_position(pin or green.centre))
         self._green = self._project_outlines([green.outline])
         self._fairway = self._project_outlines([*geometry.fairways])
         self._water = self._project_outlines(

@@ -1,4 +1,7 @@
-"""The day's pins at a demo course."""
+"""Today's pins at a demo course, and those of the days on which the demo golfer played it."""
+
+from collections.abc import Iterator
+from datetime import datetime
 
 from numpy.random import Generator
 
@@ -6,6 +9,7 @@ from pinward.courses.geometry import Green
 from pinward.courses.models import Course
 from pinward.geo.projection import LocalProjection, measure_bearing_deg
 from pinward.geo.schemas import Position
+from pinward.pins.models import PinPosition
 from pinward.pins.schemas import PinPlacement, PinPublication
 from pinward.pins.service import publish_pins
 from pinward.storage import Transaction
@@ -18,17 +22,32 @@ PINNED_LAYOUT_COUNT = 2
 def publish_demo_pins(
     transaction: Transaction, staff: User, course: Course, rng: Generator
 ) -> None:
-    placements = [
-        PinPlacement(
-            layout_id=layout.id,
-            hole_number=hole.number,
-            **dict(_choose_position(hole.geometry.greens[0], hole.number, rng)),
-        )
-        for layout in course.layouts[:PINNED_LAYOUT_COUNT]
-        for hole in layout.holes
-        if hole.geometry
-    ]
+    placements = [placement for placement, _ in _choose_placements(course, rng)]
     publish_pins(transaction, staff, course.id, PinPublication(placements=placements))
+
+
+def build_past_pins(course: Course, effective_from: datetime, rng: Generator) -> list[PinPosition]:
+    """Build the rows directly, because `publish_pins` moves a past time to the present."""
+    return [
+        PinPosition(
+            **dict(placement),
+            course_id=course.id,
+            green_key=green.key,
+            elev_m=green.centre.elev_m,
+            effective_from=effective_from,
+            published_at=effective_from,
+        )
+        for placement, green in _choose_placements(course, rng)
+    ]
+
+
+def _choose_placements(course: Course, rng: Generator) -> Iterator[tuple[PinPlacement, Green]]:
+    for layout in course.layouts[:PINNED_LAYOUT_COUNT]:
+        for hole in layout.holes:
+            if hole.geometry:
+                green = hole.geometry.greens[0]
+                position = dict(_choose_position(green, hole.number, rng))
+                yield PinPlacement(layout_id=layout.id, hole_number=hole.number, **position), green
 
 
 def _choose_position(green: Green, hole_number: int, rng: Generator) -> Position:

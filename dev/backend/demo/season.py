@@ -8,10 +8,13 @@ from numpy.random import Generator
 
 from dev.backend.demo.catalogue import GRANITE_RIDGE, OVERSEAS_COURSES, PINE_LAKE, WILLOW_BEND
 from dev.backend.demo.hole_simulation import HoleSimulator, PlayedHole
+from dev.backend.demo.pins import build_past_pins
 from dev.backend.demo.specs import CourseSpec
 from pinward.courses.models import Course, Hole
 from pinward.courses.saving import derive_id
 from pinward.database import generate_id
+from pinward.geo.schemas import Position
+from pinward.pins.models import PinPosition
 from pinward.rounds.edits import Edit
 from pinward.rounds.models import HoleScore, Round, RoundPlayer, Shot
 from pinward.rounds.planning import build_nine
@@ -25,6 +28,7 @@ from pinward.users.models import User
 TEE = "White"
 TRACKED_ROUND_COUNT = 6
 GUEST_SKILL = 0.3
+PIN_HOUR = 5
 ROUND_INTERVAL = timedelta(days=8)
 HOLE_DURATION = timedelta(minutes=15)
 SHOT_INTERVAL = timedelta(seconds=100)
@@ -67,13 +71,18 @@ def create_season(transaction: Transaction, user: User, courses: dict[str, Cours
         transaction.session.add(golf_round)
         transaction.session.flush()
 
+        is_tracked = later_count < TRACKED_ROUND_COUNT
+        has_pins = is_tracked and spec.course is PINE_LAKE
+        pins = build_past_pins(course, started_at.replace(hour=PIN_HOUR), rng) if has_pins else []
+        transaction.session.add_all(pins)
+
         holes = [hole for nine in spec.layout_indexes for hole in course.layouts[nine].holes]
         skill = index / (len(SEASON) - 1)
-        cards = _play_cards(golf_round, holes[: spec.played_hole_count], skill, rng)
+        cards = _play_cards(golf_round, holes[: spec.played_hole_count], pins, skill, rng)
         scores = _build_scores(golf_round, cards)
         update_card_summaries(golf_round, scores)
         transaction.session.add_all(scores)
-        if later_count < TRACKED_ROUND_COUNT:
+        if is_tracked:
             transaction.session.add_all(_build_shots(golf_round, user, cards[user.id]))
 
 
@@ -110,9 +119,18 @@ def _build_round(
 
 
 def _play_cards(
-    golf_round: Round, holes: list[Hole], owner_skill: float, rng: Generator
+    golf_round: Round,
+    holes: list[Hole],
+    pins: list[PinPosition],
+    owner_skill: float,
+    rng: Generator,
 ) -> dict[str, list[PlayedHole]]:
-    simulators = [HoleSimulator(hole.par, hole.geometry, TEE) for hole in holes if hole.geometry]
+    flags = {(pin.layout_id, pin.hole_number): Position(lat=pin.lat, lng=pin.lng) for pin in pins}
+    simulators = [
+        HoleSimulator(hole.par, hole.geometry, TEE, flags.get((hole.layout_id, hole.number)))
+        for hole in holes
+        if hole.geometry
+    ]
     return {
         player.id: [
             simulator.play_hole(owner_skill if player.user_id else GUEST_SKILL, rng)
