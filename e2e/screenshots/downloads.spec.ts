@@ -1,5 +1,6 @@
 import { expect, getCourse, test } from '../support';
 import { waitUntilDownloaded } from '../support/downloads';
+import { captureLargeTextScreenshots } from '../support/screenshots';
 
 test('Downloaded courses', async ({ launchApp, course }) => {
   const phone = await launchApp({ path: '/downloads' });
@@ -11,7 +12,14 @@ test('Downloaded courses', async ({ launchApp, course }) => {
     await phone.page.getByRole('button', { name: /^Download for offline play/ }).click();
     await waitUntilDownloaded(phone.page);
   }
+  await phone.page.route(/\.json$/, (route) => route.abort());
+  await phone.open(`/course/${(await getCourse('Granite Ridge')).id}`);
+  await phone.page.getByRole('button', { name: /^Download for offline play/ }).click();
+  await phone.page.getByRole('button', { name: /^Resume download/ }).scrollIntoViewIfNeeded();
+  await phone.screenshot('downloads-interrupted', { variants: false });
+
   await phone.open('/downloads');
   await expect(phone.page.getByRole('button', { name: 'Remove all' })).toBeVisible();
   await phone.screenshot('downloads');
+  await captureLargeTextScreenshots(phone.page, 'downloads');
 });

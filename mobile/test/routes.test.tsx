@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
+import { Linking } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { addShot, updateScore } from '@/features/rounds';
@@ -13,6 +14,7 @@ import { addContentRoutes } from './content-routes';
 import { createCourseDetail } from './factories/course-package';
 import { createPosition } from './factories/geometry';
 import { createRoundApp, startTestRound, waitUntilSent } from './round-app';
+import type { TestApp } from './test-app';
 
 const APP_DIRECTORY = path.join(__dirname, '../app');
 const APP_FILES = readdirSync(APP_DIRECTORY, { recursive: true, encoding: 'utf8' }).filter((name) =>
@@ -83,6 +85,21 @@ async function createPlayingApp() {
   return { app, roundId };
 }
 
+function renderRoot(app: TestApp, location: string): void {
+  render(
+    <GestureHandlerRootView>
+      <ExpoRoot context={ROUTE_CONTEXT} location={location} />
+    </GestureHandlerRootView>,
+    { wrapper: app.Providers },
+  );
+}
+
+/** Delivers `url` as the system does to an app that is running. */
+async function openLink(url: string): Promise<void> {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+  await act(async () => listener({ url }));
+}
+
 /** Jest has no layout engine, and maps and charts render only once they have a size. */
 function reportLayouts(): void {
   const views = screen.UNSAFE_root.findAll(
@@ -110,12 +127,7 @@ it.each(Object.entries(ROUTES))('renders %s from a cold start', async (_, [url, 
   const consoleError = jest.spyOn(console, 'error');
   addCleanup(() => consoleError.mockRestore());
 
-  render(
-    <GestureHandlerRootView>
-      <ExpoRoot context={ROUTE_CONTEXT} location={url.replace(ROUND_ID, roundId)} />
-    </GestureHandlerRootView>,
-    { wrapper: app.Providers },
-  );
+  renderRoot(app, url.replace(ROUND_ID, roundId));
 
   await waitFor(() => {
     reportLayouts();
@@ -129,3 +141,18 @@ it.each(Object.entries(ROUTES))('renders %s from a cold start', async (_, [url, 
   // A list's batch timer would otherwise fire outside `act`, before the cleanup hook unmounts it.
   screen.unmount();
 });
+
+it.each(['https://pinward.example/invite/0123456789?lang=ko', 'pinward://invite/0123456789'])(
+  'opens %s, which arrived on the sign-in screen, after sign-in',
+  async (url) => {
+    const { app } = await createPlayingApp();
+    await app.session.end();
+    renderRoot(app, '/');
+    await screen.findByText('Send code');
+
+    await openLink(url);
+    await act(() => app.signIn());
+
+    expect(await screen.findByText('Joon invited you')).toBeVisible();
+  },
+);

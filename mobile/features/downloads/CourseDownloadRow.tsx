@@ -4,7 +4,7 @@ import { Column, Icon, ListRow, ProgressBar, showToast } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
 
 import { useCourseDownload, useDownloader } from './hooks';
-import { useSizeFormat } from './useSizeFormat';
+import { useSizeFormat } from './use-size-format';
 
 /** Downloads a course, and shows how far that has got. */
 export function CourseDownloadRow({ courseId }: { courseId: string }) {

@@ -9,6 +9,7 @@ import {
   Dialog,
   EmptyState,
   Header,
+  Icon,
   IconButton,
   ListRow,
   ProgressBar,
@@ -25,7 +26,7 @@ import { sizes } from '@/lib/theme';
 
 import { MAX_STORAGE_BYTES, type StoredCourse } from './downloader';
 import { useDownloader } from './hooks';
-import { useSizeFormat } from './useSizeFormat';
+import { useSizeFormat } from './use-size-format';
 
 export function DownloadsScreen() {
   const { t } = useTranslation(['downloads', 'common']);
@@ -89,7 +90,7 @@ function NoDownloads() {
       icon="cloud-download-outline"
       title={t('emptyTitle')}
       message={t('emptyMessage')}
-      action={{ label: t('findCourse'), onPress: () => router.navigate('/courses') }}
+      action={{ label: t('findCourse'), onPress: () => router.dismissTo('/courses') }}
     />
   );
 }
@@ -132,6 +133,13 @@ function StoredCourseRow({ course, isInUse, onRemove }: StoredCourseRowProps) {
     <Row gap="sm">
       <Column fill>
         <ListRow
+          leading={
+            course.isComplete ? (
+              <Icon name="checkmark-circle" color="success" />
+            ) : (
+              <Icon name="cloud-download-outline" color="warning" />
+            )
+          }
           title={course.name}
           subtitle={joinDetails(formatSize(course.sizeBytes), t(status))}
           onPress={() => router.push(`/course/${course.courseId}`)}

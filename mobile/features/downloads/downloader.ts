@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { refreshCoursePins } from '@/features/pins';
 import { getConnection, selectUserId } from '@/lib/api';
 import type { HoleReference } from '@/lib/golf/pins';
-import type { Services } from '@/lib/services';
+import { cachePerUser, type Services } from '@/lib/services';
 
 import { listAssetUrls } from './asset-order';
 import { CourseFiles, type CourseManifest } from './course-files';
@@ -145,11 +145,6 @@ export class CourseDownloader {
   }
 }
 
-const downloaders = new WeakMap<Services, Map<string, CourseDownloader>>();
-
-export function getDownloader(services: Services, userId: string): CourseDownloader {
-  const byUserId = downloaders.get(services) ?? new Map<string, CourseDownloader>();
-  const downloader = byUserId.get(userId) ?? new CourseDownloader(services, userId);
-  downloaders.set(services, byUserId.set(userId, downloader));
-  return downloader;
-}
+export const getDownloader = cachePerUser(
+  (services, userId) => new CourseDownloader(services, userId),
+);

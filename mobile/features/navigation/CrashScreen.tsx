@@ -2,7 +2,7 @@ import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 
-import { EmptyState, Screen } from '@/components/ui';
+import { EmptyState, Screen, ScreenScroll } from '@/components/ui';
 import { SettingsProvider } from '@/features/settings';
 import { useTranslation } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
@@ -15,7 +15,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => crashReporter.recordError(error), [crashReporter, error]);
 
   // The same screen with the same cached data would fail again. Offline, the cache is all there is.
-  function recover(): void {
+  function returnHome(): void {
     if (onlineManager.isOnline()) queryClient.removeQueries();
     router.replace('/');
     void retry();
@@ -24,12 +24,14 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   return (
     <SettingsProvider>
       <Screen>
-        <EmptyState
-          icon="warning-outline"
-          title={t('crash.title')}
-          message={t('crash.message')}
-          action={{ label: t('notFound.action'), onPress: recover }}
-        />
+        <ScreenScroll>
+          <EmptyState
+            icon="warning-outline"
+            title={t('crash.title')}
+            message={t('crash.message')}
+            action={{ label: t('notFound.action'), onPress: returnHome }}
+          />
+        </ScreenScroll>
       </Screen>
     </SettingsProvider>
   );

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text } from '@/components/ui';
 import { useUnreadReplyCount } from '@/features/support';
-import { useTranslation } from '@/lib/i18n';
+import { joinDetails, useTranslation } from '@/lib/i18n';
 import { sizes, spacing, useTheme } from '@/lib/theme';
 
 const TABS = [
@@ -14,10 +14,13 @@ const TABS = [
 ] as const;
 
 export function TabLayout() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'support']);
   const insets = useSafeAreaInsets();
   const { colors } = useTheme();
   const unreadCount = useUnreadReplyCount();
+  const getBadge = (name: string) =>
+    name === 'my-page' && unreadCount > 0 ? unreadCount : undefined;
+  const unreadLabel = t('support:unreadReplies', { count: unreadCount });
   return (
     <Tabs
       screenOptions={{
@@ -33,8 +36,11 @@ export function TabLayout() {
           name={name}
           options={{
             title: t(`tabs.${labelKey}`),
-            tabBarAccessibilityLabel: t(`tabs.${labelKey}`),
-            tabBarBadge: name === 'my-page' && unreadCount > 0 ? unreadCount : undefined,
+            tabBarAccessibilityLabel: joinDetails(
+              t(`tabs.${labelKey}`),
+              !!getBadge(name) && unreadLabel,
+            ),
+            tabBarBadge: getBadge(name),
             tabBarLabel: ({ focused, children }) => (
               <Text
                 variant="smallStrong"
