@@ -5,6 +5,7 @@ import { addCleanup, createTestApp, createUser, type FakeServices } from '@/test
 
 import { getConnection, PERSISTED_QUERY, type Connection } from '.';
 import { startConnection } from './lifecycle';
+import { MAX_PERSISTED_DATA_AGE_MS } from './query-client';
 
 const user = createUser();
 const CACHE_PATH = `${getUserDirectory(user.id)}/queries.json`;
@@ -65,6 +66,23 @@ test('a persisted query survives a failed refetch and a restart', async () => {
   const { queryClient } = await launchApp(services);
 
   await waitFor(() => expect(queryClient.getQueryData(['a'])).toBe('cached'));
+});
+
+test('data that is past the maximum age is left out of the cache file', async () => {
+  const { services } = await createTestApp({ user });
+  const connection = await launchApp(services);
+  await connection.queryClient.prefetchQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ['old'],
+    initialData: 'outdated',
+    initialDataUpdatedAt: Date.now() - MAX_PERSISTED_DATA_AGE_MS,
+    staleTime: Infinity,
+  });
+
+  await fetchPersistedQuery(connection, async () => 'cached');
+
+  await waitForCacheFile(services, 'cached');
+  expect(await services.fileStore.readText(CACHE_PATH)).not.toContain('outdated');
 });
 
 test('a corrupt cache file is replaced', async () => {

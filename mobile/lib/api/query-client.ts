@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -16,6 +16,8 @@ import { ApiError } from './errors';
 /** Increase this when the data of a persisted query changes shape. */
 const CACHE_VERSION = '1';
 const CACHE_MAX_AGE_MS = hoursToMilliseconds(21 * 24);
+/** Each launch restarts a query's `gcTime`, so without this limit the file would only grow. */
+export const MAX_PERSISTED_DATA_AGE_MS = hoursToMilliseconds(90 * 24);
 const STALE_TIME_MS = 30_000;
 
 /** Spread into the options of a query whose data must be available offline after a restart. */
@@ -40,6 +42,11 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
+}
+
+function shouldPersist({ meta, state }: Query): boolean {
+  const isRecent = Date.now() - state.dataUpdatedAt < MAX_PERSISTED_DATA_AGE_MS;
+  return !!meta?.persist && state.data !== undefined && isRecent;
 }
 
 /** Stores each query's last data as a success, so that a failed refetch does not evict it. */
@@ -77,16 +84,15 @@ export function persistQueries(
     buster: CACHE_VERSION,
     maxAge: CACHE_MAX_AGE_MS,
     hydrateOptions: { defaultOptions: { queries: PERSISTED_QUERY } },
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query) => !!query.meta?.persist && query.state.data !== undefined,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersist },
   };
   let stopSaving: (() => void) | undefined;
   const startSaving = async (): Promise<void> => {
     if (!isActive) return;
-    stopSaving = queryClient.getQueryCache().subscribe(({ type, query }) => {
-      const isChange = type === 'updated' || type === 'removed';
-      if (isChange && query.meta?.persist) void persistQueryClientSave(options);
+    stopSaving = queryClient.getQueryCache().subscribe((event) => {
+      const isChange =
+        event.type === 'updated' ? event.action.type !== 'fetch' : event.type === 'removed';
+      if (isChange && event.query.meta?.persist) void persistQueryClientSave(options);
     });
     await persistQueryClientSave(options);
   };
