@@ -38,8 +38,7 @@ export function useTopic(topic: Topic | null, listener: TopicListener): void {
   const { socket } = useConnection();
   const onEvent = useEffectEvent((event: SocketEvent) => listener.onEvent(event));
   const onSubscribed = useEffectEvent(() => listener.onSubscribed?.());
-  const onRefused = useEffectEvent(() => listener.onRefused?.());
   useEffect(() => {
-    if (topic) return socket.subscribe(topic, { onEvent, onSubscribed, onRefused });
+    if (topic) return socket.subscribe(topic, { onEvent, onSubscribed });
   }, [socket, topic]);
 }

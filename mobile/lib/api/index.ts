@@ -13,5 +13,4 @@ export {
 } from './hooks';
 export { PERSISTED_QUERY } from './query-client';
 export { selectUserId } from './session';
-export type { SocketStatus, Topic } from './socket';
-export type { ApiRequest, ApiResponse, Credentials, Schemas, SocketEvent, User } from './types';
+export type { Credentials, Schemas, SocketEvent, User } from './types';

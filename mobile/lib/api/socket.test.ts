@@ -8,7 +8,7 @@ const TOPIC = 'course:1';
 const event = { type: 'pin.updated', topic: TOPIC } as SocketEvent;
 
 function createListener() {
-  return { onEvent: jest.fn(), onSubscribed: jest.fn(), onRefused: jest.fn() };
+  return { onEvent: jest.fn(), onSubscribed: jest.fn() };
 }
 
 async function createSubscribedApp() {
@@ -56,14 +56,16 @@ test('a dropped connection is reopened and onSubscribed is called again', async 
   await waitFor(() => expect(listener.onSubscribed).toHaveBeenCalledTimes(2));
 });
 
-test('a refused topic calls onRefused', async () => {
+test('a refused topic does not call onSubscribed', async () => {
   const { server, socket } = await createSubscribedApp();
-  const listener = createListener();
+  const [refusedListener, laterListener] = [createListener(), createListener()];
   server.socket.refusedTopics.add('round:2');
 
-  socket.subscribe('round:2', listener);
+  socket.subscribe('round:2', refusedListener);
+  socket.subscribe('round:3', laterListener);
 
-  await waitFor(() => expect(listener.onRefused).toHaveBeenCalled());
+  await waitFor(() => expect(laterListener.onSubscribed).toHaveBeenCalled());
+  expect(refusedListener.onSubscribed).not.toHaveBeenCalled();
 });
 
 test('close code 4401 ends the session', async () => {

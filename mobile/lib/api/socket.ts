@@ -11,13 +11,12 @@ const MAX_RECONNECT_DELAY_MS = 15_000;
 export type Topic = `${'course' | 'round' | 'user'}:${string}`;
 
 /** `idle`: nothing is subscribed or nobody is signed in, so no connection is needed. */
-export type SocketStatus = 'idle' | 'connecting' | 'connected' | 'disconnected';
+type SocketStatus = 'idle' | 'connecting' | 'connected' | 'disconnected';
 
 export interface TopicListener {
   onEvent(event: SocketEvent): void;
   /** Called each time the subscription takes effect. Refetch here: earlier events were missed. */
   onSubscribed?(): void;
-  onRefused?(): void;
 }
 
 /** Exponential backoff with jitter, so that a server restart does not reconnect all at once. */
@@ -111,7 +110,6 @@ export class SocketClient {
     for (const listener of listeners) {
       if (isEvent(message)) listener.onEvent(message);
       else if (message.type === 'subscribed') listener.onSubscribed?.();
-      else listener.onRefused?.();
     }
   }
 

@@ -1,5 +1,5 @@
-export { isString, isStringArray } from './checks';
 export { createPersistOptions } from './persist-options';
 export { createStoredValue, type StoredValue } from './stored-value';
+export { isString, isStringArray } from './type-guards';
 export { clearUserData, discardClearedFiles, getUserDirectory } from './user-data';
 export { useStoredValue } from './use-stored-value';

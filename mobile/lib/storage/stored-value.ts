@@ -9,7 +9,7 @@ export interface StoredValue<Value> {
   remove(): Promise<void>;
 }
 
-interface StoredValueOptions<Value> {
+export interface StoredValueOptions<Value> {
   name: string;
   /** Part of the key, so a value in another format is neither misread nor overwritten. */
   version: number;

@@ -1,10 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { createStoredValue } from './stored-value';
+import { createStoredValue, type StoredValueOptions } from './stored-value';
 
 /** Shares a stored preference between components. It is null until read, and when unset. */
 export function useStoredValue<Value>(
-  options: Parameters<typeof createStoredValue<Value>>[0],
+  options: StoredValueOptions<Value>,
 ): [Value | null, (value: Value) => void] {
   const queryClient = useQueryClient();
   const storedValue = createStoredValue(options);
