@@ -91,6 +91,16 @@ test('two taps in quick succession both reach the score', async () => {
   expect(getRound(roundId)?.scores).toMatchObject([{ strokes: 5, putts: 2 }]);
 });
 
+test('the acknowledgement of a score and a shot keeps the round’s identity', async () => {
+  const { roundId, saveStrokes } = await startSyncedRound();
+  await Promise.all([saveStrokes(1, 5), markShot(roundId, 0, 0)]);
+  const unsentRound = getRound(roundId);
+
+  await waitUntilSent();
+
+  expect(getRound(roundId)).toBe(unsentRound);
+});
+
 test('entering a score does not move the current hole', async () => {
   const { saveStrokes } = await startSyncedRound();
 

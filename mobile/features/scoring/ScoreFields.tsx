@@ -1,6 +1,6 @@
 import { memo, useCallback, useState } from 'react';
 
-import { ChoiceButton } from '@/components/ui';
+import { ChoiceButton, Stepper } from '@/components/ui';
 import {
   classifyScore,
   getMaxPutts,
@@ -149,6 +149,29 @@ export const FairwayField = memo(function FairwayField({
     />
   ));
   return <ChoiceGroup label={t('entry.fairway')} choices={choices} />;
+});
+
+interface PenaltiesFieldProps extends Pick<FieldProps, 'onChange'> {
+  penalties: number;
+  /** Not the maximum itself, which changes with every stroke and putt. */
+  canIncrease: boolean;
+}
+
+export const PenaltiesField = memo(function PenaltiesField({
+  penalties,
+  canIncrease,
+  onChange,
+}: PenaltiesFieldProps) {
+  const { t } = useTranslation('scoring');
+  return (
+    <Stepper
+      label={t('entry.penalties')}
+      value={penalties}
+      min={0}
+      max={canIncrease ? penalties + 1 : penalties}
+      onChange={(value) => onChange({ penalties: value })}
+    />
+  );
 });
 
 export function ParField({ par, onChange }: { par: number; onChange: (par: number) => void }) {

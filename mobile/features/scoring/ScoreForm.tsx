@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Column, Icon, Row, Stepper, Text } from '@/components/ui';
+import { Banner, Button, Column, Icon, Row, Text } from '@/components/ui';
 import {
   getScore,
   setPar,
@@ -21,7 +21,7 @@ import {
 import { useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
 
-import { FairwayField, ParField, PuttsField, StrokesField } from './ScoreFields';
+import { FairwayField, ParField, PenaltiesField, PuttsField, StrokesField } from './ScoreFields';
 import { useLatestRound } from './use-latest-round';
 
 interface ScoreFormProps {
@@ -97,12 +97,10 @@ function ScoreControls({ round, hole, playerId, onSave }: ScoreControlsProps) {
           onChange={changeScore}
         />
       )}
-      <Stepper
-        label={t('entry.penalties')}
-        value={score.penalties}
-        min={0}
-        max={getMaxPenalties(score)}
-        onChange={(penalties) => changeScore({ penalties })}
+      <PenaltiesField
+        penalties={score.penalties}
+        canIncrease={score.penalties < getMaxPenalties(score)}
+        onChange={changeScore}
       />
       <Row style={styles.resultRow}>
         <Column fill>{isGreenHit !== null && <GreenResult isHit={isGreenHit} />}</Column>

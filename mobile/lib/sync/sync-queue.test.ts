@@ -4,6 +4,7 @@ import { ApiError } from '@/lib/api';
 import { addCleanup } from '@/test';
 
 import { createQueueStorage, SyncQueue } from '.';
+import { SEND_DELAY_MS } from './sync-queue';
 
 const NETWORK_ERROR = new ApiError('network', '');
 const REFUSAL = new ApiError('response', '', 422, 'invalid_request');
@@ -47,6 +48,15 @@ test('writes are sent in order after a restart', async () => {
   expect(listSent()).toEqual(['a1', 'b1']);
 });
 
+test('a write is stored before enqueue resolves, and so before it is sent', async () => {
+  const { queue, storage, listSent } = createQueue();
+
+  await queue.enqueue(() => ['a1']);
+
+  expect(await storage.primary.read()).toMatchObject({ entries: [{ write: 'a1' }] });
+  expect(listSent()).toEqual([]);
+});
+
 test('a newer write replaces the waiting write for the same item', async () => {
   const { send, listQueued } = createOfflineQueue();
 
@@ -76,7 +86,7 @@ test.each([
   sendWrite.mockRejectedValueOnce(error);
 
   await queue.enqueue(() => ['a1', 'b1']);
-  await jest.advanceTimersByTimeAsync(1000);
+  await jest.advanceTimersByTimeAsync(SEND_DELAY_MS + 1000);
 
   expect(listSent()).toEqual(['a1', 'a1', 'b1']);
 });

@@ -5,6 +5,8 @@ import { ApiError, type Schemas } from '@/lib/api';
 
 import type { QueueContent, QueueEntry, QueueStorage } from './queue-storage';
 
+/** Lets the screen show a change before the request and its response use the JavaScript thread. */
+export const SEND_DELAY_MS = 100;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -37,7 +39,7 @@ export class SyncQueue<Write> {
 
   private lastTask: Promise<unknown> = Promise.resolve();
   private runningFlush: Promise<void> | null = null;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private flushTimer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isClosed = false;
 
@@ -68,7 +70,7 @@ export class SyncQueue<Write> {
       }
       return this.save({ ...content, entries, nextSequence });
     });
-    void this.flush();
+    this.scheduleFlush(SEND_DELAY_MS);
   }
 
   /** Sends until the queue is empty or a write fails, then retries with backoff. Never rejects. */
@@ -96,7 +98,7 @@ export class SyncQueue<Write> {
   /** Stops sending and writing to storage. The stored entries stay for the next sign-in. */
   close(): void {
     this.isClosed = true;
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.flushTimer);
   }
 
   private runExclusively<Result>(
@@ -146,7 +148,7 @@ export class SyncQueue<Write> {
   }
 
   private async sendEntries(): Promise<void> {
-    clearTimeout(this.retryTimer);
+    clearTimeout(this.flushTimer);
     try {
       const { deviceId } = await this.load();
       for (let entry = this.findNextEntry(); entry; entry = this.findNextEntry()) {
@@ -181,6 +183,11 @@ export class SyncQueue<Write> {
   private scheduleRetry(): void {
     const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
     this.failureCount += 1;
-    this.retryTimer = setTimeout(() => void this.flush(), delayMs);
+    this.scheduleFlush(delayMs);
+  }
+
+  private scheduleFlush(delayMs: number): void {
+    clearTimeout(this.flushTimer);
+    if (!this.isClosed) this.flushTimer = setTimeout(() => void this.flush(), delayMs);
   }
 }

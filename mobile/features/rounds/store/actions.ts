@@ -13,7 +13,7 @@ import {
   getRoundClient,
   roundStore,
 } from './round-store';
-import { getScore } from './round-view';
+import { getScore, pickShotInput } from './round-view';
 import type { Round, ShotInput } from './types';
 import type { RoundWrite } from './writes';
 
@@ -52,12 +52,7 @@ function createGuestWrite(roundId: string, name: string, guestId = randomUUID())
 }
 
 function createShotWrite(roundId: string, shot: ShotInput): RoundWrite {
-  const { id, hole, lat, lng, recordedAt, source, club, isDeleted } = shot;
-  return {
-    kind: 'shot',
-    roundId,
-    shot: { id, hole, lat, lng, recordedAt, source, club, isDeleted },
-  };
+  return { kind: 'shot', roundId, shot: pickShotInput(shot) };
 }
 
 /** Leaves the active round, if there is one, and resolves to the new round's id. */

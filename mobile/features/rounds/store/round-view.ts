@@ -2,7 +2,7 @@ import { measureDistanceM } from '@/lib/golf/distance';
 import { EMPTY_SCORE, HOLES_PER_NINE, listPlayOrder, type ScoreEntry } from '@/lib/golf/scoring';
 import { summarizeCard, type CardHole, type CardSummary } from '@/lib/golf/statistics';
 
-import type { Nine, Player, Round, RoundHole, RoundRecord, Shot, ShotInput } from './types';
+import type { Nine, Player, Round, RoundHole, RoundRecord, Score, Shot, ShotInput } from './types';
 
 function listHoles(nines: Nine[]): RoundHole[] {
   return nines.flatMap((nine, nineIndex) =>
@@ -15,6 +15,16 @@ function listHoles(nines: Nine[]): RoundHole[] {
       strokeIndex: nine.strokeIndexes[index] ?? null,
     })),
   );
+}
+
+function pickScoreInput(score: Score): Score {
+  const { playerId, hole, strokes, putts, penalties, fairwayHit, missDirection } = score;
+  return { playerId, hole, strokes, putts, penalties, fairwayHit, missDirection };
+}
+
+export function pickShotInput(shot: ShotInput): ShotInput {
+  const { id, hole, lat, lng, recordedAt, source, club, isDeleted } = shot;
+  return { id, hole, lat, lng, recordedAt, source, club, isDeleted };
 }
 
 function compareShots(a: ShotInput, b: ShotInput): number {
@@ -34,6 +44,7 @@ function measureShots(shots: ShotInput[]): Shot[] {
   });
 }
 
+/** Omits the fields that the server adds to an item, so that its acknowledgement renders nothing. */
 export function buildRound(record: RoundRecord, userId: string): Round {
   const holes = listHoles(record.nines);
   return {
@@ -42,7 +53,8 @@ export function buildRound(record: RoundRecord, userId: string): Round {
     isOwner: record.ownerId === userId,
     holes,
     playOrder: listPlayOrder(record.startHole, holes.length),
-    shots: measureShots(record.shots),
+    scores: record.scores.map(pickScoreInput),
+    shots: measureShots(record.shots.map(pickShotInput)),
   };
 }
 
