@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Text } from '@/components/ui';
 import type { SwipeStep } from '@/features/hole-map';
 import { SyncStatus } from '@/features/rounds';
 import type { Reading } from '@/lib/golf/reading';
+import type { Position } from '@/lib/golf/types';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, spacing } from '@/lib/theme';
 
@@ -16,7 +18,7 @@ import { TargetDistance } from './TargetDistance';
 import { useHazards } from './use-hazards';
 import { useIsCompact } from './use-is-compact';
 import { useHeroNumeralStyle } from './use-numeral-sizes';
-import { useGreenReadings, useOrigin } from './use-origin';
+import { useDeferredOrigin, useGreenReadings } from './use-origin';
 import { useReadingFormat } from './use-reading-format';
 import { HoleWeatherChip } from './WeatherChip';
 
@@ -63,8 +65,14 @@ function GreenDistances() {
 }
 
 function HazardList() {
+  return <MemoizedHazardCard origin={useDeferredOrigin()} />;
+}
+
+const MemoizedHazardCard = memo(HazardCard);
+
+function HazardCard({ origin }: { origin: Position | null }) {
   const { t } = useTranslation('holeView');
-  const hazards = useHazards(useOrigin());
+  const hazards = useHazards(origin);
   if (hazards.length === 0) return null;
   return (
     <Card style={styles.hazards}>

@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useState } from 'react';
 
 import {
   selectUsablePosition,
@@ -29,6 +29,18 @@ function selectOrigin(state: LocationState, hole: Hole): ElevatedPosition | null
 export function useOrigin(): ElevatedPosition | null {
   const hole = useHole();
   return useLocation((state) => selectOrigin(state, hole), hole.usesGps);
+}
+
+/**
+ * Like `useOrigin`, for a memoized child that follows the golfer after the main distances have.
+ * A change to or from the tee or null is not deferred, because the old figures would be wrong.
+ */
+export function useDeferredOrigin(): ElevatedPosition | null {
+  const { tee } = useHole();
+  const origin = useOrigin();
+  const deferredOrigin = useDeferredValue(origin);
+  const isGolfer = (position: ElevatedPosition | null) => position !== null && position !== tee;
+  return isGolfer(origin) && isGolfer(deferredOrigin) ? deferredOrigin : origin;
 }
 
 export function useIsMeasuredFromTee(): boolean {

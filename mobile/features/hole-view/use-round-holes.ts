@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { showToast } from '@/components/ui';
-import type { CoursePackage } from '@/features/downloads';
+import { useTerrainGrid, type CoursePackage } from '@/features/downloads';
 import { findHoleMap, type SwipeStep } from '@/features/hole-map';
 import type { CoursePins } from '@/features/pins';
 import { getScore, setCurrentHole, useCurrentHole, type Round } from '@/features/rounds';
@@ -62,6 +62,8 @@ export function useRoundHoles({
   const nextHole = findHole(1);
   const holeMap = findHoleMap(coursePackage, hole);
   const nextHoleMap = findHoleMap(coursePackage, nextHole);
+  // Read ahead, so that a hole change does not render everything again when the grid arrives.
+  useTerrainGrid(nextHoleMap?.assets.terrainGridUrl ?? null);
 
   const stepHole = useHoleStep(round.id, findHole(-1)?.number, nextHole?.number);
 
