@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, Icon, Row, Text } from '@/components/ui';
@@ -9,7 +10,13 @@ import { spacing } from '@/lib/theme';
 
 import type { HistoryRound } from './history-items';
 
-export function HistoryRow({ round, isUnsent }: { round: HistoryRound; isUnsent: boolean }) {
+interface HistoryRowProps {
+  round: HistoryRound;
+  isUnsent: boolean;
+}
+
+/** Memoized, because the list renders every mounted row again for each page that it loads. */
+export const HistoryRow = memo(function HistoryRow({ round, isUnsent }: HistoryRowProps) {
   const { t } = useTranslation(['history', 'roundReview']);
   const details = useRoundDetails()(round, 'date');
   const { strokes, scoredHoleCount } = round;
@@ -59,7 +66,7 @@ export function HistoryRow({ round, isUnsent }: { round: HistoryRound; isUnsent:
       <Icon name="chevron-forward" color="textTertiary" />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
