@@ -24,7 +24,7 @@ interface Message {
 interface Screen {
   name: string;
   warnings?: string[];
-  pinUpdateTime?: string | null;
+  lastPinUpdate?: object | null;
   queuedShotCount?: number;
   distances?: { target: number; adjustedTarget: number | null } | null;
 }

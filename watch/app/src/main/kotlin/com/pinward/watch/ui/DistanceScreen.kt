@@ -99,11 +99,14 @@ private fun Figures(
 
 @Composable
 private fun Heading(screen: Screen.Playing) {
-    if (screen.warnings.isEmpty() && screen.pinUpdateTime == null) {
+    if (screen.warnings.isEmpty() && screen.lastPinUpdate == null) {
         Label(stringResource(R.string.hole_and_par, screen.hole.number, screen.hole.par))
     } else {
         Label(stringResource(R.string.hole_number, screen.hole.number))
-        screen.pinUpdateTime?.let { Label(stringResource(R.string.pin_last_updated, it.format(TIME_FORMAT)), Colors.danger) }
+        screen.lastPinUpdate?.let { (time, isToday) ->
+            val text = if (isToday) time.format(TIME_FORMAT) else formatMonthAndDay(time.toLocalDate())
+            Label(stringResource(R.string.pin_last_updated, text), Colors.danger)
+        }
         screen.warnings.forEach { Label(stringResource(getLabelId(it)), Colors.danger) }
     }
 }

@@ -15,7 +15,7 @@ import com.pinward.watch.core.protocol.WatchHole
 import com.pinward.watch.core.protocol.WatchRound
 import java.time.DateTimeException
 import java.time.Instant
-import java.time.LocalTime
+import java.time.LocalDateTime
 import java.time.ZoneId
 
 private const val UNDO_DURATION_MS = 10_000
@@ -81,7 +81,7 @@ internal class RoundController(
             holes = round.holes.map { HoleLabel(it.number, it.par) },
             distances = lastDistances,
             warnings = listOfNotNull(Warning.NOT_CONNECTED.takeUnless { conditions.isConnected }, findDistanceWarning(conditions)),
-            pinUpdateTime = findPinUpdateTime(conditions),
+            lastPinUpdate = findLastPinUpdate(conditions),
             isCompetition = round.isCompetition,
             queuedShotCount = store.state.queuedShots.count { it.roundId == round.id },
             switchableGreen = if (pin == null) findGreenSide() else null,
@@ -124,11 +124,14 @@ internal class RoundController(
         )
     }
 
-    private fun findPinUpdateTime(conditions: Conditions): LocalTime? {
+    private fun findLastPinUpdate(conditions: Conditions): PinUpdate? {
         if (!conditions.isConnected) return null
         val staleSinceMs = conditions.phone.pinList?.staleSinceMs ?: return null
-        return Instant.ofEpochMilli(staleSinceMs).atZone(timeZone).toLocalTime()
+        val time = convertToCourseTime(staleSinceMs)
+        return PinUpdate(time, isToday = time.toLocalDate() == convertToCourseTime(conditions.nowMs).toLocalDate())
     }
+
+    private fun convertToCourseTime(timeMs: Long) = LocalDateTime.ofInstant(Instant.ofEpochMilli(timeMs), timeZone)
 
     private fun findGreenSide(): GreenSide? {
         val geometry = hole.geometry?.takeIf { it.greens.size == GreenSide.entries.size } ?: return null

@@ -3,7 +3,7 @@ package com.pinward.watch.core
 import com.pinward.watch.core.golf.DistanceUnit
 import com.pinward.watch.core.protocol.StartFailure
 import java.time.LocalDate
-import java.time.LocalTime
+import java.time.LocalDateTime
 
 /** Everything that the watch app draws. */
 sealed interface Screen {
@@ -33,8 +33,8 @@ sealed interface Screen {
         val holes: List<HoleLabel>,
         val distances: Distances?,
         val warnings: List<Warning>,
-        /** The course-local time of the last pin update, while the phone is connected but offline. */
-        val pinUpdateTime: LocalTime?,
+        /** Null unless the phone is connected but offline. */
+        val lastPinUpdate: PinUpdate?,
         val isCompetition: Boolean,
         val queuedShotCount: Int,
         /** The measured green of a two-green hole without a pin, where the golfer can switch. */
@@ -71,6 +71,12 @@ enum class MarkResult { MARKED, NO_FIX, FAR_FROM_HOLE, REPEATED_PRESS, STORAGE_F
 data class HoleLabel(
     val number: Int,
     val par: Int,
+)
+
+/** [time] and [isToday] are in the course's time zone. */
+data class PinUpdate(
+    val time: LocalDateTime,
+    val isToday: Boolean,
 )
 
 /** Whole units of [unit]. */

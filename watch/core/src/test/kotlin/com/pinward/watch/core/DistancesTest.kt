@@ -12,7 +12,7 @@ import org.junit.Assert.assertTrue
 import org.junit.Test
 import java.time.Instant
 import java.time.LocalDate
-import java.time.LocalTime
+import java.time.LocalDateTime
 
 class DistancesTest : SessionTestCase() {
     private val flatGrid = ElevationGrid(Frame(createPosition(0, 0), 0.0, 50.0, 50.0), 1, 1, listOf(130.0))
@@ -77,14 +77,21 @@ class DistancesTest : SessionTestCase() {
     fun `with the phone offline, the course-local time of the last pin update is shown`() {
         enterRound()
         receive("pins", PinList(emptyList(), clockOffsetMs = 0, staleSinceMs = START_MS))
-        assertEquals(LocalTime.of(17, 0), playing.pinUpdateTime)
+        assertEquals(PinUpdate(LocalDateTime.of(2027, 1, 15, 17, 0), isToday = true), playing.lastPinUpdate)
+    }
+
+    @Test
+    fun `a pin update before the course's midnight is not today's`() {
+        enterRound()
+        receive("pins", PinList(emptyList(), clockOffsetMs = 0, staleSinceMs = seoulMidnightMs - 1))
+        assertEquals(false, playing.lastPinUpdate?.isToday)
     }
 
     @Test
     fun `pins without staleSinceMs show no update time`() {
         enterRound()
         receivePins(createPin(308))
-        assertNull(playing.pinUpdateTime)
+        assertNull(playing.lastPinUpdate)
     }
 
     @Test
