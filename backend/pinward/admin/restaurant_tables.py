@@ -7,6 +7,7 @@ from pinward.courses.models import Course
 from pinward.geo.projection import measure_distance_m
 from pinward.geo.schemas import Position
 from pinward.importers.csv_tables import TableRow, parse_number, read_table
+from pinward.importers.encodings import list_legacy_encodings
 from pinward.importers.errors import ImportFileError
 from pinward.restaurants.schemas import RestaurantDraft
 from pinward.restaurants.service import (
@@ -33,7 +34,7 @@ TOO_FAR_MESSAGE = f"This position is more than {MAX_DISTANCE_M // 1000} km from 
 
 def import_restaurants(transaction: Transaction, course: Course, content: bytes) -> int:
     """Add or update every row, or raise for the first bad one. Return the number of rows."""
-    rows = read_table(content, COLUMN_NAMES, REQUIRED_FIELDS)
+    rows = read_table(content, COLUMN_NAMES, REQUIRED_FIELDS, list_legacy_encodings(course.country))
     if not 1 <= len(rows) <= MAX_ROW_COUNT:
         raise ImportFileError(f"The file must list 1 to {MAX_ROW_COUNT} restaurants.")
     stored = [

@@ -10,7 +10,6 @@ import typer
 
 from pinward.courses.plans import MAX_NAME_LENGTH
 from pinward.errors import PinwardError
-from pinward.geo.rasters.errors import RasterError
 from pinward.importers import output
 from pinward.importers.errors import ImportFileError
 from pinward.importers.limits import read_limited_file
@@ -151,7 +150,7 @@ def import_catalogue(
 def _exit_on_import_error() -> Iterator[None]:
     try:
         yield
-    except (PinwardError, RasterError) as error:
+    except PinwardError as error:
         typer.echo(f"Error: {error}", err=True)
         raise typer.Exit(1) from None
 

@@ -9,16 +9,14 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from itertools import islice
 
-import charset_normalizer
-
+from pinward.importers.encodings import decode_text
 from pinward.importers.errors import ImportFileError
 from pinward.importers.limits import check_file_size, check_row_count
 
 DELIMITERS = ",;\t|"
-OTHER_ENCODINGS = ["utf_16", "utf_16_le", "utf_16_be", "cp949", "cp932", "cp1252"]
 MAX_TITLE_ROW_COUNT = 30
 
-_WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
+_BINARY_DOCUMENT_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0", b"\x1f\x8b", b"%PDF")
 _EMPTY_CELLS = {"-", "–", "—", "n/a", "#n/a", "na", "null", "none", "nan"}
 _INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\u200b\u2060\ufeff]")
 _EXCEL_TEXT = re.compile(r'="(.*)"')
@@ -40,10 +38,16 @@ class TableRow:
 
 
 def read_table(
-    content: bytes, column_names: ColumnNames, required: Sequence[str], encoding: str | None = None
+    content: bytes,
+    column_names: ColumnNames,
+    required: Sequence[str],
+    legacy_encodings: Sequence[str],
 ) -> list[TableRow]:
     """Return the non-empty rows below the header, which must have the `required` fields."""
-    text = _decode(content, encoding)
+    check_file_size(len(content))
+    if content.startswith(_BINARY_DOCUMENT_SIGNATURES):
+        raise ImportFileError("The file is a workbook, an archive or a PDF. Save the sheet as CSV.")
+    text = decode_text(content, legacy_encodings)
     delimiter, header_number, header = _find_header(text, column_names)
     columns = _map_columns(header, column_names)
     for field in required:
@@ -62,7 +66,7 @@ def read_table(
             )
         if any(cells) and cells != header:
             cells += [""] * (len(header) - len(cells))
-            values = {field: _pick_value(cells, indices) for field, indices in columns.items()}
+            values = {field: _pick_value(cells, indexes) for field, indexes in columns.items()}
             rows.append(TableRow(number, values, tuple(cells)))
             check_row_count(len(rows))
     return rows
@@ -80,19 +84,6 @@ def parse_number(text: str) -> float | None:
         text = text.replace(".", "")
     text = text.replace(",", ".")
     return float(text) if _PLAIN_NUMBER.fullmatch(text) else None
-
-
-def _decode(content: bytes, encoding: str | None) -> str:
-    check_file_size(len(content))
-    if content.startswith(_WORKBOOK_SIGNATURES):
-        raise ImportFileError("The file is a workbook or an archive. Save the sheet as CSV.")
-    # The detector can prefer a legacy encoding for valid UTF-8 that has many accents.
-    is_utf_8 = b"\0" not in content and content.decode(errors="ignore").encode() == content
-    encodings = [encoding] if encoding else ["utf_8"] if is_utf_8 else OTHER_ENCODINGS
-    match = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=1).best()
-    if match is None:
-        raise ImportFileError("The file's text encoding is not recognised. Save it as UTF-8.")
-    return unicodedata.normalize("NFC", str(match))
 
 
 def _read_rows(text: str, delimiter: str, strict: bool) -> Iterator[tuple[int, list[str]]]:
@@ -154,6 +145,6 @@ def _map_columns(header: list[str], column_names: ColumnNames) -> dict[str, list
     }
 
 
-def _pick_value(cells: list[str], indices: list[int]) -> str:
-    values = (cells[index] for index in indices)
+def _pick_value(cells: list[str], indexes: list[int]) -> str:
+    values = (cells[index] for index in indexes)
     return next((value for value in values if value and value.casefold() not in _EMPTY_CELLS), "")

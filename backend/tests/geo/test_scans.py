@@ -16,12 +16,16 @@ def path(tmp_path):
     "text",
     [
         "500000 0 12.5\n",
-        "\ufeffx,y,z,intensity\r\n500000, 0, 12.5, 7\r\n\r\n",
-        "Easting;Northing;Height\n500000,0;0,0;12,5",
+        "x,y,z,intensity\r\n500000, 0, 12.5, 7\r\n\r\n",
+        "Easting;Northing;Height\n500000,0;0,0;12,5\n;;\n",
+        "동\t북\t높이\n500000,0\t0,0\t12,5\n",
+        "500000,\t0,\t12.5\n",
+        '"500000","0","12.5"\n,,\n',
     ],
 )
-def test_xyz_text_is_read_as_longitude_latitude_and_elevation(path, text):
-    path.write_text(text, encoding="utf-8")
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp949"])
+def test_xyz_text_is_read_as_longitude_latitude_and_elevation(path, text, encoding):
+    path.write_text(text, encoding=encoding)
 
     assert read_green_scan(path, UTM_52N).tolist() == [pytest.approx([129, 0, 12.5])]
 

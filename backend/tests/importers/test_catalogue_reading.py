@@ -28,6 +28,30 @@ def test_english_and_korean_columns_are_recognised(text):
     assert (entry.location.lat, entry.location.lng) == (37.2, 127.3)
 
 
+@pytest.mark.parametrize(
+    ("country", "encoding", "name"),
+    [
+        ("KR", "cp949", "달빛"),
+        ("JP", "cp932", "若松ゴルフ"),
+        ("JP", "cp949", "미도리 골프클럽"),
+        ("TH", "cp874", "สนามกอล์ฟปัญญา"),
+        ("VN", "cp1258", "Sân golf Long Biên"),
+        ("PH", "cp1252", "Las Piñas Golf"),
+        ("PH", "utf-8", "Guë Mösé-Guçlégé"),
+    ],
+)
+def test_one_row_is_enough_to_choose_the_encoding(country, encoding, name):
+    [entry] = read_catalogue(f"name\n{name}\n".encode(encoding), country).entries
+
+    assert entry.name == name
+
+
+def test_encoding_option_replaces_the_encodings_of_the_country():
+    [entry] = read_catalogue("name\n川奈\n".encode("euc-jp"), "JP", encoding="euc-jp").entries
+
+    assert entry.name == "川奈"
+
+
 def test_column_option_maps_an_unknown_header():
     catalogue = read_text("Anlage\nAlder", column_mappings=["name=Anlage"])
 

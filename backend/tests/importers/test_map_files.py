@@ -84,6 +84,7 @@ def test_golf_route_names_the_course_of_its_holes():
         (b"name,lat", "not OSM XML"),
         (b"<html></html>", "not OSM XML"),
         (b'{"elements": [', "malformed"),
+        ('{"name": "川奈"}'.encode("cp932"), "Export it as UTF-8"),
         (b'{"elements": [{"id": 1}]}', "no 'type' field"),
         (b'<!DOCTYPE osm [<!ENTITY a "b">]><osm>&a;</osm>', "malformed"),
         (encode_elements(remark="runtime error: Query timed out"), "incomplete"),

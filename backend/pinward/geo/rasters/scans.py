@@ -1,5 +1,6 @@
 """Green scans, read from XYZ text or GeoTIFF as rows of [lng, lat, elevation in metres]."""
 
+import codecs
 import math
 import re
 from pathlib import Path
@@ -15,7 +16,10 @@ from pinward.geo.rasters.terrain import Terrain
 MAX_XYZ_BYTES = 50_000_000
 MAX_SCAN_POINTS = 2_000_000
 TIFF_SIGNATURES = (b"II*\0", b"MM\0*", b"II+\0", b"MM\0+")
-FIELD_SEPARATOR = re.compile(r"[\s,]+")
+UTF_16_BOMS = (codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)
+FIELD_PATTERN = re.compile(r'[^\s,;"]+')
+# Spreadsheets that write decimal commas separate fields with semicolons or tabs.
+DECIMAL_COMMA_SEPARATOR = re.compile(r'[\d"] *[;\t]')
 
 
 def read_green_scan(path: Path, epsg_code: int | None = None) -> FloatArray:
@@ -24,7 +28,7 @@ def read_green_scan(path: Path, epsg_code: int | None = None) -> FloatArray:
         is_tiff = file.read(4) in TIFF_SIGNATURES
     points = _read_geotiff_points(path) if is_tiff else _read_xyz_points(path, epsg_code)
     if len(points) == 0:
-        raise RasterError("The scan has no points.")
+        raise RasterError("The file has no points. Upload XYZ text or a GeoTIFF.")
     return points
 
 
@@ -43,7 +47,10 @@ def _read_xyz_points(path: Path, epsg_code: int | None) -> FloatArray:
     if path.stat().st_size > MAX_XYZ_BYTES:
         raise RasterError(f"The file is larger than {MAX_XYZ_BYTES // 10**6} MB.")
     system = load_reference_system(epsg_code)
-    points = _parse_xyz(path.read_text(encoding="utf-8-sig", errors="replace"))
+    content = path.read_bytes()
+    # Only a header can have characters outside ASCII, so a legacy encoding needs no detection.
+    encoding = "utf-16" if content.startswith(UTF_16_BOMS) else "utf-8-sig"
+    points = _parse_xyz(content.decode(encoding, errors="replace"))
     lng_lat = system.unproject_coordinates(points[:, :2])
     if not (np.abs(lng_lat) <= [180, 90]).all():
         raise RasterError(f"The scan's coordinates are not valid in EPSG:{epsg_code}.")
@@ -55,19 +62,19 @@ def _parse_xyz(text: str) -> FloatArray:
     _check_point_count(text.count("\n"))
     points = []
     for line_number, line in enumerate(text.splitlines(), start=1):
-        point = _parse_point(line)
+        has_decimal_commas = DECIMAL_COMMA_SEPARATOR.search(line)
+        fields = FIELD_PATTERN.findall(line.replace(",", ".") if has_decimal_commas else line)
+        point = _parse_point(fields)
         if point is not None:
             points.append(point)
-        elif points and line.strip():
+        elif points and fields:
             raise RasterError(f"Line {line_number} is not an easting, a northing and a height.")
     return np.array(points, dtype=np.float64).reshape(-1, 3)
 
 
-def _parse_point(line: str) -> tuple[float, float, float] | None:
-    # Spreadsheets that separate fields with semicolons write decimal commas.
-    normalised = line.replace(",", ".").replace(";", " ") if ";" in line else line
+def _parse_point(fields: list[str]) -> tuple[float, float, float] | None:
     try:
-        x, y, z = map(float, FIELD_SEPARATOR.split(normalised.strip())[:3])
+        x, y, z = map(float, fields[:3])
     except ValueError:
         return None
     return (x, y, z) if math.isfinite(x + y + z) else None

@@ -15,6 +15,7 @@ from pinward.importers.catalogue.rows import (
     convert_row,
 )
 from pinward.importers.csv_tables import read_table
+from pinward.importers.encodings import list_legacy_encodings
 from pinward.importers.errors import ImportFileError
 from pinward.importers.identity import are_near, build_name_key, build_region_key
 from pinward.importers.limits import check_row_count
@@ -22,7 +23,7 @@ from pinward.importers.locations import parse_country
 from pinward.importers.maps.reader import is_map_file, read_map_file
 
 # Rows with one name are compared pairwise; more than this many cannot be one club.
-MAX_COMPARED_NAMESAKES = 50
+MAX_COMPARED_ENTRY_COUNT = 50
 
 RowConverters = dict[int, Callable[[], CatalogueEntry]]
 
@@ -45,13 +46,14 @@ def read_catalogue(
         }
     else:
         system = _load_system(crs) if crs else None
-        rows = read_table(content, *build_column_names(column_mappings), encoding)
+        encodings = [encoding] if encoding else list_legacy_encodings(country)
+        rows = read_table(content, *build_column_names(column_mappings), encodings)
         converters = {row.number: partial(convert_row, row, country, system) for row in rows}
     if not converters:
         raise ImportFileError("The file lists no courses.")
 
     entries, skipped = _convert_rows(converters)
-    entries, merged = _merge_namesakes(entries)
+    entries, merged = _merge_duplicates(entries)
     return Catalogue(country, entries, sorted(skipped + merged, key=lambda item: item.row))
 
 
@@ -80,7 +82,7 @@ def _convert_rows(converters: RowConverters) -> tuple[list[CatalogueEntry], list
     return entries, skipped + outside
 
 
-def _merge_namesakes(
+def _merge_duplicates(
     entries: list[CatalogueEntry],
 ) -> tuple[list[CatalogueEntry], list[SkippedRow]]:
     """Merge the rows of one club, such as its members' and public parts."""
@@ -88,11 +90,11 @@ def _merge_namesakes(
     by_name: defaultdict[str, list[CatalogueEntry]] = defaultdict(list)
     fingerprints = set()
     for entry in entries:
-        namesakes = by_name[build_name_key(entry.name)]
-        compared = namesakes[-MAX_COMPARED_NAMESAKES:]
+        same_name_entries = by_name[build_name_key(entry.name)]
+        compared = same_name_entries[-MAX_COMPARED_ENTRY_COUNT:]
         first = next((other for other in compared if _are_same_club(other, entry)), None)
         if first is None:
-            namesakes.append(entry)
+            same_name_entries.append(entry)
             kept.append(entry)
         else:
             is_other_part = bool(entry.fingerprint) and entry.fingerprint not in fingerprints

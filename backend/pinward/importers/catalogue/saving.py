@@ -59,13 +59,13 @@ class _StoredCourses:
         if course := self._by_id.get(derive_id(source_key)):
             return course
         keys = dict.fromkeys(map(build_name_key, [entry.name, *entry.alternate_names]))
-        namesakes = list(dict.fromkeys(c for key in keys for c in self._by_name.get(key, [])))
+        candidates = list(dict.fromkeys(c for key in keys for c in self._by_name.get(key, [])))
         if entry.location:
-            for course in namesakes:
+            for course in candidates:
                 if course.has_location and are_near(course.location, entry.location):
                     return course
-            namesakes = [course for course in namesakes if not course.has_location]
-        matches = [c for c in namesakes if can_be_same_region(c.region, entry.region)]
+            candidates = [course for course in candidates if not course.has_location]
+        matches = [c for c in candidates if can_be_same_region(c.region, entry.region)]
         return matches[0] if len(matches) == 1 else None
 
 

@@ -56,8 +56,8 @@ def build_candidates(course_map: CourseMap) -> list[HoleCandidate]:
         by_label[HoleLabel(group_keys[line.label], line.label.number)].append(line)
 
     candidates = by_label.pop(HoleLabel(), [])
-    for namesakes in by_label.values():
-        candidates += map(_merge_lines, cluster_items(namesakes, _are_same_hole))
+    for same_label_lines in by_label.values():
+        candidates += map(_merge_lines, cluster_items(same_label_lines, _are_same_hole))
     return candidates
 
 
@@ -122,15 +122,15 @@ def _list_paths(first: HoleCandidate, parts: list[HoleCandidate]) -> list[LineSt
     pending = [(first, [part for part in parts if part is not first], list(first.line.coords))]
     while pending:
         last, remaining, coordinates = pending.pop()
-        successors = [part for part in remaining if _continues(last, part)]
+        successors = [part for part in remaining if _is_continued_by(last, part)]
         if not successors:
             paths.append(LineString(coordinates))
         # No part is visited twice, which bounds the search on looped or duplicated lines.
-        remaining[:] = [part for part in remaining if not _continues(last, part)]
+        remaining[:] = [part for part in remaining if not _is_continued_by(last, part)]
         pending += [(part, remaining, coordinates + part.line.coords[1:]) for part in successors]
     return paths
 
 
-def _continues(first: HoleCandidate, second: HoleCandidate) -> bool:
+def _is_continued_by(first: HoleCandidate, second: HoleCandidate) -> bool:
     is_return_line = second.end.dwithin(first.start, JOINT_TOLERANCE_M)
     return bool(first.end.dwithin(second.start, JOINT_TOLERANCE_M) and not is_return_line)

@@ -54,8 +54,8 @@ class Layer:
 
     def find_within(self, shape: BaseGeometry, distance_m: float = 0) -> list[MapFeature]:
         """Return the features within `distance_m` of `shape`, nearest first."""
-        indices = sorted(self._index.query(shape, "dwithin", distance_m))
-        features = [self._features[index] for index in indices]
+        indexes = sorted(self._index.query(shape, "dwithin", distance_m))
+        features = [self._features[index] for index in indexes]
         return sorted(features, key=lambda feature: feature.shape.distance(shape))
 
 

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field
+from operator import itemgetter
 
 import shapely
 from shapely import Point
@@ -33,13 +34,13 @@ def match_greens(holes: list[HoleCandidate], layer: Layer) -> dict[str, GreenMat
     matches = {hole.id: GreenMatch(_find_certain_greens(hole, layer)) for hole in holes}
     used_ids = {green.id for match in matches.values() for green in match.greens}
 
-    rivals: defaultdict[str, list[tuple[float, str, MapFeature]]] = defaultdict(list)
+    pairs_by_green: defaultdict[str, list[tuple[float, str, MapFeature]]] = defaultdict(list)
     for hole in holes:
         for green in [] if hole.area else layer.find_within(hole.end, MAX_GREEN_DISTANCE_M):
             if green.id not in used_ids:
-                rivals[green.id].append((green.shape.distance(hole.end), hole.id, green))
-    winners = [min(claims, key=lambda claim: claim[0]) for claims in rivals.values()]
-    for _, hole_id, green in sorted(winners, key=lambda claim: claim[0]):
+                pairs_by_green[green.id].append((green.shape.distance(hole.end), hole.id, green))
+    nearest_pairs = [min(pairs, key=itemgetter(0)) for pairs in pairs_by_green.values()]
+    for _, hole_id, green in sorted(nearest_pairs, key=itemgetter(0)):
         match = matches[hole_id]
         (match.nearby_greens if match.greens else match.greens).append(green)
     return matches

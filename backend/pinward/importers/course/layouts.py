@@ -67,8 +67,8 @@ class LayoutBuilder:
                 self._report.add_hole_warning(name, number, message)
                 holes.append(HolePlan(number=number, par=DEFAULT_PAR, geometry=None))
 
-        stroke_indices = [hole.stroke_index for hole in holes if hole.stroke_index]
-        if len(set(stroke_indices)) < len(stroke_indices):
+        stroke_indexes = [hole.stroke_index for hole in holes if hole.stroke_index]
+        if len(set(stroke_indexes)) < len(stroke_indexes):
             self._report.add_warning(f"handicap tags repeat on {name}; imported no stroke indexes")
             holes = [hole.model_copy(update={"stroke_index": None}) for hole in holes]
         return LayoutPlan(name=name, holes=holes)

@@ -125,9 +125,7 @@ def _find_stored_course(
     ]
     matches = [course for course in nearby if _is_same_course(course, plan)]
     if not matches:
-        others = _list_enclosed_entries(nearby, plan) or _list_unlocated_namesakes(
-            transaction, plan
-        )
+        others = _list_enclosed_entries(nearby, plan) or _list_unlocated_matches(transaction, plan)
         matches = others if len(others) == 1 else []
     return load_course(transaction, matches[0].id, *WITH_GEOMETRY) if matches else None
 
@@ -153,7 +151,7 @@ def _list_nearby_courses(transaction: Transaction, plan: CoursePlan) -> list[Cou
     return sorted(courses, key=lambda c: measure_distance_m(c.location, plan.location))
 
 
-def _list_unlocated_namesakes(transaction: Transaction, plan: CoursePlan) -> list[Course]:
+def _list_unlocated_matches(transaction: Transaction, plan: CoursePlan) -> list[Course]:
     statement = select(Course).where(Course.country == plan.country, Course.lat.is_(None))
     return [c for c in transaction.session.scalars(statement) if _is_same_course(c, plan)]
 

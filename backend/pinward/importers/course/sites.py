@@ -13,7 +13,7 @@ from pinward.importers.maps.course_tags import read_name
 from pinward.importers.maps.features import MapFeature, Tags
 
 MAX_SITE_GAP_M = 300
-MAX_NAMESAKE_GAP_M = 2_000
+MAX_SAME_NAME_GAP_M = 2_000
 
 
 @dataclass
@@ -39,11 +39,11 @@ class Site:
 def find_sites(holes: list[HoleCandidate], course_map: CourseMap) -> list[Site]:
     """Return every site, including the outlines that contain no hole."""
     outlined = {outline.id: Site([outline]) for outline in course_map.layers["outline"]}
-    loose_holes: list[HoleCandidate] = []
+    unenclosed_holes: list[HoleCandidate] = []
     for hole in holes:
         outline = _find_outline(hole, course_map)
-        (outlined[outline.id].holes if outline else loose_holes).append(hole)
-    clusters = cluster_items(loose_holes, lambda a, b: a.line.dwithin(b.line, MAX_SITE_GAP_M))
+        (outlined[outline.id].holes if outline else unenclosed_holes).append(hole)
+    clusters = cluster_items(unenclosed_holes, lambda a, b: a.line.dwithin(b.line, MAX_SITE_GAP_M))
 
     sites: list[Site] = []
     parts = [*outlined.values(), *(Site(holes=cluster) for cluster in clusters)]
@@ -69,7 +69,7 @@ def _find_outline(hole: HoleCandidate, course_map: CourseMap) -> MapFeature | No
 
 def _are_one_site(site: Site, part: Site) -> bool:
     if site.name and part.name:
-        return site.name == part.name and site.shape.dwithin(part.shape, MAX_NAMESAKE_GAP_M)
+        return site.name == part.name and site.shape.dwithin(part.shape, MAX_SAME_NAME_GAP_M)
     if not part.holes or not site.shape.dwithin(part.shape, MAX_SITE_GAP_M):
         return False
     if not site.holes:

@@ -4,6 +4,7 @@ import re
 import statistics
 from collections import Counter, defaultdict
 from dataclasses import dataclass
+from operator import itemgetter
 
 from shapely import Point
 
@@ -48,15 +49,15 @@ def match_tees(holes: list[HoleCandidate], course_map: CourseMap) -> dict[str, l
         boxes[hole.id] = find_enclosed(layer, hole.area) if hole.area else start_boxes
     used_ids = {box.id for hole_boxes in boxes.values() for box in hole_boxes}
 
-    rivals: defaultdict[str, list[tuple[float, str, MapFeature]]] = defaultdict(list)
+    pairs_by_box: defaultdict[str, list[tuple[float, str, MapFeature]]] = defaultdict(list)
     for hole in holes:
         for box in [] if hole.area else layer.find_within(hole.line, MAX_TEE_OFFSET_M):
             is_practice = course_map.layers["driving_range"].find_within(box.shape.centroid)
             cost = None if box.id in used_ids or is_practice else _measure_cost(hole, box)
             if cost is not None:
-                rivals[box.id].append((cost, hole.id, box))
-    for claims in rivals.values():
-        _, hole_id, box = min(claims, key=lambda claim: claim[0])
+                pairs_by_box[box.id].append((cost, hole.id, box))
+    for pairs in pairs_by_box.values():
+        _, hole_id, box = min(pairs, key=itemgetter(0))
         boxes[hole_id].append(box)
     return {hole.id: _list_tees(hole, boxes[hole.id]) for hole in holes}
 

@@ -31,6 +31,8 @@ def read_map_file(content: bytes) -> MapFile:
     try:
         is_xml = content.lstrip(_LEADING_BYTES).startswith(b"<")
         map_file = _read_xml(content) if is_xml else _read_json(json.loads(content))
+    except UnicodeDecodeError as error:
+        raise ImportFileError("The file is not UTF-8 text. Export it as UTF-8.") from error
     except KeyError as error:
         raise ImportFileError(f"An element of the file has no {error} field.") from error
     except (ElementTree.ParseError, RecursionError, *_MALFORMED_CONTENT_ERRORS) as error:
@@ -64,11 +66,11 @@ def _check_overpass_remark(remark: str) -> None:
 
 def _check_coordinates(map_file: MapFile) -> None:
     shapes = [feature.shape for feature in map_file.features]
-    coordinates, indices = shapely.get_coordinates(shapes, return_index=True)
+    coordinates, indexes = shapely.get_coordinates(shapes, return_index=True)
     invalid = np.flatnonzero(~(np.abs(coordinates) <= (180, 90)).all(axis=1))
     if invalid.size:
         lng, lat = coordinates[invalid[0]]
         raise ImportFileError(
-            f"{map_file.features[indices[invalid[0]]].id} has the coordinates [{lng}, {lat}]. "
+            f"{map_file.features[indexes[invalid[0]]].id} has the coordinates [{lng}, {lat}]. "
             "Export the file in WGS 84 (EPSG:4326), with longitude before latitude."
         )
