@@ -27,7 +27,7 @@ test('restaurants are added by CSV and by the form', async ({ openStaffTool }) =
   await expect(page.getByRole('listitem')).toHaveText([/Noodle House/, /Far Grill/]);
 });
 
-test('an article is previewed, scheduled and given an image', async ({
+test('an article is previewed, scheduled and given a photo', async ({
   openStaffTool,
   getUploadPath,
 }) => {
@@ -39,10 +39,10 @@ test('an article is previewed, scheduled and given an image', async ({
   await page.getByRole('radio', { name: 'At a time' }).check();
   await page.getByLabel('Publish time').fill('2099-01-05T07:00');
   await clickButton(page, 'Save article');
-  await page.getByLabel('Image file').setInputFiles(getUploadPath('photo.png'));
-  await clickButton(page, 'Upload image');
+  await page.getByLabel('Photo file').setInputFiles(getUploadPath('photo.png'));
+  await clickButton(page, 'Upload photo');
 
-  await expect(page.getByRole('img', { name: 'Current image' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Current photo' })).toBeVisible();
   await expect(page.getByText('Scheduled')).toBeVisible();
 });
 

@@ -79,7 +79,7 @@ test('a course mapped over its orthophoto reaches golfers when it is published',
   await openTab(page, 'Details');
   await clickButton(page, 'Unpublish');
   await clickButton(page.getByRole('dialog'), 'Unpublish');
-  await deleteDraft(page);
+  await expectToast(page, 'Unpublished the course.');
 });
 
 test('dragging a tee toward the green shortens the hole', async ({ openStaffTool }) => {

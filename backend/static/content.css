@@ -132,6 +132,7 @@ td {
   padding: 4px 8px 4px 0;
   font-weight: 600;
   text-align: left;
+  vertical-align: baseline;
 }
 thead th {
   color: var(--muted);
@@ -156,13 +157,27 @@ td a {
 .assignments {
   min-width: 820px;
 }
+.assignments td:has(.check) {
+  vertical-align: top;
+}
 .assignments tbody th {
-  width: 28%;
+  width: 28vw;
 }
 .assignments tr:focus-within th {
   color: var(--accent);
 }
 
+.connection-notice {
+  position: sticky;
+  z-index: 2;
+  top: 0;
+  padding: 8px var(--gutter);
+  background: var(--tone-fill);
+  color: var(--tone);
+  font-size: 13px;
+  font-weight: 600;
+  text-align: center;
+}
 .toast {
   position: fixed;
   z-index: 3;
@@ -177,6 +192,9 @@ td a {
   font-weight: 600;
   translate: -50%;
   pointer-events: none;
+}
+.connection-notice:not([hidden]) ~ .toast {
+  top: 48px;
 }
 dialog {
   width: 420px;
@@ -207,7 +225,7 @@ dialog::backdrop {
   line-height: 1.65;
 }
 .prose:empty::before {
-  content: 'The text appears here as you type.';
+  content: attr(data-placeholder);
   color: var(--muted);
 }
 .prose > * + * {

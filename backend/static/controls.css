@@ -49,6 +49,34 @@
   opacity: 0.45;
   pointer-events: none;
 }
+.button.primary:disabled:not([aria-busy='true']) {
+  border-color: var(--border);
+  background: var(--raised);
+  color: var(--muted);
+  opacity: 1;
+}
+.button[aria-busy='true'] {
+  opacity: 1;
+}
+.button[aria-busy='true']::before {
+  content: '';
+  flex: none;
+  width: 16px;
+  height: 16px;
+  border: 2px solid;
+  border-right-color: transparent;
+  border-radius: var(--radius-full);
+}
+@media (prefers-reduced-motion: no-preference) {
+  .button[aria-busy='true']::before {
+    animation: spin 0.8s linear infinite;
+  }
+}
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
+}
 .icon {
   width: 20px;
   height: 20px;
@@ -118,8 +146,12 @@ input::file-selector-button {
   font: inherit;
   font-weight: 600;
 }
+:is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
 [aria-invalid='true'] {
   border-color: var(--danger);
+  outline-color: var(--danger);
 }
 fieldset {
   min-width: 0;

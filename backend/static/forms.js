@@ -2,13 +2,9 @@
  * Submits every `<form method="post">` without leaving the page, so that a refusal or a lost
  * connection keeps what was typed. An input named `holes.0.par` becomes `{holes: [{par}]}`.
  */
-import {
-  askConfirmation,
-  guardUnsavedChanges,
-  openPage,
-  refreshLiveRegions,
-  showToast,
-} from './page.js';
+import { gettext } from './i18n.js';
+import { refreshLiveRegions } from './live-regions.js';
+import { askConfirmation, guardUnsavedChanges, openPage, showToast } from './page.js';
 import { postFile, postJson, RequestError } from './requests.js';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -32,9 +28,10 @@ function readValues(form) {
 }
 
 function findFileProblem({ files: [file], dataset }) {
-  if (!file) return 'Choose a file.';
-  const limit = `${dataset.maxBytes / BYTES_PER_MEGABYTE} MB`;
-  return file.size > dataset.maxBytes ? `This file is larger than ${limit}.` : null;
+  if (!file) return gettext('Choose a file.');
+  if (file.size <= dataset.maxBytes) return null;
+  const limit = dataset.maxBytes / BYTES_PER_MEGABYTE;
+  return gettext('This file is larger than %(limit)s MB.', { limit });
 }
 
 async function uploadFile(form, url, input) {
@@ -46,12 +43,17 @@ async function uploadFile(form, url, input) {
     if (fraction < 1) bar.value = fraction;
     else bar.removeAttribute('value');
     caption.textContent =
-      fraction < 1 ? `Uploading ${Math.floor(fraction * 100)}%` : 'Checking the file…';
+      fraction < 1
+        ? gettext('Uploading %(progress)s', { progress: `${Math.floor(fraction * 100)}%` })
+        : gettext('Checking the file…');
   };
   showProgress(0);
   indicator.hidden = false;
   try {
-    return await postFile(url, input.files[0], readValues(form), showProgress);
+    const result = await postFile(url, input.files[0], readValues(form), showProgress);
+    // The other fields stay, since the next file usually has the same coordinate system or credit.
+    if (!result.location) input.value = '';
+    return result;
   } finally {
     indicator.hidden = true;
   }
@@ -100,17 +102,17 @@ async function showResult(form, result) {
   if (result.location) return openPage(result.location, result.message);
   if ('reset' in form.dataset) form.reset();
   storeRevision(form, result.revision);
-  await refreshLiveRegions();
   if (result.message) showToast(result.message);
+  await refreshLiveRegions();
 }
 
 async function submitForm(form, button) {
   const { confirmation } = form.dataset;
   if (confirmation && !(await askConfirmation(confirmation, button.textContent))) return;
-  const url = button?.getAttribute('formaction') ?? form.getAttribute('action');
+  const url = button.getAttribute('formaction') ?? form.getAttribute('action');
   const fileInput = form.querySelector('[type="file"]');
   clearErrors(form);
-  form.ariaBusy = 'true';
+  form.ariaBusy = button.ariaBusy = 'true';
   try {
     const request = fileInput ? uploadFile(form, url, fileInput) : postJson(url, readValues(form));
     await showResult(form, await request);
@@ -119,15 +121,13 @@ async function submitForm(form, button) {
     storeRevision(form, error.revision);
     showErrors(form, error);
   } finally {
-    form.ariaBusy = 'false';
+    form.ariaBusy = button.ariaBusy = 'false';
   }
 }
 
 document.addEventListener('submit', (event) => {
   const form = event.target;
-  if (form.method !== 'post') return;
-  event.preventDefault();
-  if (form.ariaBusy !== 'true') submitForm(form, event.submitter);
+  if (form.method === 'post' && form.ariaBusy !== 'true') submitForm(form, event.submitter);
 });
 
 document.addEventListener('input', ({ target: { form } }) => {

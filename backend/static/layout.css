@@ -28,7 +28,10 @@
 .sections a,
 .tabs a {
   display: flex;
+  flex: none;
   align-items: center;
+  justify-content: center;
+  min-width: var(--control-height);
   min-height: var(--control-height);
   padding: 0 12px;
   color: var(--muted);
@@ -52,8 +55,20 @@
 .tabs a[aria-current] {
   box-shadow: inset 0 -2px var(--accent);
 }
-.course-heading h1 {
-  margin-bottom: 4px;
+.back-link {
+  display: inline-block;
+  margin-top: -12px;
+  padding: 11px 0;
+  text-decoration: none;
+}
+.back-link::before {
+  content: '‹ ' / '';
+}
+h1 + p {
+  margin-top: 4px;
+}
+.stack > h1 + p {
+  margin-top: -8px;
 }
 
 main {
@@ -128,8 +143,15 @@ main {
   .sections {
     order: 1;
     flex: 1 0 100%;
-    margin: 0 -12px -6px;
+    margin: 0 calc(-1 * var(--gutter)) -6px;
     font-size: 13px;
+  }
+  .tabs {
+    margin-inline: calc(-1 * var(--gutter));
+  }
+  .sections,
+  .tabs {
+    padding-inline: calc(var(--gutter) - 12px);
   }
   .wide-only {
     position: absolute;
@@ -137,6 +159,11 @@ main {
     height: 1px;
     overflow: hidden;
     clip-path: inset(50%);
+  }
+}
+@media (width < 375px) {
+  .brand-suffix {
+    display: none;
   }
 }
 @media (width < 720px) {

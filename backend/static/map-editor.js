@@ -1,19 +1,24 @@
+import { gettext } from './i18n.js';
 import { createDetailLoader } from './map-detail.js';
 import { drawEditedLayer, drawOtherLayer } from './map-drawing.js';
 import { MapLayer } from './map-layer.js';
 import { createPlane } from './map-plane.js';
-import { guardUnsavedChanges, setErrorText, showToast } from './page.js';
+import { guardUnsavedChanges, setMessage, showToast } from './page.js';
 import { postJson } from './requests.js';
 import { Viewport } from './viewport.js';
 
 const BOUNDARY_TOOLS = ['boundary', 'exclusion'];
 const DEFAULT_TEE_NAMES = ['Blue', 'White', 'Yellow', 'Red', 'Black', 'Gold'];
-const OUTLINE_HINT = 'Click around its edge, then click the first point to finish.';
+const OUTLINE_HINT = gettext('Click around its edge, then click the first point to finish.');
 const TOOL_HINTS = {
-  select: 'Click a shape to select it, then drag it or its points. Drag the map to move around.',
-  tee: 'Click the middle of each tee, starting at the back.',
-  bend: 'Click where the line of play turns. It runs from the back tee to the green.',
-  exclusion: `For land inside the boundary that is not the course. ${OUTLINE_HINT}`,
+  select: gettext(
+    'Click a shape to select it, then drag it or its points. Drag the map to move around.',
+  ),
+  tee: gettext('Click the middle of each tee, starting at the back.'),
+  bend: gettext('Click where the line of play turns. It runs from the back tee to the green.'),
+  exclusion: gettext(
+    'Click around land inside the boundary that is not the course, then click the first point.',
+  ),
 };
 
 const getElement = (id) => document.getElementById(id);
@@ -36,8 +41,8 @@ function renderLayer() {
   getElement('tee-field').hidden = shape?.kind !== 'tee';
   getElement('tee-name').value = shape?.name ?? '';
   const options = layers.map(({ label, path, shapes, isEdited }) => {
-    const state = isEdited ? ' · unsaved' : shapes.length === 0 ? ' · not mapped' : '';
-    return new Option(label + state, path, false, path === layer.path);
+    const state = isEdited ? gettext('Unsaved') : shapes.length === 0 && gettext('Not mapped');
+    return new Option(state ? `${label} · ${state}` : label, path, false, path === layer.path);
   });
   getElement('layer').replaceChildren(...options);
 }
@@ -55,15 +60,15 @@ function selectLayer(path) {
   layer = layers.find((item) => item.path === path) ?? layers[0];
   const isBoundary = layer.holeNumber === null;
   history.replaceState(null, '', `#${layer.path}`);
-  for (const label of editor.querySelectorAll('[data-tool]:not([data-tool="select"])')) {
+  for (const label of editor.querySelectorAll('[data-tool]')) {
     label.hidden = BOUNDARY_TOOLS.includes(label.dataset.tool) !== isBoundary;
   }
   const otherLayers = layers.filter((item) => item !== layer);
   getElement('other-layers').replaceChildren(
     ...otherLayers.flatMap((item) => drawOtherLayer(item, plane.project)),
   );
-  getElement('save').textContent = isBoundary ? 'Save boundary' : 'Save hole';
-  setErrorText(getElement('editor-error'), '');
+  getElement('save').textContent = isBoundary ? gettext('Save boundary') : gettext('Save hole');
+  setMessage(getElement('editor-error'), '');
   selectTool(layer.shapes.length > 0 ? 'select' : isBoundary ? 'boundary' : 'tee');
 }
 
@@ -124,9 +129,9 @@ function handleDragStart(start, element) {
     };
   const { points } = layer.selectedShape;
   const origins = points.map(plane.project);
-  const indices = isOnHandle ? [layer.selection.pointIndex] : [...points.keys()];
+  const indexes = isOnHandle ? [layer.selection.pointIndex] : [...points.keys()];
   return ({ x, y }) => {
-    for (const index of indices) {
+    for (const index of indexes) {
       const origin = origins[index];
       points[index] = plane.unproject({ x: origin.x + x - start.x, y: origin.y + y - start.y });
     }
@@ -136,9 +141,11 @@ function handleDragStart(start, element) {
 
 /** Takes the stored shapes, since saving gives new greens their keys and reshapes shared ones. */
 async function reloadUneditedLayers() {
-  const response = await fetch(`${url}/layers`).catch(() => null);
-  if (!response?.ok || response.redirected) return;
-  layers = (await response.json()).map(
+  const storedLayers = await fetch(`${url}/layers`)
+    .then((response) => response.json())
+    .catch(() => null);
+  if (!storedLayers) return;
+  layers = storedLayers.map(
     (stored) =>
       layers.find(({ path, isEdited }) => isEdited && path === stored.path) ?? new MapLayer(stored),
   );
@@ -146,8 +153,9 @@ async function reloadUneditedLayers() {
 
 async function saveLayer() {
   const { path, revision, shapes } = layer;
+  setMessage(getElement('editor-error'), '');
   editor.inert = true;
-  editor.ariaBusy = 'true';
+  getElement('save').ariaBusy = 'true';
   try {
     const result = await postJson(`${url}/${path}`, { revision, shapes });
     Object.assign(layer, { revision: result.revision, undoStack: [] });
@@ -156,10 +164,10 @@ async function saveLayer() {
     showToast(result.message);
   } catch (error) {
     layer.revision = error.revision ?? revision;
-    setErrorText(getElement('editor-error'), error.message);
+    setMessage(getElement('editor-error'), error.message);
   } finally {
     editor.inert = false;
-    editor.ariaBusy = 'false';
+    getElement('save').ariaBusy = 'false';
   }
 }
 

@@ -21,8 +21,8 @@ export class MapLayer {
   }
 
   get canDeletePoint() {
-    const hasSparePoint = this.selectedShape?.points.length > MIN_OUTLINE_POINT_COUNT;
-    return hasSparePoint && this.selection.pointIndex !== undefined;
+    const exceedsMinimum = this.selectedShape?.points.length > MIN_OUTLINE_POINT_COUNT;
+    return exceedsMinimum && this.selection.pointIndex !== undefined;
   }
 
   recordUndoStep() {

@@ -190,9 +190,6 @@
   background: var(--colour);
   pointer-events: none;
 }
-.swatch.select {
-  display: none;
-}
 @media (width >= 1000px) {
   .editor {
     grid-template-columns: minmax(0, 1fr) 300px;

@@ -1,7 +1,7 @@
 /** Feedback that every page shares. */
-import { fetchCurrentPage } from './requests.js';
 
 const TOAST_DURATION_MS = 6000;
+const NAVIGATION_TIMEOUT_MS = 30_000;
 const PENDING_TOAST_KEY = 'pending-toast';
 
 let toastTimer;
@@ -16,24 +16,16 @@ export function showToast(message, tone = 'success') {
 }
 
 /** Shows `message` in `element`, or hides the element when it is empty. */
-export function setErrorText(element, message) {
+export function setMessage(element, message) {
   element.hidden = !message;
   element.textContent = message;
 }
 
+/** Resolves only if this page is still shown much later, so that its form stays busy until then. */
 export function openPage(url, toastMessage) {
   sessionStorage.setItem(PENDING_TOAST_KEY, toastMessage);
   location.assign(url);
-}
-
-/** Replaces each `data-live` element with its current version, leaving typed text alone. */
-export async function refreshLiveRegions() {
-  const page = await fetchCurrentPage();
-  for (const region of page?.querySelectorAll('[data-live]') ?? []) {
-    const shown = document.getElementById(region.id);
-    if (shown && !shown.isEqualNode(region)) shown.replaceWith(region);
-  }
-  document.dispatchEvent(new Event('refreshed'));
+  return new Promise((resolve) => setTimeout(resolve, NAVIGATION_TIMEOUT_MS));
 }
 
 export function askConfirmation(question, actionLabel) {

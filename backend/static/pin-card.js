@@ -1,4 +1,5 @@
-import { setErrorText } from './page.js';
+import { gettext } from './i18n.js';
+import { setMessage } from './page.js';
 import { locatePinSheet, measurePinSheet } from './pin-sheet.js';
 import { toSvgPoint } from './viewport.js';
 
@@ -31,7 +32,10 @@ export class PinCard {
 
     for (const green of this.greens) green.onclick = (event) => this.placeAtTap(event);
     for (const radio of element.querySelectorAll('[name^="green-"]')) {
-      radio.onchange = () => this.showGreen(radio.value);
+      radio.onchange = () => {
+        this.showGreen(radio.value);
+        this.discardPin();
+      };
     }
     this.sheet.oninput = () => this.placeFromSheet();
     element.querySelector('[data-discard]').onclick = () => this.discardPin();
@@ -42,9 +46,12 @@ export class PinCard {
     return this.greens.find((green) => !green.hasAttribute('hidden'));
   }
 
+  findGreen(greenKey) {
+    return this.greens.find(({ dataset }) => dataset.greenKey === greenKey);
+  }
+
   getOutline(greenKey = this.green.dataset.greenKey) {
-    const green = this.greens.find(({ dataset }) => dataset.greenKey === greenKey);
-    return JSON.parse(green?.dataset.outline ?? '[]');
+    return JSON.parse(this.findGreen(greenKey)?.dataset.outline ?? '[]');
   }
 
   showGreen(greenKey) {
@@ -52,7 +59,29 @@ export class PinCard {
       green.toggleAttribute('hidden', green.dataset.greenKey !== greenKey);
     }
     this.sheet.disabled = this.getOutline().length === 0;
-    this.discardPin();
+    const radio = this.element.querySelector(`[name^="green-"][value="${CSS.escape(greenKey)}"]`);
+    if (radio) radio.checked = true;
+  }
+
+  /** Ignores a pin whose green has changed since it was placed. */
+  restorePin(pin) {
+    if (this.findGreen(pin.greenKey)?.dataset.greenRevision !== pin.greenRevision) return;
+    this.showGreen(pin.greenKey);
+    this.setPendingPin(pin);
+    this.fillSheet();
+  }
+
+  /** Replaces the previous pin at once, since the refresh that follows can be slow or fail. */
+  showPendingPinAsPublished() {
+    const flag = this.green.querySelector('.flag.pending').cloneNode(true);
+    flag.classList.replace('pending', 'current');
+    this.element.querySelector('.flag.current')?.remove();
+    this.green.querySelector('[data-current-pin]').append(flag);
+    const status = this.element.querySelector('[data-pin-status]');
+    const [title, figures] = status.children;
+    title.className = 'is-today';
+    title.textContent = gettext('Set just now');
+    figures.textContent = this.describePin(this.pendingPin.greenKey, this.pendingPin);
   }
 
   isOnGreen({ x, y }) {
@@ -61,8 +90,9 @@ export class PinCard {
 
   placeAtTap(event) {
     const point = toSvgPoint(this.green, event);
-    if (!this.isOnGreen(point))
-      return this.showError('That is off the green. Tap inside the line.');
+    if (!this.isOnGreen(point)) {
+      return this.showError(gettext('That is off the green. Tap inside the line.'));
+    }
     this.setPendingPin(point);
     this.fillSheet();
   }
@@ -76,7 +106,8 @@ export class PinCard {
     const point = isNumeric && locatePinSheet(this.getOutline(), { depthM, side, offsetM });
     const isValid = point && this.isOnGreen(point);
     this.setPendingPin(isValid ? point : null);
-    if (!isValid) this.showError(isNumeric ? 'These figures are off the green.' : 'Enter numbers.');
+    if (!isNumeric) this.showError(gettext('Enter numbers.'));
+    else if (!isValid) this.showError(gettext('These figures are off the green.'));
   }
 
   setPendingPin(point) {
@@ -107,12 +138,15 @@ export class PinCard {
   describePin(greenKey, point) {
     const figures = measurePinSheet(this.getOutline(greenKey), point);
     if (!figures) return '';
-    const { label } = getUnit();
-    const depth = `${formatLength(figures.depthM)} ${label} from front`;
-    return `${depth} · ${formatLength(figures.offsetM)} ${label} from ${figures.side}`;
+    const [depth, offset] = [figures.depthM, figures.offsetM].map(
+      (lengthM) => `${formatLength(lengthM)}\u00a0${getUnit().label}`,
+    );
+    return figures.side === 'left'
+      ? gettext('%(depth)s from front · %(offset)s from left', { depth, offset })
+      : gettext('%(depth)s from front · %(offset)s from right', { depth, offset });
   }
 
   showError(message) {
-    setErrorText(this.element.querySelector('.error'), message);
+    setMessage(this.element.querySelector('.error'), message);
   }
 }

@@ -21,6 +21,15 @@
 .pin-card header {
   padding-left: 4px;
 }
+.is-today {
+  color: var(--success);
+}
+.is-scheduled {
+  color: var(--info);
+}
+.next-layout {
+  white-space: normal;
+}
 .green-frame {
   position: relative;
   overflow: hidden;
@@ -32,6 +41,10 @@ svg.green {
   width: 100%;
   cursor: crosshair;
   touch-action: manipulation;
+}
+/* Under the image, so that the green is visible before a slow connection delivers it. */
+.green-fill {
+  fill: var(--fairway);
 }
 .green-edge {
   fill: var(--green);
@@ -83,6 +96,9 @@ svg.green {
   font-size: 18px;
   font-weight: 600;
 }
+.pin-sheet .segments label {
+  padding: 0 8px;
+}
 .pin-sheet:disabled {
   display: none;
 }
@@ -92,10 +108,6 @@ svg.green {
   height: 48px;
   border-radius: var(--radius-small);
   background: var(--turf);
-}
-.mini-green .green-edge {
-  fill-opacity: 0.8;
-  stroke: none;
 }
 .mini-green .dot {
   fill: var(--flag);

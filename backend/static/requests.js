@@ -1,8 +1,7 @@
 /** Requests to the server. They reject with a `RequestError` whose message is for staff. */
+import { gettext } from './i18n.js';
 
-const JSON_TIMEOUT_MS = 120_000;
-const CONNECTION_MESSAGE = 'No answer from the server. Check the connection and try again.';
-const REFUSAL_MESSAGE = 'The server refused this. It may be too large, or your session has ended.';
+const DEFAULT_TIMEOUT_MS = 120_000;
 
 const csrfMeta = document.querySelector('meta[name="csrf-token"]');
 
@@ -13,8 +12,19 @@ export class RequestError extends Error {
   }
 }
 
+function createConnectionError() {
+  const message = gettext('No answer from the server. Check the connection and try again.');
+  return new RequestError({ message });
+}
+
+/** For a response that is not the server's JSON, such as a proxy's error page. */
+function createStatusError(status) {
+  if (status !== 413) return createConnectionError();
+  return new RequestError({ message: gettext('This is larger than the server accepts.') });
+}
+
 // fetch does not report upload progress.
-function sendOnce(url, body, onProgress) {
+function sendOnce(url, body, { timeoutMs, onProgress }) {
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open('POST', url);
@@ -23,40 +33,43 @@ function sendOnce(url, body, onProgress) {
     if (onProgress) {
       request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
     } else {
-      request.timeout = JSON_TIMEOUT_MS;
+      request.timeout = timeoutMs;
       request.setRequestHeader('Content-Type', 'application/json');
     }
     request.onload = () => {
-      if (request.status === 200) resolve(request.response);
-      else reject(new RequestError(request.response ?? { message: REFUSAL_MESSAGE }));
+      if (!request.response) reject(createStatusError(request.status));
+      else if (request.status === 200) resolve(request.response);
+      else reject(new RequestError(request.response));
     };
-    request.onerror = request.ontimeout = () =>
-      reject(new RequestError({ message: CONNECTION_MESSAGE }));
+    request.onerror = request.ontimeout = () => reject(createConnectionError());
     request.send(body);
   });
 }
 
 /** Returns the page as the server renders it now, or null if the server is unreachable. */
 export async function fetchCurrentPage() {
-  const response = await fetch(location.href).catch(() => null);
-  if (!response?.ok) return null;
-  const page = new DOMParser().parseFromString(await response.text(), 'text/html');
-  csrfMeta.content = page.querySelector('meta[name="csrf-token"]').content;
+  const html = await fetch(location.href, { signal: AbortSignal.timeout(DEFAULT_TIMEOUT_MS) })
+    .then((response) => (response.status < 500 ? response.text() : ''))
+    .catch(() => '');
+  const page = new DOMParser().parseFromString(html, 'text/html');
+  const csrfToken = page.querySelector('meta[name="csrf-token"]')?.content;
+  if (!csrfToken) return null;
+  csrfMeta.content = csrfToken;
   return page;
 }
 
-async function sendRequest(url, body, onProgress) {
+async function sendRequest(url, body, options) {
   try {
-    return await sendOnce(url, body, onProgress);
+    return await sendOnce(url, body, options);
   } catch (error) {
     // Signing in again from another tab replaces the token.
     if (error.code !== 'invalid_csrf_token' || !(await fetchCurrentPage())) throw error;
-    return sendOnce(url, body, onProgress);
+    return sendOnce(url, body, options);
   }
 }
 
-export function postJson(url, values) {
-  return sendRequest(url, JSON.stringify(values));
+export function postJson(url, values, timeoutMs = DEFAULT_TIMEOUT_MS) {
+  return sendRequest(url, JSON.stringify(values), { timeoutMs });
 }
 
 export function postFile(url, file, values, onProgress) {
@@ -64,5 +77,5 @@ export function postFile(url, file, values, onProgress) {
   for (const [name, value] of Object.entries({ ...values, file_name: file.name })) {
     if (value !== null) target.searchParams.set(name, value);
   }
-  return sendRequest(target, file, onProgress);
+  return sendRequest(target, file, { onProgress });
 }

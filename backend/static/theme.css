@@ -102,6 +102,11 @@ body {
     sans-serif;
   overflow-wrap: anywhere;
 }
+/* Fraunces has no Hangul, and phones have no serif that matches it. */
+:root:lang(ko) {
+  --display-font: Fraunces, system-ui, sans-serif;
+  word-break: keep-all;
+}
 h1,
 h2,
 p,
@@ -141,6 +146,10 @@ a {
     sans-serif;
   letter-spacing: 0.12em;
   text-transform: uppercase;
+}
+.label:lang(ko) {
+  font-size: 13px;
+  letter-spacing: 0;
 }
 h2.label::before {
   content: '';

@@ -73,6 +73,14 @@ export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('navigation', { name: 'Course' }).getByRole('link', { name }).click();
 }
 
+export function getPinCard(page: Page, holeNumber: number): Locator {
+  return page.locator(`.pin-card[data-hole="${holeNumber}"]`);
+}
+
+export function tapGreen(page: Page, holeNumber: number, x: number, y: number): Promise<void> {
+  return clickAt(getPinCard(page, holeNumber).getByRole('img'), x, y);
+}
+
 export function createCsvFile(text: string) {
   return { name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
 }

@@ -8,6 +8,7 @@ from fastapi.staticfiles import StaticFiles
 from starlette.middleware.sessions import SessionMiddleware
 
 from pinward.admin.error_handlers import register_error_handlers
+from pinward.admin.i18n import LocaleMiddleware
 from pinward.admin.pages import ADMIN_PATH
 from pinward.admin.routes import (
     activity,
@@ -70,4 +71,4 @@ def mount_admin_app(parent: FastAPI, settings: Settings) -> None:
         https_only=settings.public_url.scheme == "https",
     )
     # Wrapping the application, unlike add_middleware, also covers the page of an unhandled error.
-    parent.mount(ADMIN_PATH, SecurityHeadersMiddleware(app))
+    parent.mount(ADMIN_PATH, SecurityHeadersMiddleware(LocaleMiddleware(app)))

@@ -1,12 +1,18 @@
 """The fields of a course's Details form."""
 
 from functools import cache
-from importlib import resources
 
+from babel import Locale
 from pydantic import Field
 
 from pinward.admin.forms import FieldError, Form, attribute_errors_to
-from pinward.courses.countries import DOMESTIC_COUNTRY, OVERSEAS_COUNTRIES, is_outside_country
+from pinward.admin.i18n import get_locale, gettext
+from pinward.courses.countries import (
+    DOMESTIC_COUNTRY,
+    OVERSEAS_COUNTRIES,
+    is_outside_country,
+    list_time_zones,
+)
 from pinward.courses.geometry import Scenery
 from pinward.courses.models import Course
 from pinward.courses.plans import MAX_NAME_LENGTH
@@ -41,11 +47,16 @@ class CourseDetailsForm(Form):
 DETAIL_FIELDS = [name for name in CourseDetailsForm.model_fields if name != "revision"]
 
 
-@cache
 def get_country_names() -> dict[str, str]:
-    """Return names by ISO 3166-1 code, the app's countries first."""
-    table = resources.files("tzdata.zoneinfo").joinpath("iso3166.tab").read_text(encoding="utf-8")
-    names = dict(line.split("\t") for line in table.splitlines() if not line.startswith("#"))
+    """Return names by ISO 3166-1 code in the request's language, the app's countries first."""
+    return _load_country_names(get_locale())
+
+
+@cache
+def _load_country_names(locale: str) -> dict[str, str]:
+    names = {
+        code: name for code, name in Locale(locale).territories.items() if list_time_zones(code)
+    }
     codes = [DOMESTIC_COUNTRY, *OVERSEAS_COUNTRIES, *sorted(names, key=names.__getitem__)]
     return {code: names[code] for code in codes}
 
@@ -98,10 +109,11 @@ def _read_location(course: Course, form: CourseDetailsForm, country: str) -> Pos
     if form.lat is None and form.lng is None and not course.is_published and not has_map:
         return None
     if form.lat is None or form.lng is None:
-        raise FieldError("lat" if form.lat is None else "lng", "Enter both coordinates.")
+        raise FieldError("lat" if form.lat is None else "lng", gettext("Enter both coordinates."))
     location = Position(lat=form.lat, lng=form.lng)
     if is_outside_country(location, country):
-        raise FieldError("lat", f"This position is outside {get_country_names()[country]}.")
+        message = gettext("This position is outside %(country)s.")
+        raise FieldError("lat", message % {"country": get_country_names()[country]})
     if has_map and not are_near(location, course.location):
-        raise FieldError("lat", "This position is too far from the course’s mapped holes.")
+        raise FieldError("lat", gettext("This position is too far from the course’s mapped holes."))
     return location

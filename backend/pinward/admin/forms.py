@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from pydantic import ConfigDict, Field, NaiveDatetime
 
+from pinward.admin.i18n import gettext
 from pinward.assets.urls import compute_digest
 from pinward.errors import ConflictError, InvalidRequestError
 from pinward.schemas import MAX_YEAR, MIN_YEAR, Schema
@@ -53,8 +54,10 @@ class EditConflictError(ConflictError):
 
     def __init__(self, revision: str) -> None:
         super().__init__(
-            "Someone else changed this after you opened it, so nothing was saved. Open this page "
-            "in a new tab to see their version, or save again to replace it with yours."
+            gettext(
+                "Someone else changed this after you opened it, so nothing was saved. Open this "
+                "page in a new tab to see their version, or save again to replace it with yours."
+            )
         )
         self.revision = revision
 
@@ -76,9 +79,9 @@ def attribute_errors_to(field: str) -> Iterator[None]:
 
 def convert_local_time(field: str, local_time: datetime | None, time_zone: str) -> datetime:
     if local_time is None:
-        raise FieldError(field, "Choose a date and a time.")
+        raise FieldError(field, gettext("Choose a date and a time."))
     zone = ZoneInfo(time_zone)
     time = local_time.replace(tzinfo=zone).astimezone(UTC)
     if time.astimezone(zone).replace(tzinfo=None) != local_time:
-        raise FieldError(field, "The clocks skip this time on that day. Choose another.")
+        raise FieldError(field, gettext("The clocks skip this time on that day. Choose another."))
     return time

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from pinward.admin.i18n import gettext
 from pinward.assets.schemas import HoleImage
 from pinward.assets.urls import compute_digest
 from pinward.courses.geometry import Green, HoleGeometry
@@ -19,7 +20,7 @@ Point = tuple[float, float]
 class GreenView:
     """Points are SVG coordinates: x to the golfer's right and y toward the golfer."""
 
-    key: str
+    green: Green
     revision: str
     label: str
     projection: LocalProjection
@@ -29,7 +30,7 @@ class GreenView:
     image: HoleImage
     image_rotation_deg: float
 
-    def locate(self, position: Position) -> Point:
+    def project_position(self, position: Position) -> Point:
         return project_to_svg(self.projection, position)
 
 
@@ -52,7 +53,9 @@ def compute_view_revision(geometry: HoleGeometry, green: Green) -> str:
 
 def build_green_views(hole_map: HoleMap) -> list[GreenView]:
     greens = hole_map.geometry.greens
-    labels = ["Left green", "Right green"] if len(greens) == 2 else ["Green"]
+    labels = (
+        [gettext("Left green"), gettext("Right green")] if len(greens) == 2 else [gettext("Green")]
+    )
     return [_build_view(hole_map, *pair) for pair in zip(greens, labels, strict=True)]
 
 
@@ -66,7 +69,7 @@ def _build_view(hole_map: HoleMap, green: Green, label: str) -> GreenView:
     left, top = (min(xs) + max(xs) - size_m) / 2, (min(ys) + max(ys) - size_m) / 2
     image = hole_map.assets.green_image
     return GreenView(
-        key=green.key,
+        green=green,
         revision=compute_view_revision(hole_map.geometry, green),
         label=label,
         projection=projection,

@@ -4,18 +4,20 @@ import re
 from collections.abc import Mapping
 from typing import Any
 
-REQUIRED_MESSAGE = "Fill this in."
+from pinward.admin.i18n import gettext, gettext_noop
+
+REQUIRED_MESSAGE = gettext_noop("Fill this in.")
 VALIDATION_MESSAGES = {
     "missing": REQUIRED_MESSAGE,
     "string_too_short": REQUIRED_MESSAGE,
-    "string_too_long": "Use at most {max_length} characters.",
-    "string_pattern_mismatch": "This is not in the expected format.",
-    "too_long": "Use at most {max_length} entries.",
-    "greater_than_equal": "Enter {ge} or more.",
-    "less_than_equal": "Enter {le} or less.",
-    "int_parsing": "Enter a whole number.",
-    "float_parsing": "Enter a number.",
-    "literal_error": "Choose one of the options.",
+    "string_too_long": gettext_noop("Use at most %(max_length)s characters."),
+    "string_pattern_mismatch": gettext_noop("This is not in the expected format."),
+    "too_long": gettext_noop("Use at most %(max_length)s entries."),
+    "greater_than_equal": gettext_noop("Enter %(ge)s or more."),
+    "less_than_equal": gettext_noop("Enter %(le)s or less."),
+    "int_parsing": gettext_noop("Enter a whole number."),
+    "float_parsing": gettext_noop("Enter a number."),
+    "literal_error": gettext_noop("Choose one of the options."),
 }
 FIELD_LABELS_BY_OPTION = {
     "--column": "“Other column names”",
@@ -30,11 +32,13 @@ FIELD_LABELS_BY_OPTION = {
 
 def describe_validation_error(error: Mapping[str, Any]) -> str:
     if error.get("input") == "":
-        return REQUIRED_MESSAGE
+        return gettext(REQUIRED_MESSAGE)
+    if error["loc"][-1:] == ("email",):
+        return gettext("Enter an e-mail address such as name@example.com.")
     if template := VALIDATION_MESSAGES.get(error["type"]):
         limits = error.get("ctx", {}).items()
-        return template.format(**{name: str(value).removesuffix(".0") for name, value in limits})
-    return reword_message(error["msg"].removeprefix("value is ").removeprefix("Value error, "))
+        return gettext(template) % {name: str(value).removesuffix(".0") for name, value in limits}
+    return reword_message(error["msg"].removeprefix("Value error, "))
 
 
 def reword_message(message: str) -> str:

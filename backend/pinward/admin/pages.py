@@ -5,10 +5,12 @@ from http import HTTPStatus
 from typing import Any
 from zoneinfo import ZoneInfo
 
+from babel.dates import format_datetime
 from fastapi import Request
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from pinward.admin.i18n import get_locale, gettext, list_script_translations, ngettext
 from pinward.admin.security import get_csrf_token
 from pinward.courses.countries import DOMESTIC_COUNTRY, list_time_zones
 from pinward.importers.limits import MEGABYTE
@@ -20,8 +22,7 @@ OFFICE_TIME_ZONE = list_time_zones(DOMESTIC_COUNTRY)[0]
 
 
 def format_time(time: datetime, time_zone: str = OFFICE_TIME_ZONE) -> str:
-    local_time = time.astimezone(ZoneInfo(time_zone))
-    return f"{local_time.day} {local_time:%b %Y, %H:%M}"
+    return format_datetime(time, gettext("d MMM y, HH:mm"), ZoneInfo(time_zone), get_locale())
 
 
 def format_input_time(time: datetime | None, time_zone: str = OFFICE_TIME_ZONE) -> str:
@@ -29,20 +30,18 @@ def format_input_time(time: datetime | None, time_zone: str = OFFICE_TIME_ZONE) 
     return f"{time.astimezone(ZoneInfo(time_zone)):%Y-%m-%dT%H:%M}" if time else ""
 
 
-def format_count(count: int, noun: str) -> str:
-    return f"{count:,} {noun}{'' if count == 1 else 's'}"
-
-
 TEMPLATES = Environment(
     loader=PackageLoader("pinward.admin"),
+    extensions=["jinja2.ext.i18n"],
     autoescape=True,
     undefined=StrictUndefined,
     finalize=lambda value: "" if value is None else value,
     trim_blocks=True,
     lstrip_blocks=True,
 )
+TEMPLATES.install_gettext_callables(gettext, ngettext, newstyle=True)  # type: ignore[attr-defined]
 TEMPLATES.filters.update(
-    time=format_time, input_time=format_input_time, counted=format_count, public_url=get_public_url
+    time=format_time, input_time=format_input_time, grouped="{:,}".format, public_url=get_public_url
 )
 TEMPLATES.globals.update(MEGABYTE=MEGABYTE, OFFICE_TIME_ZONE=OFFICE_TIME_ZONE)
 
@@ -52,6 +51,8 @@ def render_page(
 ) -> HTMLResponse:
     content = TEMPLATES.get_template(template_name).render(
         request=request,
+        locale=get_locale(),
+        script_translations=list_script_translations(get_locale()),
         csrf_token=get_csrf_token(request),
         staff=getattr(request.state, "staff", None),
         **context,

@@ -2,6 +2,7 @@
 
 from pydantic import ValidationError
 
+from pinward.admin.i18n import gettext
 from pinward.admin.messages import describe_validation_error
 from pinward.courses.models import Course
 from pinward.geo.projection import measure_distance_m
@@ -29,14 +30,19 @@ REQUIRED_FIELDS = ["name", "category", "lat", "lng"]
 MAX_ROW_COUNT = 500
 # A restaurant of the same name within this distance is the same one.
 MAX_MATCH_DISTANCE_M = 100
-TOO_FAR_MESSAGE = f"This position is more than {MAX_DISTANCE_M // 1000} km from the course."
+
+
+def describe_distance_limit() -> str:
+    message = gettext("This position is more than %(limit)s km from the course.")
+    return message % {"limit": MAX_DISTANCE_M // 1000}
 
 
 def import_restaurants(transaction: Transaction, course: Course, content: bytes) -> int:
     """Add or update every row, or raise for the first bad one. Return the number of rows."""
     rows = read_table(content, COLUMN_NAMES, REQUIRED_FIELDS, list_legacy_encodings(course.country))
     if not 1 <= len(rows) <= MAX_ROW_COUNT:
-        raise ImportFileError(f"The file must list 1 to {MAX_ROW_COUNT} restaurants.")
+        message = gettext("The file must list 1 to %(limit)s restaurants.")
+        raise ImportFileError(message % {"limit": MAX_ROW_COUNT})
     stored = [
         (item.id, item.name, Position(lat=item.lat, lng=item.lng))
         for item in list_restaurants(transaction, course)
@@ -51,7 +57,7 @@ def import_restaurants(transaction: Transaction, course: Course, content: bytes)
         try:
             restaurant = save_restaurant(transaction, course, draft, next(matching_ids, None))
         except RestaurantTooFarError:
-            raise ImportFileError(f"Row {row.number}: {TOO_FAR_MESSAGE}") from None
+            raise _build_row_error(row, "lat", describe_distance_limit()) from None
         stored.append((restaurant.id, draft.name, draft))
     return len(rows)
 
@@ -64,6 +70,9 @@ def _convert_row(row: TableRow) -> RestaurantDraft:
         return RestaurantDraft.model_validate(values)
     except ValidationError as error:
         item = error.errors()[0]
-        column = COLUMN_NAMES[str(item["loc"][0])][0]
-        message = f"Row {row.number}, {column}: {describe_validation_error(item)}"
-        raise ImportFileError(message) from None
+        raise _build_row_error(row, str(item["loc"][0]), describe_validation_error(item)) from None
+
+
+def _build_row_error(row: TableRow, field: str, reason: str) -> ImportFileError:
+    values = {"row": row.number, "column": COLUMN_NAMES[field][0], "reason": reason}
+    return ImportFileError(gettext("Row %(row)s, %(column)s: %(reason)s") % values)

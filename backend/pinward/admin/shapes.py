@@ -6,6 +6,7 @@ import shapely
 from pydantic import Field
 
 from pinward.admin.forms import Form
+from pinward.admin.i18n import gettext, gettext_noop
 from pinward.courses.geometry import Green, Hazard, HoleGeometry, TeeBox
 from pinward.courses.shapes import build_green, to_polygon, to_position, to_positions
 from pinward.database import generate_id
@@ -20,6 +21,16 @@ from pinward.importers.course.tees import MAX_TEE_NAME_LENGTH
 MAX_FRONT_SHIFT_M = 1
 
 ShapeKind = Literal["tee", "green", "bend", "fairway", "bunker", "water", "boundary", "exclusion"]
+SHAPE_LABELS: dict[ShapeKind, str] = {
+    "tee": gettext_noop("Tee"),
+    "green": gettext_noop("Green"),
+    "bend": gettext_noop("Dogleg"),
+    "fairway": gettext_noop("Fairway"),
+    "bunker": gettext_noop("Bunker"),
+    "water": gettext_noop("Water"),
+    "boundary": gettext_noop("Boundary"),
+    "exclusion": gettext_noop("Cut-out"),
+}
 
 
 class ShapeError(InvalidRequestError):
@@ -77,7 +88,7 @@ def build_hole_geometry(shapes: list[Shape], stored: HoleGeometry | None) -> Hol
         return None
     green_shapes = _filter_shapes(shapes, "green")
     if not 1 <= len(green_shapes) <= MAX_GREENS_PER_HOLE:
-        raise ShapeError("A hole needs one green or two.")
+        raise ShapeError(gettext("A hole needs one green or two."))
     target = _find_centre(green_shapes[0])
     tees = _build_tees(_filter_shapes(shapes, "tee"), target, stored)
     start = Position(lat=tees[0].lat, lng=tees[0].lng)
@@ -103,11 +114,13 @@ def _filter_shapes(shapes: list[Shape], kind: ShapeKind) -> list[Shape]:
 
 
 def _build_polygon(shape: Shape) -> shapely.Polygon:
+    values = {"kind": gettext(SHAPE_LABELS[shape.kind])}
     if len(shape.points) < 3:
-        raise ShapeError(f"The outline of a {shape.kind} needs at least three points.")
+        raise ShapeError(gettext("%(kind)s: an outline needs at least three points.") % values)
     polygon = to_polygon(shape.points)
     if not polygon.is_valid:
-        raise ShapeError(f"The outline of a {shape.kind} crosses itself. Move its points apart.")
+        message = gettext("%(kind)s: the outline crosses itself. Move its points apart.")
+        raise ShapeError(message % values)
     return polygon
 
 
@@ -129,9 +142,9 @@ def _find_centre(shape: Shape) -> Position:
 def _build_tees(shapes: list[Shape], target: Position, stored: HoleGeometry | None) -> list[TeeBox]:
     names = [shape.name for shape in shapes]
     if not names:
-        raise ShapeError("A hole needs at least one tee.")
+        raise ShapeError(gettext("A hole needs at least one tee."))
     if not all(names) or len(set(names)) < len(names):
-        raise ShapeError("Give each tee of the hole a name of its own.")
+        raise ShapeError(gettext("Give each tee of the hole a name of its own."))
     elevations_m = {(tee.lat, tee.lng): tee.elev_m for tee in (stored.tees if stored else [])}
     tees = [
         TeeBox(name=shape.name, elev_m=elevations_m.get((point.lat, point.lng)), **dict(point))
@@ -139,7 +152,8 @@ def _build_tees(shapes: list[Shape], target: Position, stored: HoleGeometry | No
         for point in shape.points[:1]
     ]
     if any(measure_distance_m(tee, target) < MIN_HOLE_LENGTH_M for tee in tees):
-        raise ShapeError(f"A tee must be at least {MIN_HOLE_LENGTH_M} m from the green.")
+        message = gettext("A tee must be at least %(limit)s m from the green.")
+        raise ShapeError(message % {"limit": MIN_HOLE_LENGTH_M})
     return sorted(tees, key=lambda tee: -measure_distance_m(tee, target))
 
 

@@ -18,6 +18,7 @@ from starlette.types import Receive, Scope, Send
 
 from pinward.admin.access import CurrentStaff
 from pinward.admin.forms import FieldError
+from pinward.admin.i18n import gettext
 from pinward.database import generate_id
 from pinward.dependencies import RuntimeDep
 from pinward.errors import NotFoundError
@@ -54,7 +55,7 @@ def _declare_upload(max_byte_count: int) -> Any:
         try:
             await _stream_body(request, path, max_byte_count)
             if path.stat().st_size == 0:
-                raise FieldError("file", "The file is empty.")
+                raise FieldError("file", gettext("The file is empty."))
             yield path
         finally:
             path.unlink(missing_ok=True)

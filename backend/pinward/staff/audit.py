@@ -4,7 +4,7 @@ from pydantic import InstanceOf
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
-from pinward.pagination import build_page, order_newest_first
+from pinward.pagination import load_newest_first
 from pinward.schemas import Page
 from pinward.staff.models import AuditEntry
 from pinward.storage import Transaction
@@ -41,10 +41,7 @@ def list_audit_entries(
     )
     if course_id is not None:
         statement = statement.where(AuditEntry.course_id == course_id)
-    statement = order_newest_first(statement, AuditEntry.created_at, AuditEntry.id, cursor)
-    return build_page(
-        transaction.session.scalars(statement.limit(limit + 1)).all(),
-        limit,
-        lambda entry: entry,
-        lambda entry: (entry.created_at, entry.id),
+    sort_columns = (AuditEntry.created_at, AuditEntry.id)
+    return load_newest_first(
+        transaction.session, statement, sort_columns, cursor, limit, lambda entry: entry
     )

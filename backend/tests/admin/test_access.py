@@ -27,7 +27,7 @@ def collect_statuses(browser, routes, course):
     return statuses
 
 
-def test_visitor_is_turned_away_from_every_private_route(visitor, course):
+def test_request_without_a_session_is_refused_on_every_private_route(visitor, course):
     statuses = collect_statuses(visitor, PRIVATE_ROUTES, course)
 
     assert statuses == {route: 303 if route[0] == "GET" else 401 for route in PRIVATE_ROUTES}

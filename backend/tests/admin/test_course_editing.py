@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factories import PARS, create_course
+from tests.support.rounds import Device
 from tests.support.staff import reload_course
 
 DETAILS = {"name": "Cedar Hill", "country": "KR", "lat": "37.2", "lng": "127.2"}
@@ -56,6 +57,18 @@ def test_published_course_cannot_be_deleted(admin, course):
     assert admin.post(f"/courses/{course.id}/delete").status_code == 409
 
 
+def test_unpublished_course_cannot_be_deleted(admin, course):
+    admin.post(f"/courses/{course.id}/publication", is_published=False)
+
+    assert admin.post(f"/courses/{course.id}/delete").status_code == 409
+
+
+def test_round_started_offline_is_accepted_after_unpublishing(admin, client, golfer, course):
+    admin.post(f"/courses/{course.id}/publication", is_published=False)
+
+    assert Device(client, golfer).request_start(course).status_code == 201
+
+
 def test_saved_details_raise_the_version(operator, storage, course):
     save_details(operator, course, trip_notes="Caddies are required.")
 
@@ -81,7 +94,9 @@ def test_bad_detail_is_reported_beside_its_field(operator, course, field, value)
     assert list(save_details(operator, course, **{field: value}).json()["fields"]) == [field]
 
 
-def test_second_editor_is_told_and_overwrites_nothing(admin, operator, storage, course):
+def test_save_with_an_outdated_revision_conflicts_and_overwrites_nothing(
+    admin, operator, storage, course
+):
     revision = operator.read_revision(f"/courses/{course.id}/details")
     save_details(admin, course, region="First")
 
@@ -91,7 +106,7 @@ def test_second_editor_is_told_and_overwrites_nothing(admin, operator, storage, 
     assert reload_course(storage, course.id).region == "First"
 
 
-def test_second_editor_can_replace_after_being_told(operator, storage, course):
+def test_save_with_the_revision_from_a_conflict_overwrites(operator, storage, course):
     revision = save_details(operator, course, "outdated").json()["revision"]
 
     save_details(operator, course, revision, region="Second")

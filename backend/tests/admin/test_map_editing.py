@@ -62,7 +62,7 @@ def test_moved_green_takes_its_elevation_from_the_terrain(operator, storage, cou
     assert green.centre.elev_m == pytest.approx(54.1, abs=0.05)
 
 
-def test_moving_a_green_withdraws_the_pins_that_it_leaves_behind(operator, client, golfer, course):
+def test_moving_a_green_cancels_the_pins_outside_its_new_outline(operator, client, golfer, course):
     path = f"/courses/{course.id}/pins"
     pin = build_pin_fields()
     for _ in range(2):

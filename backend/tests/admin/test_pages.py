@@ -25,9 +25,10 @@ PAGE_PATHS = [
 ]
 
 
-@pytest.fixture
-def pages(admin, client, storage, golfer, other_golfer):
+@pytest.fixture(params=["en", "ko"])
+def pages(request, admin, client, storage, golfer, other_golfer):
     """Every page, with `MARKUP` in each text that staff or golfers can enter."""
+    admin.accept_language = request.param
     course = create_course(storage, MARKUP, region=MARKUP, layouts=[build_layout_plan(MARKUP)])
     path = f"/courses/{course.id}"
     draft = {"rating": 1, "text": MARKUP}
@@ -36,6 +37,7 @@ def pages(admin, client, storage, golfer, other_golfer):
     client.post(f"/reviews/{review['id']}/reports", json=report, headers=other_golfer.headers)
     client.put(f"/support/messages/{generate_id()}", json={"text": MARKUP}, headers=golfer.headers)
     admin.post(f"{path}/restaurants", name=MARKUP, category=MARKUP, lat=37.2, lng=127.2)
+    admin.post("/staff", email="keeper@example.com", course_id=course.id)
     texts = dict.fromkeys(["title", "summary", "body_markdown"], MARKUP)
     admin.post("/articles/new", language="en", publication="draft", **texts)
     return {

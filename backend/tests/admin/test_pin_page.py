@@ -38,6 +38,41 @@ def test_scheduled_time_is_read_in_the_time_zone_of_the_course(operator, client,
     assert list_pins(client, golfer, course)[0]["effectiveFrom"] == "2027-05-01T21:00:00Z"
 
 
+def test_pin_scheduled_again_for_the_same_time_replaces_the_first(operator, client, golfer, course):
+    for x in (-4, 4):
+        publish_pin(operator, course, x, is_scheduled=True, local_time="2027-05-02T06:00")
+
+    [pin] = list_pins(client, golfer, course)
+    assert measure_distance_m(Position(**pin), get_course_position(4, 300)) < 0.01
+
+
+def test_pins_scheduled_for_different_times_are_both_kept(operator, client, golfer, course):
+    for local_time in ("2027-05-02T06:00", "2027-05-02T12:00"):
+        publish_pin(operator, course, is_scheduled=True, local_time=local_time)
+
+    assert len(list_pins(client, golfer, course)) == 2
+
+
+@pytest.mark.parametrize(
+    ("hours", "expected"), [(19, "2027-05-02T05:00"), (20, "2027-05-03T05:00")]
+)
+def test_suggested_time_is_the_next_dawn_at_the_course(operator, clock, course, hours, expected):
+    clock.advance(hours=hours)
+
+    assert f'value="{expected}"' in operator.get(f"/courses/{course.id}/pins").text
+
+
+@pytest.mark.parametrize(("hours", "expected"), [(14, "Set today, 09:00"), (15, "Set 1 May 2027")])
+def test_pin_counts_as_set_today_until_midnight_at_the_course(
+    operator, clock, course, hours, expected
+):
+    publish_pin(operator, course)
+
+    clock.advance(hours=hours)
+
+    assert expected in operator.get(f"/courses/{course.id}/pins").text
+
+
 @pytest.mark.parametrize("local_time", [None, "2027-05-01T08:59", "0001-01-01T00:00"])
 def test_missing_or_past_time_is_refused(operator, course, local_time):
     response = publish_pin(operator, course, is_scheduled=True, local_time=local_time)
@@ -62,7 +97,9 @@ def test_cancelled_pin_is_withdrawn_and_listed_in_the_history(operator, client, 
     assert "Cancelled" in operator.get(f"/courses/{course.id}/pins").text
 
 
-def test_pin_published_through_the_api_is_in_the_record(operator, client, administrator, course):
+def test_pin_published_through_the_api_is_in_the_activity_list(
+    operator, client, administrator, course
+):
     placement = {"layoutId": course.layouts[0].id, "holeNumber": 1}
     body = {"placements": [placement | dict(get_course_position(0, 300))]}
 

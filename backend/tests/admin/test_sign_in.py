@@ -3,7 +3,9 @@ import pytest
 EMAIL = "administrator@example.com"
 
 
-def test_code_request_is_answered_alike_for_staff_and_strangers(visitor, administrator, mailer):
+def test_code_request_has_the_same_response_for_staff_and_other_addresses(
+    visitor, administrator, mailer
+):
     responses = [visitor.post("/sign-in", email=email) for email in (EMAIL, "x@example.com")]
 
     assert responses[0].json() == responses[1].json()
@@ -51,6 +53,16 @@ def test_sign_in_returns_only_to_a_page_of_the_tool(
     visitor, administrator, mailer, next_path, expected
 ):
     assert visitor.sign_in(mailer, EMAIL, next_path).json()["location"] == expected
+
+
+def test_sign_in_page_redirects_a_signed_in_user(admin):
+    assert admin.get("/sign-in", next="/admin/articles").headers["Location"] == "/admin/articles"
+
+
+def test_address_is_filled_in_when_asking_for_a_new_code(visitor):
+    visitor.post("/sign-in", email=EMAIL)
+
+    assert f'value="{EMAIL}"' in visitor.get("/sign-in").text
 
 
 def test_copied_cookie_stops_working_after_signing_out(admin):

@@ -27,10 +27,12 @@ class StaffBrowser:
         self._client = client
         self.cookies = {}
         self.csrf_token = ""
+        self.accept_language = "en"
 
     def send_request(self, method, path, headers=None, **options):
         self._client.cookies = self.cookies
         url = ADMIN_URL + path.removeprefix("/admin")
+        headers = {"Accept-Language": self.accept_language} | (headers or {})
         response = self._client.request(
             method, url, headers=headers, follow_redirects=False, **options
         )
@@ -58,7 +60,8 @@ class StaffBrowser:
         self.get("/sign-in")
         self.post("/sign-in", email=email)
         response = self.post("/sign-in/code", code=mailer.get_latest_code(), next=next_path)
-        self.get("/sign-in")
+        # Any page supplies the new CSRF token, and this one also opens without a session.
+        self.get("/not-found")
         return response
 
 

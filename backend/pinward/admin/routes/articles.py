@@ -17,6 +17,7 @@ from pinward.admin.forms import (
     convert_local_time,
     require_revision,
 )
+from pinward.admin.i18n import gettext
 from pinward.admin.pages import ADMIN_PATH, OFFICE_TIME_ZONE, render_page
 from pinward.admin.uploads import MAX_PHOTO_BYTES, PhotoUpload
 from pinward.articles import editing
@@ -24,7 +25,7 @@ from pinward.articles.models import Article
 from pinward.articles.schemas import MAX_BODY_LENGTH, ArticleDraft
 from pinward.assets.urls import compute_digest
 from pinward.dependencies import TransactionDep
-from pinward.pagination import DEFAULT_PAGE_SIZE, Cursor, build_page, order_newest_first
+from pinward.pagination import DEFAULT_PAGE_SIZE, Cursor, load_newest_first
 from pinward.schemas import Schema, Timestamp
 from pinward.staff.audit import record_audit_entry
 from pinward.storage import Transaction
@@ -84,12 +85,9 @@ def _render_editor(request: Request, transaction: Transaction, article: Article)
 @router.get("")
 def list_articles(request: Request, transaction: TransactionDep, cursor: Cursor = None) -> Response:
     statement = select(Article).options(defer(Article.body_markdown))
-    statement = order_newest_first(statement, Article.updated_at, Article.id, cursor)
-    page = build_page(
-        transaction.session.scalars(statement.limit(DEFAULT_PAGE_SIZE + 1)).all(),
-        DEFAULT_PAGE_SIZE,
-        lambda article: article,
-        lambda article: (article.updated_at, article.id),
+    sort_columns = (Article.updated_at, Article.id)
+    page = load_newest_first(
+        transaction.session, statement, sort_columns, cursor, DEFAULT_PAGE_SIZE, lambda row: row
     )
     return render_page(request, "article_list.html", page=page, now=transaction.now)
 
@@ -106,7 +104,7 @@ def create_article(
     article = editing.save_article(transaction, _build_draft(transaction, form, Article()))
     record_audit_entry(transaction, staff.user, f"Wrote “{article.title}” ({form.publication})")
     location = f"{ADMIN_PATH}/articles/{article.id}"
-    return FormResult(location=location, message="The article is saved.")
+    return FormResult(location=location, message=gettext("The article is saved."))
 
 
 @router.post("/preview")
@@ -128,7 +126,7 @@ def update_article(
     editing.save_article(transaction, _build_draft(transaction, form, article), article)
     record_audit_entry(transaction, staff.user, f"Edited “{article.title}” ({form.publication})")
     revision = compute_digest(_read_values(article))
-    return FormResult(message="The article is saved.", revision=revision)
+    return FormResult(message=gettext("The article is saved."), revision=revision)
 
 
 @router.post("/{article_id}/image")
@@ -137,8 +135,8 @@ def upload_image(
 ) -> FormResult:
     with attribute_errors_to("file"):
         editing.set_article_image(transaction, article, path.read_bytes())
-    record_audit_entry(transaction, staff.user, f"Uploaded an image for “{article.title}”")
-    return FormResult(message="The image is saved.")
+    record_audit_entry(transaction, staff.user, f"Uploaded a photo for “{article.title}”")
+    return FormResult(message=gettext("The photo is saved."))
 
 
 @router.post("/{article_id}/image/delete")
@@ -146,8 +144,8 @@ def delete_image(
     staff: CurrentStaff, transaction: TransactionDep, article: LockedArticle
 ) -> FormResult:
     editing.set_article_image(transaction, article, None)
-    record_audit_entry(transaction, staff.user, f"Removed the image of “{article.title}”")
-    return FormResult(message="The image is removed.")
+    record_audit_entry(transaction, staff.user, f"Removed the photo of “{article.title}”")
+    return FormResult(message=gettext("The photo is removed."))
 
 
 @router.post("/{article_id}/delete")
@@ -156,4 +154,4 @@ def delete_article(
 ) -> FormResult:
     editing.delete_article(transaction, article)
     record_audit_entry(transaction, staff.user, f"Deleted “{article.title}”")
-    return FormResult(location=f"{ADMIN_PATH}/articles", message="The article is deleted.")
+    return FormResult(location=f"{ADMIN_PATH}/articles", message=gettext("The article is deleted."))

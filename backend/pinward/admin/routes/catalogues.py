@@ -1,5 +1,6 @@
 """Importing a list of courses: upload, check, then save."""
 
+from dataclasses import asdict
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
@@ -7,6 +8,7 @@ from pydantic import Field
 
 from pinward.admin.access import REQUIRE_ADMINISTRATOR, CurrentStaff
 from pinward.admin.forms import Form, FormResult, attribute_errors_to
+from pinward.admin.i18n import gettext, gettext_noop
 from pinward.admin.messages import reword_message
 from pinward.admin.pages import ADMIN_PATH, render_page
 from pinward.admin.uploads import ImportUpload, StagedUpload, StagedUploadDep
@@ -20,6 +22,10 @@ from pinward.staff.audit import record_audit_entry
 
 MAX_LISTED_ENTRY_COUNT = 50
 MAX_LISTED_SKIP_COUNT = 500
+IMPORT_SUMMARY = gettext_noop(
+    "Imported %(file_name)s: %(added_count)s added, %(updated_count)s updated, "
+    "%(unchanged_count)s unchanged"
+)
 
 router = APIRouter(prefix="/catalogues", dependencies=[REQUIRE_ADMINISTRATOR])
 
@@ -81,11 +87,8 @@ def import_catalogue(
     catalogue = _read_catalogue(upload.read_content(), source)
     options = CatalogueOptions(attribution=form.attribution, should_publish=form.should_publish)
     result = save_catalogue(transaction, catalogue, options)
-    summary = (
-        f"Imported {source.file_name}: {result.added_count:,} added, "
-        f"{result.updated_count:,} updated, {result.unchanged_count:,} unchanged"
-    )
-    record_audit_entry(transaction, staff.user, summary)
+    values = asdict(result) | {"file_name": source.file_name}
+    record_audit_entry(transaction, staff.user, IMPORT_SUMMARY % values)
     transaction.run_after_commit(upload.delete_files)
     location = f"{ADMIN_PATH}/courses?country={catalogue.country}"
-    return FormResult(location=location, message=f"{summary}.")
+    return FormResult(location=location, message=gettext(IMPORT_SUMMARY) % values)

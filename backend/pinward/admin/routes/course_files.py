@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from pinward.admin.access import REQUIRE_COURSE_STAFF, CurrentStaff, LockedCourse, StaffCourse
 from pinward.admin.forms import FormResult, attribute_errors_to
+from pinward.admin.i18n import gettext
 from pinward.admin.pages import render_page
 from pinward.admin.uploads import RasterUpload
 from pinward.assets import service
@@ -55,7 +56,7 @@ def upload_terrain(
     with attribute_errors_to("file"):
         service.attach_terrain(transaction, course, path)
     record_audit_entry(transaction, staff.user, "Uploaded terrain", course.id)
-    return FormResult(message="The terrain is saved.")
+    return FormResult(message=gettext("The terrain is saved."))
 
 
 @router.post("/orthophoto")
@@ -69,7 +70,7 @@ def upload_orthophoto(
     with attribute_errors_to("file"):
         service.attach_orthophoto(transaction, course, path, attribution)
     record_audit_entry(transaction, staff.user, "Uploaded an orthophoto", course.id)
-    return FormResult(message="The orthophoto is saved.")
+    return FormResult(message=gettext("The orthophoto is saved."))
 
 
 @router.post("/green-scan")
@@ -85,4 +86,4 @@ def upload_green_scan(
         service.attach_green_scan(transaction, course, green_key, read_green_scan(path, epsg_code))
     label = _list_green_labels(course)[green_key]
     record_audit_entry(transaction, staff.user, f"Uploaded a green scan of {label}", course.id)
-    return FormResult(message=f"The scan of {label} is saved.")
+    return FormResult(message=gettext("The scan of %(green)s is saved.") % {"green": label})

@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, String, cast, func, or_, select
 from pinward.admin import course_details
 from pinward.admin.access import REQUIRE_ADMINISTRATOR, CurrentStaff, Staff
 from pinward.admin.forms import Form, FormResult
+from pinward.admin.i18n import gettext
 from pinward.admin.pages import ADMIN_PATH, render_page
 from pinward.assets.urls import THUMBNAIL_NAME, build_picture_url
 from pinward.courses.models import Course
@@ -76,6 +77,7 @@ def list_courses(
         "course_list.html",
         rows=[(course, build_picture_url(course, THUMBNAIL_NAME)) for course in courses],
         search=search,
+        has_filters=staff.is_administrator or len(staff.course_ids) > PAGE_SIZE,
         course_count=course_count,
         page_count=math.ceil(course_count / PAGE_SIZE),
         country_names=course_details.get_country_names(),
@@ -100,5 +102,6 @@ def create_course(
     course_details.save_details(transaction, course, form)
     record_audit_entry(transaction, staff.user, f"Created the course {course.name}", course.id)
     return FormResult(
-        location=f"{ADMIN_PATH}/courses/{course.id}/layouts", message="The draft is created."
+        location=f"{ADMIN_PATH}/courses/{course.id}/layouts",
+        message=gettext("The draft is created."),
     )

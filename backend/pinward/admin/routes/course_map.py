@@ -9,9 +9,11 @@ from pydantic import Field
 from pinward.admin.access import REQUIRE_COURSE_STAFF, CurrentStaff, LockedCourse, StaffCourse
 from pinward.admin.forms import Form, FormResult, require_revision
 from pinward.admin.hole_editing import save_hole_geometry
+from pinward.admin.i18n import gettext
 from pinward.admin.pages import render_page
 from pinward.admin.routes.layouts import get_layout
 from pinward.admin.shapes import (
+    SHAPE_LABELS,
     Shape,
     ShapeError,
     build_boundary,
@@ -70,7 +72,7 @@ def _list_layers(course: Course) -> list[Layer]:
     holes = [
         _build_layer(
             f"holes/{layout.id}/{hole.number}",
-            f"{layout.name} {hole.number} · Par {hole.par}",
+            f"{layout.name} {hole.number} · " + gettext("Par %(par)s") % {"par": hole.par},
             hole.number,
             list_hole_shapes(hole.geometry),
         )
@@ -78,14 +80,15 @@ def _list_layers(course: Course) -> list[Layer]:
         for hole in layout.holes
     ]
     boundary_shapes = list_boundary_shapes(course.boundary)
-    return [*holes, _build_layer("boundary", "Course boundary", None, boundary_shapes)]
+    return [*holes, _build_layer("boundary", gettext("Course boundary"), None, boundary_shapes)]
 
 
 def _require_near_course(course: Course, shapes: list[Shape]) -> None:
     location = course.location
     distances_m = (measure_distance_m(location, point) for item in shapes for point in item.points)
     if max(distances_m, default=0) > MAX_SHAPE_DISTANCE_M:
-        raise ShapeError(f"A point is more than {MAX_SHAPE_DISTANCE_M:,} m from the course.")
+        message = gettext("A point is more than %(limit)s km from the course.")
+        raise ShapeError(message % {"limit": MAX_SHAPE_DISTANCE_M // 1000})
 
 
 @router.get("")
@@ -98,6 +101,7 @@ def show_editor(request: Request, course: StaffCourse) -> Response:
         request,
         "course_map.html",
         course=course,
+        shape_labels=SHAPE_LABELS,
         image=build_overview_image(course),
         layers=[layer.model_dump() for layer in _list_layers(course)],
     )
@@ -134,7 +138,7 @@ def save_boundary(
     record_course_change(transaction, course)
     record_audit_entry(transaction, staff.user, "Edited the boundary", course.id)
     revision = compute_digest(list_boundary_shapes(course.boundary))
-    return FormResult(message="The boundary is saved.", revision=revision)
+    return FormResult(message=gettext("The boundary is saved."), revision=revision)
 
 
 @router.post("/holes/{layout_id}/{hole_number}")
@@ -154,4 +158,4 @@ def save_hole(
     name = f"{layout.name} {hole.number}"
     record_audit_entry(transaction, staff.user, f"Edited the map of {name}", course.id)
     revision = compute_digest(list_hole_shapes(hole.geometry))
-    return FormResult(message=f"{name} is saved.", revision=revision)
+    return FormResult(message=gettext("%(hole)s is saved.") % {"hole": name}, revision=revision)

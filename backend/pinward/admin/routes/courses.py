@@ -17,10 +17,11 @@ from pinward.admin.course_details import (
     save_details,
 )
 from pinward.admin.forms import Form, FormResult, attribute_errors_to, require_revision
+from pinward.admin.i18n import gettext
 from pinward.admin.pages import ADMIN_PATH, render_page
 from pinward.admin.uploads import MAX_PHOTO_BYTES, PhotoUpload
 from pinward.assets.urls import compute_digest
-from pinward.courses.saving import record_course_change
+from pinward.courses.saving import record_course_change, set_course_publication
 from pinward.dependencies import TransactionDep
 from pinward.errors import ConflictError
 from pinward.photos import replace_photo
@@ -61,7 +62,7 @@ def update_details(
     changed_fields = [name for name in details if details[name] != previous[name]]
     if labels := [FIELD_LABELS.get(name, name.replace("_", " ")) for name in changed_fields]:
         record_audit_entry(transaction, staff.user, f"Changed {', '.join(labels)}", course.id)
-    return FormResult(message="The details are saved.", revision=compute_digest(details))
+    return FormResult(message=gettext("The details are saved."), revision=compute_digest(details))
 
 
 @router.post("/publication")
@@ -69,12 +70,16 @@ def set_publication(
     staff: CurrentStaff, transaction: TransactionDep, course: LockedCourse, form: PublicationForm
 ) -> FormResult:
     if not course.has_location:
-        raise ConflictError("Enter the course’s latitude and longitude before publishing it.")
-    course.is_published = form.is_published
-    record_course_change(transaction, course)
-    summary = "Published the course" if form.is_published else "Unpublished the course"
+        raise ConflictError(
+            gettext("Enter the course’s latitude and longitude before publishing it.")
+        )
+    set_course_publication(transaction, course, form.is_published)
+    if form.is_published:
+        summary, message = "Published the course", gettext("Published the course.")
+    else:
+        summary, message = "Unpublished the course", gettext("Unpublished the course.")
     record_audit_entry(transaction, staff.user, summary, course.id)
-    return FormResult(message=f"{summary}.")
+    return FormResult(message=message)
 
 
 @router.post("/photo")
@@ -85,7 +90,7 @@ def upload_photo(
         course.photo_path = replace_photo(transaction, course.photo_path, path.read_bytes())
     record_course_change(transaction, course)
     record_audit_entry(transaction, staff.user, "Uploaded a photo", course.id)
-    return FormResult(message="The photo is saved.")
+    return FormResult(message=gettext("The photo is saved."))
 
 
 @router.post("/photo/delete")
@@ -95,17 +100,18 @@ def delete_photo(
     course.photo_path = replace_photo(transaction, course.photo_path, None)
     record_course_change(transaction, course)
     record_audit_entry(transaction, staff.user, "Removed the photo", course.id)
-    return FormResult(message="The photo is removed.")
+    return FormResult(message=gettext("The photo is removed."))
 
 
 @router.post("/delete", dependencies=[REQUIRE_ADMINISTRATOR])
 def delete_course(
     staff: CurrentStaff, transaction: TransactionDep, course: LockedCourse
 ) -> FormResult:
+    # A phone can hold an unsent round on any course that was once published.
     has_rounds = transaction.session.scalar(select(exists().where(Round.course_id == course.id)))
-    if course.is_published or has_rounds:
-        raise ConflictError("Only a draft on which nobody has played can be deleted.")
+    if course.has_been_published or has_rounds:
+        raise ConflictError(gettext("Only a draft that was never published can be deleted."))
     replace_photo(transaction, course.photo_path, None)
     transaction.session.delete(course)
     record_audit_entry(transaction, staff.user, f"Deleted the course {course.name}")
-    return FormResult(location=f"{ADMIN_PATH}/courses", message="The draft is deleted.")
+    return FormResult(location=f"{ADMIN_PATH}/courses", message=gettext("The draft is deleted."))

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Request, Response
 
 from pinward.admin.access import REQUIRE_ADMINISTRATOR, CurrentStaff
 from pinward.admin.forms import Form, FormResult
+from pinward.admin.i18n import gettext
 from pinward.admin.pages import render_page
 from pinward.dependencies import TransactionDep
 from pinward.errors import ConflictError, NotFoundError
@@ -22,7 +23,7 @@ class GrantForm(Form):
     course_id: str | None
 
 
-def _name_role(course_id: str | None) -> str:
+def _get_role_name(course_id: str | None) -> str:
     return "administrator" if course_id is None else "operator"
 
 
@@ -35,9 +36,13 @@ def show_grants(request: Request, transaction: TransactionDep) -> Response:
 def create_grant(staff: CurrentStaff, transaction: TransactionDep, form: GrantForm) -> FormResult:
     user = get_or_create_user(transaction, form.email)
     grant_staff_access(transaction, user, form.course_id)
-    role = _name_role(form.course_id)
+    role = _get_role_name(form.course_id)
     record_audit_entry(transaction, staff.user, f"Granted {role} access", form.course_id, user.id)
-    return FormResult(message=f"{form.email} is now an {role}.")
+    if form.course_id is None:
+        message = gettext("%(email)s is now an administrator.")
+    else:
+        message = gettext("%(email)s is now an operator.")
+    return FormResult(message=message % {"email": form.email})
 
 
 @router.post("/{grant_id}/revoke")
@@ -46,8 +51,8 @@ def revoke_grant(staff: CurrentStaff, transaction: TransactionDep, grant_id: str
     if grant is None:
         raise NotFoundError(f"no grant has the id {grant_id!r}")
     if grant.user_id == staff.user.id and grant.course_id is None:
-        raise ConflictError("Another administrator must revoke your own access.")
+        raise ConflictError(gettext("Another administrator must revoke your own access."))
     transaction.session.delete(grant)
-    summary = f"Revoked {_name_role(grant.course_id)} access"
+    summary = f"Revoked {_get_role_name(grant.course_id)} access"
     record_audit_entry(transaction, staff.user, summary, grant.course_id, grant.user_id)
-    return FormResult(message="The access is revoked.")
+    return FormResult(message=gettext("The access is revoked."))

@@ -9,9 +9,10 @@ from pydantic import Field
 from pinward.admin.access import REQUIRE_ADMINISTRATOR, CurrentStaff, lock_staff_course
 from pinward.admin.course_details import get_country_names
 from pinward.admin.forms import FieldError, Form, FormResult, attribute_errors_to
+from pinward.admin.i18n import gettext, ngettext
 from pinward.admin.import_preview import build_preview_map
 from pinward.admin.messages import reword_message
-from pinward.admin.pages import ADMIN_PATH, format_count, render_page
+from pinward.admin.pages import ADMIN_PATH, render_page
 from pinward.admin.uploads import ImportUpload, StagedUpload, StagedUploadDep
 from pinward.courses.models import Course
 from pinward.courses.plans import MAX_PAR, MIN_PAR, CoursePlan
@@ -72,9 +73,11 @@ def _build_plans(survey: Survey, corrections: Corrections, is_dry_run: bool) -> 
 
 def _select_plan(plans: list[CoursePlan], course: Course) -> CoursePlan:
     if len(plans) > 1:
-        raise FieldError("course", f"The file has several courses. Choose {course.name}’s.")
+        message = gettext("The file has several courses. Choose the one for %(course)s.")
+        raise FieldError("course", message % {"course": course.name})
     if course.has_location and not are_near(course.location, plans[0].location):
-        raise ImportFileError(f"The file shows a place far from {course.name}.")
+        message = gettext("The file shows a place far from %(course)s.")
+        raise ImportFileError(message % {"course": course.name})
     return plans[0]
 
 
@@ -139,7 +142,7 @@ def show_preview(
 def update_preview(staged: StagedImportDep, corrections: Corrections) -> FormResult:
     _build_plans(staged.survey, corrections, is_dry_run=True)
     staged.upload.write_options(staged.draft.model_copy(update={"corrections": corrections}))
-    return FormResult(message="The preview is updated. Nothing is saved yet.")
+    return FormResult(message=gettext("The preview is updated. Nothing is saved yet."))
 
 
 @router.post("/{upload_id}")
@@ -161,5 +164,5 @@ def save_import(
         record_audit_entry(transaction, staff.user, summary, course.id)
     transaction.run_after_commit(staged.upload.delete_files)
     path = f"/courses/{courses[0].id}/map" if len(courses) == 1 else "/courses?status=draft"
-    message = f"Imported {format_count(len(courses), 'course')}."
-    return FormResult(location=ADMIN_PATH + path, message=message)
+    message = ngettext("Imported %(num)s course.", "Imported %(num)s courses.", len(courses))
+    return FormResult(location=ADMIN_PATH + path, message=message % {"num": len(courses)})

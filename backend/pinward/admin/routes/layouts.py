@@ -5,6 +5,7 @@ from pydantic import Field, ValidationError
 
 from pinward.admin.access import REQUIRE_COURSE_STAFF, CurrentStaff, LockedCourse, StaffCourse
 from pinward.admin.forms import FieldError, Form, FormResult, require_revision
+from pinward.admin.i18n import gettext
 from pinward.admin.messages import describe_validation_error
 from pinward.admin.pages import ADMIN_PATH, render_page
 from pinward.assets.urls import compute_digest
@@ -71,7 +72,7 @@ def _list_tees(layout: Layout) -> dict[str, TeeRating | None]:
 
 def _require_unique_name(course: Course, name: str, layout: Layout | None) -> None:
     if any(other.name == name for other in course.layouts if other is not layout):
-        raise FieldError("name", "Another layout of this course has this name.")
+        raise FieldError("name", gettext("Another layout of this course has this name."))
 
 
 def _require_unique_stroke_indexes(holes: list[HoleFields]) -> None:
@@ -79,7 +80,8 @@ def _require_unique_stroke_indexes(holes: list[HoleFields]) -> None:
     for index, stroke_index in enumerate(stroke_indexes):
         if stroke_index and stroke_index in stroke_indexes[:index]:
             number = stroke_indexes.index(stroke_index) + 1
-            raise FieldError(f"holes.{index}.stroke_index", f"Hole {number} has this index.")
+            message = gettext("Hole %(hole)s has this index.") % {"hole": number}
+            raise FieldError(f"holes.{index}.stroke_index", message)
 
 
 def _build_ratings(rows: list[RatingFields]) -> list[TeeRating]:
@@ -126,7 +128,7 @@ def create_layout(
     record_course_change(transaction, course)
     record_audit_entry(transaction, staff.user, f"Added the layout {layout.name}", course.id)
     location = f"{ADMIN_PATH}/courses/{course.id}/layouts?layout_id={layout.id}"
-    return FormResult(location=location, message="The layout is added. Set its pars.")
+    return FormResult(location=location, message=gettext("The layout is added. Set its pars."))
 
 
 @router.post("/{layout_id}")
@@ -147,7 +149,7 @@ def update_layout(
     record_course_change(transaction, course)
     record_audit_entry(transaction, staff.user, f"Edited the scorecard of {layout.name}", course.id)
     revision = compute_digest(_read_scorecard(layout))
-    return FormResult(message="The scorecard is saved.", revision=revision)
+    return FormResult(message=gettext("The scorecard is saved."), revision=revision)
 
 
 @router.post("/{layout_id}/delete")
@@ -160,4 +162,4 @@ def delete_layout(
     record_course_change(transaction, course)
     record_audit_entry(transaction, staff.user, f"Deleted the layout {layout.name}", course.id)
     location = f"{ADMIN_PATH}/courses/{course.id}/layouts"
-    return FormResult(location=location, message="The layout is deleted.")
+    return FormResult(location=location, message=gettext("The layout is deleted."))

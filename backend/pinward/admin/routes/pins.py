@@ -1,6 +1,8 @@
 """The pin page."""
 
+from datetime import datetime, timedelta
 from typing import Annotated
+from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter, Request, Response
 from pydantic import Field, InstanceOf
@@ -9,14 +11,15 @@ from sqlalchemy import select
 from pinward.admin.access import REQUIRE_COURSE_STAFF, CurrentStaff, StaffCourse
 from pinward.admin.forms import FieldError, Form, FormResult, LocalTime, convert_local_time
 from pinward.admin.green_views import GreenView, build_green_views
-from pinward.admin.pages import format_count, format_time, render_page
+from pinward.admin.i18n import gettext, ngettext
+from pinward.admin.pages import format_time, render_page
 from pinward.admin.routes.layouts import get_layout, select_layout
 from pinward.assets.renderer import CourseRenderer
 from pinward.courses.models import Course
 from pinward.courses.plans import HOLES_PER_LAYOUT
 from pinward.dependencies import TransactionDep
 from pinward.errors import ConflictError
-from pinward.pagination import Cursor, build_page, order_newest_first
+from pinward.pagination import Cursor, load_newest_first
 from pinward.pins import service
 from pinward.pins.models import PinPosition
 from pinward.pins.schemas import PinPlacement, PinPublication
@@ -25,6 +28,8 @@ from pinward.storage import Transaction
 from pinward.users.models import User
 
 HISTORY_PAGE_SIZE = 2 * HOLES_PER_LAYOUT
+# Before the first tee time of a summer day.
+SUGGESTED_SCHEDULE_HOUR = 5
 
 OffsetM = Annotated[float, Field(ge=-500, le=500)]
 
@@ -53,7 +58,7 @@ def _build_views(
 ) -> dict[int, dict[str, GreenView]]:
     """Return the views of the layout's mapped holes, by hole number and green key."""
     return {
-        hole_map.hole_number: {view.key: view for view in build_green_views(hole_map)}
+        hole_map.hole_number: {view.green.key: view for view in build_green_views(hole_map)}
         for hole_map in CourseRenderer(transaction, course).hole_maps
         if hole_map.layout_id == layout_id
     }
@@ -66,13 +71,38 @@ def _list_history(
         PinPosition.layout_id == layout_id,
         (PinPosition.effective_from <= transaction.now) | PinPosition.cancelled_at.is_not(None),
     )
-    statement = order_newest_first(statement, PinPosition.published_at, PinPosition.id, cursor)
-    return build_page(
-        transaction.session.scalars(statement.limit(HISTORY_PAGE_SIZE + 1)).all(),
-        HISTORY_PAGE_SIZE,
-        lambda pin: pin,
-        lambda pin: (pin.published_at, pin.id),
+    sort_columns = (PinPosition.published_at, PinPosition.id)
+    return load_newest_first(
+        transaction.session, statement, sort_columns, cursor, HISTORY_PAGE_SIZE, lambda pin: pin
     )
+
+
+def _suggest_schedule_time(local_now: datetime) -> datetime:
+    time = local_now.replace(hour=SUGGESTED_SCHEDULE_HOUR, minute=0)
+    return time if time > local_now else time + timedelta(days=1)
+
+
+def _build_placement(layout_id: str, pin: PinFields, view: GreenView | None) -> PinPlacement:
+    values = {"hole": pin.hole_number}
+    if view is None or view.revision != pin.green_revision:
+        message = gettext("The map of hole %(hole)s has changed. Reload the page.")
+        raise ConflictError(message % values)
+    position = view.projection.unproject_position(pin.x, -pin.y)
+    if not service.is_on_green(view.green, position):
+        message = gettext("The pin of hole %(hole)s is outside its green.")
+        raise service.PinOutsideGreenError(message % values)
+    return PinPlacement(layout_id=layout_id, hole_number=pin.hole_number, **dict(position))
+
+
+def _cancel_replaced_pins(
+    transaction: Transaction, user: User, course_id: str, publication: PinPublication
+) -> None:
+    """Keep one pin per hole and time after a correction, or a retry whose response was lost."""
+    holes = {(item.layout_id, item.hole_number) for item in publication.placements}
+    for pin in service.list_scheduled_pins(transaction, course_id):
+        is_same_hole = (pin.layout_id, pin.hole_number) in holes
+        if is_same_hole and pin.effective_from == publication.effective_from:
+            service.cancel_pin(transaction, user, course_id, pin.id)
 
 
 @router.get("")
@@ -89,6 +119,7 @@ def show_pins(
     pins_in_effect = service.list_pins_in_effect(transaction, course.id, transaction.now)
     scheduled_pins = service.list_scheduled_pins(transaction, course.id)
     history = _list_history(transaction, layout.id, cursor)
+    local_now = transaction.now.astimezone(ZoneInfo(course.time_zone))
     author_ids = {pin.published_by for pin in [*history.items, *scheduled_pins]}
     authors = transaction.session.scalars(select(User).where(User.id.in_(author_ids)))
     return render_page(
@@ -101,6 +132,9 @@ def show_pins(
         scheduled_pins=[pin for pin in scheduled_pins if pin.layout_id == layout.id],
         history=history,
         authors={author.id: author for author in authors},
+        today=local_now.date(),
+        time_zone=local_now.tzinfo,
+        suggested_time=_suggest_schedule_time(local_now),
         point_green_radius_m=service.POINT_GREEN_RADIUS_M,
     )
 
@@ -113,24 +147,23 @@ def publish_pins(
     if form.is_scheduled:
         effective_from = convert_local_time("local_time", form.local_time, course.time_zone)
         if effective_from <= transaction.now:
-            raise FieldError("local_time", "This time has passed at the course.")
+            raise FieldError("local_time", gettext("This time has passed at the course."))
     views = _build_views(transaction, course, get_layout(course, form.layout_id).id)
-    placements = []
-    for pin in form.pins:
-        view = views.get(pin.hole_number, {}).get(pin.green_key)
-        if view is None or view.revision != pin.green_revision:
-            raise ConflictError(f"The map of hole {pin.hole_number} has changed. Reload the page.")
-        position = view.projection.unproject_position(pin.x, -pin.y)
-        placements.append(
-            PinPlacement(layout_id=form.layout_id, hole_number=pin.hole_number, **dict(position))
-        )
+    placements = [
+        _build_placement(form.layout_id, pin, views.get(pin.hole_number, {}).get(pin.green_key))
+        for pin in form.pins
+    ]
     publication = PinPublication(placements=placements, effective_from=effective_from)
-    service.publish_pins(transaction, staff.user, course.id, publication)
-    pin_count = format_count(len(placements), "pin")
+    _cancel_replaced_pins(transaction, staff.user, course.id, publication)
+    pin_count = len(service.publish_pins(transaction, staff.user, course.id, publication))
     if effective_from is None:
-        return FormResult(message=f"Published {pin_count}.")
+        message = ngettext("Published %(num)s pin.", "Published %(num)s pins.", pin_count)
+        return FormResult(message=message % {"num": pin_count})
+    message = ngettext(
+        "Scheduled %(num)s pin for %(time)s.", "Scheduled %(num)s pins for %(time)s.", pin_count
+    )
     time = format_time(effective_from, course.time_zone)
-    return FormResult(message=f"Scheduled {pin_count} for {time}.")
+    return FormResult(message=message % {"num": pin_count, "time": time})
 
 
 @router.post("/{pin_id}/cancel")
@@ -138,4 +171,4 @@ def cancel_pin(
     staff: CurrentStaff, transaction: TransactionDep, course_id: str, pin_id: str
 ) -> FormResult:
     service.cancel_pin(transaction, staff.user, course_id, pin_id)
-    return FormResult(message="The scheduled pin is cancelled.")
+    return FormResult(message=gettext("The scheduled pin is cancelled."))

@@ -4,8 +4,13 @@ from fastapi import APIRouter, Request, Response
 
 from pinward.admin.access import REQUIRE_COURSE_STAFF, CurrentStaff, LockedCourse, StaffCourse
 from pinward.admin.forms import FieldError, FormResult, attribute_errors_to, require_revision
-from pinward.admin.pages import ADMIN_PATH, format_count, render_page
-from pinward.admin.restaurant_tables import MAX_ROW_COUNT, TOO_FAR_MESSAGE, import_restaurants
+from pinward.admin.i18n import gettext, ngettext
+from pinward.admin.pages import ADMIN_PATH, render_page
+from pinward.admin.restaurant_tables import (
+    MAX_ROW_COUNT,
+    describe_distance_limit,
+    import_restaurants,
+)
 from pinward.admin.uploads import MAX_TABLE_BYTES, TableUpload
 from pinward.assets.urls import compute_digest
 from pinward.courses.models import Course
@@ -25,7 +30,7 @@ class RestaurantForm(RestaurantDraft):
 
 def _require_location(course: Course) -> None:
     if not course.has_location:
-        raise ConflictError("Enter the course’s latitude and longitude first.")
+        raise ConflictError(gettext("Enter the course’s latitude and longitude first."))
 
 
 def _load_restaurant(
@@ -45,7 +50,7 @@ def _save_form(
     try:
         service.save_restaurant(transaction, course, draft, restaurant_id)
     except service.RestaurantTooFarError:
-        raise FieldError("lat", TOO_FAR_MESSAGE) from None
+        raise FieldError("lat", describe_distance_limit()) from None
 
 
 @router.get("")
@@ -72,7 +77,7 @@ def create_restaurant(
     _require_location(course)
     _save_form(transaction, course, form, None)
     record_audit_entry(transaction, staff.user, f"Added the restaurant {form.name}", course.id)
-    return FormResult(message="The restaurant is added.")
+    return FormResult(message=gettext("The restaurant is added."))
 
 
 @router.post("/import")
@@ -82,9 +87,10 @@ def upload_restaurants(
     _require_location(course)
     with attribute_errors_to("file"):
         row_count = import_restaurants(transaction, course, path.read_bytes())
-    summary = f"Imported {format_count(row_count, 'restaurant')}"
+    summary = f"Imported restaurants: {row_count}"
     record_audit_entry(transaction, staff.user, summary, course.id)
-    return FormResult(message=f"{summary}.")
+    message = ngettext("Imported %(num)s restaurant.", "Imported %(num)s restaurants.", row_count)
+    return FormResult(message=message % {"num": row_count})
 
 
 @router.post("/{restaurant_id}")
@@ -99,7 +105,7 @@ def update_restaurant(
     _save_form(transaction, course, form, restaurant_id)
     record_audit_entry(transaction, staff.user, f"Edited the restaurant {form.name}", course.id)
     location = f"{ADMIN_PATH}/courses/{course.id}/restaurants"
-    return FormResult(location=location, message="The restaurant is saved.")
+    return FormResult(location=location, message=gettext("The restaurant is saved."))
 
 
 @router.post("/{restaurant_id}/delete")
@@ -110,4 +116,4 @@ def delete_restaurant(
     service.delete_restaurant(transaction, course, restaurant_id)
     record_audit_entry(transaction, staff.user, f"Deleted the restaurant {name}", course.id)
     location = f"{ADMIN_PATH}/courses/{course.id}/restaurants"
-    return FormResult(location=location, message="The restaurant is deleted.")
+    return FormResult(location=location, message=gettext("The restaurant is deleted."))

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends, Request, Response
 
 from pinward.admin.access import REQUIRE_ADMINISTRATOR, CurrentStaff
 from pinward.admin.forms import FormResult
+from pinward.admin.i18n import gettext
 from pinward.admin.pages import render_page
 from pinward.dependencies import TransactionDep
 from pinward.errors import NotFoundError
@@ -38,7 +39,7 @@ def list_reported_reviews(request: Request, transaction: TransactionDep) -> Resp
 def keep_review(staff: CurrentStaff, transaction: TransactionDep, review: ReviewDep) -> FormResult:
     moderation.dismiss_reports(transaction, review.id)
     record_audit_entry(transaction, staff.user, "Kept a reported review", review.course_id)
-    return FormResult(message="The review stays.")
+    return FormResult(message=gettext("The review stays."))
 
 
 @router.post("/{review_id}/remove")
@@ -47,4 +48,4 @@ def remove_review(
 ) -> FormResult:
     moderation.remove_review(transaction, review.id)
     record_audit_entry(transaction, staff.user, "Removed a reported review", review.course_id)
-    return FormResult(message="The review is removed.")
+    return FormResult(message=gettext("The review is removed."))

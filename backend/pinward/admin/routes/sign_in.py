@@ -9,8 +9,9 @@ from fastapi import APIRouter, Request, Response
 from fastapi.responses import RedirectResponse
 from pydantic import Field
 
-from pinward.admin.access import find_staff
+from pinward.admin.access import authenticate_staff, find_staff
 from pinward.admin.forms import FieldError, Form, FormResult
+from pinward.admin.i18n import get_locale, gettext
 from pinward.admin.pages import ADMIN_PATH, render_page
 from pinward.auth import codes, sessions
 from pinward.auth.schemas import CODE_LENGTH, CodeRequest, CodeVerification
@@ -33,9 +34,18 @@ class CodeForm(Form):
     next: str = ""
 
 
+def _choose_destination(next_path: str) -> str:
+    return next_path if LOCAL_PATH.fullmatch(next_path) else f"{ADMIN_PATH}/"
+
+
 @router.get("/sign-in")
-def show_email_form(request: Request) -> Response:
-    return render_page(request, "sign_in.html", email=None)
+def show_email_form(request: Request, runtime: RuntimeDep, next: str = "") -> Response:
+    """A bookmark or the back button can open this page with a valid session."""
+    try:
+        authenticate_staff(request, runtime)
+    except UnauthenticatedError:
+        return render_page(request, "sign_in.html", is_code_sent=False)
+    return RedirectResponse(_choose_destination(next), HTTPStatus.SEE_OTHER)
 
 
 @router.post("/sign-in")
@@ -46,7 +56,8 @@ def send_code(
     client_address: ClientAddress,
     form: EmailForm,
 ) -> FormResult:
-    codes.send_code(transaction, runtime, CodeRequest(email=form.email), client_address)
+    code_request = CodeRequest(email=form.email, locale=get_locale())
+    codes.send_code(transaction, runtime, code_request, client_address)
     request.session["email"] = form.email
     return FormResult(location=f"{ADMIN_PATH}/sign-in/code?{urlencode({'next': form.next})}")
 
@@ -55,8 +66,8 @@ def send_code(
 def show_code_form(request: Request) -> Response:
     if "email" not in request.session:
         return RedirectResponse(f"{ADMIN_PATH}/sign-in", HTTPStatus.SEE_OTHER)
-    email, minute_count = request.session["email"], codes.CODE_LIFETIME_MINUTES
-    return render_page(request, "sign_in.html", email=email, minute_count=minute_count)
+    minute_count = codes.CODE_LIFETIME_MINUTES
+    return render_page(request, "sign_in.html", is_code_sent=True, minute_count=minute_count)
 
 
 @router.post("/sign-in/code")
@@ -64,22 +75,27 @@ def verify_code(
     request: Request, transaction: TransactionDep, runtime: RuntimeDep, form: CodeForm
 ) -> FormResult:
     if "email" not in request.session:
-        raise FieldError("code", "Ask for a new code.")
+        raise FieldError("code", gettext("Ask for a new code."))
     if not re.fullmatch(f"[0-9]{{{CODE_LENGTH}}}", form.code):
-        raise FieldError("code", f"Enter the {CODE_LENGTH} digits from the e-mail.")
+        message = gettext("Enter the %(length)s digits from the e-mail.")
+        raise FieldError("code", message % {"length": CODE_LENGTH})
     verification = CodeVerification(email=request.session["email"], code=form.code)
     try:
         user = codes.redeem_code(transaction, runtime.settings, verification)
     except codes.WrongCodeError:
-        raise FieldError("code", "That code is not right. Check the latest e-mail.") from None
+        raise FieldError(
+            "code", gettext("That code is not right. Check the latest e-mail.")
+        ) from None
     except codes.ExpiredCodeError:
-        raise FieldError("code", "That code has expired. Ask for a new one.") from None
+        raise FieldError("code", gettext("That code has expired. Ask for a new one.")) from None
     if find_staff(transaction, user) is None:
-        raise FieldError("code", "This address has no staff access. Ask an administrator for it.")
+        raise FieldError(
+            "code", gettext("This address has no staff access. Ask an administrator for it.")
+        )
     # Replaces the CSRF token that was issued before signing in.
     request.session.clear()
     request.session["token"] = sessions.start_session(transaction, runtime.settings, user).token
-    return FormResult(location=form.next if LOCAL_PATH.fullmatch(form.next) else f"{ADMIN_PATH}/")
+    return FormResult(location=_choose_destination(form.next))
 
 
 @router.post("/sign-out")
@@ -89,4 +105,4 @@ def sign_out(request: Request, transaction: TransactionDep, runtime: RuntimeDep)
         user_session = sessions.authenticate_token(transaction, runtime.settings, token)
         sessions.end_session(transaction, user_session)
     request.session.clear()
-    return FormResult(location=f"{ADMIN_PATH}/sign-in", message="You are signed out.")
+    return FormResult(location=f"{ADMIN_PATH}/sign-in", message=gettext("You are signed out."))

@@ -3,7 +3,7 @@
 {% macro entries() %}
 {% set time_zone = course.time_zone if course else OFFICE_TIME_ZONE %}
 {% if page.items %}
-<p class="muted">Who changed what, newest first. Times are in {{ time_zone }}.</p>
+<p class="muted">{{ _("Who changed what, newest first. Times are in %(time_zone)s.", time_zone=time_zone) }}</p>
 <ul class="card list">
   {% for entry in page.items %}
   <li><span class="grow">
@@ -15,8 +15,8 @@
 </ul>
 {{ ui.cursor_links(request, page) }}
 {% else %}
-{{ ui.empty("No changes yet", "Every change that staff make is listed here, with who made it.") }}
+{{ ui.empty(_("No changes yet"), _("Every change that staff make is listed here, with who made it.")) }}
 {% endif %}
 {% endmacro %}
-{% block title %}Activity{% endblock %}
-{% block main %}{% if course %}{{ super() }}{% else %}<h1>Activity</h1>{% endif %}{{ entries() }}{% endblock %}
+{% block title %}{{ _("Activity") }}{% endblock %}
+{% block main %}{% if course %}{{ super() }}{% else %}<h1>{{ _("Activity") }}</h1>{% endif %}{{ entries() }}{% endblock %}

@@ -6,19 +6,19 @@
 <div class="course-heading">
   <div class="row between" id="course-heading" data-live>
     <div>
-      {% if staff.course_ids|length > 1 and not staff.is_administrator %}<a href="/admin/courses">All my courses</a>{% endif %}
+      {% if staff.course_ids|length > 1 and not staff.is_administrator %}<a class="back-link" href="/admin/courses">{{ _("All my courses") }}</a>{% endif %}
       <h1>{{ course.name }}</h1>
-      <p class="muted">{{ ui.course_badge(course) }} {{ [course.region, course.hole_count and course.hole_count|counted("hole")]|select|join(" · ") }}</p>
+      <p class="muted">{{ ui.course_badge(course) }} {{ [course.region, course.hole_count and ui.hole_count(course.hole_count)]|select|join(" · ") }}</p>
     </div>
     {% if not course.is_published %}
     <form method="post" action="{{ course_path }}/publication">
-      <input type="hidden" name="is_published" value="true"><button class="button primary">Publish course</button>
+      <input type="hidden" name="is_published" value="true"><button class="button primary">{{ _("Publish course") }}</button>
     </form>
     {% endif %}
   </div>
-  <nav class="tabs" aria-label="Course">
-    {% for name in ["Pins", "Details", "Layouts", "Map", "Files", "Restaurants", "Activity"] %}
-    <a href="{{ course_path }}/{{ name|lower }}" {% if request.url.path.endswith(name|lower) %}aria-current="page"{% endif %}>{{ name }}</a>
+  <nav class="tabs" aria-label="{{ _("Course") }}">
+    {% for path, name in {"pins": _("Pins"), "details": _("Details"), "layouts": _("Layouts"), "map": _("Map"), "files": _("Files"), "restaurants": _("Restaurants"), "activity": _("Activity")}.items() %}
+    <a href="{{ course_path }}/{{ path }}" {% if request.url.path.endswith(path) %}aria-current="page"{% endif %}>{{ name }}</a>
     {% endfor %}
   </nav>
 </div>

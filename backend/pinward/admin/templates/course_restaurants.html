@@ -9,36 +9,36 @@
       <li>
         <span class="grow"><strong>{{ restaurant.name }}</strong><small>{{ restaurant.category }}</small><small>{{ restaurant.phone }}</small></span>
         <span class="numeral">{{ "%.1f"|format(restaurant.distance_m / 1000) }} km</span>
-        <a class="button" href="?edit={{ restaurant.id }}#restaurant-form" aria-label="Edit {{ restaurant.name }}">Edit</a>
+        <a class="button" href="?edit={{ restaurant.id }}#restaurant-form" aria-label="{{ _("Edit %(name)s", name=restaurant.name) }}">{{ _("Edit") }}</a>
       </li>
       {% endfor %}
     </ul>
     {% else %}
-    {{ ui.empty("No restaurants yet", "Add the places where golfers eat after a round, one by one or from a spreadsheet.") }}
+    {{ ui.empty(_("No restaurants yet"), _("Add the places where golfers eat after a round, one by one or from a spreadsheet.")) }}
     {% endif %}
   </div>
   <div class="stack">
     <form method="post" action="{{ list_path }}{{ '/' ~ edited.id if edited }}" id="restaurant-form" class="card stack" data-reset novalidate>
-      <h2 class="label">{{ "Edit restaurant" if edited else "Add a restaurant" }}</h2>
+      <h2 class="label">{{ _("Edit restaurant") if edited else _("Add a restaurant") }}</h2>
       <input type="hidden" name="revision" value="{{ revision }}">
-      {{ ui.field("name", "Name", edited and edited.name) }}
-      {{ ui.field("category", "Category", edited and edited.category, hint="Such as Korean barbecue.") }}
+      {{ ui.field("name", _("Name"), edited and edited.name) }}
+      {{ ui.field("category", _("Category"), edited and edited.category, hint=_("Such as Korean barbecue.")) }}
       <div class="pair fixed">
-        {{ ui.field("lat", "Latitude", edited and edited.lat) }}
-        {{ ui.field("lng", "Longitude", edited and edited.lng) }}
+        {{ ui.field("lat", _("Latitude"), edited and edited.lat) }}
+        {{ ui.field("lng", _("Longitude"), edited and edited.lng) }}
       </div>
-      {{ ui.field("phone", "Phone (optional)", edited and edited.phone, "tel", nullable=true) }}
+      {{ ui.field("phone", _("Phone (optional)"), edited and edited.phone, "tel", nullable=true) }}
       <div class="row">
-        <button class="button primary">{{ "Save restaurant" if edited else "Add restaurant" }}</button>
-        {% if edited %}<a class="button quiet" href="{{ list_path }}">Cancel</a>{% endif %}
+        <button class="button primary">{{ _("Save restaurant") if edited else _("Add restaurant") }}</button>
+        {% if edited %}<a class="button quiet" href="{{ list_path }}">{{ _("Cancel") }}</a>{% endif %}
       </div>
     </form>
     {% if edited %}
-    {{ ui.action(list_path ~ "/" ~ edited.id ~ "/delete", "Delete restaurant", "danger", "Delete " ~ edited.name ~ "?") }}
+    {{ ui.action(list_path ~ "/" ~ edited.id ~ "/delete", _("Delete restaurant"), "danger", _("Delete %(name)s?", name=edited.name)) }}
     {% else %}
     <section class="card stack">
-      <h2 class="label">From a spreadsheet</h2>
-      {{ ui.upload(list_path ~ "/import", "CSV file", max_table_bytes, "Columns: name, category, latitude, longitude and phone. At most %d rows." % max_row_count, ".csv,.tsv,.txt", "Import CSV") }}
+      <h2 class="label">{{ _("From a spreadsheet") }}</h2>
+      {{ ui.upload(list_path ~ "/import", _("CSV file"), max_table_bytes, _("Columns: name, category, latitude, longitude and phone. At most %(limit)s rows.", limit=max_row_count), ".csv,.tsv,.txt", _("Import CSV")) }}
     </section>
     {% endif %}
   </div>

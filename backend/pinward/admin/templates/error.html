@@ -1,7 +1,10 @@
 {% extends "base.html" %}
 {% import "ui.html" as ui %}
-{% set heading = {403: "No access", 404: "Page not found"}.get(status_code, "Something went wrong") %}
+{% set heading = {403: _("No access"), 404: _("Page not found")}.get(status_code, _("Something went wrong")) %}
 {% block title %}{{ heading }}{% endblock %}
 {% block main %}
-<div class="narrow">{{ ui.empty(heading, message, "/admin/", "Go to the start page") }}</div>
+<div class="narrow">
+  {% if status_code >= 500 %}{{ ui.empty(heading, message, "?" ~ request.url.query, _("Try again")) }}
+  {% else %}{{ ui.empty(heading, message, "/admin/", _("Go to the start page")) }}{% endif %}
+</div>
 {% endblock %}

@@ -1,8 +1,8 @@
 {% import "ui.html" as ui %}
 
-{% macro green_shape(view, radius) %}
-{% if view.outline %}<polygon class="green-edge" points="{{ ui.points(view.outline) }}"/>
-{% else %}<circle class="green-edge estimated" r="{{ radius }}"/>{% endif %}
+{% macro green_shape(view, radius, class="green-edge") %}
+{% if view.outline %}<polygon class="{{ class }}" points="{{ ui.points(view.outline) }}"/>
+{% else %}<circle class="{{ class }} estimated" r="{{ radius }}"/>{% endif %}
 {% endmacro %}
 
 {% macro flag(class, view, point=(0, 0)) %}
@@ -13,8 +13,8 @@
 
 {% macro sheet_position(pin, view) %}
 {% if view %}
-{% set x, y = view.locate(pin) %}
-<span data-pin-sheet="{{ pin.hole_number }}" data-green-key="{{ view.key }}" data-x="{{ x }}" data-y="{{ y }}"></span>
+{% set x, y = view.project_position(pin) %}
+<span data-pin-sheet="{{ pin.hole_number }}" data-green-key="{{ view.green.key }}" data-x="{{ x }}" data-y="{{ y }}"></span>
 {% endif %}
 {% endmacro %}
 
@@ -22,14 +22,15 @@
 {% set view = views.get(pin.hole_number, {}).get(pin.green_key) %}
 <li>
   {% if view %}
-  {% set x, y = view.locate(pin) %}
-  <svg class="mini-green" viewBox="{{ view.view_box|join(' ') }}" aria-hidden="true">{{ green_shape(view, radius) }}<circle class="dot" cx="{{ x }}" cy="{{ y }}" r="{{ view.view_box[2] / 13 }}"/></svg>
+  {% set x, y = view.project_position(pin) %}
+  <svg class="mini-green" viewBox="{{ view.view_box|join(' ') }}" aria-hidden="true">{{ green_shape(view, radius, "green-fill") }}<circle class="dot" cx="{{ x }}" cy="{{ y }}" r="{{ view.view_box[2] / 13 }}"/></svg>
   {% endif %}
-  <span class="grow">
-    <strong>Hole {{ pin.hole_number }}{{ " · " ~ view.label if view and views[pin.hole_number]|length > 1 }} · {{ pin.effective_from|time(time_zone) }}</strong>
+  <div class="grow">
+    <strong>{{ _("Hole %(hole)s", hole=pin.hole_number) }}{{ " · " ~ view.label if view and views[pin.hole_number]|length > 1 }}</strong>
+    <p>{{ pin.effective_from|time(time_zone) }}</p>
     <small>{{ sheet_position(pin, view) }}</small>
     <small>{{ ui.person(author) }}</small>
-  </span>
+  </div>
   {{ caller() }}
 </li>
 {% endmacro %}

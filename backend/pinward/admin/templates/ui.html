@@ -39,14 +39,14 @@
 </div>
 {% endmacro %}
 
-{% macro upload(action, label, max_bytes, hint, accept, button="Upload") %}
-<form method="post" action="{{ action }}" class="stack" data-reset novalidate>
+{% macro upload(action, label, max_bytes, hint, accept, button) %}
+<form method="post" action="{{ action }}" class="stack" novalidate>
   <div class="field">
     <label><span>{{ label }}</span><input type="file" name="file" accept="{{ accept }}" data-max-bytes="{{ max_bytes }}"></label>
-    <small>{{ hint }} Up to {{ max_bytes // MEGABYTE }}&nbsp;MB.</small>
+    <small>{{ hint }} {{ _("Up to %(limit)s&nbsp;MB.", limit=max_bytes // MEGABYTE) }}</small>
   </div>
   {{ caller() if caller is defined }}
-  <div class="upload-progress" hidden><progress max="1" aria-label="Upload progress"></progress><small role="status"></small></div>
+  <div class="upload-progress" hidden><progress max="1" aria-label="{{ _("Upload progress") }}"></progress><small role="status"></small></div>
   <div class="row"><button class="button secondary">{{ button }}</button></div>
 </form>
 {% endmacro %}
@@ -57,16 +57,16 @@
 </form>
 {% endmacro %}
 
-{% macro picture(url, noun, path, max_bytes) %}
+{% macro picture(url, path, max_bytes) %}
 <section class="card stack">
-  <h2 class="label">{{ noun }}</h2>
+  <h2 class="label">{{ _("Photo") }}</h2>
   <div id="picture" class="stack" data-live>
     {% if path %}
-    <img class="picture" src="{{ path|public_url }}" alt="Current {{ noun|lower }}">
-    {{ action(url ~ "/delete", "Remove " ~ noun|lower, "danger", "Remove the " ~ noun|lower ~ "?") }}
+    <img class="picture" src="{{ path|public_url }}" alt="{{ _("Current photo") }}">
+    {{ action(url ~ "/delete", _("Remove photo"), "danger", _("Remove the photo?")) }}
     {% endif %}
   </div>
-  {{ upload(url, noun ~ " file", max_bytes, "JPEG, PNG or WebP.", "image/jpeg,image/png,image/webp", "Upload " ~ noun|lower) }}
+  {{ upload(url, _("Photo file"), max_bytes, _("JPEG, PNG or WebP."), "image/jpeg,image/png,image/webp", _("Upload photo")) }}
 </section>
 {% endmacro %}
 
@@ -85,36 +85,40 @@
 
 {% macro cursor_links(request, page) %}
 {% if page.next_cursor or request.query_params.get("cursor") %}
-<nav class="row between" aria-label="Pages">
-  <span>{{ query_link(request, "cursor", "", "Newest") if request.query_params.get("cursor") }}</span>
-  {{ query_link(request, "cursor", page.next_cursor, "Older") if page.next_cursor }}
+<nav class="row between" aria-label="{{ _("Pages") }}">
+  <span>{{ query_link(request, "cursor", "", _("Newest")) if request.query_params.get("cursor") }}</span>
+  {{ query_link(request, "cursor", page.next_cursor, _("Older")) if page.next_cursor }}
 </nav>
 {% endif %}
 {% endmacro %}
 
 {% macro layout_chips(course, layout) %}
-<nav class="chips" id="layout-chips" aria-label="Layouts" data-live>
+<nav class="chips" id="layout-chips" aria-label="{{ _("Layouts") }}" data-live>
   {% for item in course.layouts %}<a href="?layout_id={{ item.id }}" {% if item == layout %}aria-current="true"{% endif %}>{{ item.name }}</a>{% endfor %}
 </nav>
 {% endmacro %}
 
 {% macro course_badge(course) %}
-<span class="badge {{ 'success' if course.is_published else 'warning' }}">{{ "Published" if course.is_published else "Draft" }}</span>
+<span class="badge {{ 'success' if course.is_published else 'warning' }}">{{ _("Published") if course.is_published else _("Draft") }}</span>
 {% endmacro %}
 
 {% macro article_badge(article, now) %}
-{% if not article.published_at %}<span class="badge warning">Draft</span>
-{% elif article.published_at > now %}<span class="badge info">Scheduled</span>
-{% else %}<span class="badge success">Published</span>{% endif %}
+{% if not article.published_at %}<span class="badge warning">{{ _("Draft") }}</span>
+{% elif article.published_at > now %}<span class="badge info">{{ _("Scheduled") }}</span>
+{% else %}<span class="badge success">{{ _("Published") }}</span>{% endif %}
 {% endmacro %}
 
-{% macro person(user) %}{{ (user.email or user.display_name or "Deleted account") if user else "Deleted account" }}{% endmacro %}
+{% macro person(user) %}{{ (user and (user.email or user.display_name)) or _("Deleted account") }}{% endmacro %}
+
+{% macro hole_count(count) %}{{ ngettext("%(num)s hole", "%(num)s holes", count) }}{% endmacro %}
+
+{% macro course_count(count) %}{{ ngettext("%(count)s course", "%(count)s courses", count, count=count|grouped) }}{% endmacro %}
 
 {% macro points(outline) %}{% for x, y in outline %}{{ x }},{{ y }} {% endfor %}{% endmacro %}
 
 {% macro zoom_buttons() %}
 <div class="zoom">
-  <button type="button" data-zoom="0.5" aria-label="Zoom in">+</button>
-  <button type="button" data-zoom="2" aria-label="Zoom out">−</button>
+  <button type="button" data-zoom="0.5" aria-label="{{ _("Zoom in") }}">+</button>
+  <button type="button" data-zoom="2" aria-label="{{ _("Zoom out") }}">−</button>
 </div>
 {% endmacro %}

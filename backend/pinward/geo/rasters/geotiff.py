@@ -20,6 +20,7 @@ from pinward.geo.schemas import Position
 MAX_GEOTIFF_BYTES = 500_000_000
 MAX_GEOTIFF_PIXELS = 150_000_000
 MAX_BYTES_PER_PIXEL = 8
+TIFF_SIGNATURES = (b"II*\0", b"MM\0*", b"II+\0", b"MM\0+")
 USER_DEFINED_CODE = 32767
 PIXEL_IS_POINT = 2
 METRES_PER_UNIT_BY_CODE = {9001: 1.0, 9002: 0.3048, 9003: 1200 / 3937}
@@ -46,6 +47,8 @@ class GeoTiff:
         self.path = path
         if path.stat().st_size > MAX_GEOTIFF_BYTES:
             raise RasterError(f"The file is larger than {MAX_GEOTIFF_BYTES // 10**6} MB.")
+        if not is_tiff_file(path):
+            raise RasterError("The file is not a readable GeoTIFF: it is not in TIFF format.")
         with self._open_page() as page:
             _check_dimensions(page)
             self.width: int = page.imagewidth
@@ -127,6 +130,11 @@ class GeoTiff:
             raise RasterError("The GeoTIFF's coordinates are outside its coordinate system.")
         projection = LocalProjection(Position(lng=lng_lat[0, 0], lat=lng_lat[0, 1]))
         return math.sqrt(abs(np.linalg.det(projection.project_coordinates(lng_lat[1:]))))
+
+
+def is_tiff_file(path: Path) -> bool:
+    with path.open("rb") as file:
+        return file.read(4) in TIFF_SIGNATURES
 
 
 def _get_segment_size(page: tifffile.TiffPage) -> tuple[int, int]:

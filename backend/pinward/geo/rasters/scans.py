@@ -9,13 +9,12 @@ import numpy as np
 
 from pinward.geo.projection import FloatArray
 from pinward.geo.rasters.errors import RasterError
-from pinward.geo.rasters.geotiff import Window
+from pinward.geo.rasters.geotiff import Window, is_tiff_file
 from pinward.geo.rasters.reference_systems import load_reference_system
 from pinward.geo.rasters.terrain import Terrain
 
 MAX_XYZ_BYTES = 50_000_000
 MAX_SCAN_POINTS = 2_000_000
-TIFF_SIGNATURES = (b"II*\0", b"MM\0*", b"II+\0", b"MM\0+")
 UTF_16_BOMS = (codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE)
 FIELD_PATTERN = re.compile(r'[^\s,;"]+')
 # Spreadsheets that write decimal commas separate fields with semicolons or tabs.
@@ -24,9 +23,7 @@ DECIMAL_COMMA_SEPARATOR = re.compile(r'[\d"] *[;\t]')
 
 def read_green_scan(path: Path, epsg_code: int | None = None) -> FloatArray:
     """Read a scan. XYZ text needs `epsg_code`; a GeoTIFF names its own coordinate system."""
-    with path.open("rb") as file:
-        is_tiff = file.read(4) in TIFF_SIGNATURES
-    points = _read_geotiff_points(path) if is_tiff else _read_xyz_points(path, epsg_code)
+    points = _read_geotiff_points(path) if is_tiff_file(path) else _read_xyz_points(path, epsg_code)
     if len(points) == 0:
         raise RasterError("The file has no points. Upload XYZ text or a GeoTIFF.")
     return points
