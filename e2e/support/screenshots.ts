@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
 import { runWithFontScale } from './font-scale';
 
-const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 const ANIMATION_DURATION_MS = 400;
 const IMAGE_TIMEOUT_MS = 60_000;
 const LARGE_FONT_SCALE = 2;
@@ -14,7 +14,10 @@ export const STANDARD_DISPLAY = {
   viewport: { width: 390, height: 844 },
   insets: { top: 47, bottom: 34 },
 };
-const SMALL_DISPLAY = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+export const SMALL_DISPLAY = {
+  viewport: { width: 320, height: 568 },
+  insets: { top: 20, bottom: 0 },
+};
 
 const DEFAULT_VARIANT = { display: STANDARD_DISPLAY, theme: 'dark', language: 'system' } as const;
 const VARIANTS = [
@@ -63,7 +66,11 @@ async function waitUntilRendered(page: Page): Promise<void> {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
-async function saveSideBySide(page: Page, images: Buffer[], outputPath: string): Promise<void> {
+export async function saveSideBySide(
+  page: Page,
+  images: Buffer[],
+  outputPath: string,
+): Promise<void> {
   const sheet = await page.context().newPage();
   const tags = images.map(
     (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`,
