@@ -1,4 +1,4 @@
-import { cleanup, render, renderHook } from '@testing-library/react-native';
+import { act, render, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ConnectionProvider, getConnection, type User } from '@/lib/api';
@@ -18,7 +18,6 @@ export async function createTestApp({ user = createUser() }: { user?: User | nul
   const connection = getConnection(services);
   if (user) await connection.session.start({ token: TEST_TOKEN, user });
   addCleanup(async () => {
-    cleanup();
     await connection.session.end();
     connection.queryClient.clear();
     await server.stop();
@@ -46,7 +45,7 @@ export async function createTestApp({ user = createUser() }: { user?: User | nul
     setOnline(isOnline: boolean) {
       server.isReachable = isOnline;
       if (!isOnline) server.socket.dropConnections();
-      services.networkMonitor.setOnline(isOnline);
+      act(() => services.networkMonitor.setOnline(isOnline));
     },
   };
 }

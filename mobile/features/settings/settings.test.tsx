@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, render, renderHook, screen } from '@testing-library/react-native';
+import { render, renderHook, screen } from '@testing-library/react-native';
 
 import { Text } from '@/components/ui';
 import { i18n, useTranslation } from '@/lib/i18n';
@@ -19,7 +19,6 @@ async function launchWithStoredText(text: string) {
 }
 
 afterEach(async () => {
-  cleanup();
   useSettings.setState(useSettings.getInitialState());
   await i18n.changeLanguage('en');
 });
