@@ -1,7 +1,7 @@
 import { Children, useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { createStyles, radii, sizes, spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, createStyles, radii, sizes, spacing } from '@/lib/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -32,7 +32,13 @@ export function Chip({ selected, icon, fill, accessibilityLabel, ...props }: Chi
       label={accessibilityLabel ?? props.label}
     >
       {icon && <Icon name={icon} size="iconSmall" color={color} />}
-      <Text variant="captionStrong" color={color} align="center" style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={color}
+        align="center"
+        {...(fill && { maxFontSizeMultiplier: COMPACT_FONT_SCALE })}
+        style={styles.label}
+      >
         {props.label}
       </Text>
     </Touchable>

@@ -45,6 +45,9 @@ export function ChoiceButton({
           color={selected ? 'onAccent' : 'textSecondary'}
           align="center"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          // One word cannot wrap, so it shrinks.
+          {...(!caption.includes(' ') && { numberOfLines: 1, adjustsFontSizeToFit: true })}
+          style={styles.caption}
         >
           {caption}
         </Text>
@@ -67,5 +70,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: sizes.border,
     borderRadius: radii.md,
   },
+  caption: { maxWidth: '100%' },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useApi } from '@/lib/api';
+import { useApi, useIsOnline } from '@/lib/api';
 import { durations, imageryColors } from '@/lib/theme';
 
 import { Landscape } from './Landscape';
@@ -17,15 +17,17 @@ interface CoverImageProps {
 /** A decorative server image that fills its frame, or an illustration when there is none. */
 export function CoverImage({ url, seed = '', style }: CoverImageProps) {
   const api = useApi();
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  // An image that failed is requested again when the connection changes.
+  const attemptKey = `${useIsOnline()}/${url}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
   return (
     <View aria-hidden style={[styles.frame, style]}>
-      {url && url !== failedUrl ? (
+      {url && attemptKey !== failedAttemptKey ? (
         <Image
           source={api.resolveUrl(url)}
           recyclingKey={url}
           transition={durations.fast}
-          onError={() => setFailedUrl(url)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
         />
       ) : (

@@ -42,12 +42,14 @@ export function Dialog(props: DialogProps) {
         </ScrollView>
         <Column gap="sm">
           <Button
+            limitsFontScale
             label={props.confirmLabel}
             variant={props.destructive ? 'danger' : 'primary'}
             loading={props.loading}
             onPress={props.onConfirm}
           />
           <Button
+            limitsFontScale
             label={props.cancelLabel ?? t('cancel')}
             variant="neutral"
             onPress={props.onCancel}

@@ -5,7 +5,7 @@ import { sizes, spacing, useTheme } from '@/lib/theme';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 interface ListRowProps {
@@ -28,21 +28,24 @@ export function ListRow(props: ListRowProps) {
     <Card style={styles.row} label={label} onPress={onPress}>
       {leading}
       {icon && <Icon name={icon} color={destructive ? 'danger' : 'accent'} />}
-      <Column fill gap="xxs">
-        <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
+      {/* A value that does not fit beside a lone title moves below it. */}
+      <Row fill wrap={!subtitle} style={styles.texts}>
+        <Column gap="xxs" style={styles.titles}>
+          <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+        {value ? (
+          <Text variant="caption" color="textSecondary" style={!!subtitle && styles.limitedValue}>
+            {value}
           </Text>
         ) : null}
-      </Column>
-      {value ? (
-        <Text variant="caption" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      </Row>
       {trailing ?? (onPress && <Icon name="chevron-forward" color="textTertiary" />)}
     </Card>
   );
@@ -51,17 +54,15 @@ export function ListRow(props: ListRowProps) {
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
   const control = (
     <Switch
       aria-label={rowProps.title}
       value={value}
       onValueChange={onChange}
-      disabled={disabled}
       hitSlop={spacing.md}
       trackColor={{ false: colors.border, true: colors.accentBorder }}
       thumbColor={value ? colors.accent : colors.textSecondary}
@@ -79,5 +80,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  value: { maxWidth: '45%' },
+  texts: { columnGap: spacing.md },
+  limitedValue: { maxWidth: '45%', textAlign: 'right' },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

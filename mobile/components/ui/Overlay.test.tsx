@@ -2,7 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, View } from 'react-native';
 
+import { ThemeProvider, useTheme } from '@/lib/theme';
+
 import { Dialog, Sheet, Text } from '.';
+import { Overlay } from './Overlay';
 
 function SheetWithDialog() {
   const [isAsking, setIsAsking] = useState(true);
@@ -53,4 +56,20 @@ test('a sheet that replaces another is presented after that one is dismissed', (
   expect(screen.queryByText('7 iron')).toBeNull();
   act(() => jest.runOnlyPendingTimers());
   expect(screen.getByText('7 iron')).toBeOnTheScreen();
+});
+
+test('an overlay opened from imagery has the light theme of the app', () => {
+  const ThemeName = () => <Text>{useTheme().mode}</Text>;
+
+  render(
+    <ThemeProvider mode="light">
+      <ThemeProvider mode="dark">
+        <Overlay label="Weather" onClose={jest.fn()}>
+          <ThemeName />
+        </Overlay>
+      </ThemeProvider>
+    </ThemeProvider>,
+  );
+
+  expect(screen.getByText('light')).toBeOnTheScreen();
 });

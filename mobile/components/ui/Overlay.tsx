@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useLayoutEffect, useState, type ReactNod
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { createStyles } from '@/lib/theme';
+import { createStyles, RootThemeProvider } from '@/lib/theme';
 
 const DISMISSAL_DURATION_MS = 400;
 
@@ -17,13 +17,18 @@ type SetNestedOverlay = (overlay: OverlayProps | null) => void;
 const NestedOverlayContext = createContext<SetNestedOverlay | null>(null);
 
 /**
- * A modal layer that closes on a backdrop press and on Android's back button. An overlay inside
- * another shares its native modal, because iOS can leave one on screen when two close together.
+ * A modal layer that closes on a backdrop press, Android's back button and VoiceOver's escape.
+ * An overlay inside another shares its native modal, because iOS can leave one on screen when two
+ * close together.
  */
 export function Overlay(props: OverlayProps) {
   const setNestedOverlay = use(NestedOverlayContext);
-  if (!setNestedOverlay) return <ModalOverlay {...props} />;
-  return <NestedOverlay overlay={props} setOverlay={setNestedOverlay} />;
+  if (setNestedOverlay) return <NestedOverlay overlay={props} setOverlay={setNestedOverlay} />;
+  return (
+    <RootThemeProvider>
+      <ModalOverlay {...props} />
+    </RootThemeProvider>
+  );
 }
 
 function NestedOverlay(props: { overlay: OverlayProps; setOverlay: SetNestedOverlay }) {
@@ -89,7 +94,12 @@ function Backdrop({ onClose, children }: Omit<OverlayProps, 'label'>) {
   return (
     <>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.content}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        onAccessibilityEscape={onClose}
+        style={styles.content}
+      >
         {children}
       </KeyboardAvoidingView>
     </>

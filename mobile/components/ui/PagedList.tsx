@@ -1,14 +1,13 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { getErrorMessage } from '@/lib/api';
 import { listPageItems, type Page } from '@/lib/api/pagination';
 
-import { InlineError } from './QueryView';
+import { ScreenError, SectionError } from './QueryError';
 import { ScreenList } from './Screen';
 import { SkeletonList } from './Skeleton';
 import { Column } from './Stack';
-import { CachedNotice, ErrorState } from './States';
+import { CachedNotice } from './States';
 
 const SKELETON_COUNT = 5;
 
@@ -31,17 +30,16 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const items = useMemo(() => props.items ?? listPageItems(query.data), [props.items, query.data]);
 
   function renderEmpty(): ReactElement {
-    if (query.data) return empty;
+    // Placeholder data belongs to the previous query, and says nothing about this one.
+    if (query.data && !query.isPlaceholderData) return empty;
     if (!query.isError) return <SkeletonList count={SKELETON_COUNT} height={skeletonHeight} />;
-    return (
-      <ErrorState message={getErrorMessage(query.error)} onRetry={() => void query.refetch()} />
-    );
+    return <ScreenError error={query.error} onRetry={() => void query.refetch()} />;
   }
 
   function renderFooter(): ReactElement | null {
     if (query.isFetchingNextPage) return <SkeletonList count={1} height={skeletonHeight} />;
     if (!query.isFetchNextPageError) return null;
-    return <InlineError error={query.error} onRetry={() => void query.fetchNextPage()} />;
+    return <SectionError error={query.error} onRetry={() => void query.fetchNextPage()} />;
   }
 
   return (

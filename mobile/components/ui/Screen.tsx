@@ -84,7 +84,13 @@ export function ScreenList<Item>({
   ...props
 }: RefreshProps & Omit<FlatListProps<Item>, 'onRefresh'>) {
   const { contentContainerStyle } = props;
-  return <FlatList {...props} {...useScrollProps({ onRefresh, contentContainerStyle })} />;
+  return (
+    <FlatList
+      keyboardDismissMode="on-drag"
+      {...props}
+      {...useScrollProps({ onRefresh, contentContainerStyle })}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

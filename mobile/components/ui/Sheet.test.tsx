@@ -1,23 +1,32 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
-import { ThemeProvider, useTheme } from '@/lib/theme';
+import { Sheet } from '.';
 
-import { Sheet, Text } from '.';
-
-function ThemeName() {
-  return <Text>{useTheme().mode}</Text>;
+function requestCloseWithUnsavedChanges() {
+  const onClose = jest.fn();
+  render(
+    <Sheet visible hasUnsavedChanges title="Edit name" onClose={onClose}>
+      {null}
+    </Sheet>,
+  );
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  return onClose;
 }
 
-test('a sheet opened from imagery has the light theme of the app', () => {
-  render(
-    <ThemeProvider mode="light">
-      <ThemeProvider mode="dark">
-        <Sheet visible title="Weather" onClose={jest.fn()}>
-          <ThemeName />
-        </Sheet>
-      </ThemeProvider>
-    </ThemeProvider>,
-  );
+test('a sheet with unsaved changes stays open after "Keep editing"', () => {
+  const onClose = requestCloseWithUnsavedChanges();
 
-  expect(screen.getByText('light')).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+
+  expect(screen.getByText('Edit name')).toBeOnTheScreen();
+  expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a sheet with unsaved changes closes after "Discard"', () => {
+  const onClose = requestCloseWithUnsavedChanges();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

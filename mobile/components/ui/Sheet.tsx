@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -6,16 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useTranslation } from '@/lib/i18n';
-import {
-  COMPACT_FONT_SCALE,
-  createStyles,
-  durations,
-  radii,
-  RootThemeProvider,
-  sizes,
-  spacing,
-} from '@/lib/theme';
+import { COMPACT_FONT_SCALE, createStyles, durations, radii, sizes, spacing } from '@/lib/theme';
 
+import { Dialog } from './Dialog';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Column, Row } from './Stack';
@@ -37,17 +30,33 @@ interface SheetProps {
   fullHeight?: boolean;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** Asks before a gesture, the close button or Android's back button closes the sheet. */
+  hasUnsavedChanges?: boolean;
 }
 
 /** A bottom sheet. To show a `Dialog` over it, render the dialog as one of its children. */
 export function Sheet({ visible, ...props }: SheetProps) {
-  if (!visible) return null;
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ hasUnsavedChanges, onClose, ...props }: Omit<SheetProps, 'visible'>) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const requestClose = hasUnsavedChanges ? () => setIsConfirming(true) : onClose;
   return (
-    <RootThemeProvider>
-      <Overlay label={props.title} onClose={props.onClose}>
-        <SheetPanel {...props} />
-      </Overlay>
-    </RootThemeProvider>
+    <Overlay label={props.title} onClose={requestClose}>
+      <SheetPanel {...props} onClose={requestClose} />
+      <Dialog
+        destructive
+        visible={isConfirming}
+        title={t('discard.title')}
+        message={t('discard.message')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Overlay>
   );
 }
 
@@ -78,7 +87,7 @@ function useSlideGesture(onClose: () => void) {
   return { gesture, slideStyle };
 }
 
-function SheetPanel(props: Omit<SheetProps, 'visible'>) {
+function SheetPanel(props: Omit<SheetProps, 'visible' | 'hasUnsavedChanges'>) {
   const { title, subtitle, onClose, children, header, footer, fullHeight } = props;
   const styles = useStyles();
   const { t } = useTranslation();
@@ -88,7 +97,6 @@ function SheetPanel(props: Omit<SheetProps, 'visible'>) {
   return (
     <View pointerEvents="box-none" style={[styles.frame, { paddingTop: insets.top + spacing.md }]}>
       <Animated.View
-        onAccessibilityEscape={onClose}
         style={[styles.panel, fullHeight && styles.fullHeight, { paddingBottom }, slideStyle]}
       >
         <GestureDetector gesture={gesture}>

@@ -49,16 +49,15 @@ export function Note({ message }: { message: string }) {
 interface ErrorStateProps {
   /** The cause, in the user's words. */
   message: string;
-  title?: string;
   onRetry: () => void;
 }
 
-export function ErrorState({ message, title, onRetry }: ErrorStateProps) {
+export function ErrorState({ message, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title={title ?? t('errorTitle')}
+      title={t('errorTitle')}
       message={message}
       action={{ label: t('retry'), onPress: onRetry }}
     />

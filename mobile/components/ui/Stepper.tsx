@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { MISSING_VALUE, useTranslation } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { sizes } from '@/lib/theme';
 
 import { IconButton } from './IconButton';
@@ -9,17 +9,14 @@ import { Text } from './Text';
 
 interface StepperProps {
   label: string;
-  value: number | null;
+  value: number;
   min: number;
   max: number;
   onChange: (value: number) => void;
-  /** The value that the first press sets when `value` is null. Defaults to `min`. */
-  initialValue?: number;
 }
 
-export function Stepper({ label, value, min, max, onChange, initialValue = min }: StepperProps) {
+export function Stepper({ label, value, min, max, onChange }: StepperProps) {
   const { t } = useTranslation();
-  const changeBy = (step: number) => onChange(value === null ? initialValue : value + step);
   return (
     <Row role="group" aria-label={label} gap="xs">
       <Text variant="label" color="textSecondary" style={styles.label}>
@@ -28,17 +25,17 @@ export function Stepper({ label, value, min, max, onChange, initialValue = min }
       <IconButton
         icon="remove"
         label={t('decrease', { label })}
-        disabled={value !== null && value <= min}
-        onPress={() => changeBy(-1)}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
       />
       <Text variant="numeral" align="center" aria-live="polite" style={styles.value}>
-        {value ?? MISSING_VALUE}
+        {value}
       </Text>
       <IconButton
         icon="add"
         label={t('increase', { label })}
-        disabled={value !== null && value >= max}
-        onPress={() => changeBy(1)}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
       />
     </Row>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createStyles, radii, sizes, spacing, typography, useTheme } from '@/lib/theme';
@@ -16,7 +16,6 @@ interface TextFieldProps extends TextInputProps {
   hint?: string;
   icon?: IconName;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField(props: TextFieldProps) {

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -23,11 +23,11 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+const useToastStore = create(() => ({ toast: null as Toast | null, isKeyboardVisible: false }));
 
 /** Shows a short message, replacing the current one. An open sheet or dialog covers it. */
 export function showToast(toast: Toast): void {
-  useToastStore.setState({ toast });
+  useToastStore.setState({ toast, isKeyboardVisible: Keyboard.isVisible() });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
@@ -39,7 +39,7 @@ export function ToastHost() {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const { toast, isKeyboardVisible } = useToastStore();
 
   useEffect(() => {
     if (!toast) return;
@@ -53,12 +53,15 @@ export function ToastHost() {
   const actions = [onUndo && { label: t('undo'), onPress: onUndo }, action].filter(
     (item) => !!item,
   );
+  const position = isKeyboardVisible
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
     <Row
       role="status"
       gap="sm"
       pointerEvents={actions.length > 0 ? 'auto' : 'none'}
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.toast, position]}
     >
       {tone && <Icon name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'} color={tone} />}
       <Text variant="captionStrong" style={styles.message}>
@@ -68,6 +71,7 @@ export function ToastHost() {
         <Button
           key={label}
           compact
+          limitsFontScale
           variant="text"
           label={label}
           onPress={() => {
@@ -96,5 +100,5 @@ const useStyles = createStyles(({ colors }) => ({
       { offsetX: 0, offsetY: spacing.xs, blurRadius: spacing.lg, color: colors.backdrop },
     ],
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1, paddingVertical: spacing.sm, paddingRight: spacing.sm },
 }));

@@ -25,6 +25,11 @@ export function DeleteAccountScreen() {
     setIsConfirming(true);
   }
 
+  function closeDialog(): void {
+    // A request that was sent cannot be cancelled.
+    if (!isPending) setIsConfirming(false);
+  }
+
   return (
     <Screen
       header={<Header title={t('deletion.title')} />}
@@ -51,7 +56,7 @@ export function DeleteAccountScreen() {
         loading={isPending}
         error={error ? getErrorMessage(error) : undefined}
         onConfirm={() => mutate()}
-        onCancel={() => setIsConfirming(isPending)}
+        onCancel={closeDialog}
       />
     </Screen>
   );

@@ -26,7 +26,13 @@ export function ProfileCard() {
         <Text variant="heading" align="center">
           {displayName}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.email}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.email}
+        >
           {email ?? t('profile.kakaoAccount')}
         </Text>
         <Text variant="small" color="textTertiary" align="center">

@@ -23,7 +23,14 @@ export function Shortcuts() {
           onPress={() => router.push(href)}
         >
           <Icon name={icon} size="iconLarge" color="accent" />
-          <Text variant="smallStrong" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text
+            variant="smallStrong"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.label}
+          >
             {t(`menu.${key}`)}
           </Text>
         </Card>
@@ -33,5 +40,6 @@ export function Shortcuts() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  tile: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.sm },
+  label: { alignSelf: 'stretch' },
 });

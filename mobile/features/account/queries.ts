@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useConnection, useCurrentUser, type Schemas } from '@/lib/api';
-import { useTranslation, type Language } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { getUserDirectory } from '@/lib/storage';
 
-export type ExportName = 'rounds' | 'shots';
+type ExportName = 'rounds' | 'shots';
 
 export function useUpdateProfile() {
   const { api, session } = useConnection();
@@ -18,7 +18,7 @@ export function useUpdateProfile() {
 
 /** Keeps the account's language, in which staff answer, equal to the app's. */
 export function useLocaleSync(): void {
-  const locale = useTranslation().i18n.language as Language;
+  const locale = useLanguage();
   const isOutdated = useCurrentUser().locale !== locale;
   const { mutate } = useUpdateProfile();
   useEffect(() => {

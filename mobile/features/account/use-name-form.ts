@@ -18,7 +18,8 @@ export function useNameForm(onSaved: () => void) {
 
   function submit(): void {
     setIsSubmitted(true);
-    if (displayName) updateProfile.mutate({ displayName }, { onSuccess: onSaved });
+    if (displayName && !updateProfile.isPending)
+      updateProfile.mutate({ displayName }, { onSuccess: onSaved });
   }
 
   function getError(): string | undefined {

@@ -32,6 +32,12 @@ test('a link with another scheme does not open', async () => {
   expect(Linking.openURL).not.toHaveBeenCalled();
 });
 
+test('a heading is a heading for the screen reader', async () => {
+  await renderMarkdown('## Slope\n\nWalk the line.');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Slope');
+});
+
 test('HTML is shown as text', async () => {
   await renderMarkdown('<b>Fore</b>');
 

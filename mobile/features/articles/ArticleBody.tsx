@@ -22,14 +22,21 @@ function ArticleImage({ url, description }: { url: string; description: string }
   return (
     <View style={styles.figure}>
       {ALLOWED_IMAGE_URL.test(url) && <CoverImage url={url} style={styles.image} />}
-      <Text variant="small" color="textSecondary" align="center">
-        {description}
-      </Text>
+      {description !== '' && (
+        <Text variant="small" color="textSecondary" align="center">
+          {description}
+        </Text>
+      )}
     </View>
   );
 }
 
 const RULES: RenderRules = {
+  textgroup: ({ key }, children, parents) => (
+    <Text key={key} role={parents[0]?.type.startsWith('heading') ? 'heading' : undefined}>
+      {children}
+    </Text>
+  ),
   text: ({ key, content }, _children, _parents, _styles, inherited) => (
     <NativeText key={key} style={[inherited, selectHangulFont(inherited.fontFamily, content)]}>
       {content}

@@ -2,13 +2,13 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { PERSISTED_QUERY, useApi, type Schemas } from '@/lib/api';
 import { PAGED_QUERY } from '@/lib/api/pagination';
-import { useTranslation } from '@/lib/i18n';
+import { useLanguage } from '@/lib/i18n';
 
 export type ArticleSummary = Schemas['ArticleSummary'];
 
 export function useArticles() {
   const api = useApi();
-  const language = useTranslation().i18n.language === 'ko' ? 'ko' : 'en';
+  const language = useLanguage();
   return useInfiniteQuery({
     ...PERSISTED_QUERY,
     ...PAGED_QUERY,

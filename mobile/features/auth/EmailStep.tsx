@@ -8,7 +8,7 @@ import { KakaoSignIn } from './KakaoSignIn';
 import { useSendCode, type SentCode } from './queries';
 import { StepHeading } from './StepHeading';
 
-// Catches typing slips without a request. The server decides what a valid address is.
+// Catches typing errors without a request. The server decides what a valid address is.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 
 interface EmailStepProps {

@@ -45,17 +45,17 @@ function DistanceArcs() {
   );
 }
 
-/** Fills the space above the form, and drops the mark when the keyboard leaves too little. */
+/** Fills the space above the form, and hides the mark when the keyboard leaves too little. */
 export function SignInHero() {
   const { t } = useTranslation(['auth', 'common']);
-  const [hasRoom, setHasRoom] = useState(false);
+  const [isMarkVisible, setIsMarkVisible] = useState(false);
   const handleLayout = ({ nativeEvent }: LayoutChangeEvent): void =>
-    setHasRoom(nativeEvent.layout.height >= MIN_HEIGHT_FOR_MARK);
+    setIsMarkVisible(nativeEvent.layout.height >= MIN_HEIGHT_FOR_MARK);
 
   return (
     <Column onLayout={handleLayout} style={styles.hero}>
       <Column align="center" justify="center" gap="xs" style={StyleSheet.absoluteFill}>
-        {hasRoom && (
+        {isMarkVisible && (
           <Column align="center" justify="center" style={styles.mark}>
             <DistanceArcs />
             <Column>

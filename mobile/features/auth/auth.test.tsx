@@ -109,18 +109,18 @@ describe('sign-out', () => {
     return app;
   }
 
-  const confirm = () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+  const confirmSignOut = () => fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
   test('the confirmation shows a registered warning', async () => {
-    await renderDialog('2 scores are not synced.');
+    await renderDialog('2 changes haven’t been sent.');
 
-    expect(screen.getByText('2 scores are not synced.')).toBeOnTheScreen();
+    expect(screen.getByText('2 changes haven’t been sent.')).toBeOnTheScreen();
   });
 
   test('confirming revokes the session on the server', async () => {
     const { server } = await renderDialog();
 
-    confirm();
+    confirmSignOut();
 
     await waitFor(() =>
       expect(server.requests.at(-1)).toMatchObject({ url: '/auth/sign-out', token: TEST_TOKEN }),
@@ -131,7 +131,7 @@ describe('sign-out', () => {
     const { server, services } = await renderDialog();
     server.isReachable = false;
 
-    confirm();
+    confirmSignOut();
 
     await waitFor(async () => expect(await services.tokenStore.read()).toBeNull());
   });

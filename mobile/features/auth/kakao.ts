@@ -2,10 +2,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import { getConnection, useApi } from '@/lib/api';
-import { i18n, type Language } from '@/lib/i18n';
+import { useLanguage, type Language } from '@/lib/i18n';
 import { useServices, type Services } from '@/lib/services';
 
-export type KakaoOutcome = 'signedIn' | 'cancelled' | 'failed';
+type KakaoOutcome = 'signedIn' | 'cancelled' | 'failed';
 
 const RETURN_PATH = /\/sign-in\/?\?/;
 
@@ -22,12 +22,12 @@ async function createCodeChallenge(codeVerifier: string): Promise<string> {
   return digest.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '');
 }
 
-async function signInWithKakao(services: Services): Promise<KakaoOutcome> {
+async function signInWithKakao(services: Services, locale: Language): Promise<KakaoOutcome> {
   const { api, session } = getConnection(services);
   const codeVerifier = randomUUID() + randomUUID();
   const codeChallenge = await createCodeChallenge(codeVerifier);
   const { url, returnUri } = await api.post('/auth/kakao/start', {
-    body: { codeChallenge, locale: i18n.language as Language },
+    body: { codeChallenge, locale },
   });
 
   const returnUrl = await services.authBrowser.open(url, returnUri);
@@ -42,7 +42,8 @@ async function signInWithKakao(services: Services): Promise<KakaoOutcome> {
 
 export function useKakaoSignIn() {
   const services = useServices();
-  return useMutation({ mutationFn: () => signInWithKakao(services) });
+  const locale = useLanguage();
+  return useMutation({ mutationFn: () => signInWithKakao(services, locale) });
 }
 
 export function useIsKakaoAvailable(): boolean {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useApi, useConnection, type Schemas } from '@/lib/api';
-import { i18n, type Language } from '@/lib/i18n';
+import { useLanguage } from '@/lib/i18n';
 
 export interface SentCode {
   email: string;
@@ -11,9 +11,9 @@ export interface SentCode {
 
 export function useSendCode(onSent: (sentCode: SentCode) => void) {
   const api = useApi();
+  const locale = useLanguage();
   return useMutation({
-    mutationFn: (email: string) =>
-      api.post('/auth/code', { body: { email, locale: i18n.language as Language } }),
+    mutationFn: (email: string) => api.post('/auth/code', { body: { email, locale } }),
     onSuccess: ({ resendAfterSeconds }, email) =>
       onSent({ email, resendAt: Date.now() + resendAfterSeconds * 1000 }),
   });

@@ -4,7 +4,7 @@ import { Card, Column, Icon, Row, Text } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
 import type { Schemas } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import { createStyles, radii, spacing } from '@/lib/theme';
+import { COMPACT_FONT_SCALE, createStyles, radii, spacing } from '@/lib/theme';
 
 import { useClubNames } from './use-club-names';
 
@@ -33,12 +33,21 @@ export function ClubCard({ club, minShotCount, longestDistanceM, onPress }: Club
           <Text variant="bodyStrong">{name}</Text>
           <Row gap="xs">
             {isMeasured && <Icon name="checkmark-circle" size="iconSmall" color="success" />}
-            <Text variant="small" color="textSecondary" style={styles.source}>
+            <Text
+              variant="small"
+              color="textSecondary"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.source}
+            >
               {source}
             </Text>
           </Row>
         </Column>
-        <Text variant="numeral" color={isMeasured ? 'accent' : 'text'}>
+        <Text
+          variant="numeral"
+          color={isMeasured ? 'accent' : 'text'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {distance}
         </Text>
       </Row>

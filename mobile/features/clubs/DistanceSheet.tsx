@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, Dialog, Sheet, TextField } from '@/components/ui';
+import { Button, Sheet, TextField } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
 import { getErrorMessage, type Schemas } from '@/lib/api';
 import { convertMetres, convertToMetres } from '@/lib/golf/units';
@@ -27,21 +27,22 @@ export function DistanceSheet(props: DistanceSheetProps) {
   const initialText = initialDistanceM ? String(convertMetres(initialDistanceM, unit)) : '';
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isDiscarding, setIsDiscarding] = useState(false);
 
-  const distanceM = convertToMetres(Number(text), unit);
-  const isValid = distanceM >= limitsM.min && distanceM <= limitsM.max;
+  // The limits are rounded inwards, so that both are accepted in either unit.
+  const metresPerUnit = convertToMetres(1, unit);
+  const min = Math.ceil(limitsM.min / metresPerUnit);
+  const max = Math.floor(limitsM.max / metresPerUnit);
+  const distance = Number(text);
+  const isValid = distance >= min && distance <= max;
 
   function submit(): void {
     setIsSubmitted(true);
-    if (isValid) saveClubs.mutate(buildClubs(distanceM), { onSuccess: onClose });
+    if (isValid)
+      saveClubs.mutate(buildClubs(convertToMetres(distance, unit)), { onSuccess: onClose });
   }
 
   function getError(): string | undefined {
-    if (isSubmitted && !isValid) {
-      const [min, max] = [convertMetres(limitsM.min, unit), convertMetres(limitsM.max, unit)];
-      return t('form.range', { min, max, unit: unitLabel });
-    }
+    if (isSubmitted && !isValid) return t('form.range', { min, max, unit: unitLabel });
     return saveClubs.error ? getErrorMessage(saveClubs.error) : undefined;
   }
 
@@ -49,7 +50,8 @@ export function DistanceSheet(props: DistanceSheetProps) {
     <Sheet
       visible
       title={title}
-      onClose={text === initialText ? onClose : () => setIsDiscarding(true)}
+      hasUnsavedChanges={text !== initialText}
+      onClose={onClose}
       footer={<Button label={t('common:save')} loading={saveClubs.isPending} onPress={submit} />}
     >
       <TextField
@@ -61,18 +63,10 @@ export function DistanceSheet(props: DistanceSheetProps) {
         onSubmitEditing={submit}
         inputMode="numeric"
         maxLength={3}
+        autoFocus={initialText === ''}
         selectTextOnFocus
       />
       {children}
-      <Dialog
-        visible={isDiscarding}
-        destructive
-        title={t('form.discardTitle')}
-        message={t('form.discardMessage')}
-        confirmLabel={t('form.discard')}
-        onConfirm={onClose}
-        onCancel={() => setIsDiscarding(false)}
-      />
     </Sheet>
   );
 }

@@ -15,6 +15,7 @@ export function CourseActions({ course }: { course: CourseDetail }) {
       <BookButton course={course} />
       <Button
         fill
+        limitsFontScale
         label={t(isPlayingHere ? 'resumeRound' : 'startRound')}
         onPress={() => router.push(isPlayingHere ? '/round' : `/course/${course.id}/start`)}
       />
@@ -36,6 +37,7 @@ function BookButton({ course: { name, bookingUrl, bookingPhone } }: { course: Co
   return (
     <>
       <Button
+        limitsFontScale
         variant="secondary"
         icon="calendar-clear"
         label={t('booking.action')}

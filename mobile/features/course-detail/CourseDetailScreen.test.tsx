@@ -66,7 +66,7 @@ test('a domestic course has no trip section', async () => {
   expect(screen.queryByText('Local time')).toBeNull();
 });
 
-test('a favourite that the server refuses is taken back', async () => {
+test('a favourite that the server refuses is reverted', async () => {
   const app = await renderCourse();
   app.server.fail('put', '/me/favourites/{course_id}', 503, 'unavailable');
 

@@ -6,6 +6,7 @@ import {
   Column,
   Header,
   QueryView,
+  Row,
   Screen,
   ScreenScroll,
   SectionTitle,
@@ -91,7 +92,14 @@ function CourseSkeleton() {
         <Skeleton height={HERO_HEIGHT / 2} />
         <Skeleton height={spacing.xxl} width="60%" />
         <Skeleton width="80%" />
-        <Skeleton height={2 * sizes.control} />
+        <Skeleton height={sizes.control} />
+        <Skeleton width="30%" />
+        <Row justify="space-between">
+          <Skeleton height={2 * sizes.control} width="31%" />
+          <Skeleton height={2 * sizes.control} width="31%" />
+          <Skeleton height={2 * sizes.control} width="31%" />
+        </Row>
+        <Skeleton width="40%" />
         <Skeleton height={3 * sizes.control} />
       </SkeletonGroup>
     </ScreenScroll>

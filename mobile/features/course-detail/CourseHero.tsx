@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CoverImage, Row, Text } from '@/components/ui';
-import { CourseRating, useCourseDetails, type CourseDetail } from '@/features/courses';
+import { CourseRating, useCourseSubtitle, type CourseDetail } from '@/features/courses';
 import { imageryColors, radii, sizes, spacing, ThemeProvider } from '@/lib/theme';
 
 export const HERO_HEIGHT = 280;
@@ -12,17 +12,14 @@ const { transparent, scrim, black } = imageryColors;
 
 export function CourseHero({ course }: { course: CourseDetail }) {
   const insets = useSafeAreaInsets();
-  const details = useCourseDetails(course);
+  const subtitle = useCourseSubtitle(course);
   const [alternateName] = course.alternateNames;
   return (
     <ThemeProvider mode="dark">
       <View style={[styles.hero, { minHeight: HERO_HEIGHT + insets.top }]}>
         <CoverImage url={course.coverUrl} seed={course.id} style={StyleSheet.absoluteFill} />
-        <LinearGradient
-          colors={[transparent, scrim, black]}
-          locations={[0, 0.45, 1]}
-          style={styles.caption}
-        >
+        <LinearGradient colors={[transparent, scrim]} style={styles.fade} />
+        <LinearGradient colors={[scrim, black]} style={styles.caption}>
           <Text role="heading" variant="title">
             {course.name}
           </Text>
@@ -33,7 +30,7 @@ export function CourseHero({ course }: { course: CourseDetail }) {
           ) : null}
           <Row wrap style={styles.details}>
             <Text variant="caption" color="textSecondary">
-              {details}
+              {subtitle}
             </Text>
             <CourseRating course={course} />
           </Row>
@@ -52,10 +49,10 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.lg,
     borderBottomRightRadius: radii.lg,
   },
+  fade: { height: sizes.row },
   caption: {
     gap: spacing.xxs,
     paddingHorizontal: spacing.gutter,
-    paddingTop: sizes.row,
     paddingBottom: spacing.md,
   },
   details: { columnGap: spacing.sm },

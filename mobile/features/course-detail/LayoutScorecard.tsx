@@ -15,7 +15,7 @@ const TEE_COLUMN_WIDTH = 44;
 const ROW_TEXT = {
   heading: { variant: 'smallStrong', color: 'textSecondary' },
   hole: { variant: 'caption', color: 'text' },
-  total: { variant: 'numeralTiny', color: 'accent' },
+  total: { variant: 'smallStrong', color: 'accent' },
   rating: { variant: 'small', color: 'textSecondary' },
 } as const;
 
@@ -24,16 +24,18 @@ interface TableRowProps {
   /** The hole, par and handicap cells, or one label that spans them. */
   cells: (string | number)[];
   teeCells: string[];
+  /** The screen reader reads a row as one element, without the column headings. */
+  label?: string;
 }
 
-function TableRow({ kind, cells, teeCells }: TableRowProps) {
+function TableRow({ kind, cells, teeCells, label }: TableRowProps) {
   const styles = useStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE);
   const span = kind === 'rating' ? 3 : 1;
   const leadingStyle = { flexGrow: span, width: span * NARROW_COLUMN_WIDTH * fontScale };
   const teeStyle = { flexGrow: 1, width: TEE_COLUMN_WIDTH * fontScale };
   return (
-    <Row accessible role="row" style={[styles.row, styles[kind]]}>
+    <Row accessible role="row" aria-label={label} style={[styles.row, styles[kind]]}>
       {[...cells, ...teeCells].map((cell, index) => (
         <Text
           key={index}
@@ -58,6 +60,7 @@ export function LayoutScorecard({ layout }: { layout: Layout }) {
   const { t } = useTranslation('courseDetail');
   const { formatNumber } = useFormat();
   const { unit } = useDistanceFormat();
+  const headings = [t('scorecard.hole'), t('scorecard.par'), t('scorecard.handicap')];
   const tees = listTees(layout);
   const ratings = tees.map((tee) => layout.teeRatings.find((rating) => rating.tee === tee));
 
@@ -66,22 +69,23 @@ export function LayoutScorecard({ layout }: { layout: Layout }) {
   const formatMetres = (lengthM: number | null) =>
     formatValue(lengthM === null ? null : convertMetres(lengthM, unit));
 
+  function renderHole(hole: Layout['holes'][number]) {
+    const cells = [hole.number, hole.par, hole.strokeIndex ?? MISSING_VALUE];
+    const teeCells = tees.map((tee) => formatMetres(findTeeLengthM(hole, tee)));
+    const values = [...cells, ...teeCells];
+    const label = [...headings, ...tees]
+      .map((name, index) => `${name} ${values[index]}`)
+      .join(', ');
+    return (
+      <TableRow key={hole.number} kind="hole" cells={cells} teeCells={teeCells} label={label} />
+    );
+  }
+
   return (
     <ScrollView horizontal contentContainerStyle={styles.table}>
       <View role="table" aria-label={layout.name} style={styles.table}>
-        <TableRow
-          kind="heading"
-          cells={[t('scorecard.hole'), t('scorecard.par'), t('scorecard.handicap')]}
-          teeCells={tees}
-        />
-        {layout.holes.map((hole) => (
-          <TableRow
-            key={hole.number}
-            kind="hole"
-            cells={[hole.number, hole.par, hole.strokeIndex ?? MISSING_VALUE]}
-            teeCells={tees.map((tee) => formatMetres(findTeeLengthM(hole, tee)))}
-          />
-        ))}
+        <TableRow kind="heading" cells={headings} teeCells={tees} />
+        {layout.holes.map(renderHole)}
         <TableRow
           kind="total"
           cells={[t('scorecard.total'), sumPar(layout), '']}

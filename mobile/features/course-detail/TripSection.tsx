@@ -1,6 +1,7 @@
 import { Card, Column, Divider, Row, SectionTitle, Text } from '@/components/ui';
 import type { CourseDetail } from '@/features/courses';
 import { useFormat, useTranslation } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE } from '@/lib/theme';
 import { useNow } from '@/lib/use-now';
 
 const CLOCK_INTERVAL_MS = 10_000;
@@ -21,7 +22,7 @@ export function TripSection({ course: { timeZone, tripNotes } }: { course: Cours
                 {formatDate(nowMs, 'weekdayDate', timeZone)}
               </Text>
             </Column>
-            <Text variant="numeral" color="accent">
+            <Text variant="numeral" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {formatTime(nowMs, timeZone)}
             </Text>
           </Row>

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, Header, PagedList, Screen } from '@/components/ui';
+import { Header, Screen } from '@/components/ui';
 import { useApproximatePosition } from '@/features/location';
-import { useTranslation } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
 
-import { COURSE_ROW_HEIGHT, CourseRow } from './CourseRow';
 import { useCourseSearch, type CourseSummary } from './queries';
-import { SearchField, useDebouncedText } from './SearchField';
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+import { useDebouncedText } from './use-debounced-text';
 
 interface CoursePickerScreenProps {
   title: string;
@@ -16,31 +16,17 @@ interface CoursePickerScreenProps {
 }
 
 export function CoursePickerScreen({ title, onSelect }: CoursePickerScreenProps) {
-  const { t } = useTranslation('courses');
   const [input, setInput] = useState('');
   const text = useDebouncedText(input);
   const position = useApproximatePosition();
-  const query = useCourseSearch({ text, country: null, position });
+  const filter = { text, country: null, position };
+  const query = useCourseSearch(filter);
   return (
     <Screen header={<Header title={title} />}>
       <View style={styles.search}>
-        <SearchField value={input} onChange={setInput} />
+        <SearchField value={input} onChange={setInput} isSearching={query.isPlaceholderData} />
       </View>
-      <PagedList
-        key={text}
-        query={query}
-        skeletonHeight={COURSE_ROW_HEIGHT}
-        renderItem={(course) => (
-          <CourseRow course={course} position={position} onPress={onSelect} />
-        )}
-        empty={
-          <EmptyState
-            icon="search"
-            title={t('search.emptyTitle')}
-            message={text ? t('search.noMatch', { text }) : t('search.noCourses')}
-          />
-        }
-      />
+      <SearchResults filter={filter} query={query} onSelect={onSelect} />
     </Screen>
   );
 }

@@ -9,7 +9,12 @@ export function CourseRating({ course }: { course: CourseSummary }) {
   if (course.ratingAvg === null) return null;
   const rating = formatNumber(course.ratingAvg, 1);
   return (
-    <Row role="img" aria-label={t('rating', { rating, count: course.reviewCount })} gap="xs">
+    <Row
+      accessible
+      role="img"
+      aria-label={t('rating', { rating, count: course.reviewCount })}
+      gap="xs"
+    >
       <Icon name="star" size="iconSmall" color="accent" />
       <Text variant="caption" color="textSecondary">
         {`${rating} (${formatNumber(course.reviewCount)})`}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Column, CoverImage, Icon, Row, Text } from '@/components/ui';
 import { useDistanceFormat } from '@/features/settings';
@@ -11,7 +11,7 @@ import { COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/lib/theme';
 import { CourseRating } from './CourseRating';
 import { isAtCourse } from './proximity';
 import type { CourseSummary } from './queries';
-import { useCourseDetails } from './use-course-details';
+import { useCourseSubtitle } from './use-course-subtitle';
 
 export const COURSE_ROW_HEIGHT = sizes.thumbnail + 2 * spacing.md + spacing.sm;
 
@@ -30,7 +30,9 @@ export function CourseRow({ course, position, onPress = openCourse }: CourseRowP
   const { t } = useTranslation('courses');
   const { formatNumber } = useFormat();
   const { formatTravelDistance } = useDistanceFormat();
-  const details = useCourseDetails(course);
+  const subtitle = useCourseSubtitle(course);
+  // Beside the distance, a name in large text would break in the middle of a word.
+  const isLargeText = useWindowDimensions().fontScale > COMPACT_FONT_SCALE;
   const coverage = t(course.hasGpsMaps ? 'gpsMaps' : 'scoreOnly');
   const distance =
     position &&
@@ -43,24 +45,29 @@ export function CourseRow({ course, position, onPress = openCourse }: CourseRowP
 
   return (
     <Card
-      label={[course.name, details, rating, coverage, distance].filter(Boolean).join(', ')}
+      label={[course.name, subtitle, rating, coverage, distance].filter(Boolean).join(', ')}
       onPress={() => onPress(course)}
       style={styles.card}
     >
       <CoverImage url={course.thumbnailUrl} seed={course.id} style={styles.thumbnail} />
       <Column fill gap="xxs">
-        <Row gap="sm" align="flex-start">
+        <Row wrap={isLargeText} align="flex-start" style={styles.heading}>
           <Text variant="subheading" numberOfLines={2} style={styles.name}>
             {course.name}
           </Text>
           {distance && (
-            <Text variant="numeralSmall" color="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            <Text
+              variant="numeralSmall"
+              color="accent"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.distance}
+            >
               {distance}
             </Text>
           )}
         </Row>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {details}
+          {subtitle}
         </Text>
         <Row wrap style={styles.tags}>
           <CourseRating course={course} />
@@ -83,6 +90,8 @@ export function CourseRow({ course, position, onPress = openCourse }: CourseRowP
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   thumbnail: { width: sizes.thumbnail + spacing.xs, aspectRatio: 1, borderRadius: radii.sm },
-  name: { flex: 1 },
+  heading: { columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
+  distance: { flexShrink: 0 },
   tags: { columnGap: spacing.md },
 });

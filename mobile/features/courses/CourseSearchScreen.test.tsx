@@ -41,6 +41,20 @@ test('a slow response does not replace a newer one', async () => {
   expect(screen.getByText(/^Result for/)).toHaveTextContent('Result for "pine"');
 });
 
+test('a search that is still loading does not report that nothing matches', async () => {
+  const app = await createTestApp();
+  app.server.route('get', '/courses', ({ query }) =>
+    query.text === 'pine' ? new Promise<never>(() => {}) : { items: [], nextCursor: null },
+  );
+  app.render(<CourseSearchScreen />);
+  await screen.findByText('No courses found');
+
+  typeSearch('pine');
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(screen.queryByText('No courses found')).toBeNull();
+});
+
 test('scrolling to the end appends the next page', async () => {
   const app = await createTestApp();
   app.server.route('get', '/courses', ({ query }) =>

@@ -6,10 +6,7 @@ import {
   Chip,
   ChipGroup,
   Column,
-  EmptyState,
   IconButton,
-  ListRow,
-  PagedList,
   Row,
   Screen,
   SectionTitle,
@@ -20,22 +17,13 @@ import { useTranslation } from '@/lib/i18n';
 import { spacing } from '@/lib/theme';
 
 import { MARKETS, type Market } from './countries';
-import { COURSE_ROW_HEIGHT, CourseRow, openCourse } from './CourseRow';
+import { openCourse } from './CourseRow';
+import { DownloadsRow } from './DownloadsRow';
 import { useCourseSearch, type CourseSummary } from './queries';
 import { useRecentSearches } from './recent-searches';
-import { SearchField, useDebouncedText } from './SearchField';
-
-/** Without the server, the courses on the phone are the ones that can still be played. */
-function DownloadsRow() {
-  const { t } = useTranslation('downloads');
-  return (
-    <ListRow
-      icon="cloud-download-outline"
-      title={t('title')}
-      onPress={() => router.push('/downloads')}
-    />
-  );
-}
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+import { useDebouncedText } from './use-debounced-text';
 
 export function CourseSearchScreen() {
   const { t } = useTranslation(['courses', 'common']);
@@ -43,7 +31,8 @@ export function CourseSearchScreen() {
   const [country, setCountry] = useState<Market | null>(null);
   const text = useDebouncedText(input);
   const position = useApproximatePosition();
-  const query = useCourseSearch({ text, country, position });
+  const filter = { text, country, position };
+  const query = useCourseSearch(filter);
   const { searches, addSearch, clearSearches } = useRecentSearches();
 
   function openResult(course: CourseSummary): void {
@@ -83,7 +72,12 @@ export function CourseSearchScreen() {
         }
       />
       <Column gap="md" style={styles.filters}>
-        <SearchField value={input} onChange={setInput} onSubmit={() => addSearch(input.trim())} />
+        <SearchField
+          value={input}
+          onChange={setInput}
+          isSearching={query.isPlaceholderData}
+          onSubmit={() => addSearch(input.trim())}
+        />
         <ChipGroup label={t('search.country')}>
           {[null, ...MARKETS].map((market) => (
             <Chip
@@ -95,23 +89,12 @@ export function CourseSearchScreen() {
           ))}
         </ChipGroup>
       </Column>
-      <PagedList
-        // A new filter starts at the top of its results.
-        key={`${country}/${text}`}
+      <SearchResults
+        filter={filter}
         query={query}
         header={query.isLoadingError ? <DownloadsRow /> : text === '' && recentSearches}
-        skeletonHeight={COURSE_ROW_HEIGHT}
-        renderItem={(course) => (
-          <CourseRow course={course} position={position} onPress={openResult} />
-        )}
-        empty={
-          <EmptyState
-            icon="search"
-            title={t('search.emptyTitle')}
-            message={text ? t('search.noMatch', { text }) : t('search.noCourses')}
-            action={country || text ? emptyAction : undefined}
-          />
-        }
+        emptyAction={country || text ? emptyAction : undefined}
+        onSelect={openResult}
       />
     </Screen>
   );

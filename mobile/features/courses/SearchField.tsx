@@ -1,29 +1,22 @@
-import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { IconButton, TextField } from '@/components/ui';
 import { useTranslation } from '@/lib/i18n';
+import { spacing, useTheme } from '@/lib/theme';
 
-const DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 100;
-
-/** Returns `text`, trimmed, once typing has paused. */
-export function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText.trim();
-}
 
 interface SearchFieldProps {
   value: string;
   onChange: (text: string) => void;
   onSubmit?: () => void;
+  /** True while the list still shows the results of the previous search. */
+  isSearching: boolean;
 }
 
-export function SearchField({ value, onChange, onSubmit }: SearchFieldProps) {
+export function SearchField({ value, onChange, onSubmit, isSearching }: SearchFieldProps) {
   const { t } = useTranslation('courses');
+  const { colors } = useTheme();
   return (
     <TextField
       hideLabel
@@ -39,16 +32,23 @@ export function SearchField({ value, onChange, onSubmit }: SearchFieldProps) {
       autoCorrect={false}
       enterKeyHint="search"
       trailing={
-        value !== '' && (
-          <IconButton
-            icon="close-circle"
-            variant="plain"
-            color="textSecondary"
-            label={t('search.clear')}
-            onPress={() => onChange('')}
-          />
-        )
+        <>
+          {isSearching && (
+            <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
+          )}
+          {value !== '' && (
+            <IconButton
+              icon="close-circle"
+              variant="plain"
+              color="textSecondary"
+              label={t('search.clear')}
+              onPress={() => onChange('')}
+            />
+          )}
+        </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ spinner: { marginRight: spacing.md } });

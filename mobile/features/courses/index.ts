@@ -3,6 +3,7 @@ export { CoursePickerScreen } from './CoursePickerScreen';
 export { CourseRating } from './CourseRating';
 export { COURSE_ROW_HEIGHT, CourseRow } from './CourseRow';
 export { CourseSearchScreen } from './CourseSearchScreen';
+export { DownloadsRow } from './DownloadsRow';
 export { FavouritesScreen } from './FavouritesScreen';
 export { isAtCourse } from './proximity';
 export {
@@ -12,4 +13,4 @@ export {
   useNearbyCourses,
   type CourseDetail,
 } from './queries';
-export { useCourseDetails } from './use-course-details';
+export { useCourseSubtitle } from './use-course-subtitle';

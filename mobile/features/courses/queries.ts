@@ -37,7 +37,7 @@ export function useCourse(courseId: string) {
   });
 }
 
-interface CourseFilter {
+export interface CourseFilter {
   text: string;
   country: Market | null;
   position: Position | null;
@@ -86,7 +86,7 @@ export function useFavouriteCourses() {
   });
 }
 
-/** Shows a change at once, and takes it back with a message if the server refuses it. */
+/** Shows a change at once, and reverts it with a message if the server refuses it. */
 export function useFavourite(courseId: string) {
   const api = useApi();
   const queryClient = useQueryClient();

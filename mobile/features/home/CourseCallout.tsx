@@ -4,9 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Column, CoverImage, Row, Text } from '@/components/ui';
 import { useCourse } from '@/features/courses';
-import { createStyles, imageryColors, radii, sizes, spacing, ThemeProvider } from '@/lib/theme';
+import {
+  COMPACT_FONT_SCALE,
+  createStyles,
+  imageryColors,
+  radii,
+  sizes,
+  spacing,
+  ThemeProvider,
+} from '@/lib/theme';
 
-const { black, scrim, transparent } = imageryColors;
+const { black, scrim, shadow, glow } = imageryColors;
+
+/** Keeps coloured text on the dark side of the card, where it has its contrast. */
+const TEXT_PROPS = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
 interface CourseCalloutProps {
   course: { id: string; name: string };
@@ -35,8 +46,8 @@ function CalloutCard(props: CourseCalloutProps) {
       <View style={styles.background}>
         <CoverImage url={coverUrl} seed={course.id} style={styles.image} />
         <LinearGradient
-          colors={[black, scrim, transparent]}
-          locations={[0.3, 0.5, 0.9]}
+          colors={[black, scrim, shadow]}
+          locations={[0.3, 0.5, 0.85]}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 0 }}
           style={StyleSheet.absoluteFill}
@@ -44,7 +55,7 @@ function CalloutCard(props: CourseCalloutProps) {
       </View>
       <Row gap="sm">
         <View style={styles.dot} />
-        <Text variant="label" color="accent">
+        <Text variant="label" color="accent" {...TEXT_PROPS}>
           {status}
         </Text>
       </Row>
@@ -54,7 +65,7 @@ function CalloutCard(props: CourseCalloutProps) {
       <Row wrap gap="md" align="flex-end" justify="space-between">
         <Row gap="xl">{children}</Row>
         <View style={styles.action}>
-          <Text variant="subheading" color="onAccent">
+          <Text variant="subheading" color="onAccent" {...TEXT_PROPS}>
             {actionLabel}
           </Text>
         </View>
@@ -66,8 +77,10 @@ function CalloutCard(props: CourseCalloutProps) {
 export function CalloutFigure({ value, label }: { value: string | number; label: string }) {
   return (
     <Column>
-      <Text variant="numeralLarge">{value}</Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="numeralLarge" {...TEXT_PROPS}>
+        {value}
+      </Text>
+      <Text variant="caption" color="textSecondary" {...TEXT_PROPS}>
         {label}
       </Text>
     </Column>
@@ -75,7 +88,11 @@ export function CalloutFigure({ value, label }: { value: string | number; label:
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { gap: spacing.xs, overflow: 'hidden' },
+  card: {
+    gap: spacing.xs,
+    overflow: 'hidden',
+    boxShadow: [{ offsetX: 0, offsetY: 0, blurRadius: spacing.md, color: glow }],
+  },
   background: { position: 'absolute', inset: 0, backgroundColor: black },
   image: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '70%' },
   dot: {

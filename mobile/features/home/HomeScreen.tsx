@@ -14,7 +14,13 @@ import {
   TabHeader,
 } from '@/components/ui';
 import { ArticlesSection } from '@/features/articles';
-import { COURSE_ROW_HEIGHT, CourseRow, isAtCourse, useNearbyCourses } from '@/features/courses';
+import {
+  COURSE_ROW_HEIGHT,
+  CourseRow,
+  DownloadsRow,
+  isAtCourse,
+  useNearbyCourses,
+} from '@/features/courses';
 import { useIsRestoringRound } from '@/features/hole-view';
 import { JoinRoundRow } from '@/features/invitations';
 import { LocationPrompt, useApproximatePosition } from '@/features/location';
@@ -87,6 +93,7 @@ function HomeContent() {
             )}
           </QueryView>
         </Column>
+        {query.isError && <DownloadsRow />}
         <JoinRoundRow />
         <ArticlesSection />
       </ScreenScroll>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button, Column, EmptyState, Header, PagedList, Row, Screen, Text } from '@/components/ui';
 import { useCourse } from '@/features/courses';
+import { useRefreshQueries } from '@/lib/api/use-refresh-queries';
 import { useFormat, useTranslation } from '@/lib/i18n';
 
 import { useCourseReviews, useMyReview } from './queries';
@@ -18,10 +19,11 @@ export function CourseReviewsScreen() {
   const course = useCourse(id).data;
   const myReview = useMyReview(id).data;
   const query = useCourseReviews(id);
+  const refresh = useRefreshQueries();
 
   const summary = course && course.ratingAvg !== null && (
     <Row gap="lg">
-      <Text variant="display" color="accent">
+      <Text variant="display" color="accent" allowFontScaling={false}>
         {formatNumber(course.ratingAvg, 1)}
       </Text>
       <Column fill gap="xs" align="flex-start">
@@ -44,6 +46,7 @@ export function CourseReviewsScreen() {
     >
       <PagedList
         query={query}
+        onRefresh={refresh}
         header={summary}
         skeletonHeight={REVIEW_CARD_HEIGHT}
         renderItem={(review) => <ReviewCard review={review} />}

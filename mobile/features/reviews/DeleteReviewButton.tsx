@@ -15,9 +15,15 @@ export function DeleteReviewButton({ course, onDeleted }: DeleteReviewButtonProp
   const { t } = useTranslation(['reviews', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useDeleteReview(course.id, onDeleted);
+
+  function openDialog(): void {
+    deletion.reset();
+    setIsConfirming(true);
+  }
+
   return (
     <>
-      <Button variant="neutral" label={t('common:delete')} onPress={() => setIsConfirming(true)} />
+      <Button limitsFontScale variant="neutral" label={t('common:delete')} onPress={openDialog} />
       <Dialog
         destructive
         visible={isConfirming}

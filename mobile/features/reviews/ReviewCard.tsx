@@ -30,7 +30,7 @@ export function ReviewCard({ review, title, lineCount }: ReviewCardProps) {
     <Card emphasised={review.isMine && !title} style={styles.card}>
       <Row>
         <Column fill gap="xs">
-          <Text variant="subheading" numberOfLines={1}>
+          <Text variant="subheading" numberOfLines={2}>
             {title ?? (review.isMine ? t('yourReview') : authorName)}
           </Text>
           <Row wrap gap="sm">

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import {
   Button,
   Column,
-  Dialog,
   ErrorText,
   QueryView,
   Row,
@@ -42,13 +41,12 @@ function ReviewEditor({ course, onClose }: Omit<ReviewSheetProps, 'visible'>) {
   const save = useSaveReview(course.id);
   const [changes, setChanges] = useState<Partial<ReviewDraft>>({});
   const [isRatingMissing, setIsRatingMissing] = useState(false);
-  const [isDiscarding, setIsDiscarding] = useState(false);
 
   const saved = { rating: query.data?.rating ?? null, text: query.data?.text ?? '' };
   const { rating, text } = { ...saved, ...changes };
   // The server counts code points, and `length` would count an emoji twice.
-  const excessLength = [...text.trim()].length - MAX_TEXT_LENGTH;
-  const isDirty = rating !== saved.rating || text !== saved.text;
+  const textLength = [...text.trim()].length;
+  const excessLength = textLength - MAX_TEXT_LENGTH;
 
   function finish(message: string): void {
     onClose();
@@ -70,6 +68,7 @@ function ReviewEditor({ course, onClose }: Omit<ReviewSheetProps, 'visible'>) {
         )}
         <Button
           fill
+          limitsFontScale
           label={t(query.data ? 'form.update' : 'form.post')}
           loading={save.isPending}
           onPress={submit}
@@ -83,7 +82,8 @@ function ReviewEditor({ course, onClose }: Omit<ReviewSheetProps, 'visible'>) {
       visible
       title={t(query.data ? 'edit' : 'write')}
       subtitle={course.name}
-      onClose={isDirty ? () => setIsDiscarding(true) : onClose}
+      hasUnsavedChanges={rating !== saved.rating || text !== saved.text}
+      onClose={onClose}
       footer={footer}
     >
       <QueryView
@@ -104,22 +104,12 @@ function ReviewEditor({ course, onClose }: Omit<ReviewSheetProps, 'visible'>) {
               placeholder={t('form.placeholder')}
               value={text}
               onChangeText={(value) => setChanges({ ...changes, text: value })}
-              hint={`${formatNumber(MAX_TEXT_LENGTH + excessLength)} / ${formatNumber(MAX_TEXT_LENGTH)}`}
+              hint={`${formatNumber(textLength)} / ${formatNumber(MAX_TEXT_LENGTH)}`}
               error={excessLength > 0 ? t('form.tooLong', { count: excessLength }) : undefined}
             />
           </>
         )}
       </QueryView>
-      <Dialog
-        destructive
-        visible={isDiscarding}
-        title={t('discard.title')}
-        message={t('discard.message')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.cancel')}
-        onConfirm={onClose}
-        onCancel={() => setIsDiscarding(false)}
-      />
     </Sheet>
   );
 }

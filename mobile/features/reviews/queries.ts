@@ -41,6 +41,7 @@ export function useMyReviews() {
 export function useMyReview(courseId: string) {
   const api = useApi();
   return useQuery({
+    ...PERSISTED_QUERY,
     queryKey: getMyReviewKey(courseId),
     queryFn: ({ signal }) =>
       api.get('/courses/{course_id}/reviews/mine', { path: { course_id: courseId }, signal }),

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { getDeviceLanguage, i18n } from '@/lib/i18n';
+import { i18n, useDeviceLanguage } from '@/lib/i18n';
 import { ThemeProvider } from '@/lib/theme';
 
 import { loadSettings, useSettings } from './store';
@@ -11,6 +11,7 @@ export function SettingsProvider({ children }: { children: ReactNode }) {
   const [isLoaded, setIsLoaded] = useState(false);
   const theme = useSettings((settings) => settings.theme);
   const language = useSettings((settings) => settings.language);
+  const deviceLanguage = useDeviceLanguage();
   const systemMode = useColorScheme() === 'light' ? 'light' : 'dark';
 
   useEffect(() => {
@@ -18,8 +19,8 @@ export function SettingsProvider({ children }: { children: ReactNode }) {
   }, []);
 
   useEffect(() => {
-    void i18n.changeLanguage(language === 'system' ? getDeviceLanguage() : language);
-  }, [language]);
+    void i18n.changeLanguage(language === 'system' ? deviceLanguage : language);
+  }, [deviceLanguage, language]);
 
   if (!isLoaded) return null;
   return <ThemeProvider mode={theme === 'system' ? systemMode : theme}>{children}</ThemeProvider>;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Button, Column, Row, Text } from '@/components/ui';
+import { Column, Text } from '@/components/ui';
 import { getLocalTime, joinDetails, useFormat, useTranslation } from '@/lib/i18n';
 import { createStyles, radii, sizes, spacing } from '@/lib/theme';
 
+import { FailedMessageActions } from './FailedMessageActions';
 import type { SupportMessage } from './queries';
 import type { UnsentMessage } from './use-outbox';
 
@@ -22,7 +23,7 @@ function getDeliveryState(message: ChatMessage) {
 }
 
 function Bubble({ message, onRetry, onDiscard }: UnsentActions & { message: ChatMessage }) {
-  const { t } = useTranslation(['support', 'common']);
+  const { t } = useTranslation('support');
   const styles = useStyles();
   const { formatTime } = useFormat();
   const state = getDeliveryState(message);
@@ -42,20 +43,10 @@ function Bubble({ message, onRetry, onDiscard }: UnsentActions & { message: Chat
         {state ? joinDetails(time, t(`delivery.${state}`)) : joinDetails(t('staffName'), time)}
       </Text>
       {'status' in message && state === 'failed' && (
-        <Row gap="sm">
-          <Button
-            compact
-            variant="neutral"
-            label={t('common:delete')}
-            onPress={() => onDiscard(message)}
-          />
-          <Button
-            compact
-            variant="secondary"
-            label={t('common:retry')}
-            onPress={() => onRetry(message)}
-          />
-        </Row>
+        <FailedMessageActions
+          onRetry={() => onRetry(message)}
+          onDiscard={() => onDiscard(message)}
+        />
       )}
     </Column>
   );

@@ -8,7 +8,11 @@ import { WindArrow } from './WindArrow';
 
 const FIRST_DAYLIGHT_HOUR = 6;
 const LAST_DAYLIGHT_HOUR = 18;
-const CELL_TEXT = { maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+const CELL_TEXT = {
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+  maxFontSizeMultiplier: COMPACT_FONT_SCALE,
+};
 
 export function HourRow({ slot, timeZone }: { slot: WeatherSlot; timeZone: string }) {
   const styles = useStyles();
@@ -40,7 +44,7 @@ export function HourRow({ slot, timeZone }: { slot: WeatherSlot; timeZone: strin
       </Text>
       <Row gap="xs" style={styles.windCell}>
         <WindArrow fromDeg={slot.windDirDeg} />
-        <Text variant="caption" {...CELL_TEXT}>
+        <Text variant="caption" style={styles.cell} {...CELL_TEXT}>
           {wind}
         </Text>
       </Row>
@@ -61,5 +65,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: sizes.border,
   },
   cell: { flex: 1 },
-  windCell: { flex: 2 },
+  windCell: { flex: 2.3 },
 }));

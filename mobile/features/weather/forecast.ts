@@ -43,6 +43,5 @@ export function getCompassPoint(directionDeg: number): (typeof COMPASS_POINTS)[n
 }
 
 export function formatTemperature(tempC: number): string {
-  // Adding zero turns the -0 of a small negative value into 0.
-  return `${Math.round(tempC) + 0}°`;
+  return `${Math.round(tempC)}°`;
 }

@@ -18,15 +18,16 @@ export type Language = 'en' | 'ko';
 
 export const resources: Record<Language, Translation<typeof en>> = { en, ko };
 
-export function getDeviceLanguage(): Language {
-  return getLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+/** Returns the supported language for an ISO 639 `languageCode`. */
+export function resolveLanguage(languageCode: string | null): Language {
+  return languageCode === 'ko' ? 'ko' : 'en';
 }
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources,
-  lng: getDeviceLanguage(),
+  lng: resolveLanguage(getLocales()[0].languageCode),
   fallbackLng: 'en',
   defaultNS: 'common',
   initAsync: false,

@@ -1,5 +1,5 @@
 /** Colours that text and icons can take. Each has a 4.5:1 contrast on every background. */
-export interface ForegroundColors {
+interface ForegroundColors {
   text: string;
   textSecondary: string;
   textTertiary: string;

@@ -7,7 +7,8 @@ const HANGUL = /[ㄱ-ㅣ가-힣]/;
 const SYSTEM_FONTS: Record<string, TextStyle> = {
   [fontFamilies.regular]: { fontFamily: 'System', fontWeight: '400' },
   [fontFamilies.semibold]: { fontFamily: 'System', fontWeight: '600' },
-  [fontFamilies.bold]: { fontFamily: 'System', fontWeight: '700' },
+  // Labels use this family, and their tracking would separate the syllables of a word.
+  [fontFamilies.bold]: { fontFamily: 'System', fontWeight: '700', letterSpacing: 0 },
   [fontFamilies.numeral]: { fontFamily: 'System', fontWeight: '700' },
 };
 

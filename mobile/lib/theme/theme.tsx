@@ -5,7 +5,7 @@ import { darkColors, lightColors, type Colors } from './colors';
 
 export type ThemeMode = 'dark' | 'light';
 
-export interface Theme {
+interface Theme {
   mode: ThemeMode;
   colors: Colors;
 }

@@ -15,9 +15,6 @@ export const account = {
     hint: 'Shown on scorecards and with your reviews.',
     required: 'Enter a name.',
     edit: 'Edit name',
-    discardTitle: 'Discard this change?',
-    discardMessage: 'Your new name hasn’t been saved.',
-    discard: 'Discard',
   },
   firstRun: {
     profileTitle: 'Welcome to Pinward',
@@ -41,7 +38,7 @@ export const account = {
     theme: { title: 'Theme', dark: 'Dark', light: 'Light', system: 'Auto' },
     language: { title: 'Language', en: 'English', ko: '한국어', system: 'Auto' },
     autoAdvance: {
-      title: 'Advance holes automatically',
+      title: 'Auto-advance holes',
       subtitle: 'As you walk to the next tee.',
     },
     keepAwake: {

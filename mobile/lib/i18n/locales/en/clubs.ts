@@ -16,7 +16,7 @@ export const clubs = {
     action: 'Start with a standard set',
   },
   standardSet: {
-    title: 'How far is your 7 iron?',
+    title: 'How far is your 7\u00a0iron?',
     hint: 'We estimate the rest of the set from it. You can change each club afterwards.',
   },
   competition: {
@@ -28,9 +28,6 @@ export const clubs = {
     hint: 'Your usual full shot, not your best one.',
     measuredHint: 'Suggestions use your measured {{distance}} instead.',
     range: 'Enter a distance from {{min, number}} to {{max, number}} {{unit}}.',
-    discardTitle: 'Discard this distance?',
-    discardMessage: 'It hasn’t been saved.',
-    discard: 'Discard',
   },
   picker: {
     all: 'Clubs',

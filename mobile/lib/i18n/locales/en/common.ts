@@ -27,6 +27,12 @@ export const common = {
     weekday: 'EEE',
     weekdayDate: 'EEEE d MMM',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   linkFailed: 'This link can’t be opened.',
   removed: {
     title: 'Not found',

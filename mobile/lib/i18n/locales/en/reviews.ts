@@ -32,12 +32,6 @@ export const reviews = {
     update: 'Save changes',
     saved: 'Review saved',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep writing',
-  },
   delete: {
     title: 'Delete your review?',
     message: 'Your rating and review of {{courseName}} will be removed for good.',

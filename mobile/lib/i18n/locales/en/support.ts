@@ -12,5 +12,10 @@ export const support = {
       'Write to us below and our reply will appear here. For a wrong distance, tell us the course and hole.',
   },
   composer: { label: 'Message', placeholder: 'Write a message', send: 'Send' },
+  discard: {
+    title: 'Delete this message?',
+    message: 'It hasn’t been sent, so support won’t see it.',
+    confirm: 'Delete message',
+  },
   delivery: { sending: 'Sending…', failed: 'Not sent', sent: 'Sent', read: 'Read' },
 } as const;

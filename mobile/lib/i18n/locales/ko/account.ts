@@ -18,9 +18,6 @@ export const account: Translation<typeof english> = {
     hint: '스코어카드와 후기에 표시돼요.',
     required: '이름을 입력해 주세요.',
     edit: '이름 변경',
-    discardTitle: '변경 내용을 버릴까요?',
-    discardMessage: '새 이름이 아직 저장되지 않았어요.',
-    discard: '버리기',
   },
   firstRun: {
     profileTitle: '만나서 반가워요',

@@ -5,7 +5,7 @@ export const auth: Translation<typeof english> = {
   tagline: '핀까지, 정확하게',
   expired: '로그아웃됐어요. 스코어는 그대로 있으니 다시 로그인해 주세요.',
   email: {
-    title: '로그인 또는 회원가입',
+    title: '로그인 · 회원가입',
     message: '비밀번호 없이 이메일 인증번호로 시작해요.',
     label: '이메일',
     placeholder: 'you@example.com',

@@ -13,12 +13,12 @@ export const clubs: Translation<typeof english> = {
   remove: '내 클럽에서 삭제',
   removed: '{{name}} 삭제됨',
   empty: {
-    title: '어떤 클럽을 잡을지 알려 드려요',
+    title: '맞는 클럽을 골라 드려요',
     message: '클럽을 등록하면 고저차, 바람, 기온을 반영해 샷마다 클럽을 추천해 드려요.',
     action: '기본 세트로 시작하기',
   },
   standardSet: {
-    title: '7번 아이언 비거리는 얼마인가요?',
+    title: '내 7번 아이언 비거리',
     hint: '이 거리로 나머지 클럽의 비거리를 추정해요. 클럽마다 나중에 바꿀 수 있어요.',
   },
   competition: {
@@ -30,9 +30,6 @@ export const clubs: Translation<typeof english> = {
     hint: '가장 잘 맞은 샷이 아닌 평소 풀 샷 거리를 입력해 주세요.',
     measuredHint: '추천에는 실측 거리({{distance}})를 써요.',
     range: '{{min, number}}~{{max, number}} {{unit}} 사이로 입력해 주세요.',
-    discardTitle: '입력한 거리를 버릴까요?',
-    discardMessage: '아직 저장되지 않았어요.',
-    discard: '버리기',
   },
   picker: {
     all: '클럽',

@@ -30,6 +30,12 @@ export const common: Translation<typeof english> = {
     weekday: 'EEE',
     weekdayDate: 'M월 d일 EEEE',
   },
+  discard: {
+    title: '저장하지 않고 나갈까요?',
+    message: '입력한 내용이 사라져요.',
+    confirm: '나가기',
+    cancel: '계속 입력',
+  },
   linkFailed: '열 수 없는 링크예요.',
   removed: {
     title: '찾을 수 없어요',

@@ -3,7 +3,7 @@ import type { downloads as english } from '../en/downloads';
 
 export const downloads: Translation<typeof english> = {
   title: '다운로드한 골프장',
-  download: '오프라인용으로 다운로드',
+  download: '오프라인용 다운로드',
   downloadHint: '신호가 없어도 홀 지도, 고저차, 그린 경사를 볼 수 있어요.',
   downloading: '골프장 다운로드 중',
   progress: '다운로드 중 {{percent, number}}%',

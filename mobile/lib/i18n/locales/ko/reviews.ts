@@ -35,12 +35,6 @@ export const reviews: Translation<typeof english> = {
     update: '수정 완료',
     saved: '후기를 저장했어요',
   },
-  discard: {
-    title: '작성을 그만둘까요?',
-    message: '입력한 내용은 저장되지 않아요.',
-    confirm: '그만두기',
-    cancel: '계속 쓰기',
-  },
   delete: {
     title: '후기를 삭제할까요?',
     message: '{{courseName}}에 남긴 별점과 후기가 삭제되며 되돌릴 수 없어요.',

@@ -9,7 +9,7 @@ export const weather: Translation<typeof english> = {
   hourlySubtitle: '{{courseName}} · 현지 시각',
   temperatureRange: '최고 {{high}}, 최저 {{low}}',
   rainChance: '강수 확률 {{percent, number}}%',
-  wind: '{{direction}} {{speed, number}} m/s',
+  wind: '{{direction}} {{speed, number}}m/s',
   conditions: {
     clear: '맑음',
     partly_cloudy: '구름 조금',

@@ -4,7 +4,7 @@ import { DOMESTIC_COUNTRY, isMarket } from './countries';
 import type { CourseSummary } from './queries';
 
 /** Returns the line under a course's name, such as "Chiba, Japan · 18 holes". */
-export function useCourseDetails({ country, region, holeCount }: CourseSummary): string {
+export function useCourseSubtitle({ country, region, holeCount }: CourseSummary): string {
   const { t } = useTranslation('courses');
   const countryName = isMarket(country) ? t(`countries.${country}`) : country;
   const showsCountry = !region || (country !== DOMESTIC_COUNTRY && region !== countryName);
