@@ -41,6 +41,17 @@ for (const name of ['settings', 'privacy', 'attributions', 'delete-account']) {
   });
 }
 
+test('adding clubs', async ({ launchApp }) => {
+  const phone = await launchApp({ path: '/clubs' });
+  const { page } = phone;
+  await getButton(page, 'Add a club').click();
+  await phone.screenshot('clubs-add', { variants: false });
+  await getButton(page, 'Close').click();
+
+  await getButton(page, 'Start with a standard set').click();
+  await phone.screenshot('clubs-standard-set');
+});
+
 test('support', async ({ launchApp, golfer }) => {
   const phone = await launchApp({ path: '/support' });
   const { page } = phone;

@@ -16,6 +16,9 @@ test('home', async ({ launchApp, golfer, course }) => {
   await expect(page.getByText('Today', { exact: true })).toBeVisible();
   await phone.screenshot('home');
 
+  await scrollToCentre(getButton(page, 'See all articles'));
+  await phone.screenshot('home-lower-sections', SINGLE);
+
   await scoreBogeys(golfer, course, await startRound(golfer, course), 3);
   await phone.restart();
   await expect(page.getByText('Round in progress')).toBeVisible();
@@ -66,6 +69,10 @@ test('course detail', async ({ launchApp, course }) => {
 
   await scrollToCentre(getButton(page, /^Read all/));
   await phone.screenshot('course-lower-sections', SINGLE);
+
+  await getButton(page, 'See all').click();
+  await phone.screenshot('course-restaurants', SINGLE);
+  await getButton(page, 'Close').click();
 
   await getButton(page, 'Book').click();
   await phone.screenshot('course-booking', SINGLE);

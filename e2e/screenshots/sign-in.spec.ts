@@ -16,6 +16,18 @@ test('sign-in', async ({ launchApp }) => {
   await phone.screenshot('sign-in-wrong-code', { variants: false });
 });
 
+test('sign-in after the session ended, without a connection', async ({ launchApp, golfer }) => {
+  const phone = await launchApp();
+  const { page } = phone;
+  await golfer.api.post('/auth/sign-out');
+  await phone.restart();
+  await expect(page.getByText('You’ve been signed out')).toBeVisible();
+  await phone.setOnline(false);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await phone.screenshot('sign-in-expired-offline', { variants: false });
+});
+
 test('dev drawer', async ({ launchApp }) => {
   const phone = await launchApp({ simulator: { isDrawerHidden: false } });
   await phone.page.getByRole('button', { name: 'Developer tools' }).click();

@@ -1,4 +1,6 @@
 /** The states that every screen with server data has. Each feature's own states are in its file. */
+import { randomUUID } from 'node:crypto';
+
 import type { Page, Route } from '@playwright/test';
 
 import type { DevCourse } from '../../dev/mobile/courses';
@@ -13,18 +15,22 @@ import {
   type Account,
   type Phone,
 } from '../support';
-import { getButton } from '../support/guide';
+import { sendSupportReply } from '../support/account';
+import { findCourseId, getButton } from '../support/guide';
 import { fetchInviteCode } from '../support/history';
 import { startRound } from '../support/rounds';
 
 const SINGLE = { variants: false };
 const ALL_REQUESTS = `${API_URL}/**`;
-/** The app stores its query cache at most once a second. */
-const CACHE_WRITE_DELAY_MS = 1100;
+/** The app writes its query cache asynchronously. */
+const CACHE_WRITE_DELAY_MS = 1000;
 const CACHE_AGE_MS = 2 * 60 * 60 * 1000;
 /** These show the demo season. The other screens get a new account, which they may change. */
 const SEASON_SCREENS = ['history', 'handicap', 'review', 'shots-editor', 'clubs'];
 const LONG_COURSE_NAME = 'Royal Pine Lake Mountain Resort and Country Club, Championship Course';
+const LONG_ARTICLE_TITLE =
+  'Club for the back of the green, and eleven other habits that take five shots off your card';
+const LONG_SUPPORT_MESSAGE = `The pins on holes 7 and 8 at ${LONG_COURSE_NAME} differ from the sheet at https://pinelake.example.com/members/pin-sheets/2027/january/sunday-morning.pdf`;
 
 type PathBuilder = (course: DevCourse, account: Account) => string | Promise<string>;
 
@@ -50,6 +56,15 @@ async function createMyReviewsPath({ id }: DevCourse, { api }: Account): Promise
   return '/my-reviews';
 }
 
+async function createSupportPath(_: DevCourse, account: Account): Promise<string> {
+  await account.api.put('/support/messages/{message_id}', {
+    path: { message_id: randomUUID() },
+    body: { text: LONG_SUPPORT_MESSAGE },
+  });
+  await sendSupportReply(account, 'Thank you. We have asked the course to check both holes.');
+  return '/support';
+}
+
 const PATH_BUILDERS: Record<string, PathBuilder> = {
   home: () => '/',
   search: () => '/courses',
@@ -71,15 +86,17 @@ const PATH_BUILDERS: Record<string, PathBuilder> = {
   'shots-editor': async (course, account) => `${await fetchReviewPath(course, account)}/shots`,
   clubs: () => '/clubs',
   passes: () => '/passes',
-  support: () => '/support',
+  support: createSupportPath,
 };
 
 function holdRequest(): void {}
 
-async function lengthenCourseName(route: Route): Promise<void> {
+async function lengthenNames(route: Route): Promise<void> {
   if (route.request().resourceType() === 'image') return route.continue();
   const response = await route.fetch();
-  const body = (await response.text()).replaceAll('"Pine Lake"', `"${LONG_COURSE_NAME}"`);
+  const body = (await response.text())
+    .replaceAll('"Pine Lake"', `"${LONG_COURSE_NAME}"`)
+    .replaceAll('"Club for the back of the green"', `"${LONG_ARTICLE_TITLE}"`);
   return route.fulfill({ response, body });
 }
 
@@ -108,7 +125,7 @@ for (const [name, buildPath] of Object.entries(PATH_BUILDERS)) {
     await expect(getSkeletons(page).first()).toBeVisible();
     await phone.screenshot(`states/${name}-loading`, SINGLE);
 
-    await page.route(ALL_REQUESTS, lengthenCourseName);
+    await page.route(ALL_REQUESTS, lengthenNames);
     await openAndWaitForData(phone, path);
     await phone.screenshot(`states/${name}-long-text`, SINGLE);
 
@@ -154,3 +171,25 @@ for (const [name, path, title] of [
     await phone.screenshot(`states/${name}`, SINGLE);
   });
 }
+
+for (const [name, path, listPath, text] of [
+  ['home', '/', '/courses', 'No courses are listed here yet.'],
+  ['articles', '/articles', '/articles', 'Nothing to read yet'],
+] as const) {
+  test(`${name} without published content`, async ({ launchApp }) => {
+    const phone = await launchApp({ path: '/settings' });
+    await phone.page.route(`${API_URL}${listPath}?*`, (route) =>
+      route.fulfill({ json: { items: [], nextCursor: null } }),
+    );
+    await phone.open(path);
+    await expect(phone.page.getByText(text)).toBeVisible();
+    await phone.screenshot(`states/${name}-empty`, SINGLE);
+  });
+}
+
+test('reviews-empty', async ({ launchApp, golfer }) => {
+  const courseId = await findCourseId(golfer, 'Maple Hollow');
+  const phone = await launchApp({ path: `/course/${courseId}/reviews` });
+  await expect(phone.page.getByRole('heading', { name: 'No reviews yet' })).toBeVisible();
+  await phone.screenshot('states/reviews-empty', SINGLE);
+});
