@@ -49,15 +49,16 @@ export function Note({ message }: { message: string }) {
 interface ErrorStateProps {
   /** The cause, in the user's words. */
   message: string;
+  title?: string;
   onRetry: () => void;
 }
 
-export function ErrorState({ message, onRetry }: ErrorStateProps) {
+export function ErrorState({ message, title, onRetry }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="cloud-offline-outline"
-      title={t('errorTitle')}
+      title={title ?? t('errorTitle')}
       message={message}
       action={{ label: t('retry'), onPress: onRetry }}
     />
