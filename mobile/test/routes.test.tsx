@@ -137,9 +137,7 @@ it.each(Object.entries(ROUTES))('renders %s from a cold start', async (_, [url, 
   });
   expect(listStringsOutsideText()).toEqual([]);
   expect(app.services.crashReporter.recordError).not.toHaveBeenCalled();
-  expect(consoleError.mock.calls.filter(([text]) => !/not wrapped in act/.test(text))).toEqual([]);
-  // A list's batch timer would otherwise fire outside `act`, before the cleanup hook unmounts it.
-  screen.unmount();
+  expect(consoleError.mock.calls).toEqual([]);
 });
 
 it.each(['https://pinward.example/invite/0123456789?lang=ko', 'pinward://invite/0123456789'])(

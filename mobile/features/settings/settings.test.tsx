@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, renderHook, screen } from '@testing-library/react-native';
+import { getLocales, useLocales } from 'expo-localization';
 
 import { Text } from '@/components/ui';
 import { i18n, useTranslation } from '@/lib/i18n';
 import { useTheme } from '@/lib/theme';
 
 import { SettingsProvider, updateSettings, useDistanceFormat, useSettings } from '.';
+
+jest.mock('expo-localization', () => {
+  const localization = jest.requireActual('expo-localization');
+  return { ...localization, useLocales: jest.fn(localization.getLocales) };
+});
 
 const STORAGE_KEY = 'device/settings';
 
@@ -19,6 +25,7 @@ async function launchWithStoredText(text: string) {
 }
 
 afterEach(async () => {
+  jest.mocked(useLocales).mockImplementation(getLocales);
   useSettings.setState(useSettings.getInitialState());
   await i18n.changeLanguage('en');
 });
@@ -36,6 +43,16 @@ test('a launch applies the stored theme and language', async () => {
   );
 
   expect(await screen.findByText('light 홈')).toBeVisible();
+});
+
+test('the automatic language follows a change of the device language', async () => {
+  render(<Probe />, { wrapper: SettingsProvider });
+  await screen.findByText('dark Home');
+
+  jest.mocked(useLocales).mockReturnValue([{ ...getLocales()[0], languageCode: 'ko' }]);
+  screen.rerender(<Probe />);
+
+  expect(await screen.findByText('dark 홈')).toBeVisible();
 });
 
 test('a launch with corrupt settings uses the defaults', async () => {
