@@ -2,7 +2,7 @@ import { expect, getCourse, getHole, getSpotPosition, test } from '../support';
 import { DOWNLOAD_TIMEOUT_MS } from '../support/downloads';
 import { getButton } from '../support/guide';
 import { findOnImage, getHoleTitle, waitForHoleMarks } from '../support/hole-view';
-import { scoreBogeys, startRound, startRoundAt } from '../support/rounds';
+import { createStamp, scoreBogeys, startRound, startRoundAt } from '../support/rounds';
 import { addStandardSet, markShot } from '../support/shots';
 
 const TOAST_TIMEOUT_MS = 15_000;
@@ -110,4 +110,13 @@ test('no round in progress', async ({ launchApp }) => {
   const phone = await launchApp({ path: '/round' });
   await expect(phone.page.getByText('No round in progress')).toBeVisible();
   await phone.screenshot('hole-view-no-round', { variants: false });
+});
+
+test('a round that was finished on another device', async ({ launchApp, golfer, course }) => {
+  const path = { round_id: await startRound(golfer, course) };
+  const phone = await launchApp({ path: '/round' });
+  await expect(getHoleTitle(phone.page, 1)).toBeVisible();
+  await golfer.api.post('/rounds/{round_id}/finish', { path, body: { stamp: createStamp() } });
+  await expect(phone.page.getByText('This round has ended')).toBeVisible();
+  await phone.screenshot('hole-view-ended');
 });

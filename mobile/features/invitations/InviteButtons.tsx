@@ -10,20 +10,6 @@ import { useTranslation } from '@/lib/i18n';
 import { InviteSheet } from './InviteSheet';
 import { reserveCode } from './reserved-code';
 
-function InviteButton({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation('invitations');
-  return (
-    <Button
-      compact
-      variant="secondary"
-      icon="paper-plane-outline"
-      label={t('share.action')}
-      style={styles.button}
-      onPress={onPress}
-    />
-  );
-}
-
 /** The round must be started with the code from `takeReservedCode`. */
 export function InviteBeforeStartButton({ course }: { course: { id: string; name: string } }) {
   const { t } = useTranslation('invitations');
@@ -34,7 +20,14 @@ export function InviteBeforeStartButton({ course }: { course: { id: string; name
   });
   return (
     <>
-      <InviteButton onPress={() => reservation.mutate()} />
+      <Button
+        compact
+        variant="secondary"
+        icon="paper-plane-outline"
+        label={t('share.action')}
+        style={styles.button}
+        onPress={() => reservation.mutate()}
+      />
       {reservation.isSuccess && (
         <InviteSheet
           code={reservation.data}
@@ -47,6 +40,7 @@ export function InviteBeforeStartButton({ course }: { course: { id: string; name
   );
 }
 
+/** For a header. */
 export function InviteToRoundButton({ round }: { round: Round }) {
   const { t } = useTranslation('invitations');
   const [isOpen, setIsOpen] = useState(false);
@@ -56,7 +50,14 @@ export function InviteToRoundButton({ round }: { round: Round }) {
   if (!round.inviteCode) return null;
   return (
     <>
-      <InviteButton onPress={() => setIsOpen(true)} />
+      <Button
+        compact
+        limitsFontScale
+        variant="secondary"
+        label={t('share.shortAction')}
+        accessibilityLabel={t('share.action')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <InviteSheet
           code={round.inviteCode}

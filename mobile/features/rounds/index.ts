@@ -1,3 +1,4 @@
+export { ActiveRoundBoundary } from './ActiveRoundBoundary';
 export { registerBackgroundSync } from './background-sync';
 export {
   useActiveRound,
@@ -9,6 +10,7 @@ export {
   useRoundsState,
   useUnsentChangeCount,
 } from './hooks';
+export { closeRoundScreens, openEndedRound } from './round-navigation';
 export { RoundSync } from './RoundSync';
 export {
   addShot,

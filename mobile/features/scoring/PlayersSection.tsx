@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { Button, Column, Dialog, ListRow, SectionTitle } from '@/components/ui';
-import { InviteToRoundButton } from '@/features/invitations';
 import {
   MAX_PLAYERS,
   removeGuest,
@@ -52,7 +51,6 @@ export function PlayersSection({ round }: { round: Round }) {
           onPress={() => setDialog({ kind: 'name', guestId: randomUUID() })}
         />
       )}
-      {round.players.length < MAX_PLAYERS && <InviteToRoundButton round={round} />}
       {dialog?.kind === 'name' && (
         <GuestNameDialog
           initialName={dialog.name}

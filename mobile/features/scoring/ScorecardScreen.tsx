@@ -1,40 +1,34 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import {
   Button,
   Column,
-  EmptyState,
   Header,
   ListRow,
   Screen,
   ScreenScroll,
   SectionTitle,
   SegmentedControl,
-  SkeletonList,
 } from '@/components/ui';
+import { InviteToRoundButton } from '@/features/invitations';
 import {
+  ActiveRoundBoundary,
   canFinishRound,
+  closeRoundScreens,
+  MAX_PLAYERS,
+  openEndedRound,
   SyncStatus,
-  useActiveRound,
-  useAreRoundsLoaded,
   useCurrentHole,
   useRound,
   type Round,
 } from '@/features/rounds';
 import { updateSettings, useSettings } from '@/features/settings';
 import { joinDetails, useTranslation } from '@/lib/i18n';
-import { sizes } from '@/lib/theme';
 
 import { PlayersSection } from './PlayersSection';
 import { DeleteRoundDialog, FinishRoundDialog, LeaveRoundDialog } from './RoundDialogs';
 import { ScorecardGrid } from './ScorecardGrid';
 import { SecondNineRow } from './SecondNineRow';
-
-/** Removes the round's screens from the stack, so that they stop using GPS and memory. */
-function closeRoundScreens(): void {
-  router.dismissTo('/');
-}
 
 function ScoreDisplayControl() {
   const { t } = useTranslation('scoring');
@@ -60,19 +54,15 @@ function ActiveScorecard({ round }: { round: Round }) {
   const canFinish = canFinishRound(round);
   const EndRoundDialog = canFinish ? FinishRoundDialog : LeaveRoundDialog;
 
-  function openReview(): void {
-    closeRoundScreens();
-    router.push(`/rounds/${round.id}`);
-  }
-
   const subtitle = joinDetails(
     round.courseName,
     round.tee,
     round.isCompetition && t('scorecard.competition'),
   );
+  const inviteButton = round.players.length < MAX_PLAYERS && <InviteToRoundButton round={round} />;
   return (
     <Screen
-      header={<Header title={t('scorecard.title')} subtitle={subtitle} />}
+      header={<Header title={t('scorecard.title')} subtitle={subtitle} actions={inviteButton} />}
       footer={
         <>
           <SyncStatus />
@@ -100,7 +90,9 @@ function ActiveScorecard({ round }: { round: Round }) {
           </Column>
         )}
       </ScreenScroll>
-      {dialog === 'end' && <EndRoundDialog {...dialogProps} onDone={openReview} />}
+      {dialog === 'end' && (
+        <EndRoundDialog {...dialogProps} onDone={() => openEndedRound(round.id)} />
+      )}
       {dialog === 'discard' && <DeleteRoundDialog {...dialogProps} onDone={closeRoundScreens} />}
     </Screen>
   );
@@ -108,26 +100,9 @@ function ActiveScorecard({ round }: { round: Round }) {
 
 export function ScorecardScreen() {
   const { t } = useTranslation('scoring');
-  const round = useActiveRound();
-  const isLoaded = useAreRoundsLoaded();
-  if (round) return <ActiveScorecard round={round} />;
   return (
-    <Screen header={<Header title={t('scorecard.title')} />}>
-      <ScreenScroll>
-        {isLoaded ? (
-          <EmptyState
-            icon="golf-outline"
-            title={t('scorecard.emptyTitle')}
-            message={t('scorecard.emptyMessage')}
-            action={{
-              label: t('scorecard.findCourse'),
-              onPress: () => router.dismissTo('/courses'),
-            }}
-          />
-        ) : (
-          <SkeletonList count={2} height={sizes.textArea} />
-        )}
-      </ScreenScroll>
-    </Screen>
+    <ActiveRoundBoundary title={t('scorecard.title')}>
+      {(round) => <ActiveScorecard round={round} />}
+    </ActiveRoundBoundary>
   );
 }

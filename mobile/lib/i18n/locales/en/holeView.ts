@@ -93,11 +93,6 @@ export const holeView = {
     total: 'Total',
     toPar: 'To par',
   },
-  noRound: {
-    title: 'No round in progress',
-    message: 'Choose a course and start a round to see your distances here.',
-    action: 'Find a course',
-  },
   yardage: {
     title: 'Yardage book',
     tee: 'Tee',

@@ -2,6 +2,7 @@ export const invitations = {
   title: 'Invitation',
   share: {
     action: 'Invite a partner',
+    shortAction: 'Invite',
     message:
       'Partners join on their own phone and keep their own score. You see everyone’s scores.',
     beforeStart: 'Partners can join once you’ve started the round.',

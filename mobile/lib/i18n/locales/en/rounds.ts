@@ -12,6 +12,16 @@ export const rounds = {
     '{{count}} change hasn’t been sent. It stays on this phone until you sign in here again.',
   signOutWarning_other:
     '{{count}} changes haven’t been sent. They stay on this phone until you sign in here again.',
+  noRound: {
+    title: 'No round in progress',
+    message: 'Choose a course to start a round.',
+    action: 'Find a course',
+  },
+  ended: {
+    title: 'This round has ended',
+    message: 'Your scores are saved, and you can still add or edit them.',
+    action: 'Review round',
+  },
   unsent: {
     title: 'Unsent changes',
     waitingMessage: 'These are saved on this phone, and are sent as soon as there is a signal.',

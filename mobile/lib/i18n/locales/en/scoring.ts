@@ -56,9 +56,6 @@ export const scoring = {
     displayStrokes: 'Strokes',
     displayToPar: 'To par',
     round: 'Round',
-    emptyTitle: 'No round in progress',
-    emptyMessage: 'Choose a course to start a round.',
-    findCourse: 'Find a course',
   },
   players: {
     title: 'Players',

@@ -93,11 +93,6 @@ export const holeView: Translation<typeof english> = {
     total: '합계',
     toPar: '파 기준',
   },
-  noRound: {
-    title: '진행 중인 라운드가 없어요',
-    message: '골프장을 골라 라운드를 시작하면 여기에서 거리를 볼 수 있어요.',
-    action: '골프장 찾기',
-  },
   yardage: {
     title: '야디지북',
     tee: '티',

@@ -5,6 +5,7 @@ export const invitations: Translation<typeof english> = {
   title: '라운드 초대',
   share: {
     action: '동반자 초대',
+    shortAction: '초대',
     message: '동반자는 자기 휴대폰에서 스코어를 기록하고, 나는 모두의 스코어를 볼 수 있어요.',
     beforeStart: '라운드를 시작하면 동반자가 참여할 수 있어요.',
     unsent: '인터넷에 다시 연결되면 동반자가 참여할 수 있어요.',

@@ -15,6 +15,16 @@ export const rounds: Translation<typeof english> = {
     '아직 보내지 못한 기록이 {{count}}건 있어요. 이 휴대폰에서 다시 로그인할 때까지 보관돼요.',
   signOutWarning_other:
     '아직 보내지 못한 기록이 {{count}}건 있어요. 이 휴대폰에서 다시 로그인할 때까지 보관돼요.',
+  noRound: {
+    title: '진행 중인 라운드가 없어요',
+    message: '골프장을 골라 라운드를 시작하세요.',
+    action: '골프장 찾기',
+  },
+  ended: {
+    title: '라운드가 끝났어요',
+    message: '스코어는 저장되어 있고, 지금도 입력하거나 고칠 수 있어요.',
+    action: '라운드 분석 보기',
+  },
   unsent: {
     title: '보내지 못한 기록',
     waitingMessage: '휴대폰에 저장되어 있고, 연결되면 바로 전송돼요.',

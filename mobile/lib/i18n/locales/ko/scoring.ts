@@ -59,9 +59,6 @@ export const scoring: Translation<typeof english> = {
     displayStrokes: '타수',
     displayToPar: '파 기준',
     round: '라운드',
-    emptyTitle: '진행 중인 라운드가 없어요',
-    emptyMessage: '골프장을 골라 라운드를 시작하세요.',
-    findCourse: '골프장 찾기',
   },
   players: {
     title: '플레이어',
