@@ -59,10 +59,10 @@ test('a dropped connection is reopened and onSubscribed is called again', async 
 test('a refused topic does not call onSubscribed', async () => {
   const { server, socket } = await createSubscribedApp();
   const [refusedListener, laterListener] = [createListener(), createListener()];
-  server.socket.refusedTopics.add('round:2');
+  server.socket.refusedTopics.add('user:2');
 
-  socket.subscribe('round:2', refusedListener);
-  socket.subscribe('round:3', laterListener);
+  socket.subscribe('user:2', refusedListener);
+  socket.subscribe('user:3', laterListener);
 
   await waitFor(() => expect(laterListener.onSubscribed).toHaveBeenCalled());
   expect(refusedListener.onSubscribed).not.toHaveBeenCalled();

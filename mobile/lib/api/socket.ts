@@ -8,7 +8,7 @@ const SESSION_ENDED_CLOSE_CODE = 4401;
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 15_000;
 
-export type Topic = `${'course' | 'round' | 'user'}:${string}`;
+export type Topic = `${'course' | 'user'}:${string}`;
 
 /** `idle`: nothing is subscribed or nobody is signed in, so no connection is needed. */
 type SocketStatus = 'idle' | 'connecting' | 'connected' | 'disconnected';
