@@ -12,8 +12,15 @@ interface HistorySources {
   hiddenRoundIds: string[];
 }
 
-function getMonth({ startedAt, timeZone }: HistoryRound): string {
-  return getLocalTime(startedAt, timeZone).day.slice(0, 'yyyy-mm'.length);
+/** Each loaded page would otherwise convert the start time of every earlier round again. */
+const monthsByRound = new WeakMap<HistoryRound, string>();
+
+function getMonth(round: HistoryRound): string {
+  const month =
+    monthsByRound.get(round) ??
+    getLocalTime(round.startedAt, round.timeZone).day.slice(0, 'yyyy-mm'.length);
+  monthsByRound.set(round, month);
+  return month;
 }
 
 function compareNewestFirst(a: HistoryRound, b: HistoryRound): number {

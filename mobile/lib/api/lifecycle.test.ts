@@ -5,7 +5,7 @@ import { addCleanup, createTestApp, createUser, type FakeServices } from '@/test
 
 import { getConnection, PERSISTED_QUERY, type Connection } from '.';
 import { startConnection } from './lifecycle';
-import { MAX_PERSISTED_DATA_AGE_MS } from './query-client';
+import { MAX_PERSISTED_DATA_AGE_MS, MAX_PERSISTED_PAGE_COUNT } from './query-client';
 
 const user = createUser();
 const CACHE_PATH = `${getUserDirectory(user.id)}/queries.json`;
@@ -83,6 +83,30 @@ test('data that is past the maximum age is left out of the cache file', async ()
 
   await waitForCacheFile(services, 'cached');
   expect(await services.fileStore.readText(CACHE_PATH)).not.toContain('outdated');
+});
+
+test('a long list keeps only its first pages through a restart', async () => {
+  const { services } = await createTestApp({ user });
+  const connection = await launchApp(services);
+  await connection.queryClient.prefetchInfiniteQuery({
+    ...PERSISTED_QUERY,
+    queryKey: ['list'],
+    queryFn: async ({ pageParam }) => pageParam,
+    initialPageParam: 1,
+    getNextPageParam: (page: number) => page + 1,
+    pages: MAX_PERSISTED_PAGE_COUNT + 1,
+  });
+  await waitForCacheFile(services, 'pages');
+
+  const { queryClient } = await launchApp(services);
+
+  const firstPages = [1, 2, 3, 4, 5];
+  await waitFor(() =>
+    expect(queryClient.getQueryData(['list'])).toEqual({
+      pages: firstPages,
+      pageParams: firstPages,
+    }),
+  );
 });
 
 test('a corrupt cache file is replaced', async () => {

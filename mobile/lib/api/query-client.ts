@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { onlineManager, QueryClient, type Query } from '@tanstack/react-query';
+import { onlineManager, QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -18,6 +18,8 @@ const CACHE_VERSION = '1';
 const CACHE_MAX_AGE_MS = hoursToMilliseconds(21 * 24);
 /** Each launch restarts a query's `gcTime`, so without this limit the file would only grow. */
 export const MAX_PERSISTED_DATA_AGE_MS = hoursToMilliseconds(90 * 24);
+/** A refetch requests every page that a list has, one after another. */
+export const MAX_PERSISTED_PAGE_COUNT = 5;
 const STALE_TIME_MS = 30_000;
 
 /** Spread into the options of a query whose data must be available offline after a restart. */
@@ -49,11 +51,29 @@ function shouldPersist({ meta, state }: Query): boolean {
   return !!meta?.persist && state.data !== undefined && isRecent;
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function limitPages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGE_COUNT),
+  };
+}
+
 /** Stores each query's last data as a success, so that a failed refetch does not evict it. */
 function serializeClient(client: PersistedClient): string {
   const queries = client.clientState.queries.map((query) => ({
     ...query,
-    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    state: {
+      ...query.state,
+      data: limitPages(query.state.data),
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
   }));
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
