@@ -14,7 +14,6 @@ interface ChipProps {
   /** When given, the chip is a radio button; otherwise it is a plain button. */
   selected?: boolean;
   icon?: IconName;
-  disabled?: boolean;
   /** Takes an equal share of a row. */
   fill?: boolean;
   accessibilityLabel?: string;
