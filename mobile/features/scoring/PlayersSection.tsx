@@ -12,7 +12,7 @@ import {
 } from '@/features/rounds';
 import { useTranslation } from '@/lib/i18n';
 
-import { GuestNameDialog } from './GuestNameDialog';
+import { GuestNameSheet } from './GuestNameSheet';
 import { GuestRow } from './GuestRow';
 
 type GuestDialog =
@@ -52,11 +52,11 @@ export function PlayersSection({ round }: { round: Round }) {
         />
       )}
       {dialog?.kind === 'name' && (
-        <GuestNameDialog
+        <GuestNameSheet
           initialName={dialog.name}
           error={save.errorMessage}
           onSubmit={(name) => save.run(() => saveGuest(round.id, name, dialog.guestId))}
-          onCancel={closeDialog}
+          onClose={closeDialog}
         />
       )}
       {dialog?.kind === 'remove' && (

@@ -1,4 +1,4 @@
-export { GuestNameDialog } from './GuestNameDialog';
+export { GuestNameSheet } from './GuestNameSheet';
 export { GuestRow } from './GuestRow';
 export { NineGrid } from './NineGrid';
 export { DeleteRoundDialog, FinishRoundDialog } from './RoundDialogs';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, Row, SectionTitle } from '@/components/ui';
 import { InviteBeforeStartButton } from '@/features/invitations';
 import { MAX_PLAYERS } from '@/features/rounds';
-import { GuestNameDialog, GuestRow } from '@/features/scoring';
+import { GuestNameSheet, GuestRow } from '@/features/scoring';
 import { useTranslation } from '@/lib/i18n';
 
 import type { Course } from './round-plan';
@@ -45,12 +45,12 @@ export function GuestFields({ course, guestNames, onChange }: GuestFieldsProps) 
         )}
       </Column>
       {isAdding && (
-        <GuestNameDialog
+        <GuestNameSheet
           onSubmit={(name) => {
             onChange([...guestNames, name]);
             setIsAdding(false);
           }}
-          onCancel={() => setIsAdding(false)}
+          onClose={() => setIsAdding(false)}
         />
       )}
     </Column>

@@ -1,20 +1,25 @@
 import { useState } from 'react';
 
-import { Dialog, TextField } from '@/components/ui';
+import { Button, Sheet, TextField } from '@/components/ui';
 import { MAX_GUEST_NAME_LENGTH } from '@/features/rounds';
 import { useTranslation } from '@/lib/i18n';
 
-interface GuestNameDialogProps {
+interface GuestNameSheetProps {
   /** Given when renaming a guest. */
   initialName?: string;
   error?: string;
   onSubmit: (name: string) => void;
-  onCancel: () => void;
+  onClose: () => void;
 }
 
-export function GuestNameDialog({ initialName, onSubmit, ...props }: GuestNameDialogProps) {
+export function GuestNameSheet({
+  initialName = '',
+  error,
+  onSubmit,
+  onClose,
+}: GuestNameSheetProps) {
   const { t } = useTranslation(['scoring', 'common']);
-  const [name, setName] = useState(initialName ?? '');
+  const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   function submitName(): void {
@@ -23,13 +28,18 @@ export function GuestNameDialog({ initialName, onSubmit, ...props }: GuestNameDi
   }
 
   return (
-    <Dialog
+    <Sheet
       visible
       title={t(initialName ? 'players.rename' : 'players.add')}
-      message={t('players.addMessage')}
-      confirmLabel={t(initialName ? 'common:save' : 'players.addConfirm')}
-      onConfirm={submitName}
-      {...props}
+      subtitle={t('players.addMessage')}
+      hasUnsavedChanges={name.trim() !== initialName}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t(initialName ? 'common:save' : 'players.addConfirm')}
+          onPress={submitName}
+        />
+      }
     >
       <TextField
         autoFocus
@@ -39,10 +49,10 @@ export function GuestNameDialog({ initialName, onSubmit, ...props }: GuestNameDi
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        error={isSubmitted && !name.trim() ? t('players.nameRequired') : undefined}
+        error={isSubmitted && !name.trim() ? t('players.nameRequired') : error}
         onChangeText={setName}
         onSubmitEditing={submitName}
       />
-    </Dialog>
+    </Sheet>
   );
 }
