@@ -6,7 +6,7 @@ import { getHistoryRows, getTile } from './support/history';
 import { playRound, startRound } from './support/rounds';
 import { enterScore, getCell } from './support/scoring';
 
-/** The app writes its query cache at most once a second. */
+/** The app fetches History and stores it in the background, which no screen shows. */
 const CACHE_WRITE_DELAY_MS = 1500;
 
 async function deleteFirstRound(page: Page) {

@@ -42,7 +42,7 @@ export function useTerrainGrid(url: string | null): Schemas['ElevationGrid'] | n
 /** A render for each file would keep interrupting Hole View's low-priority render of the map. */
 const PROGRESS_STEP_COUNT = 10;
 
-export type DownloadStatus = 'none' | 'downloading' | 'interrupted' | 'complete';
+type DownloadStatus = 'none' | 'downloading' | 'interrupted' | 'complete';
 
 export function useCourseDownload(courseId: string) {
   const { store } = useDownloader();

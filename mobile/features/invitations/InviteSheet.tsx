@@ -4,6 +4,7 @@ import { Banner, Button, Card, Column, Sheet, Text } from '@/components/ui';
 import { useApi } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
+import { COMPACT_FONT_SCALE } from '@/lib/theme';
 
 import { formatInviteCode } from './invite-code';
 
@@ -41,7 +42,13 @@ export function InviteSheet({ code, courseName, notice, onClose }: InviteSheetPr
           <Text variant="label" color="textSecondary">
             {t('share.code')}
           </Text>
-          <Text selectable variant="title" color="accent">
+          <Text
+            selectable
+            variant="title"
+            color="accent"
+            align="center"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {formatInviteCode(code)}
           </Text>
         </Column>

@@ -8,35 +8,28 @@ import {
   Column,
   ErrorState,
   Header,
-  Icon,
   Row,
   Screen,
   ScreenScroll,
-  SectionTitle,
   SkeletonList,
   Text,
 } from '@/components/ui';
 import { getErrorMessage } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
-import type { ProductId, StoreProduct } from '@/lib/services';
+import type { ProductId } from '@/lib/services';
 import { sizes } from '@/lib/theme';
 import { useNow } from '@/lib/use-now';
 import { useWatchStatus } from '@/lib/use-watch-status';
 
+import { Benefits } from './Benefits';
 import { BuyButton, getWatchWarning } from './BuyButton';
 import { findValidPass } from './coverage';
 import { usePasses, useProducts } from './hooks';
 import { OutcomeBanner } from './OutcomeBanner';
 import { PassStatusCard } from './PassStatusCard';
-import { PASS_TYPES, PlanCard } from './PlanCard';
+import { PlanChoice } from './PlanChoice';
 import { useCheckout } from './use-checkout';
 import { WatchIllustration } from './WatchIllustration';
-
-const BENEFITS = [
-  { key: 'distances', icon: 'flag-outline' },
-  { key: 'pins', icon: 'radio-outline' },
-  { key: 'shots', icon: 'golf-outline' },
-] as const;
 
 export function PassesScreen() {
   const { t } = useTranslation('passes');
@@ -61,25 +54,24 @@ export function PassesScreen() {
   const isSelling = status !== null && findValidPass(status, nowMs)?.type !== 'annual';
   const plans = products.data ?? [];
   const product = plans.find(({ id }) => id === chosenId) ?? plans[0];
-  const canBuy = isSelling && product !== undefined;
-  const footer = (canBuy || checkout.outcome || checkout.error) && (
-    <Column gap="md">
-      {checkout.outcome && <OutcomeBanner outcome={checkout.outcome} />}
-      {checkout.error && <Banner tone="danger" message={getErrorMessage(checkout.error)} />}
-      {canBuy && (
-        <BuyButton
-          product={product}
-          loading={checkout.runningAction === product.id}
-          disabled={checkout.isPurchaseBlocked}
-          onBuy={() => checkout.run(product.id)}
-        />
-      )}
-    </Column>
+  const footer = isSelling && product && (
+    <BuyButton
+      product={product}
+      loading={checkout.runningAction === product.id}
+      disabled={checkout.isPurchaseBlocked}
+      onBuy={() => checkout.run(product.id)}
+    />
   );
 
   return (
     <Screen header={header} footer={footer}>
-      <ScreenScroll onRefresh={() => Promise.all([query.refetch(), products.refetch()])}>
+      <ScreenScroll
+        // Returns to the top, where a new outcome is shown.
+        key={checkout.outcome?.kind ?? checkout.error?.name}
+        onRefresh={() => Promise.all([query.refetch(), products.refetch()])}
+      >
+        {checkout.outcome && <OutcomeBanner outcome={checkout.outcome} />}
+        {checkout.error && <Banner tone="danger" message={getErrorMessage(checkout.error)} />}
         <Hero />
         {query.isError && <CachedNotice updatedAt={updatedAtMs} />}
         {status ? (
@@ -88,7 +80,7 @@ export function PassesScreen() {
           <SkeletonList count={2} height={sizes.emblem} />
         )}
         {isSelling && <WatchWarning />}
-        {isSelling && <Plans selected={product} onSelect={setChosenId} />}
+        {isSelling && <PlanChoice selected={product} onSelect={setChosenId} />}
         <Benefits />
         <Button
           variant="text"
@@ -134,63 +126,5 @@ function WatchWarning() {
       message={t(`warnings.${warning}.message`)}
       action={warning === 'notPaired' ? setUpAction : undefined}
     />
-  );
-}
-
-interface PlansProps {
-  selected: StoreProduct | undefined;
-  onSelect: (productId: ProductId) => void;
-}
-
-function Plans({ selected, onSelect }: PlansProps) {
-  const { t } = useTranslation(['passes', 'common']);
-  const { data = [], isPending, refetch } = useProducts();
-  const sortedProducts = Object.keys(PASS_TYPES).flatMap((id) =>
-    data.filter((item) => item.id === id),
-  );
-  return (
-    <>
-      <SectionTitle title={t('choosePlan')} />
-      {isPending && <SkeletonList count={1} height={sizes.watchFace} />}
-      {!isPending && data.length === 0 && (
-        <Banner
-          tone="danger"
-          message={t('pricesUnavailable')}
-          action={{ label: t('common:retry'), onPress: () => void refetch() }}
-        />
-      )}
-      {data.length > 0 && (
-        <Row wrap gap="md" align="stretch" role="radiogroup" aria-label={t('choosePlan')}>
-          {sortedProducts.map((product) => (
-            <PlanCard
-              key={product.id}
-              product={product}
-              isSelected={product.id === selected?.id}
-              onPress={() => onSelect(product.id)}
-            />
-          ))}
-        </Row>
-      )}
-    </>
-  );
-}
-
-function Benefits() {
-  const { t } = useTranslation('passes');
-  return (
-    <>
-      <SectionTitle title={t('included')} />
-      {BENEFITS.map(({ key, icon }) => (
-        <Row key={key} gap="md" align="flex-start">
-          <Icon name={icon} color="accent" />
-          <Column fill gap="xxs">
-            <Text variant="subheading">{t(`benefits.${key}.title`)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`benefits.${key}.detail`)}
-            </Text>
-          </Column>
-        </Row>
-      ))}
-    </>
   );
 }

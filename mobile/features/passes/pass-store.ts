@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { flushRoundWrites, type Round } from '@/features/rounds';
 import { ApiError, getConnection, type ApiClient, type Schemas } from '@/lib/api';
-import type { Services } from '@/lib/services';
+import { cachePerUser, type Services } from '@/lib/services';
 import { createStoredValue, type StoredValue } from '@/lib/storage';
 
 import { applyCoverage, canCoverRound, findValidPass, type PassStatus } from './coverage';
@@ -117,11 +117,4 @@ function isFinalRefusal(error: unknown): boolean {
   return error instanceof ApiError && !error.isRetryable && error.status !== 401;
 }
 
-const passStores = new WeakMap<Services, Map<string, PassStore>>();
-
-export function getPassStore(services: Services, userId: string): PassStore {
-  const byUserId = passStores.get(services) ?? new Map<string, PassStore>();
-  const passStore = byUserId.get(userId) ?? new PassStore(services, userId);
-  passStores.set(services, byUserId.set(userId, passStore));
-  return passStore;
-}
+export const getPassStore = cachePerUser((services, userId) => new PassStore(services, userId));

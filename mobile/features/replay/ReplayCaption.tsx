@@ -18,8 +18,13 @@ interface ReplayCaptionProps {
 export function ReplayCaption({ round, hole, showsScore }: ReplayCaptionProps) {
   const { t } = useTranslation(['replay', 'scoring', 'holeView']);
   const { strokes, putts } = getScore(round, round.playerId, hole.number);
-  const par = t('holeView:par', { par: hole.par });
   const isScoreVisible = showsScore && strokes !== null;
+  // The result "Par" already gives the hole's par.
+  const isPar = isScoreVisible && strokes === hole.par;
+  const details = joinDetails(
+    !isPar && t('holeView:par', { par: hole.par }),
+    isScoreVisible && putts !== null && t('putts', { count: putts }),
+  );
   return (
     <MapPanel testID="replay-caption" style={styles.panel}>
       <Row gap="sm">
@@ -38,7 +43,7 @@ export function ReplayCaption({ round, hole, showsScore }: ReplayCaptionProps) {
           color="textSecondary"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
-          {joinDetails(par, isScoreVisible && putts !== null ? t('putts', { count: putts }) : null)}
+          {details}
         </Text>
       </Row>
     </MapPanel>

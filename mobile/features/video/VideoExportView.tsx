@@ -5,6 +5,7 @@ import type { Round } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
 import { ApiError, getErrorMessage, hasErrorCode, useIsOnline } from '@/lib/api';
 import { useTranslation, type Language } from '@/lib/i18n';
+import { COMPACT_FONT_SCALE } from '@/lib/theme';
 
 import { ExportProgress } from './ExportProgress';
 import { ShareVideoButton } from './ShareVideoButton';
@@ -50,7 +51,12 @@ export function VideoExportView({ round, hole, header }: VideoExportViewProps) {
   };
   const footer = (
     <>
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {t('leaveHint')}
       </Text>
       <Button variant="neutral" label={t('common:cancel')} onPress={cancelExport} />

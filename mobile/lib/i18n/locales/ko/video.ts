@@ -5,7 +5,7 @@ export const video: Translation<typeof english> = {
   title: '샷 영상',
   export: '영상 만들기',
   oneHole: '한 홀만',
-  exportOneHole: '한 홀만 영상으로 만들기',
+  exportOneHole: '한 홀 영상 만들기',
   hole: '{{hole, number}}번 홀',
   progress: '영상 진행률',
   percent: '{{percent, number}}%',
