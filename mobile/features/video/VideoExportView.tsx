@@ -4,7 +4,7 @@ import { Button, EmptyState, goBack, Screen, ScreenScroll, Text } from '@/compon
 import type { Round } from '@/features/rounds';
 import { useSettings } from '@/features/settings';
 import { ApiError, getErrorMessage, hasErrorCode, useIsOnline } from '@/lib/api';
-import { useTranslation, type Language } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE } from '@/lib/theme';
 
 import { ExportProgress } from './ExportProgress';
@@ -20,10 +20,11 @@ interface VideoExportViewProps {
 }
 
 export function VideoExportView({ round, hole, header }: VideoExportViewProps) {
-  const { t, i18n } = useTranslation(['video', 'common']);
+  const { t } = useTranslation(['video', 'common']);
+  const locale = useLanguage();
   const unit = useSettings((settings) => settings.unit);
   // Fixed for the visit, so that a change of settings does not start a second export.
-  const [options] = useState({ hole, unit, locale: i18n.language as Language });
+  const [options] = useState({ hole, unit, locale });
   const [attempt, setAttempt] = useState(0);
   const video = useVideoExport(round, options, attempt);
 
