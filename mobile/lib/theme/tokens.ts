@@ -50,8 +50,8 @@ export const typography = {
   display: { fontFamily: fontFamilies.numeral, fontSize: 60, lineHeight: 66 },
   numeralLarge: { fontFamily: fontFamilies.numeral, fontSize: 34, lineHeight: 40 },
   numeral: { fontFamily: fontFamilies.numeral, fontSize: 26, lineHeight: 32 },
-  numeralSmall: { fontFamily: fontFamilies.numeral, fontSize: 18, lineHeight: 22 },
-  // At this size the numeral face's 3 reads as a 5.
+  // At these two sizes the numeral face's 3 reads as a 5.
+  numeralSmall: { fontFamily: fontFamilies.semibold, fontSize: 18, lineHeight: 22 },
   numeralTiny: { fontFamily: fontFamilies.bold, fontSize: 13, lineHeight: 18 },
   sheetTitle: { fontFamily: fontFamilies.numeral, fontSize: 24, lineHeight: 30 },
   title: { fontFamily: fontFamilies.bold, fontSize: 26, lineHeight: 32 },
