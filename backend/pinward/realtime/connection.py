@@ -63,8 +63,6 @@ class SocketConnection:
         return Subscriber(user_session.user_id, user_session.id)
 
     async def _serve_subscriber(self, subscriber: Subscriber) -> CloseCode:
-        if not self._hub.has_capacity(subscriber.user_id):
-            return CloseCode.TOO_MANY_SOCKETS
         self._hub.add_subscriber(subscriber)
         subscriber.enqueue_message(StatusMessage(type="ready").model_dump_json())
         outcomes = [

@@ -1,14 +1,13 @@
 """The sockets of one process, by topic. Everything here runs on the event loop."""
 
 import asyncio
-from collections import Counter
 from enum import IntEnum
 
 from pinward.realtime.bus import Envelope
 from pinward.realtime.schemas import get_session_topic
 
 MAX_QUEUED_MESSAGE_COUNT = 256
-# A device has one, and its previous one stays open for up to 40 s after a network change.
+# A device has one, and its previous ones stay open for up to 40 s after a network change.
 MAX_SOCKETS_PER_USER = 10
 
 
@@ -43,13 +42,14 @@ class Subscriber:
 class Hub:
     def __init__(self) -> None:
         self._subscribers_by_topic: dict[str, set[Subscriber]] = {}
-        self._socket_counts: Counter[str] = Counter()
-
-    def has_capacity(self, user_id: str) -> bool:
-        return self._socket_counts[user_id] < MAX_SOCKETS_PER_USER
+        self._subscribers_by_user_id: dict[str, list[Subscriber]] = {}
 
     def add_subscriber(self, subscriber: Subscriber) -> None:
-        self._socket_counts[subscriber.user_id] += 1
+        """Past the user's limit, close their oldest sockets, which are the likeliest to be dead."""
+        subscribers = self._subscribers_by_user_id.setdefault(subscriber.user_id, [])
+        subscribers.append(subscriber)
+        for excess_subscriber in subscribers[:-MAX_SOCKETS_PER_USER]:
+            excess_subscriber.request_close(CloseCode.TOO_MANY_SOCKETS)
         self.add_subscription(subscriber, subscriber.session_topic)
 
     def add_subscription(self, subscriber: Subscriber, topic: str) -> None:
@@ -67,9 +67,9 @@ class Hub:
     def remove_subscriber(self, subscriber: Subscriber) -> None:
         for topic in list(subscriber.topics):
             self.remove_subscription(subscriber, topic)
-        self._socket_counts[subscriber.user_id] -= 1
-        if not self._socket_counts[subscriber.user_id]:
-            del self._socket_counts[subscriber.user_id]
+        self._subscribers_by_user_id[subscriber.user_id].remove(subscriber)
+        if not self._subscribers_by_user_id[subscriber.user_id]:
+            del self._subscribers_by_user_id[subscriber.user_id]
 
     def deliver_envelope(self, envelope: Envelope) -> None:
         for subscriber in self._subscribers_by_topic.get(envelope.topic, ()):

@@ -107,25 +107,28 @@ def golfer_sockets(client, golfer):
 
 
 @pytest.mark.usefixtures("golfer_sockets")
-def test_socket_past_the_users_limit_is_closed(client, golfer):
-    with client.websocket_connect("/socket") as websocket:
-        websocket.send_json({"type": "authenticate", "token": golfer.token})
-
-        assert receive_close_code(websocket) == 4429
-
-
-@pytest.mark.usefixtures("golfer_sockets")
-def test_one_users_sockets_do_not_limit_another_user(client, other_golfer):
-    with open_socket(client, other_golfer) as websocket:
+def test_reconnection_past_the_users_limit_is_served(client, golfer):
+    with open_socket(client, golfer) as websocket:
         assert receive_pending_events(websocket) == []
+
+
+def test_socket_past_the_users_limit_closes_only_the_oldest(client, golfer, golfer_sockets):
+    with open_socket(client, golfer):
+        assert receive_close_code(golfer_sockets[0]) == 4429
+        assert receive_pending_events(golfer_sockets[1]) == []
+
+
+def test_another_users_socket_closes_none(client, other_golfer, golfer_sockets):
+    with open_socket(client, other_golfer):
+        assert receive_pending_events(golfer_sockets[0]) == []
 
 
 def test_closed_socket_no_longer_counts_toward_the_limit(client, golfer, golfer_sockets):
-    golfer_sockets[0].send_bytes(b"invalid")
-    receive_close_code(golfer_sockets[0])
+    golfer_sockets[-1].send_bytes(b"invalid")
+    receive_close_code(golfer_sockets[-1])
 
-    with open_socket(client, golfer) as websocket:
-        assert receive_pending_events(websocket) == []
+    with open_socket(client, golfer):
+        assert receive_pending_events(golfer_sockets[0]) == []
 
 
 def test_burst_of_new_sockets_leaves_threads_for_requests(client, golfer, monkeypatch):
