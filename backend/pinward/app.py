@@ -12,6 +12,7 @@ from fastapi.staticfiles import StaticFiles
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from pinward.admin.app import mount_admin_app
+from pinward.dependencies import PROVIDER_THREAD_COUNT
 from pinward.error_handlers import register_error_handlers
 from pinward.errors import ErrorResponse
 from pinward.logs import RequestLogMiddleware
@@ -64,6 +65,7 @@ async def _run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     app.state.transaction_slots = asyncio.Semaphore(POOL_SIZE)
     app.state.socket_thread_limiter = CapacityLimiter(DATABASE_THREAD_COUNT)
+    app.state.provider_thread_limiter = CapacityLimiter(PROVIDER_THREAD_COUNT)
     app.state.hub = Hub()
     forwarding = asyncio.create_task(runtime.services.event_bus.forward_envelopes(app.state.hub))
     yield

@@ -16,6 +16,7 @@ from pinward.storage import Transaction
 
 # Shorter than the app's request timeout, so that abandoned requests do not pile up.
 SLOT_TIMEOUT_SECONDS = 10
+PROVIDER_THREAD_COUNT = 12
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:
@@ -59,6 +60,16 @@ async def open_request_transaction(
 
 # The function scope commits before the response is sent.
 TransactionDep = Annotated[Transaction, Depends(open_request_transaction, scope="function")]
+
+
+async def get_provider_limiter(request: Request) -> CapacityLimiter:
+    limiter: CapacityLimiter = request.app.state.provider_thread_limiter
+    return limiter
+
+
+# The threads of the routes that call Kakao or a store. Such a route takes no `TransactionDep`, so
+# that a provider's timeouts hold neither a transaction slot nor one of the shared threads.
+ProviderLimiter = Annotated[CapacityLimiter, Depends(get_provider_limiter)]
 
 
 async def get_client_address(request: Request) -> str:

@@ -31,3 +31,12 @@ async def get_current_user(user_session: CurrentSession) -> User:
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
 REQUIRE_SIGN_IN = Depends(get_current_session)
+
+
+def load_detached_user(runtime: RuntimeDep, credentials: BearerCredentials) -> User:
+    with runtime.storage.open_transaction() as transaction:
+        return get_current_session(transaction, runtime, credentials).user
+
+
+# `CurrentUser` for a route that opens its own transactions.
+DetachedUser = Annotated[User, Depends(load_detached_user)]

@@ -1,9 +1,10 @@
+from anyio import to_thread
 from fastapi import APIRouter
 from fastapi.responses import RedirectResponse
 
 from pinward.auth.schemas import SessionGrant
 from pinward.auth.sessions import start_session
-from pinward.dependencies import ClientAddress, RuntimeDep, TransactionDep
+from pinward.dependencies import ClientAddress, ProviderLimiter, RuntimeDep, TransactionDep
 from pinward.kakao import service
 from pinward.kakao.client import CALLBACK_PATH
 from pinward.kakao.schemas import KakaoAuthorization, KakaoExchange, KakaoStart, SignInProviders
@@ -17,17 +18,26 @@ async def get_sign_in_providers(runtime: RuntimeDep) -> SignInProviders:
 
 
 @router.post("/auth/kakao/start")
-def start_kakao_login(
-    runtime: RuntimeDep, client_address: ClientAddress, start: KakaoStart
+async def start_kakao_login(
+    runtime: RuntimeDep, limiter: ProviderLimiter, client_address: ClientAddress, start: KakaoStart
 ) -> KakaoAuthorization:
-    return service.start_login(runtime, start, client_address)
+    return await to_thread.run_sync(
+        service.start_login, runtime, start, client_address, limiter=limiter
+    )
 
 
 @router.get(CALLBACK_PATH, include_in_schema=False)
-def handle_kakao_callback(
-    runtime: RuntimeDep, state: str = "", code: str | None = None, error: str | None = None
+async def handle_kakao_callback(
+    runtime: RuntimeDep,
+    limiter: ProviderLimiter,
+    state: str = "",
+    code: str | None = None,
+    error: str | None = None,
 ) -> RedirectResponse:
-    return RedirectResponse(service.handle_callback(runtime, state, code, error))
+    app_url = await to_thread.run_sync(
+        service.handle_callback, runtime, state, code, error, limiter=limiter
+    )
+    return RedirectResponse(app_url)
 
 
 @router.post("/auth/kakao/exchange")

@@ -18,6 +18,7 @@ from pinward.passes.schemas import PASS_TYPES, PassStatus, ReceiptSubmission, St
 from pinward.passes.service import activate_pass, get_pass_status
 from pinward.passes.stores import Stores
 from pinward.rate_limits.service import enforce_rate_limit
+from pinward.runtime import Runtime
 from pinward.storage import Transaction
 from pinward.users.models import User
 
@@ -25,14 +26,20 @@ MAX_SUBMISSIONS_PER_HOUR = 60
 IS_REFUNDED_BY_NOTIFICATION_TYPE = {"REFUND": True, "REVOKE": True, "REFUND_REVERSED": False}
 
 
-def redeem_receipt(
-    transaction: Transaction, stores: Stores, user: User, submission: ReceiptSubmission
-) -> PassStatus:
-    """Create the receipt's pass. Its owner may submit it again without effect."""
-    enforce_rate_limit(
-        transaction, f"receipt:{user.id}", MAX_SUBMISSIONS_PER_HOUR, timedelta(hours=1)
-    )
-    purchase = _verify_submission(stores, submission, transaction.now)
+def redeem_receipt(runtime: Runtime, user: User, submission: ReceiptSubmission) -> PassStatus:
+    """Create the receipt's pass. No transaction is open during the call to the store."""
+    with runtime.storage.open_transaction() as transaction:
+        enforce_rate_limit(
+            transaction, f"receipt:{user.id}", MAX_SUBMISSIONS_PER_HOUR, timedelta(hours=1)
+        )
+    purchase = _verify_submission(runtime.services.stores, submission, runtime.storage.clock())
+    with runtime.storage.open_transaction() as transaction:
+        _redeem_purchase(transaction, user, purchase)
+        return get_pass_status(transaction, user)
+
+
+def _redeem_purchase(transaction: Transaction, user: User, purchase: Purchase) -> None:
+    """The purchase's owner may submit it again without effect."""
     receipt = _lock_receipt(transaction, purchase.store, purchase.transaction_id)
     if purchase.is_refunded or receipt.is_refunded:
         raise PurchaseRefundedError("the purchase was refunded or cancelled")
@@ -44,7 +51,6 @@ def redeem_receipt(
         raise OtherAccountPurchaseError("the purchase was made for another account")
     else:
         _create_pass(transaction, user, receipt, purchase)
-    return get_pass_status(transaction, user)
 
 
 def apply_app_store_notification(

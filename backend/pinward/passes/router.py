@@ -1,9 +1,10 @@
 from http import HTTPStatus
 
+from anyio import to_thread
 from fastapi import APIRouter
 
-from pinward.auth.dependencies import CurrentUser
-from pinward.dependencies import RuntimeDep, TransactionDep
+from pinward.auth.dependencies import CurrentUser, DetachedUser
+from pinward.dependencies import ProviderLimiter, RuntimeDep, TransactionDep
 from pinward.passes import receipts, service
 from pinward.passes.schemas import (
     AppStoreNotification,
@@ -21,14 +22,13 @@ def get_pass_status(transaction: TransactionDep, user: CurrentUser) -> PassStatu
 
 
 @router.post("/verify")
-def verify_receipt(
-    transaction: TransactionDep,
-    runtime: RuntimeDep,
-    user: CurrentUser,
-    submission: ReceiptSubmission,
+async def verify_receipt(
+    runtime: RuntimeDep, limiter: ProviderLimiter, user: DetachedUser, submission: ReceiptSubmission
 ) -> PassStatus:
     """Finish or consume the purchase on the device only after this succeeds."""
-    return receipts.redeem_receipt(transaction, runtime.services.stores, user, submission)
+    return await to_thread.run_sync(
+        receipts.redeem_receipt, runtime, user, submission, limiter=limiter
+    )
 
 
 @router.put("/rounds/{round_id}")
