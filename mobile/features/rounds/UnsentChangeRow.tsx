@@ -30,6 +30,20 @@ function describeWrite(t: TFunction<'rounds'>, write: RoundWrite): string {
   }
 }
 
+function describeRefusal(t: TFunction<'rounds'>, write: RoundWrite, refusalCode: string): string {
+  if (write.kind === 'guest' && refusalCode === 'round_full') return t('unsent.guestRefused');
+  return getErrorMessage(new ApiError('response', refusalCode, null, refusalCode));
+}
+
+/** A refused guest is not among the round's players, so only the queue has their name. */
+function findQueuedGuestName(entries: QueueEntry<RoundWrite>[], playerId: string | null) {
+  return entries
+    .flatMap(({ write }) =>
+      write.kind === 'guest' && write.guestId === playerId ? write.name : [],
+    )
+    .at(-1);
+}
+
 interface UnsentChangeRowProps {
   entry: QueueEntry<RoundWrite>;
   onDiscard: () => void;
@@ -45,7 +59,8 @@ export function UnsentChangeRow({ entry, onDiscard }: UnsentChangeRowProps) {
   const title = describeWrite(t, write);
   const playerId = write.kind === 'score' ? write.score.playerId : null;
   const player = round?.players.find(({ id }) => id === playerId);
-  const playerName = round && player && getPlayerName(round, player);
+  const guestName = useRoundsState((state) => findQueuedGuestName(state.entries, playerId));
+  const playerName = round && player ? getPlayerName(round, player) : guestName;
   return (
     <Card>
       <Row gap="md">
@@ -60,7 +75,7 @@ export function UnsentChangeRow({ entry, onDiscard }: UnsentChangeRowProps) {
           </Text>
           {refusalCode ? (
             <Text variant="caption" color="danger">
-              {getErrorMessage(new ApiError('response', refusalCode, null, refusalCode))}
+              {describeRefusal(t, write, refusalCode)}
             </Text>
           ) : null}
         </Column>

@@ -27,6 +27,8 @@ export const rounds = {
     waitingMessage: 'These are saved on this phone, and are sent as soon as there is a signal.',
     refusedMessage:
       'The server didn’t accept some changes. They stay on this phone until you discard them.',
+    guestRefused:
+      'The round filled up with four players before this guest was sent. Their scores stay in this list. To send them, remove another guest and tap Send now.',
     send: 'Send now',
     discard: 'Discard',
     discardLabel: 'Discard: {{change}}',

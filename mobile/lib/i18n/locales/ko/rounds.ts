@@ -29,6 +29,8 @@ export const rounds: Translation<typeof english> = {
     title: '보내지 못한 기록',
     waitingMessage: '휴대폰에 저장되어 있고, 연결되면 바로 전송돼요.',
     refusedMessage: '서버에 반영되지 않은 기록이 있어요. 삭제하기 전까지 휴대폰에 보관돼요.',
+    guestRefused:
+      '이 게스트를 전송하기 전에 4명이 모두 찼어요. 게스트의 스코어는 이 목록에 보관돼요. 전송하려면 다른 게스트를 삭제한 뒤 ‘지금 보내기’를 눌러 주세요.',
     send: '지금 보내기',
     discard: '삭제',
     discardLabel: '삭제: {{change}}',
