@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createEmail, expect, test } from './support';
 import { openCrashingScreen } from './support/account';
-import { getButton } from './support/guide';
+import { getButton } from './support/locators';
 import { startRound } from './support/rounds';
 import { signInWithCode } from './support/sign-in';
 

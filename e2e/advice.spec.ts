@@ -1,6 +1,6 @@
 import { expect, getHole, REGULAR_GOLFER_EMAIL, signIn, test } from './support';
 import { waitUntilDownloaded } from './support/downloads';
-import { getButton } from './support/guide';
+import { getButton } from './support/locators';
 import { startRound } from './support/rounds';
 import { addStandardSet } from './support/shots';
 

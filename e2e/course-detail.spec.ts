@@ -1,5 +1,6 @@
 import { expect, test } from './support';
-import { findCourseId, getButton, getCourseRow } from './support/guide';
+import { findCourseId, getCourseRow } from './support/courses';
+import { getButton } from './support/locators';
 
 test('a layout opens its scorecard with a column per tee', async ({ launchApp, course }) => {
   const { page } = await launchApp({ path: `/course/${course.id}` });

@@ -1,5 +1,6 @@
 import { expect, test } from './support';
-import { getButton, getCourseRow, listCourseRows } from './support/guide';
+import { getCourseRow, listCourseRows } from './support/courses';
+import { getButton } from './support/locators';
 
 for (const [text, expectedName] of [
   ['pinelake country club', 'Pine Lake'],

@@ -10,8 +10,8 @@ import {
   test,
   type Phone,
 } from './support';
-import { getButton } from './support/guide';
-import { shareInvitation } from './support/history';
+import { getButton } from './support/locators';
+import { shareInvitation } from './support/invitations';
 import { getHoleTitle, publishPin } from './support/hole-view';
 import { getCell, selectChoice } from './support/scoring';
 import { markShot } from './support/shots';

@@ -1,5 +1,6 @@
 import { expect, test } from './support';
-import { getButton, getCourseRow, listCourseRows } from './support/guide';
+import { getCourseRow, listCourseRows } from './support/courses';
+import { getButton } from './support/locators';
 import { startRound } from './support/rounds';
 
 test('acceptance 11: with location denied, Home prompts for settings and lists courses', async ({

@@ -1,6 +1,6 @@
 import { createGolfer, expect, getHole, test, type Account } from './support';
-import { getButton } from './support/guide';
-import { acceptInvitation, fetchInviteCode, shareInvitation } from './support/history';
+import { getButton } from './support/locators';
+import { acceptInvitation, fetchInviteCode, shareInvitation } from './support/invitations';
 import { getHoleTitle } from './support/hole-view';
 import { addGuests, finishRound, startRound } from './support/rounds';
 import { enterScore, fetchActiveRound, getCell } from './support/scoring';

@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 import { openKakaoLogin } from './support/account';
-import { getButton } from './support/guide';
+import { getButton } from './support/locators';
 
 test('Kakao login creates an account without an e-mail address', async ({ launchApp }) => {
   const { page } = await launchApp({ account: null, path: '/my-page' });

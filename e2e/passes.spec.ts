@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { getButton } from './support/guide';
+import { getButton } from './support/locators';
 import { addPass, createPurchase } from './support/passes';
 
 const WITH_WATCH = { watchStatus: 'connected' } as const;

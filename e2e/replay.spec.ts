@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support';
-import { getButton } from './support/guide';
+import { getButton } from './support/locators';
 import { waitForHoleImage } from './support/hole-view';
 import { fetchShots, finishRoundWithShots, scrollToReplay } from './support/shots';
 

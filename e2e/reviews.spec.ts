@@ -1,5 +1,6 @@
 import { createGolfer, expect, test, type Account } from './support';
-import { findCourseId, getButton } from './support/guide';
+import { findCourseId } from './support/courses';
+import { getButton } from './support/locators';
 
 async function saveReview(author: Account, courseName: string, text: string): Promise<string> {
   const courseId = await findCourseId(author, courseName);

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { createGolfer, expect, test } from './support';
-import { getButton } from './support/guide';
-import { acceptInvitation, fetchInviteCode, getTile } from './support/history';
+import { getButton } from './support/locators';
+import { getTile } from './support/history';
+import { acceptInvitation, fetchInviteCode } from './support/invitations';
 import { finishRound, playRound, startRound } from './support/rounds';
 import { enterScore, getCell, selectChoice } from './support/scoring';
 

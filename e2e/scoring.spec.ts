@@ -1,5 +1,5 @@
 import { expect, getHole, test } from './support';
-import { getButton } from './support/guide';
+import { getButton } from './support/locators';
 import { getHoleTitle } from './support/hole-view';
 import { startRound } from './support/rounds';
 import { addGuest, enterScore, fetchActiveRound, getCell, selectChoice } from './support/scoring';

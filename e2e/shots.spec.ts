@@ -1,7 +1,7 @@
 import { measureDistanceM } from '@/lib/golf/distance';
 
 import { expect, getHole, getSpotPosition, test } from './support';
-import { getButton } from './support/guide';
+import { getButton } from './support/locators';
 import { dragFingers, getCentre } from './support/hole-view';
 import { startRound, startRoundAt } from './support/rounds';
 import { fetchShots, finishRoundWithShots, getShotChips, markShot } from './support/shots';

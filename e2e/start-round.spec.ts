@@ -1,6 +1,7 @@
 import { expect, getHole, test } from './support';
 import { DOWNLOAD_TIMEOUT_MS } from './support/downloads';
-import { findCourseId, getButton } from './support/guide';
+import { findCourseId } from './support/courses';
+import { getButton } from './support/locators';
 import { getHoleTitle } from './support/hole-view';
 import { startRound } from './support/rounds';
 import { addGuest, fetchActiveRound, getCell, selectChoice } from './support/scoring';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from './support';
 import { sendSupportMessage, sendSupportReply } from './support/account';
-import { getButton } from './support/guide';
+import { getButton } from './support/locators';
 
 const QUESTION = 'The pin on Lake 7 looks wrong.';
 const REPLY = 'Thank you. It is corrected now.';

@@ -1,6 +1,6 @@
 import { createEmail, createGolfer, expect, signIn, test } from '../support';
 import { openCrashingScreen, sendSupportMessage, sendSupportReply } from '../support/account';
-import { getButton } from '../support/guide';
+import { getButton } from '../support/locators';
 
 test('first run', async ({ launchApp }) => {
   const account = await signIn(createEmail());

@@ -1,7 +1,8 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from '../support';
-import { findCourseId, getButton, getCourseRow } from '../support/guide';
+import { findCourseId, getCourseRow } from '../support/courses';
+import { getButton } from '../support/locators';
 import { scoreBogeys, startRound } from '../support/rounds';
 
 const SINGLE = { variants: false };

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, REGULAR_GOLFER_EMAIL, signIn, test } from '../support';
-import { getButton } from '../support/guide';
+import { getButton } from '../support/locators';
 import { getHistoryRows, getTile } from '../support/history';
 import { waitForHoleImage } from '../support/hole-view';
 import { playRound, startRound } from '../support/rounds';

@@ -1,6 +1,6 @@
 import { expect, getCourse, getHole, getSpotPosition, test } from '../support';
 import { DOWNLOAD_TIMEOUT_MS } from '../support/downloads';
-import { getButton } from '../support/guide';
+import { getButton } from '../support/locators';
 import { findOnImage, getHoleTitle, waitForHoleMarks } from '../support/hole-view';
 import { createStamp, scoreBogeys, startRound, startRoundAt } from '../support/rounds';
 import { addStandardSet, markShot } from '../support/shots';

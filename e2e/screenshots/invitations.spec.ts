@@ -1,6 +1,6 @@
 import { API_URL, createGolfer, expect, test } from '../support';
-import { getButton } from '../support/guide';
-import { acceptInvitation, fetchInviteCode } from '../support/history';
+import { getButton } from '../support/locators';
+import { acceptInvitation, fetchInviteCode } from '../support/invitations';
 import { addGuests, finishRound, startRound } from '../support/rounds';
 import { captureLargeTextScreenshots } from '../support/screenshots';
 

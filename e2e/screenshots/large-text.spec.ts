@@ -1,6 +1,7 @@
 import { createEmail, expect, getHole, REGULAR_GOLFER_EMAIL, signIn, test } from '../support';
 import { sendSupportMessage } from '../support/account';
-import { getButton, getCourseRow } from '../support/guide';
+import { getCourseRow } from '../support/courses';
+import { getButton } from '../support/locators';
 import { getHistoryRows, getTile } from '../support/history';
 import { waitForHoleMarks } from '../support/hole-view';
 import { addGuests, scoreBogeys, startRound } from '../support/rounds';

@@ -1,5 +1,6 @@
 import { expect, getHole, test, type Account } from '../support';
-import { findCourseId, getButton } from '../support/guide';
+import { findCourseId } from '../support/courses';
+import { getButton } from '../support/locators';
 import { addGuests, createStamp, startRound } from '../support/rounds';
 import { addGuest, enterScore, fetchActiveRound, getCell, selectChoice } from '../support/scoring';
 

@@ -1,5 +1,5 @@
 import { expect, getHole, REGULAR_GOLFER_EMAIL, signIn, test } from '../support';
-import { getButton } from '../support/guide';
+import { getButton } from '../support/locators';
 import { waitForHoleImage, waitForHoleMarks } from '../support/hole-view';
 import { playRound, startRound } from '../support/rounds';
 import { addStandardSet, markShot, scrollToReplay } from '../support/shots';

@@ -16,8 +16,9 @@ import {
   type Phone,
 } from '../support';
 import { sendSupportReply } from '../support/account';
-import { findCourseId, getButton } from '../support/guide';
-import { fetchInviteCode } from '../support/history';
+import { findCourseId } from '../support/courses';
+import { getButton } from '../support/locators';
+import { fetchInviteCode } from '../support/invitations';
 import { startRound } from '../support/rounds';
 
 const SINGLE = { variants: false };

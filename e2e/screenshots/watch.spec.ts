@@ -1,5 +1,5 @@
 import { expect, test } from '../support';
-import { getButton } from '../support/guide';
+import { getButton } from '../support/locators';
 import { addPass } from '../support/passes';
 import { startRound } from '../support/rounds';
 import { captureLargeTextScreenshots } from '../support/screenshots';

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { Schemas } from '@/lib/api/types';
 
-import { getButton } from './guide';
+import { getButton } from './locators';
 import type { Account } from './server';
 
 /** An option of the open score sheet or of Start Round. A number matches its start. */

@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { estimateStandardSet } from '@/lib/golf/clubs';
 
 import type { DevCourse } from '../../dev/mobile/courses';
-import { getButton } from './guide';
+import { getButton } from './locators';
 import type { Phone } from './phone';
 import { getHole, type Account } from './server';
 import { finishTrackedRound } from './video';
