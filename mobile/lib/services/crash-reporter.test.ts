@@ -12,6 +12,7 @@ const REDACTED_MESSAGE = 'No hole near [number],[number] for [e-mail] on hole 12
 
 const crashlyticsHandler = jest.fn();
 const setGlobalHandler = jest.fn();
+const enablePromiseRejectionTracker = jest.fn();
 
 function throwError(): never {
   throw new Error('No Firebase App has been created');
@@ -25,6 +26,7 @@ async function reportError(error: unknown) {
 beforeEach(() => {
   jest.resetAllMocks();
   Object.assign(ErrorUtils, { getGlobalHandler: () => crashlyticsHandler, setGlobalHandler });
+  Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
 });
 
 test('a non-fatal report holds no address or position, in its stack either', async () => {
@@ -42,6 +44,15 @@ test('a fatal error is redacted before Crashlytics receives it', () => {
   handleError(new Error(SENSITIVE_MESSAGE), true);
 
   expect(crashlyticsHandler).toHaveBeenCalledWith(new Error(REDACTED_MESSAGE), true);
+});
+
+test('an unhandled promise rejection is reported, redacted', () => {
+  createDeviceCrashReporter();
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.calls[0];
+
+  onUnhandled(1, new Error(SENSITIVE_MESSAGE));
+
+  expect(jest.mocked(recordError).mock.calls[0]?.[1]).toEqual(new Error(REDACTED_MESSAGE));
 });
 
 test('without Firebase configuration a report is dropped', async () => {

@@ -5,6 +5,13 @@ export interface CrashReporter {
   recordError(error: unknown): void;
 }
 
+interface HermesRuntime {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, error: unknown): void;
+  }): void;
+}
+
 const EMAIL_ADDRESS = /[^\s@]+@[^\s@]+/g;
 // Two decimal places locate a point to about a kilometre.
 const COORDINATE = /-?\d{1,3}\.\d{3,}/g;
@@ -29,6 +36,11 @@ async function startCrashlytics(): Promise<(error: Error) => void> {
   const crashlytics = getCrashlytics();
   const handleFatalError = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => handleFatalError(redactError(error), isFatal));
+  // Crashlytics tracks only the `promise` package, which Hermes replaces with its own promises.
+  (HermesInternal as HermesRuntime).enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_, error) => recordError(crashlytics, redactError(error)),
+  });
   return (error) => recordError(crashlytics, error);
 }
 
