@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Column, CoverImage, Icon, Row, Text } from '@/components/ui';
@@ -26,7 +27,12 @@ interface CourseRowProps {
   onPress?: (course: CourseSummary) => void;
 }
 
-export function CourseRow({ course, position, onPress = openCourse }: CourseRowProps) {
+/** Memoized, because a search screen renders its list again at each keystroke. */
+export const CourseRow = memo(function CourseRow({
+  course,
+  position,
+  onPress = openCourse,
+}: CourseRowProps) {
   const { t } = useTranslation('courses');
   const { formatNumber } = useFormat();
   const { formatTravelDistance } = useDistanceFormat();
@@ -85,7 +91,7 @@ export function CourseRow({ course, position, onPress = openCourse }: CourseRowP
       </Column>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -35,10 +35,13 @@ export function CourseSearchScreen() {
   const query = useCourseSearch(filter);
   const { searches, addSearch, clearSearches } = useRecentSearches();
 
-  function openResult(course: CourseSummary): void {
-    addSearch(text);
-    openCourse(course);
-  }
+  const openResult = useCallback(
+    (course: CourseSummary) => {
+      addSearch(text);
+      openCourse(course);
+    },
+    [addSearch, text],
+  );
 
   const recentSearches = searches.length > 0 && (
     <Column style={styles.recent}>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { EmptyState, PagedList } from '@/components/ui';
@@ -25,10 +25,13 @@ export function SearchResults({
   const { t } = useTranslation('courses');
   const { text, country, position } = filter;
 
-  function selectCourse(course: CourseSummary): void {
-    Keyboard.dismiss();
-    onSelect(course);
-  }
+  const selectCourse = useCallback(
+    (course: CourseSummary) => {
+      Keyboard.dismiss();
+      onSelect(course);
+    },
+    [onSelect],
+  );
 
   return (
     <PagedList

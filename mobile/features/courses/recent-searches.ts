@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import { useCurrentUser } from '@/lib/api';
 import { isStringArray, useStoredValue } from '@/lib/storage';
 
@@ -17,12 +19,11 @@ export function useRecentSearches() {
     userId,
     isValid: isStringArray,
   });
-  const searches = stored ?? [];
-  return {
-    searches,
-    addSearch: (text: string) => {
-      if (text) store(prependSearch(searches, text));
+  const addSearch = useCallback(
+    (text: string) => {
+      if (text) store(prependSearch(stored ?? [], text));
     },
-    clearSearches: () => store([]),
-  };
+    [store, stored],
+  );
+  return { searches: stored ?? [], addSearch, clearSearches: () => store([]) };
 }
