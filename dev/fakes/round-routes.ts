@@ -44,7 +44,7 @@ export class FakeRounds {
       ownerId: this.userId,
       courseName: 'Pine Lake',
       timeZone: 'Asia/Seoul',
-      nines: nines.map((nine) => ({ ...nine, ...unrated })),
+      nines: nines.map((nine) => ({ ...nine, ...unrated, isAdded: false })),
       state: 'active',
       startedAt: stamp.editedAt,
       finishedAt: null,

@@ -64,7 +64,9 @@ def save_nine(
     golf_round = lock_owned_round(transaction, user, round_id)
     if _accept_edit(transaction, golf_round, f"nine:{index}", write.stamp):
         course = load_course(transaction, golf_round.course_id, *WITH_SCORECARDS)
-        _replace_nine(transaction, golf_round, index, build_nine(course, write, golf_round.tee))
+        nine = build_nine(course, write, golf_round.tee)
+        nine.is_added = index >= len(golf_round.nines) or golf_round.nines[index].is_added
+        _replace_nine(transaction, golf_round, index, nine)
     return build_round_detail(transaction, golf_round, user)
 
 

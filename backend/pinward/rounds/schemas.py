@@ -21,6 +21,10 @@ class Nine(Schema):
     stroke_indexes: list[int | None]
     course_rating: float | None = Field(description="For nine holes from the round's tee.")
     slope_rating: int | None
+    is_added: bool = Field(
+        default=False,
+        description="Added after the start, and so played after the whole first nine.",
+    )
 
 
 class PlayerDetail(Schema):

@@ -88,6 +88,12 @@ def _build_card(transaction: Transaction, golf_round: Round, user: User) -> list
     ]
 
 
+def _sort_by_play_order(golf_round: Round, card: list[CardHole]) -> list[CardHole]:
+    start_index = golf_round.start_hole - 1
+    planned_count = sum(len(nine.pars) for nine in golf_round.nines if not nine.is_added)
+    return card[start_index:planned_count] + card[:start_index] + card[planned_count:]
+
+
 def _track_holes(
     transaction: Transaction,
     golf_round: Round,
@@ -103,7 +109,7 @@ def _track_holes(
     pins = list_pins_during(transaction, golf_round.course_id, [shot.recorded_at for shot in shots])
     holes = []
     to_par: int | None = None
-    for hole in card[golf_round.start_hole - 1 :] + card[: golf_round.start_hole - 1]:
+    for hole in _sort_by_play_order(golf_round, card):
         nine_index, hole_index = divmod(hole.number - 1, HOLES_PER_LAYOUT)
         hole_map = maps.get((golf_round.nines[nine_index].layout_id or "", hole_index + 1))
         if hole_map and marks_by_hole[hole.number]:

@@ -1,4 +1,7 @@
+import pytest
+
 from pinward.database import generate_id
+from pinward.rounds.schemas import Nine
 from tests.support.rounds import build_nine_choice
 
 
@@ -62,6 +65,26 @@ def test_nine_hole_round_gains_a_second_nine(phone, course):
     phone.send("PUT", f"/rounds/{round_id}/nines/1", **second)
 
     assert phone.save_score(round_id, 18, 4).status_code == 200
+
+
+@pytest.mark.parametrize(("started_nine_count", "expected"), [(1, True), (2, False)])
+def test_changed_second_nine_is_added_only_if_the_round_started_without_one(
+    phone, course, started_nine_count, expected
+):
+    nines = [build_nine_choice(layout) for layout in course.layouts]
+    round_id = phone.start_round(course, nines=nines[:started_nine_count])
+    phone.send("PUT", f"/rounds/{round_id}/nines/1", **nines[1])
+
+    changed = phone.send("PUT", f"/rounds/{round_id}/nines/1", **nines[0]).json()
+
+    assert [nine["isAdded"] for nine in changed["nines"]] == [False, expected]
+
+
+def test_nine_stored_by_release_1_0_0_is_not_added():
+    stored = """{"layoutId": null, "name": null, "pars": [4], "strokeIndexes": [null],
+        "courseRating": null, "slopeRating": null}"""
+
+    assert Nine.model_validate_json(stored).is_added is False
 
 
 def test_earlier_par_edit_that_arrives_late_loses(phone, tablet, round_id, clock):

@@ -22,6 +22,7 @@ def test_start_copies_the_layouts_in_the_chosen_order(phone, course):
         "strokeIndexes": list(range(2, 19, 2)),
         "courseRating": 36.5,
         "slopeRating": 125,
+        "isAdded": False,
     }
 
 

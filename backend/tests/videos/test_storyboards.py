@@ -4,6 +4,7 @@ from pinward.users.models import User
 from pinward.videos.schemas import VideoOptions
 from pinward.videos.storyboards import build_storyboard
 from tests.support.factories import get_course_position
+from tests.support.rounds import build_nine_choice
 
 
 @pytest.fixture
@@ -61,6 +62,18 @@ def test_holes_and_the_running_score_follow_the_order_of_play(
     holes = load_storyboard(round_id).holes
 
     assert [(hole.number, hole.previous_to_par) for hole in holes] == [(10, None), (1, 2)]
+
+
+def test_an_added_nine_follows_the_whole_first_nine(load_storyboard, phone, course, mark_shots):
+    first, second = map(build_nine_choice, course.layouts)
+    round_id = phone.start_round(course, nines=[first], startHole=2)
+    phone.send("PUT", f"/rounds/{round_id}/nines/1", **second)
+    for hole in (1, 2, 10):
+        mark_shots(round_id, [0], hole=hole)
+
+    holes = load_storyboard(round_id).holes
+
+    assert [hole.number for hole in holes] == [2, 1, 10]
 
 
 def test_a_one_hole_video_keeps_the_whole_card(load_storyboard, round_id, mark_shots):

@@ -30,7 +30,8 @@ export function applyEntry(
       return { ...round, nines: replacePar(round.nines, write.hole, write.par) };
     case 'nine': {
       const nines = [...round.nines];
-      nines[write.index] = write.nine;
+      const replaced = nines[write.index];
+      nines[write.index] = { ...write.nine, isAdded: !replaced || replaced.isAdded };
       return { ...round, nines };
     }
     case 'guest': {

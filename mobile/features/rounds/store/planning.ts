@@ -32,5 +32,6 @@ export function planNine(layout: Schemas['LayoutSummary'] | null, tee: string | 
     strokeIndexes: holes.map(({ strokeIndex }) => strokeIndex),
     courseRating: rating?.courseRating ?? null,
     slopeRating: rating?.slopeRating ?? null,
+    isAdded: false,
   };
 }

@@ -47,12 +47,15 @@ function measureShots(shots: ShotInput[]): Shot[] {
 /** Omits the fields that the server adds to an item, so that its acknowledgement renders nothing. */
 export function buildRound(record: RoundRecord, userId: string): Round {
   const holes = listHoles(record.nines);
+  // Release 1.0.0 stored nines without `isAdded`. They count as planned.
+  const plannedCount = record.nines.filter((nine) => !nine.isAdded).length * HOLES_PER_NINE;
+  const addedHoles = holes.slice(plannedCount).map(({ number }) => number);
   return {
     ...record,
     playerId: userId,
     isOwner: record.ownerId === userId,
     holes,
-    playOrder: listPlayOrder(record.startHole, holes.length),
+    playOrder: [...listPlayOrder(record.startHole, plannedCount), ...addedHoles],
     scores: record.scores.map(pickScoreInput),
     shots: measureShots(record.shots.map(pickShotInput)),
   };
