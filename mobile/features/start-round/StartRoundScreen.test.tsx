@@ -1,8 +1,10 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useCourse } from '@/features/courses';
+import { useCoursePackage } from '@/features/downloads';
 import { getActiveRound } from '@/features/rounds';
 import { createCourse } from '@/test/factories/course';
+import { createCourseDetail, createCoursePackage } from '@/test/factories/course-package';
 import { useLocalSearchParams } from '@/test/mock-router';
 import { createRoundApp } from '@/test/round-app';
 
@@ -28,6 +30,29 @@ test('a round starts offline on a course that was viewed but not downloaded', as
 
   await waitFor(() => expect(getActiveRound()?.courseId).toBe(COURSE.id));
 });
+
+test.each([
+  [1, 'Downloaded'],
+  [3, 'Viewed'],
+])(
+  'offline, with version %d viewed and version 2 downloaded, the form shows "%s"',
+  async (version, expectedName) => {
+    const app = await createRoundApp();
+    const course = createCourseDetail({ id: COURSE.id, name: 'Downloaded', version: 2 });
+    app.server.route('get', '/courses/{course_id}', () => ({ ...course, name: 'Viewed', version }));
+    app.server.route('get', '/courses/{course_id}/package', () => createCoursePackage({ course }));
+    const { result } = app.renderHook(() => [
+      useCourse(course.id).data,
+      useCoursePackage(course.id).coursePackage,
+    ]);
+    await waitFor(() => expect(result.current).not.toContain(undefined));
+    app.setOnline(false);
+
+    app.render(<StartRoundScreen />);
+
+    expect(await screen.findByText(new RegExp(`^${expectedName}`))).toBeVisible();
+  },
+);
 
 test('a course that is gone offers a way back instead of a retry', async () => {
   const app = await createRoundApp();

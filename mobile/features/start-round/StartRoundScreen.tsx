@@ -97,6 +97,11 @@ function StartRoundForm({ course }: { course: Course }) {
   );
 }
 
+/** Offline, either the cached or the downloaded copy can have outdated pars and layouts. */
+function selectNewerCourse(cached: Course, downloaded: Course | undefined): Course {
+  return downloaded && downloaded.version > cached.version ? downloaded : cached;
+}
+
 export function StartRoundScreen() {
   const { t } = useTranslation('startRound');
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -114,7 +119,7 @@ export function StartRoundScreen() {
         </Screen>
       )}
     >
-      {(course) => <StartRoundForm course={course} />}
+      {(course) => <StartRoundForm course={selectNewerCourse(course, coursePackage?.course)} />}
     </QueryView>
   );
 }
