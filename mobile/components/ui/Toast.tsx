@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +14,7 @@ import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
-// Clears the tab bar and the two rows of controls on the round screen.
+// Clears the tab bar and a footer with two rows of controls.
 const BOTTOM_OFFSET = 2 * sizes.button + spacing.xxl + spacing.sm;
 
 interface Toast {
@@ -23,7 +24,11 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const useToastStore = create(() => ({ toast: null as Toast | null, isKeyboardVisible: false }));
+const useToastStore = create(() => ({
+  toast: null as Toast | null,
+  isKeyboardVisible: false,
+  topRequestCount: 0,
+}));
 
 /** Shows a short message, replacing the current one. An open sheet or dialog covers it. */
 export function showToast(toast: Toast): void {
@@ -35,11 +40,23 @@ function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+function requestTopPosition(): () => void {
+  const changeCount = (step: number) =>
+    useToastStore.setState((state) => ({ topRequestCount: state.topRequestCount + step }));
+  changeCount(1);
+  return () => changeCount(-1);
+}
+
+/** While the calling screen is focused, toasts cover its header instead of its content. */
+export function useTopToasts(): void {
+  useFocusEffect(requestTopPosition);
+}
+
 export function ToastHost() {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { toast, isKeyboardVisible } = useToastStore();
+  const { toast, isKeyboardVisible, topRequestCount } = useToastStore();
 
   useEffect(() => {
     if (!toast) return;
@@ -53,7 +70,8 @@ export function ToastHost() {
   const actions = [onUndo && { label: t('undo'), onPress: onUndo }, action].filter(
     (item) => !!item,
   );
-  const position = isKeyboardVisible
+  const isAtTop = isKeyboardVisible || topRequestCount > 0;
+  const position = isAtTop
     ? { top: insets.top + spacing.sm }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (

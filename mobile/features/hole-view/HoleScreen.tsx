@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Row, Text, Touchable } from '@/components/ui';
+import { Icon, Row, Text, Touchable, useTopToasts } from '@/components/ui';
 import { joinDetails, useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, createStyles, sizes, spacing } from '@/lib/theme';
 
@@ -41,6 +41,8 @@ export function HoleScreen(props: HoleScreenProps) {
   const isCompact = useIsCompact();
   const padding = isCompact ? spacing.sm : spacing.md;
   const title = joinDetails(t('hole', { number: holeNumber }), t('par', { par }));
+  // The bottom of the map shows the golfer and the GPS status.
+  useTopToasts();
 
   return (
     <View style={styles.screen}>

@@ -1,6 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { showToast, ToastHost } from '@/components/ui';
+import { spacing } from '@/lib/theme';
 import { addContentRoutes } from '@/test/content-routes';
 import { createCourseDetail } from '@/test/factories/course-package';
 import { createPosition } from '@/test/factories/geometry';
@@ -63,4 +65,22 @@ test('the Numbers button is disabled without location access', async () => {
 
   await screen.findByText('Location is off');
   expect(screen.getByRole('button', { name: 'Numbers' })).toBeDisabled();
+});
+
+describe('a toast', () => {
+  it('is at the top, clear of the GPS status', async () => {
+    await openHoleView(0);
+    act(() => showToast({ message: 'Shot 1 marked' }));
+
+    expect(render(<ToastHost />).root).toHaveStyle({ top: spacing.sm });
+  });
+
+  it('returns to the bottom after Hole View closes', async () => {
+    await openHoleView(0);
+    act(() => showToast({ message: 'Shot 1 marked' }));
+
+    screen.unmount();
+
+    expect(render(<ToastHost />).root).not.toHaveStyle({ top: spacing.sm });
+  });
 });
