@@ -36,7 +36,7 @@ export function showToast(toast: Toast): void {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
@@ -72,7 +72,7 @@ export function ToastHost() {
   );
   const isAtTop = isKeyboardVisible || topRequestCount > 0;
   const position = isAtTop
-    ? { top: insets.top + spacing.sm }
+    ? { top: insets.top + spacing.sm, left: spacing.sm, right: spacing.sm }
     : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
     <Row

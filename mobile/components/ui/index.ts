@@ -26,6 +26,6 @@ export { StatTile } from './StatTile';
 export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { TextField } from './TextField';
-export { showToast, ToastHost, useTopToasts } from './Toast';
+export { hideToast, showToast, ToastHost, useTopToasts } from './Toast';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './use-announcement';

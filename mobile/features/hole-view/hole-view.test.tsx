@@ -1,4 +1,4 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { showToast, ToastHost } from '@/components/ui';
@@ -73,6 +73,15 @@ describe('a toast', () => {
     act(() => showToast({ message: 'Shot 1 marked' }));
 
     expect(render(<ToastHost />).root).toHaveStyle({ top: spacing.sm });
+  });
+
+  it('is hidden by a hole change, so that the new number shows', async () => {
+    await openHoleView(0);
+    act(() => showToast({ message: 'Shot 1 marked' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Next hole' }));
+
+    expect(render(<ToastHost />).queryByText('Shot 1 marked')).toBeNull();
   });
 
   it('returns to the bottom after Hole View closes', async () => {

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { showToast } from '@/components/ui';
+import { hideToast, showToast } from '@/components/ui';
 import { useTerrainGrid, type CoursePackage } from '@/features/downloads';
 import { findHoleMap, type SwipeStep } from '@/features/hole-map';
 import type { CoursePins } from '@/features/pins';
@@ -36,7 +36,10 @@ function useHoleStep(roundId: string, previousNumber?: number, nextNumber?: numb
   return useCallback(
     (step: SwipeStep) => {
       const number = step === 1 ? nextNumber : previousNumber;
-      if (number) setCurrentHole(roundId, number);
+      if (!number) return;
+      // A toast about the previous hole would cover the new hole's number.
+      hideToast();
+      setCurrentHole(roundId, number);
     },
     [nextNumber, previousNumber, roundId],
   );
