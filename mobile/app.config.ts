@@ -35,7 +35,7 @@ const config: ExpoConfig = {
   name: 'Pinward',
   slug: 'pinward',
   scheme: 'pinward',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

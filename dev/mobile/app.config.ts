@@ -4,7 +4,7 @@ const config: ExpoConfig = {
   name: 'Pinward Dev',
   slug: 'pinward-dev',
   scheme: 'pinward',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: '#000000',

@@ -13,8 +13,8 @@ android {
         minSdk = 30
         targetSdk = 36
         // Google Play needs version codes that differ from the phone app's.
-        versionCode = 1_000_001
-        versionName = "1.0.0"
+        versionCode = 1_000_002
+        versionName = "1.1.0"
     }
 
     signingConfigs {
