@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { Banner, Button, Card, Column, Sheet, Text } from '@/components/ui';
 import { useApi } from '@/lib/api';
-import { useTranslation } from '@/lib/i18n';
+import { useLanguage, useTranslation } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { COMPACT_FONT_SCALE } from '@/lib/theme';
 
@@ -17,10 +17,11 @@ interface InviteSheetProps {
 }
 
 export function InviteSheet({ code, courseName, notice, onClose }: InviteSheetProps) {
-  const { t, i18n } = useTranslation('invitations');
+  const { t } = useTranslation('invitations');
+  const language = useLanguage();
   const { shareSheet } = useServices();
   // A messenger's crawler sends no language, so the link carries the one for its preview.
-  const url = useApi().resolveUrl(`/invite/${code}?lang=${i18n.language}`);
+  const url = useApi().resolveUrl(`/invite/${code}?lang=${language}`);
   const message = t('share.text', { courseName, url, code: formatInviteCode(code) });
   const share = useMutation({
     mutationFn: () => shareSheet.shareText({ message, title: t('share.action') }),

@@ -1,6 +1,5 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import * as en from './locales/en';
 import * as ko from './locales/ko';
@@ -25,7 +24,7 @@ export function resolveLanguage(languageCode: string | null): Language {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources,
   lng: resolveLanguage(getLocales()[0].languageCode),
   fallbackLng: 'en',

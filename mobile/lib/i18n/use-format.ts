@@ -8,6 +8,7 @@ import { useMemo } from 'react';
 import type { common } from './locales/en';
 import { getNumberFormatter } from './number-format';
 import { getLocalTime, type Instant } from './time-zones';
+import { useLanguage } from './use-language';
 import { useTranslation } from './use-translation';
 
 /** Shown in place of a value that is unknown. */
@@ -24,8 +25,8 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
 
 /** Returns formatters in the current language. `timeZone` defaults to the device's. */
 export function useFormat() {
-  const { t, i18n } = useTranslation();
-  const { language } = i18n;
+  const { t } = useTranslation();
+  const language = useLanguage();
 
   return useMemo(() => {
     const locale = language === 'ko' ? ko : enGB;

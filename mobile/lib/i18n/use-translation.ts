@@ -1,14 +1,17 @@
-import type { FlatNamespace } from 'i18next';
-import { useTranslation as useLibraryTranslation } from 'react-i18next';
+import type { FlatNamespace, TFunction } from 'i18next';
+import { useMemo } from 'react';
 
-// With inline requires, the hook could otherwise run before the instance is registered.
-import './instance';
-
-/** The library's default is a new object at each call, which resubscribes at every render. */
-const OPTIONS = {};
+import { i18n } from './instance';
+import { useLanguage } from './use-language';
 
 type Namespaces = FlatNamespace | readonly [FlatNamespace, ...FlatNamespace[]];
 
+/** A key without a prefix is in the first of `namespaces`. The others only extend the types. */
 export function useTranslation<const Names extends Namespaces = 'common'>(namespaces?: Names) {
-  return useLibraryTranslation<Names>(namespaces, OPTIONS);
+  const language = useLanguage();
+  const [namespace = 'common'] = [namespaces].flat() as FlatNamespace[];
+  return useMemo(
+    () => ({ t: i18n.getFixedT(language, namespace) as TFunction<Names> }),
+    [language, namespace],
+  );
 }
