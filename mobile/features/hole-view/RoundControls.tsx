@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 
 import { Button, IconButton, Text } from '@/components/ui';
 import { selectIsLocationBlocked, useLocation } from '@/features/location';
@@ -15,7 +16,7 @@ export function openScorecard(): void {
 }
 
 /** The right end of the header: the score to par and the scorecard. */
-export function RoundSummary({ round }: { round: Round }) {
+export const RoundSummary = memo(function RoundSummary({ round }: { round: Round }) {
   const { t } = useTranslation('holeView');
   const isCompact = useIsCompact();
   const { toPar, scoredHoleCount } = summarizePlayer(round, round.playerId);
@@ -34,10 +35,10 @@ export function RoundSummary({ round }: { round: Round }) {
       <IconButton icon="grid-outline" label={t('scorecard')} onPress={openScorecard} />
     </>
   );
-}
+});
 
 /** Disabled while neither the map nor the numbers can be shown. */
-export function NumbersButton({ hasMap }: { hasMap: boolean }) {
+export const NumbersButton = memo(function NumbersButton({ hasMap }: { hasMap: boolean }) {
   const { t } = useTranslation('holeView');
   const numbersOnly = useSettings((settings) => settings.numbersOnly);
   const isBlocked = useLocation(selectIsLocationBlocked, hasMap);
@@ -52,4 +53,4 @@ export function NumbersButton({ hasMap }: { hasMap: boolean }) {
       onPress={() => updateSettings({ numbersOnly: !numbersOnly })}
     />
   );
-}
+});

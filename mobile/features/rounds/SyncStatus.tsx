@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { useIsOnline } from '@/lib/api';
 import { useTranslation } from '@/lib/i18n';
 import { COMPACT_FONT_SCALE, createStyles, radii, sizes, spacing } from '@/lib/theme';
+import { useHasElapsed } from '@/lib/use-has-elapsed';
 
 import { useRefusedChangeCount, useUnsentChangeCount } from './hooks';
 
@@ -33,12 +33,7 @@ function UnsentChangesButton({
   const { t } = useTranslation('rounds');
   const refusedCount = useRefusedChangeCount();
   const isOnline = useIsOnline();
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setHasDelayElapsed(true), SHOW_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const hasDelayElapsed = useHasElapsed(SHOW_DELAY_MS);
 
   const hasRefusal = refusedCount > 0;
   if (isOnline && !hasDelayElapsed && !hasRefusal) return null;
